@@ -1,0 +1,72 @@
+import { z } from 'zod';
+import {
+  heightSchema,
+  idSchema,
+  latitudeSchema,
+  layerNameSchema,
+  longitudeSchema,
+  namedPositionSchema,
+  noteSchema,
+  timestampSchema,
+} from '../primitives';
+import type { RecordEnvelope, TableDefinition } from './table';
+
+export const POINT_KINDS = ['control', 'boundary', 'measured', 'staked'] as const;
+export type PointKind = (typeof POINT_KINDS)[number];
+
+export const POINT_FIXES = ['fix', 'float', 'dgps', 'single', 'manual'] as const;
+export type PointFix = (typeof POINT_FIXES)[number];
+
+/** 境界標の種類 */
+export const MARKER_TYPES = [
+  'concrete',
+  'stone',
+  'plastic',
+  'metal_plate',
+  'metal_pin',
+  'wood',
+  'engraved',
+] as const;
+export type MarkerType = (typeof MARKER_TYPES)[number];
+
+/** What the receiver reported, before the antenna height and any epoch correction. */
+const rawObservationSchema = z.object({
+  lat: latitudeSchema,
+  lon: longitudeSchema,
+  antenna_ell_h: heightSchema.optional(),
+  antenna_height: z.number().min(0).max(100),
+  coordinate_epoch: z.enum(['reference', 'current']),
+});
+
+/** The design position that a staked point marks, copied so that a later edit cannot change the record. */
+export const stakeDesignSchema = namedPositionSchema.extend({
+  point_id: idSchema.optional(),
+  restoration_job_id: idSchema.optional(),
+});
+export type StakeDesign = z.infer<typeof stakeDesignSchema>;
+
+const surveyPointFieldsSchema = namedPositionSchema.extend({
+  ell_h: heightSchema.optional(),
+  kind: z.enum(POINT_KINDS),
+  fix: z.enum(POINT_FIXES),
+  sigma_h: z.number().nonnegative().optional(),
+  sigma_v: z.number().nonnegative().optional(),
+  epochs: z.int().nonnegative(),
+  measured_at: timestampSchema,
+  marker_type: z.enum(MARKER_TYPES).optional(),
+  note: noteSchema.optional(),
+  layer: layerNameSchema.optional(),
+  observation: rawObservationSchema.optional(),
+  design: stakeDesignSchema.optional(),
+  /** The TIN correction that `h` includes. */
+  tin_correction: z.object({ correction_id: idSchema, offset: z.number() }).optional(),
+  import_id: idSchema.optional(),
+});
+
+export type SurveyPointFields = z.infer<typeof surveyPointFieldsSchema>;
+export type SurveyPoint = SurveyPointFields & RecordEnvelope;
+
+export const surveyPointTable = {
+  fields: surveyPointFieldsSchema,
+  scopeLevels: ['section'],
+} as const satisfies TableDefinition;

@@ -1,0 +1,2 @@
+/** Tokyo. Firestore and the functions both run here. */
+export const REGION = 'asia-northeast1';
