@@ -1,0 +1,5 @@
+import type { MediaDevices } from '@/services/media/mediaServices';
+
+export function createDevMediaDevices(): MediaDevices {
+  return {};
+}

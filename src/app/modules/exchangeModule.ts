@@ -1,0 +1,3 @@
+import type { AppModule } from '@/components/modules/AppModule';
+
+export const exchangeModule: AppModule = {};

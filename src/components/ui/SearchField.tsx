@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+import { spacing } from '@/theme/metrics';
+import { usePalette } from '@/theme/usePalette';
+import { useInputStyles } from './Field';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+
+interface SearchFieldProps {
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+}
+
+export function SearchField({ label, value, onChangeText }: SearchFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const styles = useInputStyles();
+  return (
+    <View style={[styles.frame, { paddingLeft: spacing.md }]}>
+      <Icon name="search" color="mutedText" />
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={palette.mutedText}
+        value={value}
+        onChangeText={onChangeText}
+        autoCapitalize="none"
+        enterKeyHint="search"
+        style={styles.input}
+      />
+      {value !== '' && (
+        <IconButton icon="close" label={t('actions.clearSearch')} onPress={() => onChangeText('')} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,64 @@
+import type { ReactElement, Ref } from 'react';
+import { Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { fontFamilies, spacing } from '@/theme/metrics';
+import { usePalette } from '@/theme/usePalette';
+import { Field, type FieldProps, useInputStyles } from './Field';
+import { Text } from './Text';
+
+export interface TextFieldProps extends FieldProps, TextInputProps {
+  unit?: string;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  hint,
+  errorMessage,
+  isFlexible,
+  unit,
+  style,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const palette = usePalette();
+  const inputStyles = useInputStyles();
+  return (
+    <Field label={label} hint={hint} errorMessage={errorMessage} isFlexible={isFlexible}>
+      <View style={[inputStyles.frame, errorMessage ? inputStyles.invalid : null]}>
+        <TextInput
+          aria-label={label}
+          autoCapitalize="none"
+          placeholderTextColor={palette.mutedText}
+          {...inputProps}
+          style={[inputStyles.input, inputProps.multiline && styles.multiline, style]}
+        />
+        {unit ? (
+          <Text color="mutedText" style={styles.unit}>
+            {unit}
+          </Text>
+        ) : null}
+      </View>
+    </Field>
+  );
+}
+
+/** The decimal keypads of iOS and of mobile browsers have no minus sign. */
+const SIGNED_KEYBOARD_TYPE = Platform.select({ ios: 'numbers-and-punctuation', android: 'numeric' } as const);
+
+/** Holds the text as typed; `parseDecimal` or `createNumberInputSchema` turns it into a number. */
+export function NumberField(props: TextFieldProps): ReactElement {
+  return (
+    <TextField
+      keyboardType={SIGNED_KEYBOARD_TYPE}
+      autoCorrect={false}
+      selectTextOnFocus
+      style={styles.number}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  multiline: { minHeight: 88, paddingVertical: spacing.md, textAlignVertical: 'top' },
+  unit: { paddingLeft: spacing.xs, paddingRight: spacing.md },
+  number: { fontFamily: fontFamilies.numeric, fontSize: 18 },
+});

@@ -1,0 +1,30 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useNotifications } from '../useNotifications';
+
+export function useDiscardConfirmation(): () => Promise<boolean> {
+  const { t } = useTranslation();
+  const { requestConfirmation } = useNotifications();
+  return () =>
+    requestConfirmation({
+      title: t('discard.title'),
+      message: t('discard.message'),
+      confirmLabel: t('discard.confirm'),
+      cancelLabel: t('discard.cancel'),
+      isDestructive: true,
+    });
+}
+
+/** Asks before a screen with unsaved input closes. Call the returned function before navigating after a save. */
+export function useDiscardGuard(hasUnsavedInput: boolean): () => void {
+  const navigation = useNavigation();
+  const confirmDiscard = useDiscardConfirmation();
+  const isDisabledRef = useRef(false);
+  usePreventRemove(hasUnsavedInput, async ({ data }) => {
+    if (isDisabledRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
+  });
+  return () => {
+    isDisabledRef.current = true;
+  };
+}

@@ -1,0 +1,3 @@
+import type { admin as japanese } from '../ja/admin';
+
+export const admin: typeof japanese = {};

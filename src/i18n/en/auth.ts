@@ -1,0 +1,3 @@
+import type { auth as japanese } from '../ja/auth';
+
+export const auth: typeof japanese = {};

@@ -1,0 +1,3 @@
+import type { backgrounds as japanese } from '../ja/backgrounds';
+
+export const backgrounds: typeof japanese = {};

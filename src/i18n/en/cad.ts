@@ -1,0 +1,3 @@
+import type { cad as japanese } from '../ja/cad';
+
+export const cad: typeof japanese = {};

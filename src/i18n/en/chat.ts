@@ -1,0 +1,3 @@
+import type { chat as japanese } from '../ja/chat';
+
+export const chat: typeof japanese = {};

@@ -1,0 +1,53 @@
+import type { common as japanese } from '../ja/common';
+
+export const common: typeof japanese = {
+  appName: 'Kuimori',
+  actions: {
+    add: 'Add',
+    back: 'Back',
+    cancel: 'Cancel',
+    clearSearch: 'Clear search',
+    close: 'Close',
+    delete: 'Delete',
+    edit: 'Edit',
+    moveDown: 'Move down',
+    moveUp: 'Move up',
+    openSettings: 'Open device settings',
+    rename: 'Rename',
+    retry: 'Retry',
+    save: 'Save',
+    search: 'Search',
+    select: 'Select',
+  },
+  loading: 'Loading',
+  noMatches: 'No matches',
+  discard: {
+    title: 'Discard your input?',
+    message: 'What you have not saved will be lost.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+  recovery: {
+    title: 'This screen could not be shown',
+    message: 'Your saved data and unsent changes are still on this device.',
+    action: 'Back to sites',
+  },
+  roles: { viewer: 'Viewer', editor: 'Editor', manager: 'Manager', admin: 'Admin' },
+  zone: 'Zone {{zone}}',
+  validation: {
+    required: 'Required',
+    invalid: 'Check this value',
+    number: 'Enter a number, with “.” as the decimal point',
+    integer: 'Enter a whole number',
+    minimum: 'Enter {{limit}} or more',
+    maximum: 'Enter {{limit}} or less',
+    greaterThan: 'Enter more than {{limit}}',
+    lessThan: 'Enter less than {{limit}}',
+    maximumLength: 'Use at most {{limit}} characters',
+  },
+  errors: {
+    unexpected: 'That did not work. Please try again. ({{detail}})',
+    offline: 'This needs a connection',
+    saveFailed: 'Could not save on this device. Check its free space, then save again.',
+  },
+};

@@ -1,0 +1,3 @@
+import type { formats as japanese } from '../ja/formats';
+
+export const formats: typeof japanese = {};

@@ -1,0 +1,3 @@
+import type { media as japanese } from '../ja/media';
+
+export const media: typeof japanese = {};

@@ -1,0 +1,3 @@
+import type { models as japanese } from '../ja/models';
+
+export const models: typeof japanese = {};

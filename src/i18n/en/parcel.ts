@@ -1,0 +1,3 @@
+import type { parcel as japanese } from '../ja/parcel';
+
+export const parcel: typeof japanese = {};

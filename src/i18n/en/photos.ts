@@ -1,0 +1,3 @@
+import type { photos as japanese } from '../ja/photos';
+
+export const photos: typeof japanese = {};

@@ -1,0 +1,3 @@
+import type { points as japanese } from '../ja/points';
+
+export const points: typeof japanese = {};

@@ -1,0 +1,3 @@
+import type { receiver as japanese } from '../ja/receiver';
+
+export const receiver: typeof japanese = {};

@@ -1,0 +1,3 @@
+import type { settings as japanese } from '../ja/settings';
+
+export const settings: typeof japanese = {};

@@ -1,0 +1,3 @@
+import type { sheets as japanese } from '../ja/sheets';
+
+export const sheets: typeof japanese = {};

@@ -1,0 +1,3 @@
+import type { sxf as japanese } from '../ja/sxf';
+
+export const sxf: typeof japanese = {};

@@ -1,0 +1,3 @@
+import type { sync as japanese } from '../ja/sync';
+
+export const sync: typeof japanese = {};

@@ -1,0 +1,3 @@
+import type { tables as japanese } from '../ja/tables';
+
+export const tables: typeof japanese = {};

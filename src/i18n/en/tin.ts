@@ -1,0 +1,3 @@
+import type { tin as japanese } from '../ja/tin';
+
+export const tin: typeof japanese = {};

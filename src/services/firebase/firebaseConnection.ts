@@ -1,0 +1,21 @@
+import { type FirebaseOptions, initializeApp } from 'firebase/app';
+import { type Auth, initializeAuth } from 'firebase/auth';
+import { type Firestore, initializeFirestore } from 'firebase/firestore';
+import { type Functions, getFunctions } from 'firebase/functions';
+import { REGION } from '@/types/region';
+import { createAuthPersistence } from './authPersistence';
+
+export interface FirebaseConnection {
+  auth: Auth;
+  firestore: Firestore;
+  functions: Functions;
+}
+
+export function connectFirebase(options: FirebaseOptions): FirebaseConnection {
+  const app = initializeApp(options);
+  return {
+    auth: initializeAuth(app, { persistence: createAuthPersistence() }),
+    firestore: initializeFirestore(app, { ignoreUndefinedProperties: true }),
+    functions: getFunctions(app, REGION),
+  };
+}

@@ -1,0 +1,5 @@
+import type { ReceiverDevices } from './receiverServices';
+
+export function createPlatformReceiverDevices(): ReceiverDevices {
+  return {};
+}
