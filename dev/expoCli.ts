@@ -1,0 +1,16 @@
+import { type ChildProcess, spawn } from 'node:child_process';
+
+/** Runs the Expo CLI on the dev entry, with no account and no request to Expo's servers. */
+export function spawnExpo(args: string[]): ChildProcess {
+  return spawn(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
+    cwd: __dirname,
+    stdio: ['ignore', 'inherit', 'inherit'],
+    env: {
+      ...process.env,
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_UNSTABLE_HEADLESS: '1',
+      BROWSER: 'none',
+    },
+  });
+}
