@@ -2,13 +2,17 @@ import { z } from 'zod';
 import {
   heightSchema,
   idSchema,
-  latitudeSchema,
   layerNameSchema,
-  longitudeSchema,
   namedPositionSchema,
   noteSchema,
   timestampSchema,
 } from '../primitives';
+import {
+  observationQualitySchema,
+  rawObservationSchema,
+  reductionSchema,
+  twoSetObservationSchema,
+} from './pointObservation';
 import type { RecordEnvelope, TableDefinition } from './table';
 
 export const POINT_KINDS = ['control', 'boundary', 'measured', 'staked'] as const;
@@ -29,15 +33,6 @@ export const MARKER_TYPES = [
 ] as const;
 export type MarkerType = (typeof MARKER_TYPES)[number];
 
-/** What the receiver reported, before the antenna height and any epoch correction. */
-const rawObservationSchema = z.object({
-  lat: latitudeSchema,
-  lon: longitudeSchema,
-  antenna_ell_h: heightSchema.optional(),
-  antenna_height: z.number().min(0).max(100),
-  coordinate_epoch: z.enum(['reference', 'current']),
-});
-
 /** The design position that a staked point marks, copied so that a later edit cannot change the record. */
 export const stakeDesignSchema = namedPositionSchema.extend({
   point_id: idSchema.optional(),
@@ -56,7 +51,13 @@ const surveyPointFieldsSchema = namedPositionSchema.extend({
   marker_type: z.enum(MARKER_TYPES).optional(),
   note: noteSchema.optional(),
   layer: layerNameSchema.optional(),
+  /** A point measured by GNSS has `observation`, `reduction` and `quality`. */
   observation: rawObservationSchema.optional(),
+  reduction: reductionSchema.optional(),
+  quality: observationQualitySchema.optional(),
+  sets: twoSetObservationSchema.optional(),
+  /** The known point that this measurement checks, copied as it was then. */
+  checked_point: namedPositionSchema.optional(),
   design: stakeDesignSchema.optional(),
   /** The TIN correction that `h` includes. */
   tin_correction: z.object({ correction_id: idSchema, offset: z.number() }).optional(),
