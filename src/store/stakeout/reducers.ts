@@ -1,1 +1,3 @@
-export const stakeoutReducers = {};
+import { stakeoutSlice } from './stakeoutSlice';
+
+export const stakeoutReducers = { stakeout: stakeoutSlice.reducer };
