@@ -1,3 +1,31 @@
 import type { tables as japanese } from '../ja/tables';
 
-export const tables: typeof japanese = {};
+export const tables: typeof japanese = {
+  errors: {
+    ambiguousColumns:
+      'Line {{line}}, “{{value}}”: it is unclear which columns are X and Y. Add the header “name,X,Y,H” as the first line.',
+    ambiguousNumber:
+      'Line {{line}}, column {{column}}: “{{value}}” is ambiguous. Write it like -1234.567, with a decimal point and no thousands separator.',
+    extraCells:
+      'Line {{line}}, “{{value}}”, has too many columns. Check for a comma inside a number or a name.',
+    geographic: 'The header on line {{line}} is latitude and longitude. Use plane coordinates (X, Y).',
+    invalidNumber: 'Line {{line}}, column {{column}}: “{{value}}” is not a number. Correct the value.',
+    missingCoordinate:
+      'Line {{line}}, column {{column}}: the coordinate is empty. Enter it or delete the line.',
+    nameTooLong: 'Line {{line}}: the name “{{value}}” is too long. Use at most {{limit}} characters.',
+    noCoordinates: 'There are no rows of coordinates. Put one point on each line: name, X, Y.',
+    outOfRange: 'Line {{line}}, column {{column}}: “{{value}}” is out of range. Check that it is in metres.',
+    simaAmbiguousPoint:
+      'Line {{line}}: point number {{number}} belongs to several points with different coordinates. Renumber the points and export again.',
+    simaTruncated:
+      'The SIMA file is truncated: the block from line {{line}} has no closing {{record}}. Export it again, or ask for it to be resent.',
+    unclosedQuote: 'Line {{line}} has a quotation mark (") that is not closed. Correct the quotes.',
+  },
+  diagnostics: {
+    simaInvalidParcels:
+      'Parcels left out because their points are missing: {{total}} (first: “{{value}}” on line {{line}})',
+    simaLongNames: 'Point names over 16 bytes, which some programs shorten: {{total}}',
+    simaNamesChanged: 'Names whose commas and line breaks become “，” and spaces: {{total}}',
+    skippedRows: 'Rows left out because they are not points: {{total}} (first: “{{value}}” on line {{line}})',
+  },
+};

@@ -1,1 +1,28 @@
-export const tables = {};
+export const tables = {
+  errors: {
+    ambiguousColumns:
+      '{{line}}行目「{{value}}」のどの列が X・Y か判断できません。1行目に「点名,X,Y,H」の見出しを付けてください。',
+    ambiguousNumber:
+      '{{line}}行目 {{column}}列目の「{{value}}」は値を確定できません。桁区切りを付けず、-1234.567 の形にしてください。',
+    extraCells:
+      '{{line}}行目「{{value}}」は列が多すぎます。数値や点名にカンマが入っていないか確認してください。',
+    geographic: '{{line}}行目の見出しは緯度・経度です。平面直角座標（X・Y）の表にしてください。',
+    invalidNumber: '{{line}}行目 {{column}}列目の「{{value}}」は数値ではありません。値を直してください。',
+    missingCoordinate: '{{line}}行目 {{column}}列目の座標が空です。値を入れるか、その行を削除してください。',
+    nameTooLong: '{{line}}行目の点名「{{value}}」が長すぎます。{{limit}} 文字以内にしてください。',
+    noCoordinates: '座標の行がありません。1行に1点ずつ、点名・X・Y を並べてください。',
+    outOfRange: '{{line}}行目 {{column}}列目の「{{value}}」は範囲外です。単位が m か確認してください。',
+    simaAmbiguousPoint:
+      '{{line}}行目の点番 {{number}} には座標の異なる点が複数あります。点番を振り直して出力してください。',
+    simaTruncated:
+      'SIMA ファイルが途中で切れています（{{line}}行目からのデータに終了行 {{record}} がありません）。出力し直すか、再送を依頼してください。',
+    unclosedQuote: '{{line}}行目の引用符（"）が閉じていません。引用符を直してください。',
+  },
+  diagnostics: {
+    simaInvalidParcels:
+      '構成点が不足、または座標データにない画地は読み込みません：{{total}} 件（最初は {{line}}行目の「{{value}}」）',
+    simaLongNames: '16 バイトを超える点名は、ソフトによっては途中で切れます：{{total}} 点',
+    simaNamesChanged: '名前のカンマと改行は「，」と空白に置き換えます：{{total}} 件',
+    skippedRows: '座標でない行は読み込みません：{{total}} 行（最初は {{line}}行目の「{{value}}」）',
+  },
+};

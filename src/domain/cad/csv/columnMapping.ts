@@ -1,0 +1,119 @@
+import { parseDecimal } from '../../text/numbers';
+import { type DelimitedTable, isNumberLike, type TableRow } from './delimitedTable';
+
+/** 0-based column indexes. */
+export interface ColumnMapping {
+  name?: number;
+  x: number;
+  y: number;
+  h?: number;
+  note?: number;
+}
+
+export type ColumnRole = keyof ColumnMapping;
+export const COLUMN_ROLES: readonly ColumnRole[] = ['name', 'x', 'y', 'h', 'note'];
+
+/** Per role, from the most to the least specific. */
+const HEADER_PATTERNS: Record<ColumnRole, RegExp[]> = {
+  name: [
+    /^(.*点名称?|点番名|測点|境界点|筆界点|杭名|名称|名前|(point ?)?name|label)$/,
+    /^(点|.*番号?|no\.?|(point ?)?(id|no\.?|number)|point|pt|p|station)$/,
+  ],
+  x: [/^(x|x ?座標値?|座標値? ?x|xn|n|north|northing|北)$/, /(^|[^a-zδσ])x([^a-z]|$)/],
+  y: [/^(y|y ?座標値?|座標値? ?y|yn|e|east|easting|東)$/, /(^|[^a-zδσ])y([^a-z]|$)/],
+  h: [
+    /^(標高.?|地盤高|elevation|elev\.?|el)$/,
+    /^([hz]|[hz] ?(座標値?|coord\w*)|座標値? ?[hz]|高さ|height|level)$/,
+  ],
+  note: [/^(備考|メモ|摘要|notes?|remarks?|comments?)$/, /^(属性|コード|description|desc|code)$/],
+};
+
+const SAMPLE_ROW_COUNT = 200;
+/** Mount Fuji is 3,776 m. A larger third number is a coordinate, so the columns are not X, Y, H. */
+const MAX_PLAUSIBLE_HEIGHT_METERS = 4_000;
+
+function normalizeHeader(cell: string): string {
+  return cell
+    .slice(0, 100)
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[([【].*[)\]】]|^#/g, '')
+    .replaceAll('_', ' ')
+    .trim();
+}
+
+function findRoleColumns(row: TableRow, role: ColumnRole): number[] {
+  const headers = row.cells.map(normalizeHeader);
+  for (const pattern of HEADER_PATTERNS[role]) {
+    const indexes = headers.flatMap((header, index) => (pattern.test(header) ? [index] : []));
+    if (indexes.length > 0) return indexes;
+  }
+  return [];
+}
+
+/** The first row that names both an X and a Y column. */
+export function findHeaderRow({ rows }: DelimitedTable): TableRow | undefined {
+  return rows.slice(0, SAMPLE_ROW_COUNT).find((row) => {
+    if (row.cells.some(isNumberLike)) return false;
+    const [x] = findRoleColumns(row, 'x');
+    return x !== undefined && findRoleColumns(row, 'y').some((y) => y !== x);
+  });
+}
+
+function mapByHeader(header: TableRow): ColumnMapping | undefined {
+  const [names, xs, ys, heights, notes] = COLUMN_ROLES.map((role) => findRoleColumns(header, role));
+  if (xs.length > 1 || ys.length > 1) return undefined;
+  // "X (Easting)" is the mathematical convention, which contradicts the surveyor's.
+  if (/east|東/i.test(header.cells[xs[0]]) || /north|北/i.test(header.cells[ys[0]])) return undefined;
+  const mapping = { x: xs[0], y: ys[0], h: heights[0], note: notes[0] };
+  const isFirstColumnFree = !Object.values(mapping).includes(0);
+  return { name: names[0] ?? (isFirstColumnFree ? 0 : undefined), ...mapping };
+}
+
+type ColumnKind = 'text' | 'serial' | 'integer' | 'decimal';
+
+function classifyColumn(cells: string[]): ColumnKind {
+  const numbers = cells.filter(isNumberLike).map((cell) => cell.normalize('NFKC'));
+  if (numbers.length === 0 || numbers.length * 2 < cells.length) return 'text';
+  if (!numbers.every((cell) => /^\d+$/.test(cell))) return 'decimal';
+  const isSerial = numbers.every((cell, index) => Number(cell) === Number(numbers[0]) + index);
+  return isSerial && numbers.length > 1 ? 'serial' : 'integer';
+}
+
+/** Recognizes `[number] [name] X Y [H] [note]`. */
+function mapByContent({ rows }: DelimitedTable): ColumnMapping | undefined {
+  const dataRows = rows
+    .slice(0, SAMPLE_ROW_COUNT)
+    .filter(({ cells }) => cells.filter(isNumberLike).length >= 2);
+  const columnCount = Math.max(0, ...dataRows.map(({ cells }) => cells.length));
+  const columns = Array.from({ length: columnCount }, (_, index) =>
+    dataRows.map(({ cells }) => cells[index]).filter(Boolean),
+  );
+  const kinds = columns.map(classifyColumn);
+  const isNumeric = (index: number): boolean => index < kinds.length && kinds[index] !== 'text';
+  let x = kinds.findIndex((_, index) => isNumeric(index) && isNumeric(index + 1));
+  if (x === -1) return undefined;
+  if (x === 0 && kinds[0] !== 'decimal' && isNumeric(2)) {
+    // Three columns of whole numbers are as likely X, Y, H as number, X, Y.
+    if (kinds[0] === 'integer' && kinds[1] !== 'decimal' && !isNumeric(3)) return undefined;
+    x = 1;
+  }
+  if (x === 1 && kinds[1] !== 'decimal' && kinds[2] === 'decimal' && kinds[3] === 'decimal') {
+    // Whole numbers before two decimal columns are either a second identifier or a round X.
+    if (kinds[1] !== 'serial' && !isNumeric(4)) return undefined;
+    x = 2;
+  }
+  const h = isNumeric(x + 2) ? x + 2 : undefined;
+  const isImplausibleHeight = (cell: string): boolean =>
+    Math.abs(parseDecimal(cell) ?? 0) > MAX_PLAUSIBLE_HEIGHT_METERS;
+  if (h !== undefined && columns[h].some(isImplausibleHeight)) return undefined;
+  const textColumns = kinds.flatMap((kind, index) => (kind === 'text' && columns[index][0] ? [index] : []));
+  const name = x === 0 ? textColumns[0] : (textColumns.filter((index) => index < x).pop() ?? x - 1);
+  return { name, x, y: x + 1, h, note: textColumns.find((index) => index > x && index !== name) };
+}
+
+/** Returns undefined when the columns are ambiguous, so that the user has to choose them. */
+export function inferColumnMapping(table: DelimitedTable): ColumnMapping | undefined {
+  const header = findHeaderRow(table);
+  return header ? mapByHeader(header) : mapByContent(table);
+}

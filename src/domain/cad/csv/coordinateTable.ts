@@ -1,0 +1,156 @@
+import { heightSchema, MAX_COORDINATE_METERS, MAX_NAME_LENGTH, type NamedPosition } from '@/types/primitives';
+import { AppError } from '../../AppError';
+import { runTaskSync, type Task } from '../../task';
+import type { Diagnostic } from '../drawing';
+import { type DeclaredFrame, parseFrameLabel } from '../frameLabel';
+import { type ColumnMapping, findHeaderRow, inferColumnMapping } from './columnMapping';
+import {
+  abbreviateValue,
+  type DelimitedTable,
+  isNumberLike,
+  parseDelimitedTable,
+  readNumberCell,
+  type TableRow,
+} from './delimitedTable';
+
+export interface CoordinateRow extends NamedPosition {
+  note?: string;
+  lineNumber: number;
+}
+
+export interface CoordinateTable extends DeclaredFrame {
+  /** At least one, in metres. A row without a name is named `P` and its ordinal. Names can repeat. */
+  points: CoordinateRow[];
+  /** Names the rows below the first point that were not read, such as totals. */
+  diagnostics: Diagnostic[];
+}
+
+const ROWS_PER_STEP = 200;
+/** The closing rows of a spreadsheet or of an area calculation sheet (求積表). */
+const SUMMARY_LABEL =
+  /^(合\s*計|小\s*計|総\s*計|計|平\s*均|倍\s*面\s*積|面\s*積|地\s*積|(grand |sub)?totals?|sum|average):?$/i;
+const GEOGRAPHIC_HEADER = /^(緯度|経度|lat|lon|lng|latitude|longitude)($|[\s(（])/i;
+const MILLIMETER_LABEL = /(^|[^a-z])mm([^a-z]|$)/i;
+const UNKNOWN_HEIGHT = /^[-−－—―ー]+$/;
+
+function readCoordinate(row: TableRow, columnIndex: number, unitsPerMeter: number): number {
+  const value = readNumberCell(row, columnIndex);
+  const position = { line: row.lineNumber, column: columnIndex + 1 };
+  if (value === undefined) throw new AppError('tables:missingCoordinate', position);
+  if (Math.abs(value / unitsPerMeter) > MAX_COORDINATE_METERS) {
+    throw new AppError('tables:outOfRange', { ...position, value });
+  }
+  return value / unitsPerMeter;
+}
+
+/** Reads the X, Y and optional height cells of `row`. `unitsPerMeter` is indexed by column; the default is 1. */
+export function readPositionCells(
+  row: TableRow,
+  mapping: ColumnMapping,
+  unitsPerMeter: readonly number[] = [],
+): Omit<NamedPosition, 'name'> {
+  const x = readCoordinate(row, mapping.x, unitsPerMeter[mapping.x] ?? 1);
+  const y = readCoordinate(row, mapping.y, unitsPerMeter[mapping.y] ?? 1);
+  const heightCell = mapping.h === undefined ? undefined : row.cells[mapping.h];
+  if (mapping.h === undefined || !heightCell || UNKNOWN_HEIGHT.test(heightCell)) return { x, y };
+  const h = readCoordinate(row, mapping.h, unitsPerMeter[mapping.h] ?? 1);
+  if (!heightSchema.safeParse(h).success) {
+    throw new AppError('tables:outOfRange', { line: row.lineNumber, column: mapping.h + 1, value: h });
+  }
+  return { x, y, h };
+}
+
+/** Removes the apostrophe that keeps a spreadsheet from evaluating the cell. */
+function readTextCell(row: TableRow, columnIndex: number | undefined): string {
+  return columnIndex === undefined ? '' : (row.cells[columnIndex] ?? '').replace(/^'(?=[=+\-@])/, '');
+}
+
+function readPointRow(
+  row: TableRow,
+  mapping: ColumnMapping,
+  unitsPerMeter: readonly number[],
+  ordinal: number,
+): CoordinateRow {
+  const { lineNumber } = row;
+  const name = readTextCell(row, mapping.name) || `P${ordinal}`;
+  if (name.length > MAX_NAME_LENGTH) {
+    const value = abbreviateValue(name);
+    throw new AppError('tables:nameTooLong', { line: lineNumber, value, limit: MAX_NAME_LENGTH });
+  }
+  const note = readTextCell(row, mapping.note);
+  return { name, ...readPositionCells(row, mapping, unitsPerMeter), ...(note && { note }), lineNumber };
+}
+
+function requireInferredMapping(table: DelimitedTable, header: TableRow | undefined): ColumnMapping {
+  const firstDataRow = table.rows.find(({ cells }) => cells.filter(isNumberLike).length >= 2);
+  const titleRows = table.rows.slice(0, firstDataRow ? table.rows.indexOf(firstDataRow) : 0);
+  const geographicRow = titleRows.find(({ cells }) => cells.some((cell) => GEOGRAPHIC_HEADER.test(cell)));
+  if (geographicRow && !header) throw new AppError('tables:geographic', { line: geographicRow.lineNumber });
+  const mapping = inferColumnMapping(table);
+  if (mapping) return mapping;
+  const row = header ?? firstDataRow ?? table.rows.find(({ cells }) => cells.some(isNumberLike));
+  if (!row) throw new AppError('tables:noCoordinates');
+  const value = abbreviateValue(row.cells.join(', '));
+  throw new AppError('tables:ambiguousColumns', { line: row.lineNumber, value });
+}
+
+export function* readCoordinateRows(
+  table: DelimitedTable,
+  chosenMapping?: ColumnMapping,
+): Task<CoordinateTable> {
+  const { rows } = table;
+  const header = findHeaderRow(table);
+  const mapping = chosenMapping ?? requireInferredMapping(table, header);
+  const headerIndex = header ? rows.indexOf(header) : -1;
+  // Below a header, a row of units is the only row that is not data; without one, any title can come first.
+  const isDataCell = header ? (cell = '') => /\d/.test(cell.normalize('NFKC')) : isNumberLike;
+  const firstDataIndex = rows.findIndex(
+    ({ cells }, index) =>
+      index > headerIndex && (isDataCell(cells[mapping.x]) || isDataCell(cells[mapping.y])),
+  );
+  if (firstDataIndex === -1) throw new AppError('tables:noCoordinates');
+  const titleRows = rows.slice(0, firstDataIndex);
+  const labelRows = header ? titleRows.slice(headerIndex, headerIndex + 2) : [];
+  const unitsPerMeter = header?.cells.map((_, index) =>
+    labelRows.some(({ cells }) => MILLIMETER_LABEL.test((cells[index] ?? '').normalize('NFKC'))) ? 1000 : 1,
+  );
+
+  const points: CoordinateRow[] = [];
+  const skippedRows = titleRows.slice(headerIndex + 1);
+  for (let index = firstDataIndex; index < rows.length; index += 1) {
+    const row = rows[index];
+    const { cells } = row;
+    if (index % ROWS_PER_STEP === 0) yield index / rows.length;
+    const hasNoCoordinates = !cells[mapping.x] && !cells[mapping.y];
+    if (
+      hasNoCoordinates ||
+      SUMMARY_LABEL.test(cells[0]) ||
+      SUMMARY_LABEL.test(readTextCell(row, mapping.name))
+    ) {
+      skippedRows.push(row);
+    } else if (cells[mapping.x] !== header?.cells[mapping.x]) {
+      // An unquoted thousands separator or decimal comma splits a number and shifts every later cell.
+      if (header && !chosenMapping && cells.length > header.cells.length) {
+        const value = abbreviateValue(cells.join(','));
+        throw new AppError('tables:extraCells', { line: row.lineNumber, value });
+      }
+      points.push(readPointRow(row, mapping, unitsPerMeter ?? [], points.length + 1));
+    }
+  }
+  if (points.length === 0) throw new AppError('tables:noCoordinates');
+
+  const diagnostics = skippedRows.slice(0, 1).map<Diagnostic>(({ lineNumber, cells }) => ({
+    code: 'tables:skippedRows',
+    parameters: {
+      total: skippedRows.length,
+      line: lineNumber,
+      value: abbreviateValue(cells.join(' ').trim()),
+    },
+  }));
+  return { points, diagnostics, ...parseFrameLabel(titleRows.flatMap(({ cells }) => cells).join(' ')) };
+}
+
+/** Reads a typed, pasted or saved coordinate list. Throws AppError naming the line and value of anything ambiguous. */
+export function readCoordinateTable(text: string, mapping?: ColumnMapping): CoordinateTable {
+  return runTaskSync(readCoordinateRows(parseDelimitedTable(text), mapping));
+}
