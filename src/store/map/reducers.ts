@@ -1,1 +1,3 @@
-export const mapReducers = {};
+import { mapSlice } from './mapSlice';
+
+export const mapReducers = { map: mapSlice.reducer };

@@ -1,0 +1,105 @@
+import { type PropsWithChildren, type ReactElement, type ReactNode, useEffect, useId } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { FLOATING_SHADOW, radii, spacing, TOUCH_TARGET_SIZE } from '@/theme/metrics';
+import { createStylesHook } from '@/theme/usePalette';
+import { Column, IconButton, Row, Text } from '../ui';
+import { SIDE_PANEL_WIDTH, TABLET_PANEL_HEIGHT, useMapLayout } from './mapLayout';
+
+interface MapToolPanelProps extends PropsWithChildren {
+  title?: string;
+  subtitle?: string;
+  /** Icon buttons at the end of the title row. */
+  headerActions?: ReactNode;
+  /** Adds a close button to the title row. */
+  onClose?: () => void;
+  /** Buttons that stay in view below the scrolling content. */
+  actions?: ReactNode;
+  testID?: string;
+}
+
+/** A card at the bottom of the map on a phone, and the panel beside the map on a tablet or PC. */
+export function MapToolPanel({
+  title,
+  subtitle,
+  headerActions,
+  onClose,
+  actions,
+  testID,
+  children,
+}: MapToolPanelProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const layoutSize = useLayoutSize();
+  const cardId = useId();
+  const { setCardHeight } = useMapLayout();
+  useEffect(() => () => setCardHeight(cardId, 0), [setCardHeight, cardId]);
+  return (
+    <View
+      testID={testID}
+      style={[styles.panel, styles[layoutSize]]}
+      onLayout={({ nativeEvent }) => setCardHeight(cardId, nativeEvent.layout.height + spacing.sm)}
+    >
+      {title ? (
+        <Row gap="none" style={styles.header}>
+          <Column gap="none" isFlexible>
+            <Text role="heading" aria-level={2} variant="heading" numberOfLines={2}>
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text variant="caption" color="mutedText">
+                {subtitle}
+              </Text>
+            ) : null}
+          </Column>
+          {headerActions}
+          {onClose && <IconButton icon="close" label={t('actions.close')} onPress={onClose} />}
+        </Row>
+      ) : null}
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, !title && styles.untitledContent]}
+      >
+        {children}
+      </ScrollView>
+      {actions ? (
+        <Row canWrap style={styles.actions}>
+          {actions}
+        </Row>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((palette) => ({
+  panel: { position: 'absolute', borderColor: palette.border, backgroundColor: palette.background },
+  phone: {
+    left: spacing.sm,
+    right: spacing.sm,
+    bottom: spacing.sm,
+    maxHeight: '56%',
+    borderWidth: 1,
+    borderRadius: radii.dialog,
+    boxShadow: FLOATING_SHADOW,
+  },
+  tablet: {
+    right: 0,
+    bottom: 0,
+    width: SIDE_PANEL_WIDTH,
+    height: TABLET_PANEL_HEIGHT,
+    borderLeftWidth: 1,
+    borderTopWidth: 1,
+  },
+  desktop: { top: 0, right: 0, bottom: 0, width: SIDE_PANEL_WIDTH, borderLeftWidth: 1 },
+  header: { minHeight: TOUCH_TARGET_SIZE + spacing.sm, padding: spacing.xs, paddingLeft: spacing.md },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+  untitledContent: { paddingTop: spacing.md },
+  actions: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderTopWidth: 1,
+    borderColor: palette.border,
+  },
+}));

@@ -1,0 +1,162 @@
+import type { DrawingBatch } from '@/types/mapProtocol';
+import type { PlanePosition } from '@/types/primitives';
+import type { Drawing, DrawingEntity, Vertices } from '../cad/drawing';
+
+/*
+ * A WebView takes only text, so a drawing crosses as JSON. Coordinates are integer differences from the previous
+ * position, which are several times shorter than decimals. Heights are left out: the page does not draw them.
+ */
+const UNITS_PER_METER = 10_000;
+const BATCH_VALUE_COUNT = 60_000;
+const NO_COLOR = -1;
+const ENTITY_TYPES = ['point', 'polyline', 'arc', 'text', 'surface'] as const;
+
+class BatchWriter {
+  readonly batch: DrawingBatch = { values: [], texts: [] };
+  private readonly textIndexes = new Map<string, number>();
+  private previousX = 0;
+  private previousY = 0;
+
+  writeEntity(entity: DrawingEntity, layerColor: number | undefined): void {
+    const { values } = this.batch;
+    values.push(ENTITY_TYPES.indexOf(entity.type), entity.color ?? layerColor ?? NO_COLOR);
+    this.writeText(entity.layer);
+    switch (entity.type) {
+      case 'point':
+        this.writePosition(entity.x, entity.y);
+        return this.writeText(entity.name);
+      case 'polyline':
+        this.writeVertices(entity.vertices);
+        values.push(Number(entity.isClosed), Number(entity.role === 'parcel'), entity.holes?.length ?? 0);
+        entity.holes?.forEach((hole) => this.writeVertices(hole));
+        this.writeNumbers(entity.bulges);
+        return this.writeText(entity.name);
+      case 'arc':
+        this.writePosition(entity.x, entity.y);
+        return void values.push(entity.radius, entity.startAngle, entity.sweepAngle);
+      case 'text':
+        this.writePosition(entity.x, entity.y);
+        values.push(entity.height, entity.angle, entity.anchor ?? 1);
+        return this.writeText(entity.text);
+      case 'surface':
+        this.writeVertices(entity.vertices);
+        return this.writeNumbers(entity.faces);
+    }
+  }
+
+  private writeText(text: string = ''): void {
+    let index = this.textIndexes.get(text);
+    if (index === undefined) {
+      index = this.batch.texts.push(text) - 1;
+      this.textIndexes.set(text, index);
+    }
+    this.batch.values.push(index);
+  }
+
+  private writePosition(x: number, y: number): void {
+    const unitX = Math.round(x * UNITS_PER_METER);
+    const unitY = Math.round(y * UNITS_PER_METER);
+    this.batch.values.push(unitX - this.previousX, unitY - this.previousY);
+    this.previousX = unitX;
+    this.previousY = unitY;
+  }
+
+  private writeVertices(vertices: Vertices): void {
+    this.batch.values.push(vertices.length / 3);
+    for (let index = 0; index < vertices.length; index += 3) {
+      this.writePosition(vertices[index], vertices[index + 1]);
+    }
+  }
+
+  private writeNumbers(numbers: ArrayLike<number> = []): void {
+    this.batch.values.push(numbers.length);
+    for (let index = 0; index < numbers.length; index += 1) this.batch.values.push(numbers[index]);
+  }
+}
+
+/** Yields at least one batch. Each entity carries its layer's colour unless it has its own. */
+export function* encodeDrawing(drawing: Drawing): Generator<{ batch: DrawingBatch; isLast: boolean }> {
+  const layerColors = new Map(drawing.layers.map(({ name, color }) => [name, color]));
+  let writer = new BatchWriter();
+  for (const entity of drawing.entities) {
+    if (writer.batch.values.length >= BATCH_VALUE_COUNT) {
+      yield { batch: writer.batch, isLast: false };
+      writer = new BatchWriter();
+    }
+    writer.writeEntity(entity, layerColors.get(entity.layer));
+  }
+  yield { batch: writer.batch, isLast: true };
+}
+
+/** Positions are within 0.05 mm of the encoded ones. */
+export function decodeBatch({ values, texts }: DrawingBatch): DrawingEntity[] {
+  let offset = 0;
+  let unitX = 0;
+  let unitY = 0;
+  const readNumber = (): number => values[offset++];
+  const readText = (): string => texts[readNumber()];
+  const readX = (): number => (unitX += readNumber()) / UNITS_PER_METER;
+  const readY = (): number => (unitY += readNumber()) / UNITS_PER_METER;
+  const readPosition = (): PlanePosition => ({ x: readX(), y: readY() });
+
+  function readList<Item>(readItem: () => Item): Item[] | undefined {
+    const length = readNumber();
+    return length === 0 ? undefined : Array.from({ length }, readItem);
+  }
+
+  function readVertices(): number[] {
+    const vertices: number[] = [];
+    for (let count = readNumber(); count > 0; count -= 1) vertices.push(readX(), readY(), NaN);
+    return vertices;
+  }
+
+  function readEntity(): DrawingEntity {
+    const type = ENTITY_TYPES[readNumber()];
+    const colorValue = readNumber();
+    const color = colorValue === NO_COLOR ? undefined : colorValue;
+    const layer = readText();
+    switch (type) {
+      case 'point':
+        return { type, layer, color, ...readPosition(), name: readText() || undefined };
+      case 'polyline':
+        return {
+          type,
+          layer,
+          color,
+          vertices: readVertices(),
+          isClosed: readNumber() === 1,
+          role: readNumber() === 1 ? 'parcel' : undefined,
+          holes: readList(readVertices),
+          bulges: readList(readNumber),
+          name: readText() || undefined,
+        };
+      case 'arc':
+        return {
+          type,
+          layer,
+          color,
+          ...readPosition(),
+          radius: readNumber(),
+          startAngle: readNumber(),
+          sweepAngle: readNumber(),
+        };
+      case 'text':
+        return {
+          type,
+          layer,
+          color,
+          ...readPosition(),
+          height: readNumber(),
+          angle: readNumber(),
+          anchor: readNumber(),
+          text: readText(),
+        };
+      case 'surface':
+        return { type, layer, color, vertices: readVertices(), faces: readList(readNumber) ?? [] };
+    }
+  }
+
+  const entities: DrawingEntity[] = [];
+  while (offset < values.length) entities.push(readEntity());
+  return entities;
+}
