@@ -1,7 +1,11 @@
 import type { CoreServices } from '../coreServices';
+import { createFirebaseCredentials } from './firebaseCredentials';
+import { createSessionService, type SessionService } from './sessionService';
 
-export type AuthServices = object;
+export interface AuthServices {
+  auth: SessionService;
+}
 
-export function createAuthServices(core: CoreServices): AuthServices {
-  return {};
+export function createAuthServices({ firebase, storage }: CoreServices): AuthServices {
+  return { auth: createSessionService(storage, createFirebaseCredentials(firebase.auth)) };
 }

@@ -1,0 +1,3 @@
+import './emulatorEnvironment';
+
+export { firestore } from '../../functions/src/shared/firestore';

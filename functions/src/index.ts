@@ -1,0 +1,7 @@
+/* eslint-disable import/export -- The rule rejects a module that defines no function. */
+// The options apply only to functions that are defined after this import.
+import './globalOptions';
+
+export * from './changesets';
+export * from './chat';
+export * from './media';

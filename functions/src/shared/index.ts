@@ -1,0 +1,3 @@
+export { defineCallable } from './defineCallable';
+export { firestore } from './firestore';
+export { requireMemberRoles } from './requireMemberRoles';
