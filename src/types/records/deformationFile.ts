@@ -6,7 +6,9 @@ import type { RecordEnvelope, TableDefinition } from './table';
 const deformationFileFieldsSchema = z.object({
   name: nameSchema,
   valid_from: timestampSchema,
+  /** Exclusive. */
   valid_until: timestampSchema,
+  /** The file as GSI publishes it, compressed with DEFLATE. */
   chunk_ids: z.array(idSchema),
 });
 

@@ -33,10 +33,15 @@ export const MARKER_TYPES = [
 ] as const;
 export type MarkerType = (typeof MARKER_TYPES)[number];
 
+/** Result of the restoration that a position was computed from. */
+export const FIT_STATUSES = ['passed', 'unverified', 'failed'] as const;
+export type FitStatus = (typeof FIT_STATUSES)[number];
+
 /** The design position that a staked point marks, copied so that a later edit cannot change the record. */
 export const stakeDesignSchema = namedPositionSchema.extend({
   point_id: idSchema.optional(),
   restoration_job_id: idSchema.optional(),
+  fit_status: z.enum(FIT_STATUSES).optional(),
 });
 export type StakeDesign = z.infer<typeof stakeDesignSchema>;
 
@@ -48,6 +53,8 @@ const surveyPointFieldsSchema = namedPositionSchema.extend({
   sigma_v: z.number().nonnegative().optional(),
   epochs: z.int().nonnegative(),
   measured_at: timestampSchema,
+  /** The member who measured; unlike the owner, kept by a copy or a transfer. */
+  observer_id: idSchema.optional(),
   marker_type: z.enum(MARKER_TYPES).optional(),
   note: noteSchema.optional(),
   layer: layerNameSchema.optional(),
@@ -59,6 +66,7 @@ const surveyPointFieldsSchema = namedPositionSchema.extend({
   /** The known point that this measurement checks, copied as it was then. */
   checked_point: namedPositionSchema.optional(),
   design: stakeDesignSchema.optional(),
+  fit_status: z.enum(FIT_STATUSES).optional(),
   /** The TIN correction that `h` includes. */
   tin_correction: z.object({ correction_id: idSchema, offset: z.number() }).optional(),
   import_id: idSchema.optional(),

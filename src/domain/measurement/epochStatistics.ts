@@ -1,0 +1,90 @@
+import { RADIANS_PER_DEGREE } from '@/domain/geometry/plane';
+import type { GeographicPosition } from '@/types/primitives';
+import type { ObservationQuality } from '@/types/records/pointObservation';
+import type { PositionedEpoch } from './acceptance';
+
+export interface MeanPosition extends GeographicPosition {
+  ellipsoidalHeight?: number;
+}
+
+/** Metres. */
+export interface EpochOffset {
+  north: number;
+  east: number;
+  up?: number;
+}
+
+/** On a sphere of GRS80's mean radius. Its error of 0.5% is immaterial for the spread of epochs. */
+const METERS_PER_DEGREE = 6_371_009 * RADIANS_PER_DEGREE;
+
+/** Of at least one epoch. The height is absent unless every epoch has one. */
+export function computeMeanPosition(epochs: readonly PositionedEpoch[]): MeanPosition {
+  const computeMean = (getValue: (epoch: PositionedEpoch) => number): number =>
+    epochs.reduce((sum, epoch) => sum + getValue(epoch), 0) / epochs.length;
+  const meanHeight = computeMean(({ ellipsoidalHeight }) => ellipsoidalHeight ?? NaN);
+  return {
+    lat: computeMean(({ position }) => position.lat),
+    lon: computeMean(({ position }) => position.lon),
+    ellipsoidalHeight: Number.isNaN(meanHeight) ? undefined : meanHeight,
+  };
+}
+
+export function computeOffset(
+  origin: MeanPosition,
+  { position, ellipsoidalHeight }: PositionedEpoch,
+): EpochOffset {
+  const up = (ellipsoidalHeight ?? NaN) - (origin.ellipsoidalHeight ?? NaN);
+  return {
+    north: (position.lat - origin.lat) * METERS_PER_DEGREE,
+    east: (position.lon - origin.lon) * METERS_PER_DEGREE * Math.cos(origin.lat * RADIANS_PER_DEGREE),
+    up: Number.isNaN(up) ? undefined : up,
+  };
+}
+
+export function computeOffsetsFromMean(epochs: readonly PositionedEpoch[]): EpochOffset[] {
+  const mean = computeMeanPosition(epochs);
+  return epochs.map((epoch) => computeOffset(mean, epoch));
+}
+
+export function computeScatter(
+  epochs: readonly PositionedEpoch[],
+): Pick<ObservationQuality, 'scatter_h' | 'scatter_v'> {
+  if (epochs.length < 2) return {};
+  const offsets = computeOffsetsFromMean(epochs);
+  const computeDeviation = (getSquare: (offset: EpochOffset) => number): number =>
+    Math.sqrt(offsets.reduce((sum, offset) => sum + getSquare(offset), 0) / (epochs.length - 1));
+  return {
+    scatter_h: computeDeviation(({ north, east }) => north ** 2 + east ** 2),
+    scatter_v: offsets[0].up === undefined ? undefined : computeDeviation(({ up = 0 }) => up ** 2),
+  };
+}
+
+/** Applies `select`, such as Math.max, to the values that are known. */
+export function findExtreme(
+  values: readonly (number | undefined)[],
+  select: (left: number, right: number) => number,
+): number | undefined {
+  return values.reduce(
+    (extreme, value) => (value === undefined ? extreme : select(extreme ?? value, value)),
+    undefined,
+  );
+}
+
+export function summarizeQuality(epochs: readonly PositionedEpoch[]): ObservationQuality {
+  return {
+    accuracy_basis: epochs.every(({ accuracy }) => accuracy?.basis === 'gst') ? 'gst' : 'estimate',
+    satellite_count: findExtreme(
+      epochs.map((epoch) => epoch.satelliteCount),
+      Math.min,
+    ),
+    hdop: findExtreme(
+      epochs.map((epoch) => epoch.hdop),
+      Math.max,
+    ),
+    correction_age: findExtreme(
+      epochs.map((epoch) => epoch.correctionAgeSeconds),
+      Math.max,
+    ),
+    ...computeScatter(epochs),
+  };
+}
