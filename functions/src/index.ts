@@ -5,3 +5,4 @@ import './globalOptions';
 export * from './changesets';
 export * from './chat';
 export * from './media';
+export * from './signIn';

@@ -11,6 +11,9 @@ export const ROLES = ['viewer', 'editor', 'manager'] as const;
 export const roleSchema = z.enum(ROLES);
 export type Role = z.infer<typeof roleSchema>;
 
+/** Normalized, so that full-width or upper-case input names the same member. */
+export const emailSchema = z.string().normalize('NFKC').trim().toLowerCase().pipe(z.email().max(254));
+
 /** `orgs/{org}` */
 export const organizationSchema = documentSchema.extend({ name: nameSchema, created_at: timestampSchema });
 export type Organization = z.infer<typeof organizationSchema>;

@@ -1,6 +1,5 @@
 import { createHash } from 'node:crypto';
 
-/** Hexadecimal, so that the result is valid as a document id. */
-export function computeSha256(text: string): string {
-  return createHash('sha256').update(text).digest('hex');
+export function computeSha256(text: string, encoding: 'hex' | 'base64url' = 'hex'): string {
+  return createHash('sha256').update(text).digest(encoding);
 }

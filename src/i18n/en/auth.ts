@@ -2,10 +2,10 @@ import type { auth as japanese } from '../ja/auth';
 
 export const auth: typeof japanese = {
   email: 'Organization e-mail',
-  invalidEmail: 'Enter an e-mail address, such as name@example.co.jp',
   continue: 'Continue',
   instruction: 'We will e-mail you an 8-digit code.',
   accountNote: 'Accounts are issued on application. If you have none, ask your administrator.',
+  sendingCode: 'Sending your code…',
   codeSent: {
     title: 'Check your e-mail',
     message: 'We sent a code to {{email}}. Enter it on the sign-in page within 10 minutes.',
@@ -13,10 +13,8 @@ export const auth: typeof japanese = {
     restart: 'Start again',
   },
   expired: {
-    title: 'Please sign in again',
-    message:
-      'Your sign-in has expired. You can keep surveying: unsent changes stay on this device and are sent after you sign in.',
-    later: 'Keep working offline',
+    notice: 'Sign-in expired. Sync is paused.',
+    message: 'You can keep working. Unsent changes stay on this device and are sent after you sign in.',
     action: 'Sign in again',
   },
   errors: {
@@ -28,7 +26,7 @@ export const auth: typeof japanese = {
       'Sign-in is not available at this URL. Open the URL that your administrator gave you.',
     invalidGrant: 'Sign-in could not be completed. Please start again.',
     popupBlocked: 'The browser blocked the sign-in page. Allow pop-ups, then press “Enter the code”.',
-    signInRequired: 'Sign in again from Settings to do this.',
+    signInRequired: 'Sign in again to do this.',
     permissionDenied: 'You do not have the right to do this. Ask your administrator.',
     serverUnreachable: 'The server did not answer. Check your connection, then try again.',
   },

@@ -1,0 +1,3 @@
+export { exchangeAuthorizationCode } from './exchangeAuthorizationCode';
+export { signInPage } from './signInPage';
+export { startSignIn } from './startSignIn';
