@@ -3,5 +3,5 @@ import type { ReceiverDevices } from '@/services/receiver/receiverServices';
 
 /** `SimulatorPanel` is mounted above the site's screens while a site is open. */
 export function createDevReceiver(): { devices: ReceiverDevices; SimulatorPanel: ComponentType } {
-  return { devices: {}, SimulatorPanel: () => null };
+  return { devices: { transports: [] }, SimulatorPanel: () => null };
 }

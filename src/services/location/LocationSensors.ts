@@ -1,0 +1,17 @@
+export type LocationPermission = 'undetermined' | 'granted' | 'denied';
+
+/** The fields that expo-location and the browser's Geolocation API share. `accuracy` is in metres. */
+export interface PhoneLocation {
+  timestamp: number;
+  coords: { latitude: number; longitude: number; accuracy: number | null };
+}
+
+/** The phone's own GPS and compass. Each watch returns the function that stops it. */
+export interface LocationSensors {
+  getPermission(): Promise<LocationPermission>;
+  requestPermission(): Promise<LocationPermission>;
+  /** Reports about once per second while a position is available. */
+  watchLocation(listener: (location: PhoneLocation) => void): () => void;
+  /** Degrees clockwise from true north, or undefined while the compass has no reading. */
+  watchHeading(listener: (headingDegrees: number | undefined) => void): () => void;
+}
