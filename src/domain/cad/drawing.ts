@@ -71,6 +71,7 @@ export interface TextEntity extends EntityBase {
   type: 'text';
   x: number;
   y: number;
+  /** Lines are separated by `\n`. */
   text: string;
   height: number;
   angle: number;
@@ -98,6 +99,8 @@ export interface ReadResult {
   /** One per coordinate space: SXF has one for each partial drawing and one for the sheet, the rest have one. */
   drawings: Drawing[];
   isUnitDeclared: boolean;
+  /** The likely unit when none is reliably declared, such as DXF's $INSUNITS, often a template default. */
+  unitHint?: 'm' | 'mm';
   declaredZone?: number;
   /** `arbitrary` is 任意座標系. */
   declaredDatum?: 'jgd' | 'tokyo' | 'arbitrary';

@@ -14,7 +14,8 @@ export interface DrawingSize {
 /** A DXF block or an SXF figure: its own entities, and the definitions that it places by name. */
 export interface NestedDefinition {
   entities: readonly DrawingEntity[];
-  references: readonly { name: string; instanceCount?: number }[];
+  /** `attributes` are repeated with each instance. */
+  references: readonly { name: string; instanceCount?: number; attributes?: readonly unknown[] }[];
 }
 
 export function countVertices(entity: DrawingEntity): number {
@@ -35,7 +36,7 @@ export function checkDrawingSize({ entityCount, vertexCount }: DrawingSize): voi
 /**
  * Throws AppError when expanding `root` would recurse forever, nest deeper than MAX_NESTING_DEPTH or exceed the
  * size limits. It expands nothing and visits each definition once. Every placement counts as an entity, so that
- * nested empty definitions are bounded too. A name that `getDefinition` does not resolve is ignored.
+ * nested empty definitions are bounded too. A name that `getDefinition` does not resolve counts as empty.
  */
 export function checkNesting(
   root: NestedDefinition,
@@ -45,7 +46,7 @@ export function checkNesting(
   const expansions = new Map<string, Expansion>();
   const ancestorNames = new Set<string>();
 
-  function measureReference(name: string): Expansion | undefined {
+  function measureReference(name: string): Expansion {
     let expansion = expansions.get(name);
     if (ancestorNames.has(name)) throw new AppError('formats:cyclicNesting', { name });
     if (ancestorNames.size + (expansion?.depth ?? 0) >= MAX_NESTING_DEPTH) {
@@ -53,7 +54,7 @@ export function checkNesting(
     }
     if (expansion) return expansion;
     const definition = getDefinition(name);
-    if (!definition) return undefined;
+    if (!definition) return { entityCount: 0, vertexCount: 0, depth: 0 };
     ancestorNames.add(name);
     expansion = measureDefinition(definition);
     ancestorNames.delete(name);
@@ -65,10 +66,9 @@ export function checkNesting(
     const vertexCount = entities.reduce((sum, entity) => sum + countVertices(entity), 0);
     const total = { entityCount: entities.length, vertexCount, depth: 0 };
     checkDrawingSize(total);
-    for (const { name, instanceCount = 1 } of references) {
+    for (const { name, instanceCount = 1, attributes = [] } of references) {
       const expansion = measureReference(name);
-      if (!expansion) continue;
-      total.entityCount += instanceCount * (expansion.entityCount + 1);
+      total.entityCount += instanceCount * (expansion.entityCount + attributes.length + 1);
       total.vertexCount += instanceCount * expansion.vertexCount;
       total.depth = Math.max(total.depth, expansion.depth + 1);
       if (total.entityCount > MAX_ENTITY_COUNT || total.vertexCount > MAX_VERTEX_COUNT) {

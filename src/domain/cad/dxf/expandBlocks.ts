@@ -1,0 +1,112 @@
+import { scaleProgress, type Task } from '../../task';
+import {
+  composeTransforms,
+  createTransform,
+  transformEntity,
+  transformPosition,
+  type AffineTransform,
+} from '../affineTransform';
+import { visitInBatches } from '../batches';
+import type { DrawingEntity } from '../drawing';
+import { checkNesting } from '../limits';
+import type { DxfBlock, DxfDocument } from './dxfBlock';
+import { COLOR_BY_BLOCK, DEFAULT_LAYER, type EntityStyle } from './entityStyles';
+import type { BlockReference } from './parseInsert';
+
+/** Where and how one instance of a block is drawn. */
+interface Instance {
+  /** Absent for a model space that needs no unit conversion, whose entities are used without a copy. */
+  transform?: AffineTransform;
+  style: EntityStyle;
+}
+
+const IDENTITY = createTransform();
+
+/** Adds the model space to the document's builder, with every block reference replaced by its entities. */
+export function* expandBlocks(document: DxfDocument, metersPerUnit: number | undefined): Task<void> {
+  const { modelSpace, blocks, builder } = document;
+  checkNesting(modelSpace, (name) => blocks.get(name));
+  const scale = { eastScale: metersPerUnit, northScale: metersPerUnit, heightScale: metersPerUnit };
+  const root = {
+    transform: metersPerUnit ? createTransform(scale) : undefined,
+    style: { layer: DEFAULT_LAYER },
+  };
+
+  function resolveColor(color: number | undefined, { style }: Instance): number | undefined {
+    return color === COLOR_BY_BLOCK ? (style.color ?? document.layers.colors.get(style.layer)) : color;
+  }
+
+  function resolveLayer(layer: string, { style }: Instance): string {
+    return layer === DEFAULT_LAYER ? style.layer : layer;
+  }
+
+  function addEntity(source: DrawingEntity, instance: Instance): void {
+    const entity = instance.transform ? transformEntity(source, instance.transform) : source;
+    entity.layer = resolveLayer(entity.layer, instance);
+    entity.color = resolveColor(entity.color, instance);
+    builder.addEntity(entity);
+  }
+
+  /** Yields after each batch of entities. */
+  function* expandReference(reference: BlockReference, parent: Instance): Generator<unknown, void, void> {
+    const { name, pointName, columnCount, placement } = reference;
+    const block = blocks.get(name);
+    if (!block) {
+      builder.countSkipped('INSERT');
+      builder.diagnostics.add('formats:missingBlock', { name });
+      return;
+    }
+    const parentTransform = parent.transform ?? IDENTITY;
+    const style = {
+      layer: resolveLayer(reference.style.layer, parent),
+      color: resolveColor(reference.style.color, parent),
+    };
+    const entities = pointName === undefined ? block.entities : addNamedPoint(block, pointName);
+    const { x, y, h } = block.basePoint;
+    const fromBlock = composeTransforms(
+      createTransform(reference.scale),
+      createTransform({ x: -x, y: -y, h: -h }),
+    );
+    const firstPlacement = composeTransforms(placement, fromBlock);
+
+    for (let index = 0; index < reference.instanceCount; index += 1) {
+      const cell = {
+        x: Math.floor(index / columnCount) * reference.rowSpacing,
+        y: (index % columnCount) * reference.columnSpacing,
+        h: 0,
+      };
+      const cellTransform = composeTransforms(parentTransform, createCellShift(placement, cell));
+      const instance = { transform: composeTransforms(cellTransform, firstPlacement), style };
+      yield* visitInBatches(entities, (entity) => addEntity(entity, instance));
+      for (const attribute of reference.attributes) {
+        addEntity(attribute, { transform: cellTransform, style: parent.style });
+      }
+      for (const child of block.references) yield* expandReference(child, instance);
+      yield;
+    }
+  }
+
+  yield* scaleProgress(
+    visitInBatches(modelSpace.entities, (entity) => addEntity(entity, root)),
+    0,
+    0.5,
+  );
+  for (const [index, reference] of modelSpace.references.entries()) {
+    const expansion = expandReference(reference, root);
+    while (!expansion.next().done) yield 0.5 + index / modelSpace.references.length / 2;
+  }
+}
+
+/** The translation from the first cell of an array to `cell`, which is given along the array's own axes. */
+function createCellShift(placement: AffineTransform, cell: DxfBlock['basePoint']): AffineTransform {
+  const { x, y, h } = transformPosition(cell, placement);
+  return createTransform({ x: x - placement.x.offset, y: y - placement.y.offset, h: h - placement.h.offset });
+}
+
+/** The entities of a survey point's symbol, with exactly one point at its insertion point. */
+function addNamedPoint({ entities, basePoint }: DxfBlock, name: string): DrawingEntity[] {
+  const symbol = entities.filter(
+    (entity) => entity.type !== 'point' || entity.x !== basePoint.x || entity.y !== basePoint.y,
+  );
+  return [{ type: 'point', layer: DEFAULT_LAYER, ...basePoint, name }, ...symbol];
+}

@@ -1,0 +1,59 @@
+import { transformEntity, type AffineTransform } from '../affineTransform';
+import type { DrawingEntity } from '../drawing';
+import type { DxfScanner } from './dxfScanner';
+
+/** In DXF's right-handed axis order. */
+export type Vector = [east: number, north: number, up: number];
+
+const NORTH: Vector = [0, 1, 0];
+const UP: Vector = [0, 0, 1];
+/** From the "Arbitrary Axis Algorithm" of the DXF Reference. */
+const POLAR_THRESHOLD = 1 / 64;
+
+export function computeCrossProduct(left: Vector, right: Vector): Vector {
+  return [
+    left[1] * right[2] - left[2] * right[1],
+    left[2] * right[0] - left[0] * right[2],
+    left[0] * right[1] - left[1] * right[0],
+  ];
+}
+
+/** Returns undefined for a zero vector. */
+export function normalizeVector([east, north, up]: Vector): Vector | undefined {
+  const length = Math.hypot(east, north, up);
+  return length > 0 ? [east / length, north / length, up / length] : undefined;
+}
+
+/** The vector in groups `code`, `code` + 10 and `code` + 20. */
+export function readVector(scanner: DxfScanner, code: number): Vector {
+  return [scanner.getNumber(code), scanner.getNumber(code + 10), scanner.getNumber(code + 20)];
+}
+
+export function readExtrusion(scanner: DxfScanner): Vector {
+  return normalizeVector(readVector(scanner, 210)) ?? UP;
+}
+
+/** From the record's object coordinate system (OCS) to world coordinates; undefined when they are equal. */
+export function readObjectTransform(scanner: DxfScanner): AffineTransform | undefined {
+  if (!scanner.hasGroup(230)) return undefined;
+  const normal = readExtrusion(scanner);
+  if (normal[2] === 1) return undefined;
+  const isPolar = Math.abs(normal[0]) < POLAR_THRESHOLD && Math.abs(normal[1]) < POLAR_THRESHOLD;
+  const firstAxis = normalizeVector(computeCrossProduct(isPolar ? NORTH : UP, normal));
+  if (!firstAxis) return undefined;
+  const secondAxis = computeCrossProduct(normal, firstAxis);
+  const [y, x, h] = normal.map((value, axis) => ({
+    x: secondAxis[axis],
+    y: firstAxis[axis],
+    h: value,
+    offset: 0,
+  }));
+  return { x, y, h };
+}
+
+export function convertToWorld(
+  entity: DrawingEntity | undefined,
+  objectTransform: AffineTransform | undefined,
+): DrawingEntity | undefined {
+  return entity && objectTransform ? transformEntity(entity, objectTransform) : entity;
+}

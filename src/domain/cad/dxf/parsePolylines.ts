@@ -1,0 +1,83 @@
+import type { PolylineEntity } from '../drawing';
+import { PolylineFlag, VertexFlag } from './dxfFlags';
+import type { EntityParser, EntityStyle } from './entityStyles';
+import { convertToWorld, readObjectTransform } from './objectCoordinates';
+import { parsePolyfaceMesh, parsePolygonMesh } from './parseSurfaces';
+
+/** A last vertex that repeats the first is removed and closes the line. Returns undefined below two vertices. */
+export function createPolyline(
+  { layer, color }: EntityStyle,
+  vertices: number[],
+  isClosed: boolean,
+  sparseBulges?: number[],
+): PolylineEntity | undefined {
+  const last = vertices.length - 3;
+  if (last < 3) return undefined;
+  const repeatsFirstVertex =
+    last >= (sparseBulges ? 6 : 9) &&
+    vertices[0] === vertices[last] &&
+    vertices[1] === vertices[last + 1] &&
+    vertices[2] === vertices[last + 2];
+  const polyline: PolylineEntity = {
+    type: 'polyline',
+    layer,
+    color,
+    // The copy also releases the spare capacity of an array that grew by push.
+    vertices: vertices.slice(0, repeatsFirstVertex ? last : vertices.length),
+    isClosed: isClosed || repeatsFirstVertex,
+  };
+  if (sparseBulges) {
+    polyline.bulges = Array.from(
+      { length: polyline.vertices.length / 3 },
+      (_, index) => sparseBulges[index] ?? 0,
+    );
+  }
+  return polyline;
+}
+
+export const parseLine: EntityParser = (scanner, { layer, color }) => {
+  const vertices = [
+    scanner.getNumber(20),
+    scanner.getNumber(10),
+    scanner.getNumber(30),
+    scanner.getNumber(21),
+    scanner.getNumber(11),
+    scanner.getNumber(31),
+  ];
+  return { type: 'polyline', layer, color, vertices, isClosed: false };
+};
+
+export const parseLightweightPolyline: EntityParser = (scanner, style) => {
+  const elevation = scanner.getNumber(38);
+  const vertices: number[] = [];
+  let bulges: number[] | undefined;
+  for (let index = 0; index < scanner.groupCount; index += 1) {
+    const code = scanner.codes[index];
+    if (code === 10) vertices.push(NaN, scanner.getNumberAt(index), elevation);
+    if (vertices.length === 0) continue;
+    if (code === 20) vertices[vertices.length - 3] = scanner.getNumberAt(index);
+    const bulge = code === 42 ? scanner.getNumberAt(index) : 0;
+    if (bulge !== 0) (bulges ??= [])[vertices.length / 3 - 1] = bulge;
+  }
+  const polyline = createPolyline(style, vertices, scanner.hasFlag(PolylineFlag.Closed), bulges);
+  return convertToWorld(polyline, readObjectTransform(scanner));
+};
+
+/** Also consumes the VERTEX records that follow. */
+export const parsePolyline: EntityParser = (scanner, style) => {
+  if (scanner.hasFlag(PolylineFlag.PolyfaceMesh)) return parsePolyfaceMesh(scanner, style);
+  if (scanner.hasFlag(PolylineFlag.PolygonMesh)) return parsePolygonMesh(scanner, style);
+  const isClosed = scanner.hasFlag(PolylineFlag.Closed);
+  const isSpatial = scanner.hasFlag(PolylineFlag.Spatial);
+  const objectTransform = isSpatial ? undefined : readObjectTransform(scanner);
+  const elevation = isSpatial ? 0 : scanner.getNumber(30);
+  const vertices: number[] = [];
+  let bulges: number[] | undefined;
+  while (scanner.readRecordOfType('VERTEX')) {
+    if (scanner.hasFlag(VertexFlag.SplineFrame)) continue;
+    const bulge = isSpatial ? 0 : scanner.getNumber(42);
+    if (bulge !== 0) (bulges ??= [])[vertices.length / 3] = bulge;
+    vertices.push(scanner.getNumber(20), scanner.getNumber(10), elevation || scanner.getNumber(30));
+  }
+  return convertToWorld(createPolyline(style, vertices, isClosed, bulges), objectTransform);
+};
