@@ -1,3 +1,12 @@
 import type { AppModule } from '@/components/modules/AppModule';
+import { SyncStatusScreen } from '../screens/SyncStatusScreen';
 
-export const syncModule: AppModule = {};
+declare module '@/hooks/navigation/routeParams' {
+  interface RootRouteParams {
+    SyncStatus: undefined;
+  }
+}
+
+export const syncModule: AppModule = {
+  rootScreens: [{ name: 'SyncStatus', path: 'sync', component: SyncStatusScreen }],
+};

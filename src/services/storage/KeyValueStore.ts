@@ -3,6 +3,7 @@ export interface KeyValueStore {
   listKeys(prefix: string): Promise<string[]>;
   /** One value per key, in the same order; undefined for a missing key. */
   getMany(keys: string[]): Promise<(string | undefined)[]>;
+  /** Writes all entries or none. */
   setMany(entries: [key: string, value: string][]): Promise<void>;
   removeMany(keys: string[]): Promise<void>;
 }

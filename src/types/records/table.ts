@@ -16,7 +16,7 @@ export interface RecordEnvelope extends RecordScope {
   owner_id: string;
   updated_by: string;
   updated_at: number;
-  /** 0 until the server has stored the record. */
+  /** The scope's `sequence_number` at the record's last write; 0 until the server has stored the record. */
   revision: number;
 }
 

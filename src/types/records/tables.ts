@@ -34,6 +34,8 @@ export const TABLES = {
 } as const;
 
 export type TableName = keyof typeof TABLES;
+export const TABLE_NAMES = Object.keys(TABLES) as TableName[];
+
 export type RecordFields<Table extends TableName> = z.infer<(typeof TABLES)[Table]['fields']>;
 export type StoredRecord<Table extends TableName = TableName> = RecordFields<Table> & RecordEnvelope;
 

@@ -1,0 +1,54 @@
+import { lruMemoize } from '@reduxjs/toolkit';
+import { useCallback, useMemo, useSyncExternalStore } from 'react';
+import { listSiteScopes } from '@/domain/records/scopes';
+import { listVisibleRecords } from '@/services/sync/visibleRecords';
+import type { ProgressCell } from '@/types/records/progressCell';
+import type { WorkProcess } from '@/types/records/workProcess';
+import { useDirectory } from '../directory/useDirectory';
+import { useMemberSession, useObservableValue } from '../sync/useMemberSession';
+import { useAsyncValue } from '../useAsyncValue';
+
+export interface SiteOverview {
+  /** The common processes and those of the member's sections. */
+  processes: readonly WorkProcess[];
+  progressCells: readonly ProgressCell[];
+  /** The latest write to any record that the member may see. */
+  lastActivityAt: number | undefined;
+}
+
+const OVERVIEW_TABLES = ['processes', 'progress_cells'] as const;
+
+/** By site id, for all of the member's sites: cached, and current while mounted. It loads no points. */
+export function useSiteOverviews(): ReadonlyMap<string, SiteOverview> {
+  const session = useMemberSession();
+  const { records } = session.replica;
+  const { roles } = useDirectory();
+  const activityTimes = useObservableValue(session.activityTimes);
+  const scopes = useMemo(() => Object.keys(roles.sites).flatMap((id) => listSiteScopes(roles, id)), [roles]);
+  useAsyncValue(
+    useCallback(
+      (signal) => session.watchScopes(scopes, { signal, tables: OVERVIEW_TABLES }),
+      [session, scopes],
+    ),
+  );
+
+  const buildOverviews = useMemo(() => {
+    function buildOverview(siteId: string): SiteOverview {
+      const siteScopes = listSiteScopes(roles, siteId);
+      return {
+        processes: siteScopes.flatMap((scope) => listVisibleRecords(records, 'processes', scope)),
+        progressCells: siteScopes.flatMap((scope) => listVisibleRecords(records, 'progress_cells', scope)),
+        lastActivityAt: activityTimes.get(siteId),
+      };
+    }
+    return lruMemoize(
+      (..._lists: unknown[]) => new Map(Object.keys(roles.sites).map((id) => [id, buildOverview(id)])),
+    );
+  }, [records, roles, activityTimes]);
+
+  return useSyncExternalStore(records.subscribe, () =>
+    buildOverviews(
+      ...scopes.flatMap((scope) => OVERVIEW_TABLES.map((table) => records.listRecords(table, scope))),
+    ),
+  );
+}

@@ -1,0 +1,1 @@
+export { createSingleTabCoordinator as createTabCoordinator } from './TabCoordinator';

@@ -1,0 +1,153 @@
+import type { LocalRecords } from '@/domain/records/prepareSave';
+import type { Author } from '@/domain/records/recordFields';
+import { getScopeKey, parseScopeKey } from '@/domain/records/scopes';
+import { planCompaction, type Segment, splitSegment } from '@/domain/records/segments';
+import type { RecordScope } from '@/types/records/table';
+import type { TableName } from '@/types/records/tables';
+import type { PendingChange, SyncedRecord } from '@/types/sync';
+import type { JsonStore } from '../storage/memberStorage';
+import { ChangeEmitter } from './ObservableValue';
+import { TableView } from './TableView';
+
+export interface TableAddress {
+  table: TableName;
+  scope: RecordScope;
+}
+
+function getTableKey({ table, scope }: TableAddress): string {
+  return `${getScopeKey(scope)}/${table}`;
+}
+
+/** One member's replicated records. On disk, each table of each scope is an append-only set of segments. */
+export class RecordCache extends ChangeEmitter implements LocalRecords {
+  private readonly views = new Map<string, TableView>();
+  /** By table key. `segmentKeys` are the stored segments that the table's view already contains. */
+  private readonly loadedTables = new Map<string, TableAddress & { segmentKeys: Set<string> }>();
+  private queue: readonly PendingChange[] = [];
+
+  constructor(
+    private readonly author: Author,
+    private readonly store: JsonStore<Segment>,
+    private readonly createId: () => string,
+  ) {
+    super();
+  }
+
+  getRecord(table: TableName, scope: RecordScope, id: string): SyncedRecord | undefined {
+    return this.getView({ table, scope }).getRecord(id);
+  }
+
+  listRecords(table: TableName, scope: RecordScope): readonly SyncedRecord[] {
+    return this.getView({ table, scope }).listRecords();
+  }
+
+  getPendingChange(table: TableName, scope: RecordScope, id: string): PendingChange | undefined {
+    return this.getView({ table, scope }).getPendingChange(id);
+  }
+
+  getCursor(address: TableAddress): number {
+    return this.getView(address).cursor;
+  }
+
+  hasData(address: TableAddress): boolean {
+    return this.getCursor(address) > 0 || this.getView(address).listRecords().length > 0;
+  }
+
+  /** Changes leave the queue at its head and join it at its tail. */
+  applyQueue(queue: readonly PendingChange[]): void {
+    const previous = this.queue;
+    this.queue = queue;
+    const isAppend = previous.length === 0 || queue[previous.length - 1] === previous.at(-1);
+    const remaining = new Set(isAppend ? [] : queue);
+    const removed = isAppend ? [] : previous.filter((change) => !remaining.delete(change));
+    const added = isAppend ? queue.slice(previous.length) : [...remaining];
+    removed.forEach((change) => this.getView(change).removePendingChange(change));
+    added.forEach((change) => this.getView(change).addPendingChange(change));
+    this.emitChange();
+  }
+
+  async loadTables(addresses: TableAddress[]): Promise<void> {
+    await this.readSegments(addresses.filter((address) => !this.loadedTables.has(getTableKey(address))));
+  }
+
+  /** Loads these tables and frees the memory of all others. */
+  async retainTables(addresses: TableAddress[]): Promise<void> {
+    const retained = new Map(addresses.map((address) => [getTableKey(address), address]));
+    this.unloadTables((address) => !retained.has(getTableKey(address)));
+    await this.loadTables([...retained.values()]);
+  }
+
+  /** Takes in the segments that other tabs stored. */
+  async reloadTables(): Promise<void> {
+    await this.readSegments([...this.loadedTables.values()]);
+  }
+
+  /** Never rejects: a segment that could not be stored leaves a gap, which the next run fetches again. */
+  async addSegments(additions: (TableAddress & { segment: Segment })[]): Promise<void> {
+    const entries = additions.map((addition) => this.buildEntries(addition, addition.segment));
+    await this.store.writeEntries(entries.flat()).catch(() => undefined);
+    additions.forEach((addition, index) => {
+      if (this.loadedTables.has(getTableKey(addition))) this.mergeEntries(addition, entries[index]);
+    });
+    this.emitChange();
+  }
+
+  async purgeScopes(isPurged: (scope: RecordScope) => boolean): Promise<void> {
+    this.unloadTables(({ scope }) => isPurged(scope));
+    await this.store.removeMatchingKeys((key) => isPurged(parseScopeKey(key)));
+  }
+
+  private unloadTables(isUnloaded: (address: TableAddress) => boolean): void {
+    for (const address of [...this.loadedTables.values()].filter(isUnloaded)) {
+      this.getView(address).clearVersions();
+      this.loadedTables.delete(getTableKey(address));
+    }
+    this.emitChange();
+  }
+
+  private getView(address: TableAddress): TableView {
+    const tableKey = getTableKey(address);
+    let view = this.views.get(tableKey);
+    if (!view) this.views.set(tableKey, (view = new TableView(this.author)));
+    return view;
+  }
+
+  private buildEntries(address: TableAddress, segment: Segment): [string, Segment][] {
+    return splitSegment(segment).map((part) => [`${getTableKey(address)}/${this.createId()}`, part]);
+  }
+
+  private mergeEntries({ table, scope }: TableAddress, entries: [string, Segment][]): void {
+    const tableKey = getTableKey({ table, scope });
+    const loadedTable = this.loadedTables.get(tableKey) ?? { table, scope, segmentKeys: new Set() };
+    this.loadedTables.set(tableKey, loadedTable);
+    entries.forEach(([key]) => loadedTable.segmentKeys.add(key));
+    const segments = entries.map(([, segment]) => segment).sort((left, right) => left.to - right.to);
+    this.getView(loadedTable).mergeSegments(segments);
+  }
+
+  private async readSegments(addresses: TableAddress[]): Promise<void> {
+    if (addresses.length === 0) return;
+    const storedKeys = await this.store.listKeys();
+    const readTable = async (address: TableAddress): Promise<void> => {
+      const tableKey = getTableKey(address);
+      const knownKeys = this.loadedTables.get(tableKey)?.segmentKeys;
+      const keys = storedKeys.filter((key) => key.startsWith(`${tableKey}/`) && !knownKeys?.has(key));
+      const entries = await this.store.readEntries(keys);
+      this.mergeEntries(address, entries);
+      // A failed compaction leaves the original segments in place.
+      if (!knownKeys) await this.compactSegments(address, entries).catch(() => undefined);
+    };
+    await Promise.all(addresses.map(readTable));
+    this.emitChange();
+  }
+
+  private async compactSegments(address: TableAddress, entries: [string, Segment][]): Promise<void> {
+    const segments = entries.map(([key, segment]) => ({ ...segment, key }));
+    const plan = planCompaction(segments, this.getView(address).versionCount);
+    if (!plan) return;
+    const mergedEntries = this.buildEntries(address, plan.merged);
+    await this.store.writeEntries(mergedEntries);
+    this.mergeEntries(address, mergedEntries);
+    await this.store.removeKeys(plan.obsolete.map(({ key }) => key));
+  }
+}

@@ -1,0 +1,28 @@
+import type { RecordScope } from '@/types/records/table';
+import type { TableName } from '@/types/records/tables';
+import type { ChangeResult, Changeset, RecordVersion, SequenceCounter, SyncedRecord } from '@/types/sync';
+
+/** One member's requests to the server. A rejection is transient: the caller keeps its state and retries. */
+export interface SyncBackend {
+  /** Creates the changeset unless `changesetId` exists, and resolves to the results of the stored one. */
+  submitChangeset(changesetId: string, changeset: Changeset): Promise<ChangeResult[]>;
+  /** In ascending order of revision. */
+  fetchRecords(
+    table: TableName,
+    scope: RecordScope,
+    afterRevision: number,
+    pageSize: number,
+  ): Promise<SyncedRecord[]>;
+  fetchTombstones(table: TableName, scope: RecordScope, afterRevision: number): Promise<RecordVersion[]>;
+  /** Base64; undefined if the chunk does not exist. */
+  fetchChunk(scope: RecordScope, chunkId: string): Promise<string | undefined>;
+}
+
+export interface LiveSyncBackend extends SyncBackend {
+  /** Reports the counter on each change and each reconnect; undefined for an empty scope. An error ends it. */
+  watchCounter(
+    scope: RecordScope,
+    onCounter: (counter: SequenceCounter | undefined) => void,
+    onError: (error: unknown) => void,
+  ): () => void;
+}

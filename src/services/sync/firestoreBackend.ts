@@ -1,0 +1,127 @@
+import {
+  collection,
+  doc,
+  type DocumentData,
+  type DocumentReference,
+  type FirestoreError,
+  getDocFromServer,
+  getDocsFromServer,
+  limit,
+  onSnapshot,
+  orderBy,
+  query,
+  type QueryConstraint,
+  runTransaction,
+  serverTimestamp,
+  where,
+} from 'firebase/firestore';
+import type { Author } from '@/domain/records/recordFields';
+import { getScopePath } from '@/domain/records/scopes';
+import type { RecordScope } from '@/types/records/table';
+import type { ChangeResult, Changeset, SequenceCounter, SyncedRecord } from '@/types/sync';
+import { callFunction } from '../firebase/callFunction';
+import type { FirebaseConnection } from '../firebase/firebaseConnection';
+import type { LiveSyncBackend } from './SyncBackend';
+
+/** A changeset without results after this long is taken as missed by its trigger. */
+const STALL_TIMEOUT_MS = 15_000;
+
+function isPermissionDenied(error: unknown): boolean {
+  return (error as Partial<FirestoreError>).code === 'permission-denied';
+}
+
+/** Unlike `setDoc`, a transaction fails when offline instead of committing later. Resolves to stored results. */
+function createChangeset(reference: DocumentReference, changeset: Changeset): Promise<string | undefined> {
+  return runTransaction(
+    reference.firestore,
+    async (transaction) => {
+      const snapshot = await transaction.get(reference);
+      if (!snapshot.exists()) transaction.set(reference, { ...changeset, received_at: serverTimestamp() });
+      return snapshot.get('results');
+    },
+    { maxAttempts: 1 },
+  );
+}
+
+function waitForResults(reference: DocumentReference, reprocess: () => Promise<string>): Promise<string> {
+  let stopWaiting: () => void;
+  return new Promise<string>((resolve, reject) => {
+    const unsubscribe = onSnapshot(
+      reference,
+      (snapshot) => snapshot.get('results') && resolve(snapshot.get('results')),
+      reject,
+    );
+    const timer = setTimeout(() => reprocess().then(resolve, reject), STALL_TIMEOUT_MS);
+    stopWaiting = () => {
+      unsubscribe();
+      clearTimeout(timer);
+    };
+  }).finally(() => stopWaiting());
+}
+
+export function createFirestoreBackend(firebase: FirebaseConnection, author: Author): LiveSyncBackend {
+  const { firestore, auth } = firebase;
+  const getReference = (scope: RecordScope, path: string): DocumentReference =>
+    doc(firestore, getScopePath(author.org_id, scope), path);
+
+  async function fetchAfterRevision(
+    scope: RecordScope,
+    collectionName: string,
+    revision: number,
+    constraint: QueryConstraint,
+  ): Promise<DocumentData[]> {
+    const source = collection(firestore, getScopePath(author.org_id, scope), collectionName);
+    const changed = query(source, where('revision', '>', revision), orderBy('revision'), constraint);
+    return (await getDocsFromServer(changed)).docs.map((snapshot) => snapshot.data());
+  }
+
+  return {
+    async submitChangeset(changesetId, changeset) {
+      const reference = getReference(changeset, `changesets/${changesetId}`);
+      const user = auth.currentUser;
+      if (user?.uid !== author.id) throw new Error(`Member ${author.id} is not signed in`);
+      let results: string | undefined;
+      try {
+        // A create is also denied when a delayed earlier attempt commits first; the second attempt then finds it.
+        results = await createChangeset(reference, changeset).catch((error: unknown) =>
+          isPermissionDenied(error) ? createChangeset(reference, changeset) : Promise.reject(error),
+        );
+      } catch (error) {
+        // A signed-out request is denied too, and is no refusal.
+        if (!isPermissionDenied(error) || auth.currentUser !== user) throw error;
+        const reason = { code: 'sync:roleRequired', parameters: {} } as const;
+        return [{ status: 'refused', change_id: changesetId, reason }];
+      }
+      const request = {
+        site_id: changeset.site_id,
+        section_id: changeset.section_id,
+        changeset_id: changesetId,
+      };
+      results ??= await waitForResults(reference, () =>
+        callFunction(firebase, 'reprocessChangeset', request),
+      );
+      return JSON.parse(results) as ChangeResult[];
+    },
+    fetchRecords: async (table, scope, afterRevision, pageSize) =>
+      (await fetchAfterRevision(scope, table, afterRevision, limit(pageSize))) as SyncedRecord[],
+    async fetchTombstones(table, scope, afterRevision) {
+      const tombstones = await fetchAfterRevision(
+        scope,
+        'tombstones',
+        afterRevision,
+        where('table', '==', table),
+      );
+      return tombstones.map(({ id, revision }) => ({ id, revision }));
+    },
+    fetchChunk: async (scope, chunkId) =>
+      (await getDocFromServer(getReference(scope, `chunks/${chunkId}`))).get('data'),
+    watchCounter: (scope, onCounter, onError) =>
+      onSnapshot(
+        getReference(scope, 'counters/sequence'),
+        { includeMetadataChanges: true },
+        (snapshot) =>
+          snapshot.metadata.fromCache || onCounter(snapshot.data() as SequenceCounter | undefined),
+        onError,
+      ),
+  };
+}
