@@ -1,1 +1,30 @@
-export const sheets = {};
+export const sheets = {
+  title: '帳票',
+  menuDescription: '座標一覧表、求積表、復元計算書などを PDF・CSV で出力',
+  kind: '帳票の種類',
+  kinds: {
+    coordinates: '座標一覧表',
+    area: '求積表',
+    restoration: '復元計算書',
+    observations: '観測記録',
+    staking: '杭打ち記録',
+  },
+  subject: '対象',
+  allPoints: 'すべての点（{{total}} 点）',
+  pointsOfKind: '{{kind}}（{{total}} 点）',
+  cornersOfLot: '{{name}} の筆界点',
+  subdivisionOfLot: '{{name}} の分筆後（{{total}} 筆）',
+  emptyTitle: '出力する内容がまだありません',
+  emptyMessages: {
+    coordinates: '点を観測するか、取り込んでください。',
+    area: '「筆・分筆」で筆を追加してください。',
+    restoration: '「境界復元」で計算を保存してください。',
+    observations: 'GNSS で点を観測してください。',
+    staking: '杭打ちで「設置完了」を記録してください。',
+  },
+  preview: 'プレビュー',
+  previewTruncated: 'プレビューは各表の先頭 {{limit}} 行です。PDF と CSV にはすべての行が入ります。',
+  formatHint: 'A4 縦。座標系・測地系・ジオイドモデルを各ページに記載します。',
+  print: 'PDF・印刷',
+  exportCsv: 'CSV を出力',
+};

@@ -1,5 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { StakeDesign } from '@/types/records/surveyPoint';
+import { mapSlice } from '../map/mapSlice';
+
+export const STAKEOUT_TOOL_ID = 'stakeout';
 
 export interface StakeoutSession {
   sectionId: string;
@@ -11,6 +14,7 @@ export interface StakeoutSession {
 
 const initialState: { session?: StakeoutSession } = {};
 
+/** A session ends when the map leaves the stakeout tool. */
 export const stakeoutSlice = createSlice({
   name: 'stakeout',
   initialState,
@@ -19,6 +23,11 @@ export const stakeoutSlice = createSlice({
     selectTarget: ({ session }, { payload }: PayloadAction<number>) => {
       if (session) session.activeIndex = payload;
     },
-    endSession: () => initialState,
   },
+  extraReducers: (builder) =>
+    builder
+      .addCase(mapSlice.actions.setActiveTool, (state, { payload }) =>
+        payload === STAKEOUT_TOOL_ID ? state : initialState,
+      )
+      .addCase(mapSlice.actions.resetMap, () => initialState),
 });

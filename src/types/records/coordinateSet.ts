@@ -3,6 +3,7 @@ import { idSchema, namedPositionSchema, nameSchema } from '../primitives';
 import type { RecordEnvelope, TableDefinition } from './table';
 
 export const MAX_COORDINATE_SET_SIZE = 2_000;
+export const MAX_RING_COUNT = 500;
 
 /** Recorded coordinates of an old plan, in the plan's own system. They stay off the map. */
 const coordinateSetFieldsSchema = z.object({
@@ -12,7 +13,7 @@ const coordinateSetFieldsSchema = z.object({
   /** Closed outlines, as indexes into `points`. */
   rings: z
     .array(z.object({ name: nameSchema, point_indexes: z.array(z.int().nonnegative()).min(3) }))
-    .max(500),
+    .max(MAX_RING_COUNT),
   import_id: idSchema.optional(),
 });
 

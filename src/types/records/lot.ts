@@ -1,5 +1,7 @@
 import { z } from 'zod';
-import { nameSchema } from '../primitives';
+import { idSchema, nameSchema } from '../primitives';
+
+export const areaSchema = z.number().positive().max(1e9);
 
 /** The register's entry for a polygon that is a lot (筆). */
 export const lotSchema = z.object({
@@ -8,7 +10,13 @@ export const lotSchema = z.object({
   /** 地目, as the register spells it, for example 宅地. */
   land_category: nameSchema.optional(),
   /** 公簿地積 in m². */
-  registered_area: z.number().positive().optional(),
+  registered_area: areaSchema.optional(),
+  /** Side lengths in metres from an old plan or a tape, which the sides between those points are checked against. */
+  recorded_sides: z
+    .array(z.object({ from_id: idSchema, to_id: idSchema, length: z.number().positive() }))
+    .optional(),
+  /** The feature that this lot was split from. */
+  parent_id: idSchema.optional(),
 });
 export type Lot = z.infer<typeof lotSchema>;
 

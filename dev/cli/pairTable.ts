@@ -1,0 +1,59 @@
+import { AppError } from '@/domain/AppError';
+import { readPositionCells } from '@/domain/cad/csv/coordinateTable';
+import { abbreviateValue, parseDelimitedTable } from '@/domain/cad/csv/delimitedTable';
+import type { RestorationInput } from '@/domain/restoration/solveRestoration';
+import { normalizeForSearch } from '@/domain/text/search';
+
+const COLUMN_NAMES = ['name', 'recorded_x', 'recorded_y', 'measured_x', 'measured_y'];
+const SUMMARY_LABEL = /^(合計|計|(grand |sub)?totals?|sum):?$/i;
+
+function normalizeHeader(cell: string): string {
+  return normalizeForSearch(cell)
+    .replace(/\s*[([]m[)\]]$/, '')
+    .replace(/[\s_-]*([xy])$/, '_$1');
+}
+
+/** Reads `name,recorded_x,recorded_y,measured_x,measured_y` in any column order. No measured value means lost. */
+export function readPairTable(text: string): Pick<RestorationInput, 'plan' | 'pairs'> {
+  const { rows } = parseDelimitedTable(text);
+  const isHeader = (cells: string[]): boolean =>
+    COLUMN_NAMES.every((name) => cells.map(normalizeHeader).includes(name));
+  const headerIndex = rows.findIndex(({ cells }) => isHeader(cells));
+  if (headerIndex === -1)
+    throw new AppError('restoration:missingColumns', { columns: COLUMN_NAMES.join(',') });
+  const header = rows[headerIndex].cells.map(normalizeHeader);
+  const [nameColumn, ...coordinateColumns] = COLUMN_NAMES.map((name) => header.indexOf(name));
+  const [recordedX, recordedY, measuredX, measuredY] = coordinateColumns;
+
+  const input: ReturnType<typeof readPairTable> = { plan: { points: [], rings: [] }, pairs: [] };
+  const names = new Set<string>();
+  for (const row of rows.slice(headerIndex + 1)) {
+    const { cells, lineNumber: line } = row;
+    const name = cells[nameColumn];
+    if (
+      coordinateColumns.every((column) => !cells[column]) ||
+      SUMMARY_LABEL.test(cells[0]) ||
+      isHeader(cells)
+    )
+      continue;
+    if (cells.length > header.length)
+      throw new AppError('tables:extraCells', { line, value: abbreviateValue(cells.join(',')) });
+    if (!name) throw new AppError('restoration:missingName', { line });
+    if (names.has(name)) throw new AppError('restoration:duplicateName', { name, line });
+    names.add(name);
+
+    const recorded = readPositionCells(row, { x: recordedX, y: recordedY });
+    input.plan.points.push({ name, ...recorded });
+    if (!cells[measuredX] && !cells[measuredY]) continue;
+    const measured = readPositionCells(row, { x: measuredX, y: measuredY });
+    input.pairs.push({
+      recorded_id: name,
+      measured_id: name,
+      measured_name: name,
+      recorded,
+      measured,
+      is_included: true,
+    });
+  }
+  return input;
+}

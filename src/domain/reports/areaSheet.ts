@@ -1,0 +1,109 @@
+import { formatLegalArea } from '../parcel/area';
+import type { LotSurvey } from '../parcel/lot';
+import { formatLotNumber } from '../parcel/lotNumbers';
+import { formatAccuracyClass, formatTolerance } from '../parcel/tolerances';
+import { buildLotSketch } from '../sketch/sketches';
+import { formatMeters, formatSigned, toMillimeters } from '../text/numbers';
+import { formatFitWarning, formatJudgement, type Sheet, type SheetBlock, type SheetTable } from './sheet';
+
+/** Formats `value` × 10^−`decimalCount` without passing through floating point. */
+function formatScaledInteger(value: bigint, decimalCount: number): string {
+  const digits = String(value < 0 ? -value : value).padStart(decimalCount + 1, '0');
+  return `${value < 0 ? '-' : ''}${digits.slice(0, -decimalCount)}.${digits.slice(-decimalCount)}`;
+}
+
+/** 座標法: 倍面積 = |Σ Xn (Yn+1 − Yn−1)|. Each term is exact, so the printed column adds up to the printed sum. */
+function buildAreaTable({ feature: { lot }, corners, sides, area }: LotSurvey): SheetTable {
+  let sum = BigInt(0);
+  const rows = corners.map(({ name, x, y }, index) => {
+    const previous = corners[(index + corners.length - 1) % corners.length];
+    const differenceMm = toMillimeters(sides[index].to.y) - toMillimeters(previous.y);
+    const term = BigInt(toMillimeters(x)) * BigInt(differenceMm);
+    sum += term;
+    return [
+      name,
+      ...[x, y, sides[index].length, differenceMm / 1000].map(formatMeters),
+      formatScaledInteger(term, 6),
+    ];
+  });
+  const doubleArea = sum < 0 ? -sum : sum;
+  return {
+    type: 'table',
+    title: `地番 ${formatLotNumber(lot.lot_number)}${lot.land_category ? `　地目 ${lot.land_category}` : ''}`,
+    columns: [
+      { title: '点名', kind: 'name' },
+      ...['Xn', 'Yn', '次点への辺長', 'Yn+1 − Yn−1', 'Xn・(Yn+1 − Yn−1)'].map((title) => ({ title })),
+    ],
+    rows,
+    totals: [
+      ['倍面積', formatScaledInteger(doubleArea, 6)],
+      ['面積', formatScaledInteger(doubleArea * BigInt(5), 7)],
+      ['地積', formatLegalArea(area, lot.land_category)],
+    ],
+  };
+}
+
+function buildCheckBlocks({
+  feature: { lot },
+  area,
+  areaCheck,
+  sides,
+  accuracyClass,
+}: LotSurvey): SheetBlock[] {
+  const rows = sides.flatMap(({ from, to, length, recordedLength, check }) => {
+    if (check === undefined) return [];
+    const values = [formatMeters(recordedLength), formatMeters(length), formatSigned(check.difference, 3)];
+    return [
+      [
+        `辺長 ${from.name}－${to.name}`,
+        ...values,
+        formatTolerance(check.tolerance, 3),
+        formatJudgement(check.isWithinTolerance),
+      ],
+    ];
+  });
+  if (areaCheck && lot.registered_area !== undefined) {
+    const values = [
+      lot.registered_area.toFixed(2),
+      formatLegalArea(area, lot.land_category),
+      formatSigned(areaCheck.difference, 2),
+    ];
+    rows.unshift([
+      '地積',
+      ...values,
+      formatTolerance(areaCheck.tolerance, 2),
+      formatJudgement(areaCheck.isWithinTolerance),
+    ]);
+  }
+  if (rows.length === 0) return [];
+  return [
+    {
+      type: 'table',
+      title: `${formatLotNumber(lot.lot_number)} の公差の点検（精度区分 ${formatAccuracyClass(accuracyClass)}、国土調査法施行令 別表第四）`,
+      columns: [
+        { title: '項目', kind: 'name' },
+        ...['公簿・図面値', '計算値', '差', '公差'].map((title) => ({ title })),
+        { title: '判定', kind: 'text' },
+      ],
+      rows,
+    },
+  ];
+}
+
+/** 求積表 of one or more lots, with one figure of them all. */
+export function buildAreaSheet(surveys: readonly LotSurvey[]): Sheet {
+  return {
+    title: '求積表',
+    warning: formatFitWarning(surveys.flatMap(({ corners }) => corners)),
+    blocks: [
+      { type: 'figure', sketch: buildLotSketch(surveys) },
+      ...surveys.flatMap((survey) => [buildAreaTable(survey), ...buildCheckBlocks(survey)]),
+      {
+        type: 'notes',
+        lines: [
+          '単位は m、m²。ミリメートルに丸めた座標による座標法。地積は不動産登記規則第100条の位未満を切り捨て。',
+        ],
+      },
+    ],
+  };
+}

@@ -1,0 +1,73 @@
+import type { FitStatus, MarkerType, PointFix, PointKind, SurveyPoint } from '@/types/records/surveyPoint';
+import { getPointFitStatus } from '../parcel/lot';
+import type { Sketch } from '../sketch/sketch';
+import type { ReportField } from './reportPage';
+
+export interface SheetColumn {
+  title: string;
+  /** A `name` stays text in a spreadsheet even when it looks like a date or number. Default: number. */
+  kind?: 'name' | 'text' | 'number';
+}
+
+export interface SheetTable {
+  type: 'table';
+  title?: string;
+  columns: SheetColumn[];
+  rows: string[][];
+  /** Below the rows, with each value in the last column. */
+  totals?: ReportField[];
+}
+
+export type SheetBlock =
+  | SheetTable
+  | { type: 'fields'; title?: string; rows: ReportField[][] }
+  | { type: 'notes'; title?: string; lines: string[] }
+  | { type: 'figure'; title?: string; sketch: Sketch; legend?: string };
+
+/** The content of one sheet, which is rendered as a page, as CSV and as the preview. */
+export interface Sheet {
+  title: string;
+  /** Present when the sheet shows coordinates from a restoration that did not pass. */
+  warning?: string;
+  blocks: SheetBlock[];
+}
+
+/** The app's Japanese names for the values of a point's fields. */
+export interface PointLabels {
+  kinds: Record<PointKind, string>;
+  fixes: Record<PointFix, string>;
+  markerTypes: Record<MarkerType, string>;
+}
+
+export const FIT_STATUS_LABELS: Record<FitStatus, string> = {
+  passed: '合格',
+  unverified: '未検証',
+  failed: '不合格',
+};
+
+export function formatJudgement(isWithinTolerance: boolean): string {
+  return isWithinTolerance ? '範囲内' : '超過';
+}
+
+/** For a remarks column. Empty for a position that comes from no restoration. */
+export function formatFitRemark(status: FitStatus | undefined): string {
+  return status === undefined ? '' : `復元（${FIT_STATUS_LABELS[status]}）`;
+}
+
+const MAX_LISTED_NAME_COUNT = 10;
+
+/** Names the points that come from a failed or unverified restoration, if any. */
+export function formatFitWarning(points: readonly SurveyPoint[]): string | undefined {
+  const sentences = (['failed', 'unverified'] as const).flatMap((status) => {
+    const names = [
+      ...new Set(points.filter((point) => getPointFitStatus(point) === status).map(({ name }) => name)),
+    ];
+    const nameList =
+      names.slice(0, MAX_LISTED_NAME_COUNT).join('、') +
+      (names.length > MAX_LISTED_NAME_COUNT ? ' ほか' : '');
+    return names.length === 0
+      ? []
+      : `判定が「${FIT_STATUS_LABELS[status]}」の復元計算による点を含む：${nameList}。`;
+  });
+  return sentences.length === 0 ? undefined : sentences.join('');
+}

@@ -1,0 +1,83 @@
+import { computeDistance, RADIANS_PER_DEGREE } from '../geometry/plane';
+import { isPointInRing, listRingSides, type Side } from '../geometry/ring';
+import {
+  addScaledVector,
+  computeDirection,
+  computeDotProduct,
+  interpolatePosition,
+  rotateRight,
+} from '../geometry/vector';
+import { estimateTextWidth, type Pixel } from './sketchElements';
+
+/** Between a point's centre and the edge of its label. */
+const LABEL_CLEARANCE = 7;
+
+const CANDIDATE_DIRECTIONS = Array.from({ length: 16 }, (_, index) => ({
+  x: Math.sin((index * Math.PI) / 8),
+  y: -Math.cos((index * Math.PI) / 8),
+}));
+
+interface LabelBox {
+  center: Pixel;
+  width: number;
+  height: number;
+}
+
+export interface LabelLayout {
+  /** Beside the middle of `side`, outside `ring`. Undefined when the side is too short for `text`. */
+  positionSideLabel(text: string, side: Side, ring: Pixel[]): { center: Pixel; rotation: number } | undefined;
+  /** Away from the lines that meet at `anchor`. Undefined when every position overlaps another label. */
+  positionPointLabel(text: string, anchor: Pixel): Pixel | undefined;
+}
+
+/** Positions labels one by one, clear of `rings`, `arrows` and the labels before them. */
+export function createLabelLayout(rings: Pixel[][], arrows: Side[], fontSize: number): LabelLayout {
+  const lines = [...rings.flatMap((ring) => listRingSides(ring)), ...arrows];
+  const boxes: LabelBox[] = [];
+
+  function isVacant({ center, width, height }: LabelBox): boolean {
+    return boxes.every(
+      (box) =>
+        Math.abs(box.center.x - center.x) * 2 >= box.width + width ||
+        Math.abs(box.center.y - center.y) * 2 >= box.height + height,
+    );
+  }
+
+  return {
+    positionSideLabel(text, [start, end], ring) {
+      if (computeDistance(start, end) < estimateTextWidth(text, fontSize)) return undefined;
+      const direction = computeDirection(start, end);
+      const [middle, normal] = [interpolatePosition(start, end, 0.5), rotateRight(direction)];
+      const outwardSign = isPointInRing(addScaledVector(middle, normal, 0.5), ring) ? -1 : 1;
+      const center = addScaledVector(middle, normal, outwardSign * 0.75 * fontSize);
+      const [width, height] = [direction.x, direction.y].map((share) =>
+        Math.max(fontSize, Math.abs(share) * estimateTextWidth(text, fontSize)),
+      );
+      boxes.push({ center, width, height });
+      return { center, rotation: Math.atan(direction.y / direction.x) / RADIANS_PER_DEGREE };
+    },
+
+    positionPointLabel(text, anchor) {
+      const [width, height] = [estimateTextWidth(text, fontSize), fontSize];
+      const lineDirections = lines
+        .flatMap(([start, end]): Side[] => [
+          [start, end],
+          [end, start],
+        ])
+        .filter(([start]) => computeDistance(start, anchor) < LABEL_CLEARANCE)
+        .map(([start, end]) => computeDirection(start, end));
+      const candidates = CANDIDATE_DIRECTIONS.map((direction) => {
+        const center = {
+          x: anchor.x + direction.x * (LABEL_CLEARANCE + width / 2),
+          y: anchor.y + direction.y * (LABEL_CLEARANCE + 2 + height / 2),
+        };
+        const alignment = Math.max(-1, ...lineDirections.map((line) => computeDotProduct(line, direction)));
+        const penalty = alignment + (rings.some((ring) => isPointInRing(center, ring)) ? 1.5 : 0);
+        return { center, width, height, penalty };
+      });
+      const box = candidates.sort((left, right) => left.penalty - right.penalty).find(isVacant);
+      if (box) boxes.push(box);
+      return box?.center;
+    },
+  };
+}

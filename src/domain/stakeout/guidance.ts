@@ -1,0 +1,84 @@
+import type { PlanePosition } from '@/types/primitives';
+import { computeBearing, computeDistance } from '../geometry/plane';
+import { addScaledVector, computeDirection } from '../geometry/vector';
+import { computeOffset, computeStation } from '../parcel/ringCut';
+import { toMillimeters } from '../text/numbers';
+
+/** Within this distance the pole is on the point, and a stake counts as correctly placed. */
+export const STAKE_TOLERANCE_MM = 20;
+/** Within this distance the target replaces the arrow. */
+export const NEAR_DISTANCE_MM = 1_000;
+
+export type Proximity = 'far' | 'near' | 'arrived';
+
+/** From one position to another, on coordinates rounded to millimetres as they are displayed. */
+export interface Displacement {
+  northMm: number;
+  eastMm: number;
+  distanceMm: number;
+}
+
+export function computeDisplacement(from: PlanePosition, to: PlanePosition): Displacement {
+  const northMm = toMillimeters(to.x) - toMillimeters(from.x);
+  const eastMm = toMillimeters(to.y) - toMillimeters(from.y);
+  return { northMm, eastMm, distanceMm: Math.round(Math.hypot(northMm, eastMm)) };
+}
+
+/** How the pole has to move. */
+export interface Guidance extends Displacement {
+  /** Degrees clockwise from grid north. */
+  bearing: number;
+  proximity: Proximity;
+}
+
+function classifyProximity(distanceMm: number): Proximity {
+  if (distanceMm <= STAKE_TOLERANCE_MM) return 'arrived';
+  return distanceMm < NEAR_DISTANCE_MM ? 'near' : 'far';
+}
+
+export function computeGuidance(position: PlanePosition, target: PlanePosition): Guidance {
+  const displacement = computeDisplacement(position, target);
+  return {
+    ...displacement,
+    bearing: computeBearing(position, target),
+    proximity: classifyProximity(displacement.distanceMm),
+  };
+}
+
+/** Lengths are metres. */
+export interface LinePosition {
+  /** The nearest position on the line or its extension. */
+  foot: PlanePosition;
+  /** Along the line from its start. */
+  station: number;
+  /** Along the line to its end. */
+  remainingLength: number;
+  /** Positive to the right when facing the end. */
+  offset: number;
+}
+
+export function locateOnLine(
+  position: PlanePosition,
+  start: PlanePosition,
+  end: PlanePosition,
+): LinePosition {
+  const line = { origin: start, direction: computeDirection(start, end) };
+  const station = computeStation(line, position);
+  return {
+    foot: addScaledVector(start, line.direction, station),
+    station,
+    remainingLength: computeDistance(start, end) - station,
+    offset: computeOffset(line, position),
+  };
+}
+
+const MIN_TICK_INTERVAL_MS = 250;
+const MAX_TICK_INTERVAL_MS = 1_250;
+
+/** Ticks quicken as the pole nears the point. Undefined for silence. */
+export function computeTickIntervalMs({ proximity, distanceMm }: Guidance): number | undefined {
+  if (proximity !== 'near') return undefined;
+  return (
+    MIN_TICK_INTERVAL_MS + ((MAX_TICK_INTERVAL_MS - MIN_TICK_INTERVAL_MS) * distanceMm) / NEAR_DISTANCE_MM
+  );
+}

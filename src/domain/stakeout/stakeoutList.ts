@@ -1,0 +1,87 @@
+import type { PlanePosition } from '@/types/primitives';
+import type { StakeDesign, SurveyPoint } from '@/types/records/surveyPoint';
+import { computeDistance } from '../geometry/plane';
+import { getPointFitStatus } from '../parcel/lot';
+import { toMillimeters } from '../text/numbers';
+import { computeDisplacement, type Displacement } from './guidance';
+
+export type StakedPoint = SurveyPoint & { design: StakeDesign };
+
+export function isStakedPoint(point: SurveyPoint): point is StakedPoint {
+  return point.design !== undefined;
+}
+
+/** Staked minus design. */
+export function computeStakeError(point: PlanePosition & { design: PlanePosition }): Displacement {
+  return computeDisplacement(point.design, point);
+}
+
+export function toStakeDesign(point: SurveyPoint): StakeDesign {
+  const { id, name, x, y, h } = point;
+  return { name, x, y, h, point_id: id, fit_status: getPointFitStatus(point) };
+}
+
+export interface StakeoutEntry {
+  design: StakeDesign;
+  /** The latest stake at the design position. */
+  stake?: StakedPoint;
+  /** The point that stands for the marker in the ground: the stake, or else the design's own point. */
+  marker?: SurveyPoint;
+  /** `existing`: the design is a marker that was measured on the site. */
+  state: 'pending' | 'staked' | 'existing';
+  hasPhoto: boolean;
+}
+
+function getPositionKey({ x, y }: PlanePosition): string {
+  return `${toMillimeters(x)},${toMillimeters(y)}`;
+}
+
+/**
+ * A stake belongs to every design at the position that it was staked from, so it counts for a restoration and for
+ * the lot made of it, and stops counting when a new fit moves the corner.
+ */
+export function buildStakeoutEntries(
+  designs: readonly StakeDesign[],
+  points: readonly SurveyPoint[],
+  photos: readonly { point_id?: string }[],
+): StakeoutEntry[] {
+  const ascendingStakes = points
+    .filter(isStakedPoint)
+    .sort((left, right) => left.measured_at - right.measured_at);
+  const stakes = new Map(ascendingStakes.map((stake) => [getPositionKey(stake.design), stake]));
+  const designPointIds = new Set(designs.map(({ point_id }) => point_id));
+  const designPoints = new Map<string | undefined, SurveyPoint>(
+    points.filter(({ id }) => designPointIds.has(id)).map((point) => [point.id, point]),
+  );
+  const photographedIds = new Set(photos.map(({ point_id }) => point_id));
+
+  return designs.map((design) => {
+    const stake = stakes.get(getPositionKey(design));
+    const point = designPoints.get(design.point_id);
+    const unstakedState = point !== undefined && point.fix !== 'manual' ? 'existing' : 'pending';
+    return {
+      design,
+      stake,
+      marker: stake ?? point,
+      state: stake ? 'staked' : unstakedState,
+      hasPhoto: [stake, point].some(
+        (candidate) => candidate !== undefined && photographedIds.has(candidate.id),
+      ),
+    };
+  });
+}
+
+/** Index of the unstaked entry nearest to `position`, other than `excludedIndex`. */
+export function findNearestUnstaked(
+  entries: readonly StakeoutEntry[],
+  position: PlanePosition,
+  excludedIndex?: number,
+): number | undefined {
+  let nearest: { index: number; distance: number } | undefined;
+  for (const [index, { design, state }] of entries.entries()) {
+    if (index === excludedIndex || state === 'staked') continue;
+    const distance = computeDistance(position, design);
+    if (nearest === undefined || distance < nearest.distance) nearest = { index, distance };
+  }
+  return nearest?.index;
+}
