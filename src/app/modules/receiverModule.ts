@@ -1,4 +1,5 @@
 import type { AppModule } from '@/components/modules/AppModule';
+import { ReceiverProvider } from '@/components/receiver/ReceiverProvider';
 
 declare module '@/hooks/navigation/routeParams' {
   interface SiteRouteParams {
@@ -7,4 +8,4 @@ declare module '@/hooks/navigation/routeParams' {
   }
 }
 
-export const receiverModule: AppModule = {};
+export const receiverModule: AppModule = { siteProviders: [ReceiverProvider] };

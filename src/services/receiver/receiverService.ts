@@ -32,7 +32,9 @@ export interface ReceiverService extends SolutionSource {
   /** Keeps the raw log, so that it can be shared afterwards. */
   disconnect: () => void;
   /** Disconnects and discards the profile, its password and the raw log. */
-  closeSession(): void;
+  forgetProfile(): void;
+  /** `connect` does nothing while no site is open, and closing the site calls `forgetProfile`. */
+  setIsSiteOpen(isSiteOpen: boolean): void;
   setIsInBackground(isInBackground: boolean): void;
   getSatellites: () => Satellite[];
   /** Since the corrections last started. */
@@ -50,6 +52,7 @@ export function createReceiverService(
   const activeProfile = createObservable<ReceiverProfile | undefined>(undefined);
   const ntripState = createObservable<NtripState | undefined>(undefined);
   const hasWriteFailure = createObservable(false);
+  let isSiteOpen = false;
   let activePassword = '';
   let receiverStream: ByteStream | undefined;
   let stopCorrections: (() => void) | undefined;
@@ -101,6 +104,7 @@ export function createReceiverService(
   });
 
   function connect(profile: ReceiverProfile, password: string): void {
+    if (!isSiteOpen) return;
     const transport = transports.find(({ id }) => id === profile.transport_id);
     if (!transport) throw new AppError('receiver:needsPhoneApp');
     const isActiveDevice = isSameDevice(profile, activeProfile.getValue());
@@ -113,6 +117,13 @@ export function createReceiverService(
     activeProfile.setValue(profile);
     if (isActiveDevice && receiverStream) restartCorrections();
     else link.connect(transport, profile.device_id);
+  }
+
+  function forgetProfile(): void {
+    link.disconnect();
+    rawLog.clear();
+    activePassword = '';
+    activeProfile.setValue(undefined);
   }
 
   return {
@@ -134,11 +145,10 @@ export function createReceiverService(
       if (profile) connect(profile, activePassword);
     },
     disconnect: link.disconnect,
-    closeSession() {
-      link.disconnect();
-      rawLog.clear();
-      activePassword = '';
-      activeProfile.setValue(undefined);
+    forgetProfile,
+    setIsSiteOpen(nextIsSiteOpen) {
+      isSiteOpen = nextIsSiteOpen;
+      if (!isSiteOpen) forgetProfile();
     },
     fetchSourceTable: (account) =>
       ntrip ? fetchSourceTable(ntrip, account) : Promise.reject(new AppError('receiver:needsPhoneApp')),

@@ -33,21 +33,27 @@ export function loadCasterPassword(memberId: string, device: ReceiverDevice): Ap
     (await secrets.getItem(getPasswordKey(memberId, device))) ?? '';
 }
 
-export function saveReceiverProfile(
+export function connectSavedReceiver(memberId: string, profile: ReceiverProfile): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { receiver }) =>
+    receiver.connect(profile, await dispatch(loadCasterPassword(memberId, profile)));
+}
+
+export function saveAndConnectReceiver(
   memberId: string,
   profile: ReceiverProfile,
   password: string,
 ): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { secrets }) => {
+  return async (dispatch, getState, { secrets, receiver }) => {
     await secrets.setItem(getPasswordKey(memberId, profile), password);
     const profiles = [profile, ...selectOtherProfiles(getState(), memberId, profile)];
     await dispatch(savePreference(receiverProfilesPreference, profiles, memberId));
+    receiver.connect(profile, password);
   };
 }
 
 export function deleteReceiverProfile(memberId: string, device: ReceiverDevice): AppThunk<Promise<void>> {
   return async (dispatch, getState, { secrets, receiver }) => {
-    if (isSameDevice(device, receiver.profile.getValue())) receiver.closeSession();
+    if (isSameDevice(device, receiver.profile.getValue())) receiver.forgetProfile();
     await secrets.removeItem(getPasswordKey(memberId, device));
     const profiles = selectOtherProfiles(getState(), memberId, device);
     await dispatch(savePreference(receiverProfilesPreference, profiles, memberId));
