@@ -27,6 +27,8 @@ const sentChangeSchema = z.object({
   /** The change that this one was made on top of, which may not have had a revision yet. */
   base_change_id: idSchema.optional(),
   coordinate_system: coordinateSystemSchema.optional(),
+  /** Of a change of frame: the points that the rest of its save brings into the new frame. */
+  recomputed_point_ids: z.array(idSchema).optional(),
   /** Edit time on the device's clock. */
   created_at: timestampSchema,
 });

@@ -1,1 +1,3 @@
-export {};
+export { applyChangeset } from './applyChangeset';
+export { reprocessChangeset } from './reprocessChangeset';
+export { transferOwnership } from './transferOwnership';

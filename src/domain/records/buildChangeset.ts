@@ -8,7 +8,8 @@ import {
   type SentChange,
 } from '@/types/sync';
 import { type Author, measureJsonBytes } from './recordFields';
-import { getScopeKey } from './scopes';
+import { isStagedChange } from './saveOrder';
+import { getScopeKey, getTableDefinition } from './scopes';
 
 const MAX_SUSPENSION_MS = 14 * 24 * 3_600_000;
 
@@ -24,24 +25,47 @@ function computeAgeMs({ created_at, monotonic_time }: PendingChange, now: ClockR
   return suspensionMs >= 0 && suspensionMs <= MAX_SUSPENSION_MS ? wallAgeMs : monotonicAgeMs;
 }
 
-function omitDeviceFields({ scope, monotonic_time, record_name, ...change }: PendingChange): SentChange {
+function omitDeviceFields({
+  scope,
+  queue_index,
+  monotonic_time,
+  record_name,
+  ...change
+}: PendingChange): SentChange {
   return change;
+}
+
+/**
+ * Where to end a batch that cannot include `queue[limitIndex]`: before that change's save if possible, otherwise
+ * after the save's staged changes, so that its visible changes share one transaction.
+ */
+function findSplitIndex(queue: readonly PendingChange[], limitIndex: number): number {
+  const saveStartIndex = queue.findIndex(({ save_id }) => save_id === queue[limitIndex].save_id);
+  if (saveStartIndex > 0) return saveStartIndex;
+  const visibleIndex = queue
+    .slice(0, limitIndex)
+    .findIndex((change) => !isStagedChange(change, change.payload));
+  return visibleIndex > 0 ? visibleIndex : limitIndex;
+}
+
+function canShareChangeset(head: PendingChange, change: PendingChange): boolean {
+  // The rules deny a whole changeset for one table that needs a higher role, which must not refuse earlier saves.
+  const needsHigherRole = getTableDefinition(change.table).minimumRole !== undefined;
+  return (
+    getScopeKey(change.scope) === getScopeKey(head.scope) &&
+    (!needsHigherRole || change.save_id === head.save_id)
+  );
 }
 
 /** The longest prefix of `queue` that fits one changeset. It splits a save only if that save alone is too large. */
 export function selectBatch(queue: readonly PendingChange[]): PendingChange[] {
   let byteCount = 1;
-  let changeCount = 0;
-  for (const change of queue) {
+  const limitIndex = queue.findIndex((change, index) => {
     byteCount += measureJsonBytes(omitDeviceFields(change)) + 1;
-    const isFull = byteCount > MAX_CHANGESET_BYTES || changeCount === MAX_CHANGESET_CHANGE_COUNT;
-    if (changeCount > 0 && (isFull || getScopeKey(change.scope) !== getScopeKey(queue[0].scope))) {
-      const saveStartIndex = queue.findIndex(({ save_id }) => save_id === change.save_id);
-      return queue.slice(0, saveStartIndex > 0 ? saveStartIndex : changeCount);
-    }
-    changeCount += 1;
-  }
-  return [...queue];
+    const isFull = byteCount > MAX_CHANGESET_BYTES || index === MAX_CHANGESET_CHANGE_COUNT;
+    return index > 0 && (isFull || !canShareChangeset(queue[0], change));
+  });
+  return queue.slice(0, limitIndex < 0 ? queue.length : findSplitIndex(queue, limitIndex));
 }
 
 export function buildChangeset(author: Author, batch: PendingChange[], now: ClockReading): Changeset {

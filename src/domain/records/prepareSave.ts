@@ -12,9 +12,10 @@ import {
 } from '@/types/sync';
 import { AppError } from '../AppError';
 import { assertChangeAllowed } from './changeRules';
-import { getFrame, hasCoordinates } from './coordinateSystem';
+import { getFrame, hasCoordinates, isFrameChange } from './coordinateSystem';
 import { RecordDraft } from './RecordDraft';
 import { buildRecord, getRecordName, measureJsonBytes, parseFields } from './recordFields';
+import { orderChanges } from './saveOrder';
 import { getScopeKey, getSiteScope } from './scopes';
 
 /** The device's records with its pending changes applied. */
@@ -34,26 +35,6 @@ export interface SaveContext {
 
 /** A retry passes the refused change as `original`, whose base version and coordinate system still apply. */
 export type SaveRequest = RecordChange & { original?: Partial<PendingChange> };
-
-/**
- * A save can span changesets, so each prefix of it must be valid: a record follows what it refers to, edits of
- * existing records follow inserts, and the import record, which makes an import visible, is last.
- */
-function getSendRank({ table, op }: RecordChange): number {
-  if (table === 'imports') return 6;
-  if (op === 'delete') return table === 'features' ? 4 : 5;
-  if (table === 'chunks') return 0;
-  if (table === 'features') return 2;
-  return op === 'insert' ? 1 : 3;
-}
-
-/** Keeps the last request for each record. */
-function orderRequests(requests: SaveRequest[]): SaveRequest[] {
-  const requestsByRecord = new Map(
-    requests.map((request) => [`${getScopeKey(request.scope)}/${request.table}/${request.id}`, request]),
-  );
-  return [...requestsByRecord.values()].sort((left, right) => getSendRank(left) - getSendRank(right));
-}
 
 function getCoordinateSystem(
   { table, scope, id, original }: SaveRequest,
@@ -113,7 +94,7 @@ function buildPendingChange(
 export function prepareSave(requests: SaveRequest[], context: SaveContext): PendingChange[] {
   const { directory, records } = context;
   const saveId = context.createId();
-  const changes = orderRequests(requests).map((request, index) =>
+  const changes = orderChanges(requests).map((request, index) =>
     buildPendingChange(request, index, saveId, context),
   );
   const draftsByScope = new Map<string, RecordDraft>();
@@ -122,6 +103,11 @@ export function prepareSave(requests: SaveRequest[], context: SaveContext): Pend
     const current = records.getRecord(table, scope, record_id);
     assertChangeAllowed(directory.roles, scope, change, current);
     if (change.op === 'update' && !current) throw new AppError('sync:recordDeleted');
+    if (isFrameChange(change, current)) {
+      change.recomputed_point_ids = requests
+        .filter((request) => request.table === 'points')
+        .map(({ id }) => id);
+    }
     if (measureJsonBytes(change) > MAX_CHANGESET_BYTES) throw new AppError('sync:recordTooLarge');
     const draft =
       draftsByScope.get(getScopeKey(scope)) ??

@@ -1,0 +1,12 @@
+import type { Fields } from '@/types/sync';
+
+export type DocumentFilter = [fieldPath: string, operator: '==' | 'array-contains-any', value: unknown];
+
+/** The part of a Firestore transaction that the changeset logic uses. All reads precede all writes. */
+export interface DocumentTransaction {
+  /** One value per path, in the same order; undefined for a missing document. */
+  getDocuments(paths: string[], fieldMask?: string[]): Promise<(Fields | undefined)[]>;
+  queryDocuments(collectionPath: string, filter?: DocumentFilter): Promise<Fields[]>;
+  setDocument(path: string, document: object): void;
+  deleteDocument(path: string): void;
+}

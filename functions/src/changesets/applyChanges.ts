@@ -1,0 +1,90 @@
+import { AppError } from '@/domain/AppError';
+import { type Author, getIdList } from '@/domain/records/recordFields';
+import { groupBySave } from '@/domain/records/saveOrder';
+import { getScopePath } from '@/domain/records/scopes';
+import { FORMAT_VERSION, type MemberRoles } from '@/types/directory';
+import type { RecordScope } from '@/types/records/table';
+import type { ChangeResult, SentChange, SequenceCounter } from '@/types/sync';
+import type { DocumentTransaction } from './DocumentTransaction';
+import { loadScopeState, type ScopeState } from './loadScopeState';
+import { type RecordWrite, type Resolution, resolveSave, type TransmissionTimes } from './resolveSave';
+import { advanceCounter, getCounterPath } from './sequenceCounter';
+
+export interface ChangesetContent extends TransmissionTimes {
+  author: Author;
+  scope: RecordScope;
+  changes: SentChange[];
+}
+
+export interface ChangesetOutcome {
+  results: ChangeResult[];
+  /** To delete after the commit: their size would count towards the transaction's 10 MiB limit. */
+  obsoleteChunkPaths: string[];
+}
+
+/** The result of a save's first change, which stands for all of its changes. */
+export function buildRefusal(changeId: string, { code, parameters }: AppError): ChangeResult {
+  return { status: 'refused', change_id: changeId, reason: { code, parameters } };
+}
+
+export function refuseSaves(changes: SentChange[], error: AppError): ChangesetOutcome {
+  return { results: groupBySave(changes).map(([{ id }]) => buildRefusal(id, error)), obsoleteChunkPaths: [] };
+}
+
+function resolveSaves(content: ChangesetContent, state: ScopeState, lastRevision: number): Resolution {
+  const { results, writes }: Resolution = { results: [], writes: [] };
+  for (const save of groupBySave(content.changes)) {
+    try {
+      const resolution = resolveSave(save, state, content, lastRevision + writes.length);
+      resolution.writes.forEach(({ table, id, record }) => state.records.setRecord(table, id, record));
+      results.push(...resolution.results);
+      writes.push(...resolution.writes);
+    } catch (error) {
+      if (!(error instanceof AppError)) throw error;
+      results.push(buildRefusal(save[0].id, error));
+    }
+  }
+  return { results, writes };
+}
+
+function writeRecords(transaction: DocumentTransaction, scopePath: string, writes: RecordWrite[]): void {
+  const lastWrites = new Map(writes.map((write) => [`${scopePath}/${write.table}/${write.id}`, write]));
+  for (const [path, { table, id, revision, record }] of lastWrites) {
+    if (record) {
+      transaction.setDocument(path, record);
+      continue;
+    }
+    transaction.deleteDocument(path);
+    const tombstone = { id, table, revision, format_version: FORMAT_VERSION };
+    transaction.setDocument(`${scopePath}/tombstones/${table}_${id}`, tombstone);
+  }
+}
+
+function listObsoleteChunkIds(writes: RecordWrite[], { records }: ScopeState): string[] {
+  return writes.flatMap(({ table, id, previous }) => {
+    const retainedIds = getIdList(records.getRecord(table, id), 'chunk_ids');
+    return getIdList(previous, 'chunk_ids').filter((chunkId) => !retainedIds.includes(chunkId));
+  });
+}
+
+/** Validates and writes the changes of one scope, under the roles that their author holds now. */
+export async function applyChanges(
+  transaction: DocumentTransaction,
+  content: ChangesetContent,
+): Promise<ChangesetOutcome> {
+  const { author, scope, changes, receivedAt } = content;
+  const scopePath = getScopePath(author.org_id, scope);
+  const [roles, counter] = (await transaction.getDocuments([
+    `member_roles/${author.id}`,
+    getCounterPath(scopePath),
+  ])) as [MemberRoles?, SequenceCounter?];
+  if (roles?.org_id !== author.org_id) return refuseSaves(changes, new AppError('sync:roleRequired'));
+  const state = await loadScopeState(transaction, roles, scope, changes);
+  const { results, writes } = resolveSaves(content, state, counter?.sequence_number ?? 0);
+  writeRecords(transaction, scopePath, writes);
+  if (writes.length > 0) {
+    transaction.setDocument(getCounterPath(scopePath), advanceCounter(counter, writes, receivedAt));
+  }
+  const obsoleteChunkPaths = listObsoleteChunkIds(writes, state).map((id) => `${scopePath}/chunks/${id}`);
+  return { results, obsoleteChunkPaths };
+}
