@@ -1,19 +1,15 @@
 import { combineReducers } from '@reduxjs/toolkit';
-import { authReducers } from './auth/reducers';
 import { chatReducers } from './chat/reducers';
 import { mapReducers } from './map/reducers';
 import { measurementReducers } from './measurement/reducers';
 import { mediaReducers } from './media/reducers';
-import { receiverReducers } from './receiver/reducers';
 import { stakeoutReducers } from './stakeout/reducers';
 import { syncReducers } from './sync/reducers';
 import { preferencesSlice } from './preferences/preferencesSlice';
 
 export const rootReducer = combineReducers({
   preferences: preferencesSlice.reducer,
-  ...authReducers,
   ...syncReducers,
-  ...receiverReducers,
   ...measurementReducers,
   ...mapReducers,
   ...stakeoutReducers,

@@ -12,6 +12,8 @@ import { photosModule } from './photosModule';
 import { progressModule } from './progressModule';
 import { receiverModule } from './receiverModule';
 import { restorationModule } from './restorationModule';
+import { settingsModule } from './settingsModule';
+import { siteModule } from './siteModule';
 import { syncModule } from './syncModule';
 
 /** Tabs, menu entries, map tools and detail sections appear in this order. */
@@ -30,4 +32,6 @@ export const APP_MODULES: AppModule[] = [
   modelsModule,
   syncModule,
   adminModule,
+  siteModule,
+  settingsModule,
 ];

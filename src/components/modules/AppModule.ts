@@ -23,12 +23,10 @@ export interface SiteTabDefinition extends ScreenDefinition<SiteTabName>, Labell
   badge?: ComponentType;
 }
 
-export const SITE_MENU_GROUPS = ['survey', 'boundary', 'data', 'site'] as const;
-
 export interface SiteMenuEntry extends LabelledEntry {
   /** A screen without parameters. */
   screen: keyof SiteRouteParams;
-  group: (typeof SITE_MENU_GROUPS)[number];
+  group: 'survey' | 'boundary' | 'data' | 'site';
   descriptionKey: MessageKey;
   /** On the selected section. Default: viewer. */
   minimumRole?: Role;
@@ -65,6 +63,8 @@ export interface AppModule {
   pointSelectionActions?: ComponentType<{ points: SurveyPoint[] }>[];
   pointDetailSections?: ComponentType<{ point: SurveyPoint }>[];
   featureDetailSections?: ComponentType<{ feature: Feature }>[];
+  /** Beside a site's name in the site list. */
+  siteListBadges?: ComponentType<{ siteId: string }>[];
   settingsSections?: ComponentType[];
 }
 

@@ -10,6 +10,8 @@ export interface SiteRouteParams {
 /** Screens outside a site. Each module adds its own by augmenting this interface. */
 export interface RootRouteParams {
   SiteList: undefined;
+  SiteEditor: { siteId?: string };
+  Members: undefined;
   Site: { siteId: string } & Partial<NavigatorScreenParams<ParamList<SiteRouteParams>>>;
 }
 

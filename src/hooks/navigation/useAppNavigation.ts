@@ -1,10 +1,20 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
+import { NavigationRouteContext, useNavigation, useRoute } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
-import { useCallback } from 'react';
+import { createContext, useCallback, useContext, useMemo } from 'react';
 import type { RouteParams, SiteTabName } from './routeParams';
 
+/** The navigation methods of the open site's stack. */
+export const SiteNavigationContext = createContext<object | undefined>(undefined);
+
 export function useAppNavigation(): NativeStackNavigationProp<RouteParams> {
-  return useNavigation<NativeStackNavigationProp<RouteParams>>();
+  const screenNavigation = useNavigation<NativeStackNavigationProp<RouteParams>>();
+  const siteNavigation = useContext(SiteNavigationContext);
+  // A site provider is above the site's screens, and an action does not descend into a child navigator.
+  const isAboveSiteScreens = useContext(NavigationRouteContext)?.name === 'Site';
+  return useMemo(
+    () => (isAboveSiteScreens ? { ...screenNavigation, ...siteNavigation } : screenNavigation),
+    [isAboveSiteScreens, screenNavigation, siteNavigation],
+  );
 }
 
 /** Parameters can come from a URL, so they are strings, and an id can name a record that does not exist. */

@@ -1,3 +1,38 @@
 import type { sites as japanese } from '../ja/sites';
 
-export const sites: typeof japanese = {};
+export const sites: typeof japanese = {
+  title: 'Sites',
+  search: 'Search by site name',
+  newSite: 'New site',
+  members: 'Members',
+  empty: {
+    title: 'No sites assigned yet',
+    member: 'A site appears here once your administrator gives you a role on one of its sections.',
+    admin: 'Choose “New site” to create the first site and its sections.',
+  },
+  columns: {
+    name: 'Site',
+    zone: 'Zone',
+    progress: 'Progress',
+    onHold: 'On hold',
+    lastActivity: 'Last activity',
+  },
+  sortBy: 'Sort by {{column}}',
+  noProcesses: 'No processes',
+  onHold: '{{total}} on hold',
+  lastActivity: 'Last activity {{time}}',
+  unavailable: {
+    title: 'This site cannot be opened',
+    message: 'It was deleted, or you have no role on it. Ask your administrator.',
+  },
+  noSections: 'This site has no sections',
+  section: 'Section',
+  readOnly: 'Read only',
+  leaveSite: 'Site list',
+  menu: {
+    title: 'Menu',
+    groups: { survey: 'Survey', boundary: 'Boundaries', data: 'Data', site: 'Site and settings' },
+    editSite: 'Edit site and sections',
+    editSiteDescription: 'Name, zone, sections',
+  },
+};

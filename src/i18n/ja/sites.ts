@@ -1,1 +1,30 @@
-export const sites = {};
+export const sites = {
+  title: '現場一覧',
+  search: '現場名で検索',
+  newSite: '新しい現場',
+  members: 'メンバー',
+  empty: {
+    title: '担当の現場はまだありません',
+    member: '管理者が工区の権限を付与すると、ここに表示されます。',
+    admin: '「新しい現場」から最初の現場と工区を作成してください。',
+  },
+  columns: { name: '現場名', zone: '座標系', progress: '進捗', onHold: '保留', lastActivity: '最終更新' },
+  sortBy: '{{column}}で並べ替え',
+  noProcesses: '工程なし',
+  onHold: '保留 {{total}} 件',
+  lastActivity: '最終更新 {{time}}',
+  unavailable: {
+    title: 'この現場は開けません',
+    message: '現場が削除されたか、権限がありません。管理者に確認してください。',
+  },
+  noSections: 'この現場には工区がありません',
+  section: '工区',
+  readOnly: '閲覧のみ',
+  leaveSite: '現場一覧へ',
+  menu: {
+    title: 'メニュー',
+    groups: { survey: '測量', boundary: '境界', data: 'データ', site: '現場・設定' },
+    editSite: '現場と工区の編集',
+    editSiteDescription: '現場名、座標系、工区',
+  },
+};

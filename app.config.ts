@@ -1,0 +1,54 @@
+import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, type ConfigPlugin, withGradleProperties } from 'expo/config-plugins';
+import { ios as usageTexts } from './assets/locales/en.json';
+import { version } from './package.json';
+
+const APPLICATION_ID = 'jp.kuimori.app';
+const NAVY = '#023047';
+
+/** AsyncStorage holds the offline records, and its default limit on Android is 6 MB. */
+const withLargeAsyncStorage: ConfigPlugin = (expoConfig) =>
+  withGradleProperties(expoConfig, (gradleConfig) => ({
+    ...gradleConfig,
+    modResults: AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      gradleConfig.modResults,
+      'AsyncStorage_db_size_in_MB',
+      '2000',
+    ),
+  }));
+
+const config: ExpoConfig = {
+  name: 'Kuimori',
+  slug: 'kuimori',
+  scheme: 'kuimori',
+  version,
+  platforms: ['ios', 'android', 'web'],
+  icon: './assets/brand/icon.png',
+  userInterfaceStyle: 'automatic',
+  backgroundColor: NAVY,
+  locales: { ja: './assets/locales/ja.json', en: './assets/locales/en.json' },
+  ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true, infoPlist: usageTexts },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: { foregroundImage: './assets/brand/adaptive-icon.png', backgroundColor: NAVY },
+    // A backup would copy land records to a cloud outside Japan.
+    allowBackup: false,
+    // Android plays the warning sound without the microphone.
+    blockedPermissions: ['android.permission.RECORD_AUDIO'],
+  },
+  web: { output: 'single', favicon: './assets/brand/favicon.png', themeColor: NAVY },
+  plugins: [
+    ['expo-splash-screen', { image: './assets/brand/splash.png', imageWidth: 200, backgroundColor: NAVY }],
+    // The central background mode keeps the receiver's link through a short app switch.
+    ['react-native-ble-plx', { modes: ['central'] }],
+    ['expo-audio', { recordAudioAndroid: false, enableBackgroundPlayback: false }],
+    ['expo-camera', { recordAudioAndroid: false, barcodeScannerEnabled: false }],
+    ['expo-location', { locationAlwaysPermission: false, locationAlwaysAndWhenInUsePermission: false }],
+    ['expo-localization', { supportedLocales: ['ja', 'en'] }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    'expo-image-picker',
+    'expo-web-browser',
+  ],
+};
+
+export default withLargeAsyncStorage(config);

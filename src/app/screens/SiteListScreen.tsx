@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SiteList } from '@/components/sites/SiteList';
+import { SyncIndicator } from '@/components/sync/SyncIndicator';
+import { Button, IconButton, Page } from '@/components/ui';
+import { useDirectory } from '@/hooks/directory/useDirectory';
+import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
+
+export function SiteListScreen(): ReactElement {
+  const { t } = useTranslation(['sites', 'settings']);
+  const navigation = useAppNavigation();
+  const { organization, roles } = useDirectory();
+  return (
+    <Page
+      title={t('title')}
+      subtitle={organization.name}
+      tone="navy"
+      width="wide"
+      hasBackButton={false}
+      headerActions={
+        <>
+          <SyncIndicator />
+          <IconButton
+            icon="settings"
+            label={t('settings:title')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </>
+      }
+      actions={
+        roles.is_admin && (
+          <>
+            <Button
+              variant="secondary"
+              icon="group"
+              label={t('members')}
+              onPress={() => navigation.navigate('Members')}
+            />
+            <Button icon="add" label={t('newSite')} onPress={() => navigation.navigate('SiteEditor', {})} />
+          </>
+        )
+      }
+    >
+      <SiteList />
+    </Page>
+  );
+}

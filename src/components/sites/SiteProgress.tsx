@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column, ProgressBar, Row, StatusChip, Text } from '../ui';
+
+export function SiteProgress({ percent }: { percent: number | undefined }): ReactElement {
+  const { t } = useTranslation('sites');
+  if (percent === undefined) {
+    return (
+      <Text variant="secondary" color="mutedText">
+        {t('noProcesses')}
+      </Text>
+    );
+  }
+  return (
+    <Row>
+      <Column isFlexible aria-hidden>
+        <ProgressBar label={t('columns.progress')} fraction={percent / 100} />
+      </Column>
+      <Text variant="numeric" style={{ minWidth: 44, textAlign: 'right' }}>
+        {percent}%
+      </Text>
+    </Row>
+  );
+}
+
+export function OnHoldChip({ onHoldCount }: { onHoldCount: number }): ReactElement | null {
+  const { t } = useTranslation('sites');
+  return onHoldCount > 0 ? (
+    <StatusChip severity="warning" icon="pause-circle" label={t('onHold', { total: onHoldCount })} />
+  ) : null;
+}
