@@ -23,12 +23,12 @@ interface Instance {
 const IDENTITY = createTransform();
 
 /** Adds the model space to the document's builder, with every block reference replaced by its entities. */
-export function* expandBlocks(document: DxfDocument, metersPerUnit: number | undefined): Task<void> {
+export function* expandBlocks(document: DxfDocument, metersPerUnit: number = 1): Task<void> {
   const { modelSpace, blocks, builder } = document;
   checkNesting(modelSpace, (name) => blocks.get(name));
   const scale = { eastScale: metersPerUnit, northScale: metersPerUnit, heightScale: metersPerUnit };
   const root = {
-    transform: metersPerUnit ? createTransform(scale) : undefined,
+    transform: metersPerUnit === 1 ? undefined : createTransform(scale),
     style: { layer: DEFAULT_LAYER },
   };
 
@@ -41,6 +41,7 @@ export function* expandBlocks(document: DxfDocument, metersPerUnit: number | und
   }
 
   function addEntity(source: DrawingEntity, instance: Instance): void {
+    if (source.type === 'surface' && source.faces.length === 0) return builder.countSkipped('3DFACE');
     const entity = instance.transform ? transformEntity(source, instance.transform) : source;
     entity.layer = resolveLayer(entity.layer, instance);
     entity.color = resolveColor(entity.color, instance);

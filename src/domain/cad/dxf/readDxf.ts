@@ -25,6 +25,12 @@ const DELIBERATE_UNITS: Record<number, number | undefined> = {
   7: METERS_PER_UNIT.kilometer,
   21: METERS_PER_UNIT.USSurveyFoot,
 };
+/** R12 has no unit variable, so `writeDxf` states the unit in a comment. */
+const UNIT_COMMENT = /\bUnit: (mm|m)\b/;
+const COMMENT_UNITS: Record<string, number | undefined> = {
+  m: METERS_PER_UNIT.meter,
+  mm: METERS_PER_UNIT.millimeter,
+};
 
 /** Reads the model space of an ASCII DXF file, R12 to 2018. */
 export function* readDxf(text: string): Task<ReadResult> {
@@ -39,17 +45,18 @@ export function* readDxf(text: string): Task<ReadResult> {
   };
   const scanner = new DxfScanner(text);
   scanner.readRecord();
-  const frame = parseFrameLabel(scanner.getStrings(999).join(' '));
+  const comment = scanner.getStrings(999).join(' ');
+  const commentUnit = COMMENT_UNITS[UNIT_COMMENT.exec(comment)?.[1] ?? ''];
 
   const unitCode = yield* scaleProgress(readSections(scanner, document), 0, 0.8);
-  const metersPerUnit = DELIBERATE_UNITS[unitCode];
+  const metersPerUnit = commentUnit ?? DELIBERATE_UNITS[unitCode];
   if (unitCode === INCH_UNIT_CODE) builder.diagnostics.add('formats:inchUnitIgnored');
   yield* scaleProgress(expandBlocks(document, metersPerUnit), 0.8, 0.9);
   yield* scaleProgress(visitInBatches(builder.entities, clearZeroHeights), 0.9, 0.92);
   builder.entities = yield* scaleProgress(namePointsByLabels(builder.entities), 0.92, 1);
 
   return builder.buildResult({
-    ...frame,
+    ...parseFrameLabel(comment),
     layerColors: document.layers.colors,
     isUnitDeclared: metersPerUnit !== undefined,
     unitHint: UNIT_HINTS[unitCode],

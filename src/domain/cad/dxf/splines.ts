@@ -1,3 +1,5 @@
+import { checkDrawingSize } from '../limits';
+
 const MIN_SEGMENTS_PER_SPAN = 16;
 const MIN_SEGMENT_COUNT = 64;
 /** AutoCAD's highest spline order is 26. */
@@ -14,7 +16,9 @@ interface Nurbs {
   weights: number[];
 }
 
+/** Throws AppError, before any sampling, for a curve that alone would exceed the vertex limit. */
 function countSpanSegments(spanCount: number): number {
+  checkDrawingSize({ entityCount: 1, vertexCount: spanCount * MIN_SEGMENTS_PER_SPAN });
   return Math.max(MIN_SEGMENTS_PER_SPAN, Math.ceil(MIN_SEGMENT_COUNT / spanCount));
 }
 

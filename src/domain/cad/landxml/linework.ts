@@ -1,0 +1,77 @@
+import { isPointInRing } from '../../geometry/ring';
+import type { PolylineEntity } from '../drawing';
+import type { DrawingBuilder } from '../drawingBuilder';
+import { checkDrawingSize } from '../limits';
+import { computeEnclosedArea, convertPathToPolyline, joinPaths, type Path } from '../paths';
+import { tessellateEntity } from '../tessellation';
+import { getVertex, unpackVertices } from '../vertices';
+import { findDescendants, type XmlElement } from '../xmlRecords';
+import { getLayerName, getName } from './elementNames';
+import type { PointTable } from './pointTable';
+import { readSegment, resolveSegment, type Segment } from './segments';
+
+/** A PlanFeature, Parcel or Alignment whose point references are not yet resolved. */
+export interface Linework {
+  typeName: string;
+  layer: string;
+  name?: string;
+  segments: Segment[];
+}
+
+export function readLinework(element: XmlElement): Linework {
+  const children = findDescendants(element, 'CoordGeom').flatMap((geometry) => geometry.children ?? []);
+  const isRing = element.name === 'Parcel' && children.length === 1;
+  const segments = children.flatMap((child) => readSegment(child, isRing) ?? []);
+  return { typeName: element.name, layer: getLayerName(element), name: getName(element), segments };
+}
+
+/** One incomplete segment omits the whole element, because the rest would show a different boundary. */
+export function buildLinework(
+  linework: Linework,
+  points: PointTable,
+  builder: DrawingBuilder,
+): PolylineEntity[] {
+  const { typeName, layer, name, segments } = linework;
+  const parts: Path[] = [];
+  let vertexCount = 0;
+  for (const segment of segments) {
+    const part = resolveSegment(segment, points);
+    if (!part) {
+      builder.countSkipped(typeName);
+      builder.diagnostics.add('formats:incompleteGeometry', { name: name ?? typeName });
+      return [];
+    }
+    if (segment.spiral) builder.diagnostics.add('formats:curvesApproximated');
+    vertexCount += part.bulges.length;
+    checkDrawingSize({ entityCount: 1, vertexCount });
+    if (part.bulges.length > 0) parts.push(part);
+  }
+  if (parts.length === 0) {
+    builder.countSkipped(typeName);
+    return [];
+  }
+
+  const polylines = joinPaths(parts).map((path) => ({ ...convertPathToPolyline(path, layer), name }));
+  if (typeName === 'Alignment') return polylines.map((polyline) => ({ ...polyline, role: 'alignment' }));
+  if (typeName !== 'Parcel') return polylines;
+  if (polylines.every(({ isClosed }) => isClosed)) return groupParcelRings(polylines);
+  builder.diagnostics.add('formats:parcelNotClosed', { name: name ?? typeName });
+  return polylines;
+}
+
+/** Rings inside the largest ring are its holes; the others are separate parts of the same lot. */
+function groupParcelRings(rings: PolylineEntity[]): PolylineEntity[] {
+  const [largest, ...others] = rings
+    .map((ring) => ({ ring, area: computeEnclosedArea(ring) }))
+    .sort((left, right) => right.area - left.area)
+    .map(({ ring }): PolylineEntity => ({ ...ring, role: 'parcel' }));
+  const parcels = [largest];
+  if (others.length === 0) return parcels;
+  const outline = unpackVertices(tessellateEntity(largest));
+  for (const ring of others) {
+    if (isPointInRing(getVertex(ring.vertices, 0), outline))
+      (largest.holes ??= []).push(tessellateEntity(ring));
+    else parcels.push(ring);
+  }
+  return parcels;
+}

@@ -1,0 +1,118 @@
+import { scaleProgress, type Task } from '../../task';
+import { transformEntity } from '../affineTransform';
+import { visitInBatches } from '../batches';
+import type { DrawingEntity, PointEntity, ReadResult } from '../drawing';
+import { DrawingBuilder } from '../drawingBuilder';
+import { parsePosition, readXmlRecords, type XmlElement, type XmlSchema } from '../xmlRecords';
+import { readFrame, readUnitTransform, type Declarations } from './declarations';
+import { getLayerName, getName } from './elementNames';
+import { buildLinework, readLinework, type Linework } from './linework';
+import { addPipeNetwork } from './pipeNetworks';
+import { PointTable } from './pointTable';
+import { SurfaceCollector } from './surfaceCollector';
+
+const SKIPPED_NAMES = [
+  'Survey',
+  'Profile',
+  'CrossSects',
+  'Roadway',
+  'Monument',
+  'GradeModel',
+  'SourceData',
+  'VolumeGeom',
+  'Watersheds',
+];
+
+interface LandXmlDocument {
+  name?: string;
+  declarations: Declarations;
+  points: PointEntity[];
+  lineworks: Linework[];
+  pipeNetworks: XmlElement[];
+  surfaceCollector: SurfaceCollector;
+}
+
+/** Reads LandXML 1.0 to 1.2 and J-LandXML, in any namespace or none. */
+export function* readLandXml(text: string): Task<ReadResult> {
+  const builder = new DrawingBuilder();
+  const document: LandXmlDocument = {
+    declarations: {},
+    points: [],
+    lineworks: [],
+    pipeNetworks: [],
+    surfaceCollector: new SurfaceCollector(builder),
+  };
+  yield* scaleProgress(readXmlRecords(text, createSchema(document, builder)), 0, 0.85);
+
+  const { declarations, lineworks, pipeNetworks } = document;
+  const transform = readUnitTransform(declarations, builder.diagnostics);
+  const transformedPoints = new Map<PointEntity, PointEntity>();
+  const points = new PointTable();
+  const addEntity = (entity: DrawingEntity): void =>
+    builder.addEntity(transform ? transformEntity(entity, transform, transformedPoints) : entity);
+  const addPoint = (point: PointEntity): void => {
+    if (lineworks.length + pipeNetworks.length > 0) points.addPoint(point);
+    addEntity(point);
+  };
+  const tasks = [
+    visitInBatches(document.points, addPoint),
+    visitInBatches(lineworks, (linework) => buildLinework(linework, points, builder).forEach(addEntity)),
+    ...pipeNetworks.map((network) => addPipeNetwork(network, { points, declarations, builder, addEntity })),
+    visitInBatches(document.surfaceCollector.surfaces, addEntity),
+  ];
+  const share = 0.14 / tasks.length;
+  for (const [index, task] of tasks.entries())
+    yield* scaleProgress(task, 0.85 + index * share, 0.85 + (index + 1) * share);
+
+  return builder.buildResult({
+    ...readFrame(declarations, builder.diagnostics),
+    name: document.name,
+    isUnitDeclared: declarations.units?.attributes.linearUnit !== undefined,
+  });
+}
+
+function createSchema(document: LandXmlDocument, builder: DrawingBuilder): XmlSchema {
+  const { declarations, surfaceCollector } = document;
+  const addLinework = (element: XmlElement): number => document.lineworks.push(readLinework(element));
+
+  function addPoint(element: XmlElement): void {
+    const { desc, code, pntRef } = element.attributes;
+    const name = getName(element);
+    if (element.text) {
+      const { x, y, h } = parsePosition(element);
+      document.points.push({
+        type: 'point',
+        layer: getLayerName(element),
+        x,
+        y,
+        h,
+        name,
+        note: desc || code || undefined,
+      });
+      return;
+    }
+    // Civil 3D lists the members of a point group again, as references.
+    const isGroupMember = pntRef !== undefined && (name === undefined || name === pntRef);
+    if (!isGroupMember) builder.countSkipped(element.name);
+  }
+
+  return {
+    rootName: 'LandXML',
+    ignoredNames: SKIPPED_NAMES,
+    handlers: {
+      ...Object.fromEntries(SKIPPED_NAMES.map((name) => [name, () => builder.countSkipped(name)])),
+      Project: (element) => (document.name = getName(element)),
+      Metric: (element) => (declarations.units ??= element),
+      Imperial: (element) => (declarations.units ??= element),
+      CoordinateSystem: (element) => (declarations.coordinateSystem = element),
+      CgPoint: addPoint,
+      PlanFeature: addLinework,
+      Parcel: addLinework,
+      Alignment: addLinework,
+      PipeNetwork: (element) => document.pipeNetworks.push(element),
+      P: (element) => surfaceCollector.readVertex(element),
+      F: (element) => surfaceCollector.readFace(element),
+      Surface: (element) => surfaceCollector.finishSurface(element),
+    },
+  };
+}

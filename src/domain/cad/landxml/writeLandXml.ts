@@ -1,0 +1,153 @@
+import dayjs from 'dayjs';
+import { scaleProgress, type Task } from '../../task';
+import { concatenateTasks, formatInBatches } from '../batches';
+import type { Drawing, PolylineEntity, WriteOptions, WriteResult } from '../drawing';
+import { formatFrameLabel } from '../frameLabel';
+import { createNameAllocator } from '../uniqueNames';
+import { collectContents, type ExportContents, type Profile } from './exportContents';
+import {
+  formatAttribute,
+  formatCoordGeom,
+  formatPoint,
+  formatSurface,
+  formatVertex,
+  NEWLINE,
+  type PointNames,
+} from './formatElements';
+
+/** The EPSG code of JGD2011 zone n is this plus n. */
+const JGD2011_EPSG_OFFSET = 6668;
+const METRIC_UNITS =
+  'linearUnit="meter" areaUnit="squareMeter" volumeUnit="cubicMeter" temperatureUnit="celsius" pressureUnit="HPA"';
+const J_LANDXML_FEATURE =
+  '<Feature><Property label="applicationCriterion" value="MlitLandXmlVer.1.7"/></Feature>';
+
+/** LandXML 1.2: points, plan features, parcels, pipe networks and surfaces. */
+export function writeLandXml(drawing: Drawing, options: WriteOptions): Task<WriteResult> {
+  return writeDocument(drawing, options, 'landxml');
+}
+
+/** J-LandXML 1.7: points and surfaces. Its schema has no plan features, parcels or pipe networks. */
+export function writeJLandXml(drawing: Drawing, options: WriteOptions): Task<WriteResult> {
+  return writeDocument(drawing, options, 'j-landxml');
+}
+
+function* writeDocument(drawing: Drawing, options: WriteOptions, profile: Profile): Task<WriteResult> {
+  const contents = yield* scaleProgress(collectContents(drawing, profile), 0, 0.2);
+  const body = yield* scaleProgress(formatCollections(contents), 0.2, 1);
+  return {
+    text: `${formatHeader(options, profile)}${NEWLINE}${body}</LandXML>${NEWLINE}`,
+    encoding: 'utf-8',
+    diagnostics: contents.diagnostics.toDiagnostics(),
+  };
+}
+
+function formatHeader(options: WriteOptions, profile: Profile): string {
+  const { title, zone, isLocalFrame } = options;
+  const createdAt = dayjs(options.createdAt);
+  const isJapanese = profile === 'j-landxml';
+  const epsgCode = isJapanese ? '' : ` epsgCode="${JGD2011_EPSG_OFFSET + zone}"`;
+  const datum = `${epsgCode} horizontalDatum="JGD2011" verticalDatum="T.P" horizontalCoordinateSystemName="${zone}(X,Y)"`;
+  return [
+    '<?xml version="1.0" encoding="UTF-8"?>',
+    `<LandXML xmlns="http://www.landxml.org/schema/LandXML-1.2" version="1.2" date="${createdAt.format('YYYY-MM-DD')}" time="${createdAt.format('HH:mm:ss')}">`,
+    `<Project${formatAttribute('name', title)}>${isJapanese ? J_LANDXML_FEATURE : ''}</Project>`,
+    '<Application name="Kuimori"/>',
+    `<CoordinateSystem name="${formatFrameLabel(options)}"${isLocalFrame ? '' : datum}/>`,
+    `<Units><Metric ${METRIC_UNITS}${isJapanese ? '' : ' diameterUnit="millimeter"'}/></Units>`,
+  ].join(NEWLINE);
+}
+
+function formatCollections({
+  points,
+  planFeatures,
+  parcels,
+  pipes,
+  surfaces,
+  pointNames,
+}: ExportContents): Task<string> {
+  const allocateSurfaceName = createNameAllocator();
+  const networks = Array.from(pipes, ([layer, polylines]) => formatPipeNetwork(layer, polylines, pointNames));
+  return concatenateTasks([
+    ...Array.from(points, ([layer, entities]) =>
+      wrapContent(
+        'CgPoints',
+        layer,
+        formatInBatches(entities.length, (index) => formatPoint(entities[index], pointNames)),
+      ),
+    ),
+    ...formatLinework('PlanFeature', planFeatures, pointNames),
+    ...formatLinework('Parcel', parcels, pointNames),
+    ...(networks.length > 0 ? [wrapContent('PipeNetworks', undefined, concatenateTasks(networks))] : []),
+    ...Array.from(surfaces, ([layer, entities]) => {
+      const tasks = entities.map((surface) =>
+        formatSurface(surface, allocateSurfaceName(surface.name || layer)),
+      );
+      return wrapContent('Surfaces', layer, concatenateTasks(tasks));
+    }),
+  ]);
+}
+
+function* wrapContent(tagName: string, name: string | undefined, content: Task<string>): Task<string> {
+  return `<${tagName}${formatAttribute('name', name)}>${NEWLINE}${yield* content}</${tagName}>${NEWLINE}`;
+}
+
+function formatLinework(
+  tagName: string,
+  polylinesByLayer: Map<string, PolylineEntity[]>,
+  pointNames: PointNames,
+): Task<string>[] {
+  return Array.from(polylinesByLayer, ([layer, polylines]) => {
+    const allocateName = createNameAllocator();
+    const content = formatInBatches(polylines.length, (index) => {
+      const name = formatAttribute('name', allocateName(polylines[index].name || `${layer}-${index + 1}`));
+      return `<${tagName}${name}>${formatCoordGeom(polylines[index], pointNames)}</${tagName}>${NEWLINE}`;
+    });
+    return wrapContent(`${tagName}s`, layer, content);
+  });
+}
+
+/**
+ * One Struct per vertex and one Pipe per segment. Heights go in Center and not in Invert, because a surveyed
+ * height can be the crown of the pipe or the ground above it.
+ */
+function* formatPipeNetwork(
+  layer: string,
+  polylines: PolylineEntity[],
+  pointNames: PointNames,
+): Task<string> {
+  const allocateStructName = createNameAllocator();
+  const allocatePipeName = createNameAllocator();
+  const structNamesByCenter = new Map<string, string>();
+  let structText = '';
+
+  function defineStruct(polyline: PolylineEntity, index: number): string {
+    const center = formatVertex('Center', polyline, index, pointNames);
+    let name = structNamesByCenter.get(center);
+    if (name === undefined) {
+      name = allocateStructName(
+        pointNames.get(polyline.vertexPoints?.[index]) ?? `${layer}-${structNamesByCenter.size + 1}`,
+      );
+      structNamesByCenter.set(center, name);
+      structText += `<Struct${formatAttribute('name', name)}>${center}<Connection/></Struct>${NEWLINE}`;
+    }
+    return name;
+  }
+
+  const pipeText = yield* formatInBatches(polylines.length, (polylineIndex) => {
+    const polyline = polylines[polylineIndex];
+    const vertexCount = polyline.vertices.length / 3;
+    return Array.from({ length: vertexCount - (polyline.isClosed ? 0 : 1) }, (_, index) => {
+      const attributes =
+        formatAttribute('name', allocatePipeName(polyline.name || layer)) +
+        formatAttribute('refStart', defineStruct(polyline, index)) +
+        formatAttribute('refEnd', defineStruct(polyline, (index + 1) % vertexCount));
+      return `<Pipe${attributes}><CircPipe diameter="${polyline.pipeDiameterMm}"/></Pipe>${NEWLINE}`;
+    }).join('');
+  });
+  return (
+    `<PipeNetwork${formatAttribute('name', layer)} pipeNetType="other">${NEWLINE}` +
+    `<Structs>${NEWLINE}${structText}</Structs>${NEWLINE}<Pipes>${NEWLINE}${pipeText}</Pipes>${NEWLINE}` +
+    `</PipeNetwork>${NEWLINE}`
+  );
+}
