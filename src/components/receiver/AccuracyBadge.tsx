@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextProps, View } from 'react-native';
-import { getAccuracyReadout } from '@/domain/gnss/accuracyReadout';
-import { formatMeters } from '@/domain/text/numbers';
+import { formatSigma, getAccuracyReadout } from '@/domain/gnss/accuracyReadout';
 import { useGnssSolution } from '@/hooks/receiver/useGnssSolution';
 import { brandColors } from '@/theme/colors';
 import { fontFamilies, radii, spacing } from '@/theme/metrics';
@@ -10,12 +9,6 @@ import { Icon, Text } from '../ui';
 import { FIX_APPEARANCE } from './fixAppearance';
 
 const MAX_DISPLAYED_AGE_SECONDS = 99;
-
-/** To the millimetre. From 10 m the decimals would not fit, and carry no information. */
-export function formatSigma(sigma: number | undefined): string {
-  if (sigma === undefined) return '—';
-  return `${sigma < 10 ? formatMeters(sigma) : Math.round(sigma)} m`;
-}
 
 /** The badge has a fixed size, so that the footer never moves. The Receiver screen has the same values in scalable text. */
 function BadgeText(props: TextProps): ReactElement {

@@ -1,3 +1,4 @@
+import { formatMeters } from '../text/numbers';
 import { CORRECTION_EXPIRY_AGE_SECONDS, CORRECTION_WARNING_AGE_SECONDS } from './fixQuality';
 import type { FixStatus, GnssEpoch } from './gnssEpoch';
 
@@ -24,4 +25,10 @@ export function getAccuracyReadout(solution: GnssEpoch | undefined): AccuracyRea
     basis: source === 'phone' ? 'phone' : accuracy?.basis,
     delay: isDelayed ? { ageSeconds, isExpired: ageSeconds > CORRECTION_EXPIRY_AGE_SECONDS } : undefined,
   };
+}
+
+/** To the millimetre. From 10 m the decimals would not fit the badge, and carry no information. */
+export function formatSigma(sigma: number | undefined): string {
+  if (sigma === undefined) return '—';
+  return `${sigma < 10 ? formatMeters(sigma) : Math.round(sigma)} m`;
 }

@@ -21,6 +21,16 @@ const ESTIMATED_SIGMA_H_METERS = { dgps: 0.5, float: 0.1, fix: 0.02 };
 const SINGLE_METERS_PER_HDOP = 3;
 const VERTICAL_SIGMA_FACTOR = 1.5;
 
+/** The accuracy without GST. Undefined for Single without an HDOP. */
+export function estimateAccuracy(
+  status: Exclude<FixStatus, 'none'>,
+  hdop: number | undefined,
+): GnssEpoch['accuracy'] {
+  const sigmaH =
+    status === 'single' ? hdop && hdop * SINGLE_METERS_PER_HDOP : ESTIMATED_SIGMA_H_METERS[status];
+  return sigmaH ? { sigmaH, sigmaV: sigmaH * VERTICAL_SIGMA_FACTOR, basis: 'estimate' } : undefined;
+}
+
 /** Decides the status and the accuracy of a receiver's solution. */
 export function evaluateFixQuality(
   gga: GgaSentence,
@@ -33,8 +43,5 @@ export function evaluateFixQuality(
   if (gst?.sigmaH !== undefined) {
     return { status, accuracy: { sigmaH: gst.sigmaH, sigmaV: gst.sigmaV, basis: 'gst' } };
   }
-  const sigmaH =
-    status === 'single' ? gga.hdop && gga.hdop * SINGLE_METERS_PER_HDOP : ESTIMATED_SIGMA_H_METERS[status];
-  if (sigmaH === undefined) return { status };
-  return { status, accuracy: { sigmaH, sigmaV: sigmaH * VERTICAL_SIGMA_FACTOR, basis: 'estimate' } };
+  return { status, accuracy: estimateAccuracy(status, gga.hdop) };
 }

@@ -25,4 +25,6 @@ export interface GnssEpoch {
   satelliteCount?: number;
   /** The sentence has too few decimals for centimetre work. */
   hasLowResolution?: boolean;
+  /** The receiver used corrections that are not those of its profile, so `status` is Single. */
+  hasSourceMismatch?: boolean;
 }

@@ -24,7 +24,6 @@ export const receiver: typeof japanese = {
     forget: 'Forget {{name}}',
   },
   connection: {
-    title: 'Your receivers',
     retry: 'Reconnecting, attempt {{number}} of {{total}}',
     closedWithSite: 'Receiver disconnected because the site was closed',
     forgetTitle: 'Forget {{name}}?',
@@ -32,7 +31,7 @@ export const receiver: typeof japanese = {
   },
   scan: {
     title: 'Add a receiver',
-    search: 'Search again',
+    search: 'Search',
     searching: 'Searching…',
     hint: 'Switch the receiver on and keep it near this device.',
     pairingHint: 'Pair a Bluetooth Classic (SPP) receiver in the device settings first.',
@@ -45,6 +44,7 @@ export const receiver: typeof japanese = {
     next: 'Next',
   },
   browser: {
+    permissionHint: 'In a browser, permissions are beside the address bar.',
     title: 'A receiver needs the phone app',
     message:
       'Open this site in Kuimori for iOS or Android. Points measured there appear here once they sync.',
@@ -70,6 +70,8 @@ export const receiver: typeof japanese = {
     noFix: 'Searching for satellites. Wait under open sky.',
     delayed: 'Corrections are more than 5 s old. Check the connection.',
     expired: 'Corrections are more than 30 s old, so the position counts as Single.',
+    sourceMismatch:
+      'The receiver is not using the correction source in its settings, so the epoch of its coordinates is unknown and the position counts as Single. Wait for the corrections, or change the correction source.',
   },
   lowResolution: {
     title: 'Too few decimals for centimetre work',
@@ -96,6 +98,8 @@ export const receiver: typeof japanese = {
   },
   epoch: { label: 'Base coordinates', reference: 'Reference epoch', current: 'Current epoch' },
   epochHint: {
+    unselected:
+      'Most network RTK services in Japan deliver the reference epoch (元期). For a private base, ask its owner. A wrong choice moves every point by 0.1 to 2.6 m.',
     reference:
       'Matches official coordinates (元期), as most network RTK services in Japan do. The app applies no crustal correction.',
     current:
@@ -110,6 +114,8 @@ export const receiver: typeof japanese = {
     mountpoint: 'Mountpoint',
     listMountpoints: 'Choose from list',
     requiresGga: 'Uses your position',
+    noMountpoints: 'This caster lists no mountpoints. Type the name that your provider gave you.',
+    showPassword: 'Show password',
     saveAndConnect: 'Save and connect',
   },
   satellites: {
@@ -133,13 +139,13 @@ export const receiver: typeof japanese = {
   },
   log: {
     title: 'Raw NMEA log',
-    description: 'View and share what the receiver sends',
     size: '{{size}} kB kept (latest 2 MB), newest first',
     filter: 'Sentence type',
     all: 'All',
     pause: 'Pause',
     resume: 'Resume',
     share: 'Share log',
+    noMatchMessage: 'The latest data has none of these sentences. Check the receiver’s NMEA output settings.',
     emptyTitle: 'No sentences',
     emptyMessage: 'Sentences appear here as a connected receiver sends them.',
   },

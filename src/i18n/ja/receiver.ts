@@ -12,7 +12,7 @@ export const receiver = {
     connecting: '接続中…',
     connected: '接続済み',
     reconnecting: '再接続中…',
-    lost: '切断',
+    lost: '接続切れ',
   },
   actions: {
     connect: '接続',
@@ -22,7 +22,6 @@ export const receiver = {
     forget: '{{name}} の登録を削除',
   },
   connection: {
-    title: '登録済みの受信機',
     retry: '再接続しています（{{number}}/{{total}} 回目）',
     closedWithSite: '現場を閉じたため、受信機を切断しました',
     forgetTitle: '{{name}} の登録を削除しますか？',
@@ -30,7 +29,7 @@ export const receiver = {
   },
   scan: {
     title: '受信機を追加',
-    search: '再検索',
+    search: '検索',
     searching: '検索中…',
     hint: '受信機の電源を入れ、端末の近くに置いてください。',
     pairingHint: 'Bluetooth Classic（SPP）の受信機は、先に端末の設定でペアリングします。',
@@ -43,6 +42,7 @@ export const receiver = {
     next: '次へ',
   },
   browser: {
+    permissionHint: 'ブラウザーでは、アドレスバーの横から許可を変更できます。',
     title: '受信機の接続にはスマートフォンアプリが必要です',
     message:
       'iOS または Android の杭守でこの現場を開いてください。観測した点は、同期されるとここにも表示されます。',
@@ -68,6 +68,8 @@ export const receiver = {
     noFix: '衛星を探しています。上空の開けた場所でお待ちください。',
     delayed: '補正情報が 5 秒を超えて遅れています。通信状況を確認してください。',
     expired: '補正情報が 30 秒を超えて届いていないため、Single（単独測位）として扱います。',
+    sourceMismatch:
+      '受信機が設定と異なる補正情報で測位しています。元期か今期かを判別できないため、Single として扱います。補正情報が届くまで待つか、補正方式を変更してください。',
   },
   lowResolution: {
     title: 'NMEA の桁数が不足しています',
@@ -94,6 +96,8 @@ export const receiver = {
   },
   epoch: { label: '基準局の座標', reference: '元期', current: '今期' },
   epochHint: {
+    unselected:
+      '国内のネットワーク型 RTK の多くは元期です。私設の基準局は管理者に確認してください。選び間違えると、すべての点が 0.1〜2.6 m ずれます。',
     reference:
       '測地成果に整合した配信です。国内のネットワーク型 RTK の多くが該当します。アプリは地殻変動補正を行いません。',
     current:
@@ -108,6 +112,8 @@ export const receiver = {
     mountpoint: 'マウントポイント',
     listMountpoints: '一覧から選ぶ',
     requiresGga: 'GGA 送信あり',
+    noMountpoints: '配信サーバーの一覧は空です。配信事業者から案内された名前を入力してください。',
+    showPassword: 'パスワードを表示',
     saveAndConnect: '保存して接続',
   },
   satellites: {
@@ -131,13 +137,14 @@ export const receiver = {
   },
   log: {
     title: 'NMEA ログ',
-    description: '受信データの確認と共有',
     size: '{{size}} kB を保持（最新 2 MB まで）・新しい順',
     filter: 'センテンス',
     all: 'すべて',
     pause: '一時停止',
     resume: '再開',
     share: 'ログを共有',
+    noMatchMessage:
+      '直近の受信データに該当するセンテンスがありません。受信機の NMEA 出力設定を確認してください。',
     emptyTitle: 'センテンスがありません',
     emptyMessage: '受信機を接続すると、受信したセンテンスがここに表示されます。',
   },

@@ -6,6 +6,8 @@ import type { ReceiverTransport } from './ReceiverTransport';
 
 const TRANSPORT_ID = 'classic';
 const MAX_WRITE_LENGTH = 512;
+/** Holds the data that arrives before the read listener exists. An overflow of the default 1024 bytes drops the link. */
+const READ_BUFFER_LENGTH = 65_536;
 
 /** The serial port profile (SPP) on Android, for devices that are paired in the system's settings. */
 export function createClassicTransport(
@@ -26,12 +28,12 @@ export function createClassicTransport(
     },
     createOpener: (address) => async (listener, signal) => {
       // The default connection type decodes ASCII lines, which corrupts UBX and RTCM in the raw log.
-      await bluetooth.connectToDevice(address, { connectionType: 'binary' });
+      await bluetooth.connectToDevice(address, { connectionType: 'binary', readSize: READ_BUFFER_LENGTH });
       // The library cannot cancel an attempt. Disconnecting rejects if the link is already closed.
       runOnAbort(signal, () => bluetooth.disconnectFromDevice(address).catch(() => undefined));
       if (signal.aborted) throw new Error(`The attempt to connect to ${address} was cancelled`);
 
-      // The native buffer holds 1024 bytes until a read listener exists, so nothing is awaited before this.
+      // Adding a read listener to a link that has closed throws in native code, so nothing is awaited before this.
       const subscriptions = [
         // Android's Base64.DEFAULT inserts line breaks, which base64-js does not skip.
         bluetooth.onDeviceRead(address, ({ data }) => listener.onData(toByteArray(data.replace(/\s/g, '')))),

@@ -1,4 +1,5 @@
 import { AppError } from '@/domain/AppError';
+import { createCorrectionSourceTracker } from '@/domain/gnss/correctionSource';
 import { isSameDevice } from '@/domain/gnss/receiverProfiles';
 import type { Satellite } from '@/domain/gnss/satellites';
 import type { CasterAccount } from '@/domain/ntrip/ntripRequest';
@@ -47,7 +48,8 @@ export function createReceiverService(
   transports: ReceiverTransport[],
   ntrip: NtripDependencies | undefined,
 ): ReceiverService {
-  const feed = createSolutionFeed();
+  const sourceTracker = createCorrectionSourceTracker();
+  const feed = createSolutionFeed((epoch) => sourceTracker.verifyEpoch(epoch, Date.now()));
   const rawLog = createRawLog();
   const activeProfile = createObservable<ReceiverProfile | undefined>(undefined);
   const ntripState = createObservable<NtripState | undefined>(undefined);
@@ -67,9 +69,10 @@ export function createReceiverService(
 
     const profile = activeProfile.getValue();
     if (!ntrip || !receiverStream || profile?.mode !== 'ntrip') return;
-    const writer = createCorrectionWriter(receiverStream, (error) =>
-      hasWriteFailure.setValue(error !== undefined),
-    );
+    const writer = createCorrectionWriter(receiverStream, (error) => {
+      if (error === undefined) sourceTracker.recordWrite(Date.now());
+      hasWriteFailure.setValue(error !== undefined);
+    });
     const client = startNtripClient(ntrip, {
       account: { host: profile.ntrip_host, port: profile.port, user: profile.user, password: activePassword },
       mountpoint: profile.mountpoint,
@@ -113,6 +116,7 @@ export function createReceiverService(
       feed.reset();
       rawLog.clear();
     }
+    sourceTracker.selectProfile(profile);
     activePassword = password;
     activeProfile.setValue(profile);
     if (isActiveDevice && receiverStream) restartCorrections();

@@ -24,8 +24,8 @@ export interface SolutionFeed extends SolutionSource {
 /** A receiver can send 20 solutions a second; the screen follows at most five, and every change of status. */
 const DISPLAY_INTERVAL_MS = 200;
 
-/** Decodes a live stream, and withdraws its solution when GGA stops. */
-export function createSolutionFeed(): SolutionFeed {
+/** Decodes a live stream, and withdraws its solution when GGA stops. Every result passes through `verifyEpoch`. */
+export function createSolutionFeed(verifyEpoch: (epoch: GnssEpoch) => GnssEpoch): SolutionFeed {
   const changes = createEmitter();
   const epochs = createEmitter<GnssEpoch>();
   const expiryTimer = createTimer();
@@ -34,6 +34,7 @@ export function createSolutionFeed(): SolutionFeed {
   let solution: GnssEpoch | undefined;
   let displayedSolution: GnssEpoch | undefined;
   let receivedAt = 0;
+  let latestTimestamp: number | undefined;
 
   // Timers do not run while the app is suspended, so each use also checks the clock.
   const isExpired = (): boolean => Date.now() - receivedAt > SOLUTION_TIMEOUT_MS;
@@ -54,9 +55,14 @@ export function createSolutionFeed(): SolutionFeed {
   }
 
   function onSolution(nextSolution: GnssEpoch): void {
-    solution = nextSolution;
-    receivedAt = Date.now();
-    expiryTimer.start(SOLUTION_TIMEOUT_MS, reset);
+    // A receiver that has hung can keep repeating its last GGA, which must expire like silence.
+    if (!nextSolution.position || nextSolution.timestamp !== latestTimestamp) {
+      latestTimestamp = nextSolution.timestamp;
+      receivedAt = Date.now();
+      expiryTimer.start(SOLUTION_TIMEOUT_MS, reset);
+    }
+    if (expiryTimer.isPending()) solution = verifyEpoch(nextSolution);
+    else decoder = undefined;
   }
 
   return {
@@ -65,7 +71,7 @@ export function createSolutionFeed(): SolutionFeed {
     subscribeToEpochs: epochs.subscribe,
     pushBytes(bytes) {
       if (solution && isExpired()) reset();
-      decoder ??= createNmeaDecoder({ onSolution, onEpoch: epochs.emit });
+      decoder ??= createNmeaDecoder({ onSolution, onEpoch: (epoch) => epochs.emit(verifyEpoch(epoch)) });
       decoder.push(bytes);
       notifyDisplay();
     },
