@@ -1,7 +1,6 @@
 import { combineReducers } from '@reduxjs/toolkit';
 import { chatReducers } from './chat/reducers';
 import { mapReducers } from './map/reducers';
-import { measurementReducers } from './measurement/reducers';
 import { mediaReducers } from './media/reducers';
 import { stakeoutReducers } from './stakeout/reducers';
 import { syncReducers } from './sync/reducers';
@@ -10,7 +9,6 @@ import { preferencesSlice } from './preferences/preferencesSlice';
 export const rootReducer = combineReducers({
   preferences: preferencesSlice.reducer,
   ...syncReducers,
-  ...measurementReducers,
   ...mapReducers,
   ...stakeoutReducers,
   ...mediaReducers,

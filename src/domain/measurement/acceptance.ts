@@ -11,10 +11,14 @@ export function hasPosition(epoch: GnssEpoch | undefined): epoch is PositionedEp
   return epoch?.position !== undefined && epoch.status !== 'none';
 }
 
-/** Whether an epoch can be stored without confirmation. σ is compared as the badge shows it, to the millimetre. */
+/** σ is compared as the badge shows it, to the millimetre. */
+export function isSigmaAccepted(sigmaH: number | undefined): boolean {
+  return sigmaH !== undefined && toMillimeters(sigmaH) <= toMillimeters(MAX_ACCEPTED_SIGMA_H_METERS);
+}
+
+/** Whether an epoch can be stored without confirmation. */
 export function meetsAcceptanceRule({ status, accuracy }: GnssEpoch): boolean {
-  if (status !== 'fix' || !accuracy) return false;
-  return toMillimeters(accuracy.sigmaH) <= toMillimeters(MAX_ACCEPTED_SIGMA_H_METERS);
+  return status === 'fix' && isSigmaAccepted(accuracy?.sigmaH);
 }
 
 export function isWorseStatus(status: FixStatus, otherStatus: FixStatus): boolean {

@@ -86,5 +86,6 @@ export function summarizeQuality(epochs: readonly PositionedEpoch[]): Observatio
       Math.max,
     ),
     ...computeScatter(epochs),
+    has_low_resolution: epochs.some((epoch) => epoch.hasLowResolution) || undefined,
   };
 }

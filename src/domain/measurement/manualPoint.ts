@@ -9,3 +9,18 @@ export function buildManualPointFields(
 ): SurveyPointFields {
   return { name, x, y, ...(h !== undefined && { h }), kind, fix: 'manual', epochs: 0, measured_at: now };
 }
+
+/** A new position no longer includes the point's TIN correction, and no restoration vouches for it. */
+export function buildPositionPatch(
+  point: SurveyPointFields,
+  { x, y, h }: Omit<NamedPosition, 'name'>,
+): Partial<SurveyPointFields> {
+  const hasMoved = x !== point.x || y !== point.y;
+  return {
+    x,
+    y,
+    h,
+    ...(h !== point.h && { ell_h: undefined, tin_correction: undefined }),
+    ...(hasMoved && point.fit_status === 'passed' && { fit_status: undefined }),
+  };
+}

@@ -1,9 +1,8 @@
 import type { CoordinateEpoch } from '@/domain/gnss/gnssEpoch';
-import type { ObservationSet, RawObservation } from '@/types/records/pointObservation';
+import type { ObservationSet, RawObservation, Tolerances } from '@/types/records/pointObservation';
 import type { SurveyPointFields } from '@/types/records/surveyPoint';
 import { isWorseStatus, type PositionedEpoch } from './acceptance';
 import { computeMeanPosition, findExtreme, summarizeQuality } from './epochStatistics';
-import type { Tolerances } from './positionDifference';
 import { applyReduction, buildReduction, type ReductionContext, roundPosition } from './reduction';
 
 export interface InstrumentSetup {

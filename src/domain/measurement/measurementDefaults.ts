@@ -1,12 +1,10 @@
 import { z } from 'zod';
-import { setToleranceSchema } from '@/types/records/pointObservation';
+import { tolerancesSchema } from '@/types/records/pointObservation';
 
-export const measurementDefaultsSchema = z.object({
+export const measurementDefaultsSchema = tolerancesSchema.extend({
   /** Per set, at one epoch per second. */
   epoch_count: z.int().min(1).max(3_600),
   has_two_sets: z.boolean(),
-  horizontal_tolerance_mm: setToleranceSchema,
-  vertical_tolerance_mm: setToleranceSchema,
 });
 export type MeasurementDefaults = z.infer<typeof measurementDefaultsSchema>;
 

@@ -21,3 +21,15 @@ export function getUnusedPointName(name: string, existingNames: Iterable<string>
 export function getNextPointName(lastName: string | undefined, existingNames: Iterable<string>): string {
   return getUnusedPointName(lastName ? incrementName(lastName) : FIRST_POINT_NAME, existingNames);
 }
+
+/** An unused name for a copy or a check of the point `name`: K1 and "-copy" give K1-copy1, then K1-copy2. */
+export function getDerivedPointName(
+  name: string,
+  suffix: string,
+  existingPoints: readonly { name: string }[],
+): string {
+  return getNextPointName(
+    `${name}${suffix}0`,
+    existingPoints.map((point) => point.name),
+  );
+}

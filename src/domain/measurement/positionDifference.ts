@@ -1,8 +1,6 @@
 import { toMillimeters } from '@/domain/text/numbers';
 import type { PlanePosition } from '@/types/primitives';
-import type { TwoSetObservation } from '@/types/records/pointObservation';
-
-export type Tolerances = Pick<TwoSetObservation, 'horizontal_tolerance_mm' | 'vertical_tolerance_mm'>;
+import type { Tolerances, TwoSetObservation } from '@/types/records/pointObservation';
 
 export interface AxisDifference {
   axis: 'x' | 'y' | 'h';

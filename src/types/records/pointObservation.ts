@@ -56,6 +56,8 @@ export const observationQualitySchema = z.object({
   /** Sample standard deviations of the epochs in metres; absent for a single epoch. */
   scatter_h: z.number().nonnegative().optional(),
   scatter_v: z.number().nonnegative().optional(),
+  /** The NMEA had too few decimals for centimetre work. */
+  has_low_resolution: z.boolean().optional(),
 });
 export type ObservationQuality = z.infer<typeof observationQualitySchema>;
 
@@ -68,14 +70,18 @@ const observationSetSchema = planePositionSchema.extend({
 });
 export type ObservationSet = z.infer<typeof observationSetSchema>;
 
-export const setToleranceSchema = z.int().min(1).max(1_000);
+const toleranceSchema = z.int().min(1).max(1_000);
+
+export const tolerancesSchema = z.object({
+  /** Applies to north and east separately. */
+  horizontal_tolerance_mm: toleranceSchema,
+  vertical_tolerance_mm: toleranceSchema,
+});
+export type Tolerances = z.infer<typeof tolerancesSchema>;
 
 /** The point is the mean of `first` and `second`. */
-export const twoSetObservationSchema = z.object({
+export const twoSetObservationSchema = tolerancesSchema.extend({
   first: observationSetSchema,
   second: observationSetSchema,
-  /** Applies to north and east separately. */
-  horizontal_tolerance_mm: setToleranceSchema,
-  vertical_tolerance_mm: setToleranceSchema,
 });
 export type TwoSetObservation = z.infer<typeof twoSetObservationSchema>;

@@ -11,6 +11,7 @@ import {
   observationQualitySchema,
   rawObservationSchema,
   reductionSchema,
+  tolerancesSchema,
   twoSetObservationSchema,
 } from './pointObservation';
 import type { RecordEnvelope, TableDefinition } from './table';
@@ -64,7 +65,7 @@ const surveyPointFieldsSchema = namedPositionSchema.extend({
   quality: observationQualitySchema.optional(),
   sets: twoSetObservationSchema.optional(),
   /** The known point that this measurement checks, copied as it was then. */
-  checked_point: namedPositionSchema.optional(),
+  checked_point: namedPositionSchema.extend(tolerancesSchema.shape).optional(),
   design: stakeDesignSchema.optional(),
   fit_status: z.enum(FIT_STATUSES).optional(),
   /** The TIN correction that `h` includes. */
@@ -74,6 +75,15 @@ const surveyPointFieldsSchema = namedPositionSchema.extend({
 
 export type SurveyPointFields = z.infer<typeof surveyPointFieldsSchema>;
 export type SurveyPoint = SurveyPointFields & RecordEnvelope;
+
+/** The fields that the user chooses for a point, however its position was obtained. */
+export const pointAttributesSchema = surveyPointFieldsSchema.pick({
+  name: true,
+  kind: true,
+  marker_type: true,
+  note: true,
+});
+export type PointAttributes = z.infer<typeof pointAttributesSchema>;
 
 export const surveyPointTable = {
   fields: surveyPointFieldsSchema,

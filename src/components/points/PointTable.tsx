@@ -1,0 +1,128 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import {
+  type ReactElement,
+  useDeferredValue,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { extendSelection, sortPoints, toggleId } from '@/domain/measurement/pointList';
+import { usePointSearch } from '@/hooks/points/usePointSearch';
+import { useOpenSite } from '@/hooks/site/useOpenSite';
+import { spacing, TOUCH_TARGET_SIZE } from '@/theme/metrics';
+import type { SurveyPoint } from '@/types/records/surveyPoint';
+import { Column, EmptyState, SearchField } from '../ui';
+import { PointTableHeader } from './PointTableHeader';
+import { type ModifierKeys, PointTableRow } from './PointTableRow';
+import { fitColumns, type PointSort, usePointColumns } from './usePointColumns';
+
+interface PointTableProps {
+  points: readonly SurveyPoint[];
+  /** In the order of selection. */
+  selectedIds: readonly string[];
+  onSelectionChange: (pointIds: string[]) => void;
+  /** A press on a row without a modifier key. Default: selects only that point. */
+  onOpenPoint?: (point: SurveyPoint) => void;
+}
+
+/** A searchable, sortable and virtualized table that fills its parent and shows the columns that fit. */
+export function PointTable({
+  points,
+  selectedIds,
+  onSelectionChange,
+  onOpenPoint,
+}: PointTableProps): ReactElement {
+  const { t } = useTranslation(['points', 'common']);
+  const { canEditSection } = useOpenSite();
+  const listRef = useRef<FlashListRef<SurveyPoint>>(null);
+  const [width, setWidth] = useState(0);
+  const [query, setQuery] = useState('');
+  const [sort, setSort] = useState<PointSort>({ columnId: 'name', isDescending: false });
+
+  const columns = usePointColumns();
+  const visibleColumns = useMemo(() => fitColumns(columns, width - TOUCH_TARGET_SIZE), [columns, width]);
+  const sortColumn = columns.find(({ id }) => id === sort.columnId) ?? columns[0];
+  const sortedPoints = useMemo(
+    () => sortPoints(points, sortColumn.getValue, sort.isDescending),
+    [points, sortColumn, sort.isDescending],
+  );
+  const rows = usePointSearch(sortedPoints, useDeferredValue(query));
+  const selectedIdSet = useMemo(() => new Set(selectedIds), [selectedIds]);
+  const isAllSelected = rows.length > 0 && rows.every(({ id }) => selectedIdSet.has(id));
+
+  const revealRow = useEffectEvent((pointId: string | undefined) => {
+    const index = rows.findIndex(({ id }) => id === pointId);
+    if (index < 0 || !listRef.current?.getLayout(index)) return;
+    const { startIndex, endIndex } = listRef.current.computeVisibleIndices();
+    if (index < startIndex || index > endIndex)
+      void listRef.current.scrollToIndex({ index, viewPosition: 0.5 });
+  });
+  const onlySelectedId = selectedIds.length === 1 ? selectedIds[0] : undefined;
+  useEffect(() => revealRow(onlySelectedId), [onlySelectedId]);
+
+  function handleRowPress(point: SurveyPoint, { shiftKey, ctrlKey, metaKey }: ModifierKeys): void {
+    if (shiftKey) onSelectionChange(extendSelection(selectedIds, listRowIds(), point.id));
+    else if (ctrlKey || metaKey) onSelectionChange(toggleId(selectedIds, point.id));
+    else if (onOpenPoint) onOpenPoint(point);
+    else onSelectionChange([point.id]);
+  }
+
+  function listRowIds(): string[] {
+    return rows.map(({ id }) => id);
+  }
+
+  if (points.length === 0) {
+    return (
+      <EmptyState
+        icon="place"
+        title={t('table.emptyTitle')}
+        message={t(canEditSection ? 'table.emptyMessage' : 'table.emptyViewerMessage')}
+      />
+    );
+  }
+  return (
+    <Column
+      gap="none"
+      isFlexible
+      testID="point-table"
+      // A screen below the top one has no width; its table keeps its layout.
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
+    >
+      <View style={{ padding: spacing.sm }}>
+        <SearchField label={t('table.search')} value={query} onChangeText={setQuery} />
+      </View>
+      <PointTableHeader
+        columns={columns}
+        visibleColumns={visibleColumns}
+        sortColumn={sortColumn}
+        sort={sort}
+        rowCount={rows.length}
+        isAllSelected={isAllSelected}
+        onSortChange={setSort}
+        onToggleAll={() => onSelectionChange(isAllSelected ? [] : listRowIds())}
+      />
+      {rows.length === 0 && <EmptyState icon="search-off" title={t('common:noMatches')} />}
+      {rows.length > 0 && width > 0 && (
+        <FlashList
+          ref={listRef}
+          data={rows}
+          keyExtractor={({ id }) => id}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
+          renderItem={({ item }) => (
+            <PointTableRow
+              point={item}
+              columns={visibleColumns}
+              isSelected={selectedIdSet.has(item.id)}
+              onPress={handleRowPress}
+            />
+          )}
+        />
+      )}
+    </Column>
+  );
+}
