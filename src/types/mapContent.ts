@@ -57,9 +57,9 @@ export type RasterCorners = readonly [PlanePosition, PlanePosition, PlanePositio
 /** From bottom to top. Content that changes with each position update belongs on `overlay`. */
 export const MAP_LEVELS = [
   'imagery',
+  'surfaces',
   'parcels',
   'drawings',
-  'surfaces',
   'features',
   'points',
   'overlay',

@@ -60,7 +60,8 @@ export type LayerUpdate =
   | ({ kind: 'shapes' } & ItemChanges<MapShape>)
   | ({ kind: 'triangles' } & ItemChanges<MapMesh>)
   | { kind: 'drawing'; batch: DrawingBatch; isFirst: boolean; isLast: boolean }
-  | { kind: 'raster'; dataUri: string; corners: RasterCorners };
+  /** Without `dataUri` the image stays and only moves. */
+  | { kind: 'raster'; dataUri?: string; corners: RasterCorners };
 
 export type CameraCommand =
   | { type: 'fitContent' }
@@ -108,7 +109,7 @@ export type MapEvent =
   | { type: 'unsupported' }
   /** `hits` has the best match first. */
   | { type: 'press'; position: PlanePosition; hits: LayerHit[]; isAdditive: boolean }
-  | { type: 'boxSelect'; bounds: PlaneBounds; isAdditive: boolean }
+  | { type: 'boxSelect'; bounds: PlaneBounds }
   | { type: 'viewChange'; view: MapView }
   | { type: 'followEnd' }
   | ({ type: 'key' } & KeyStroke)

@@ -1,6 +1,7 @@
 import { type PropsWithChildren, type ReactElement, type ReactNode, useEffect, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { useMapShortcuts } from '@/hooks/map/useMapShortcuts';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { FLOATING_SHADOW, radii, spacing, TOUCH_TARGET_SIZE } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/usePalette';
@@ -12,7 +13,7 @@ interface MapToolPanelProps extends PropsWithChildren {
   subtitle?: string;
   /** Icon buttons at the end of the title row. */
   headerActions?: ReactNode;
-  /** Adds a close button to the title row. */
+  /** Adds a close button to the title row. The Escape key also calls it. */
   onClose?: () => void;
   /** Buttons that stay in view below the scrolling content. */
   actions?: ReactNode;
@@ -35,6 +36,7 @@ export function MapToolPanel({
   const cardId = useId();
   const { setCardHeight } = useMapLayout();
   useEffect(() => () => setCardHeight(cardId, 0), [setCardHeight, cardId]);
+  useMapShortcuts({ Escape: onClose });
   return (
     <View
       testID={testID}

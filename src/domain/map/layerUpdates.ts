@@ -56,13 +56,11 @@ export function* computeLayerUpdates(
     }
     case 'raster': {
       const { imageBytes, mimeType, corners } = content;
-      if (
-        previous?.kind === kind &&
-        previous.imageBytes === imageBytes &&
-        isSameJson(previous.corners, corners)
-      )
-        return;
-      yield { kind, corners, dataUri: `data:${mimeType};base64,${fromByteArray(imageBytes)}` };
+      if (previous?.kind !== kind || previous.imageBytes !== imageBytes) {
+        yield { kind, corners, dataUri: `data:${mimeType};base64,${fromByteArray(imageBytes)}` };
+      } else if (!isSameJson(previous.corners, corners)) {
+        yield { kind, corners };
+      }
     }
   }
 }

@@ -28,3 +28,6 @@ export const MapHostContext = createContext<MapHost | undefined>(undefined);
 export function useMapHost(): MapHost {
   return useRequiredContext(MapHostContext, 'MapHostContext');
 }
+
+/** The rows of the layer panel, from the top level down. */
+export const ListedLayersContext = createContext<readonly ListedLayer[]>([]);

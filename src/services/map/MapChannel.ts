@@ -22,7 +22,11 @@ export class MapChannel {
   /** Call when the page reports that it is ready, which it does after each load. */
   connect(postMessage: (command: MapCommand) => void): void {
     this.postMessage = postMessage;
-    this.stateCommands.forEach((command) => postMessage(command));
+    const isSettings = ({ type }: StateCommand): number => Number(type === 'setSettings');
+    const commands = [...this.stateCommands.values()].sort(
+      (left, right) => isSettings(right) - isSettings(left),
+    );
+    commands.forEach((command) => postMessage(command));
     if (this.initialCameraCommand) this.moveCamera(this.initialCameraCommand);
     const layers = [...this.layers];
     this.layers.clear();

@@ -6,7 +6,7 @@ import type { MapChannel } from './MapChannel';
 /** The layer whose marker ids are ids of survey points. */
 export const POINTS_LAYER_ID = 'points';
 
-type PressEvent = Extract<MapEvent, { type: 'press' }>;
+export type PressEvent = Extract<MapEvent, { type: 'press' }>;
 /** Receives undefined for a press that went elsewhere. */
 type LayerHandler = (press: MapLayerPress | undefined) => void;
 
@@ -31,11 +31,16 @@ export class PressRouter {
     return () => this.layerHandlers.delete(layerId);
   }
 
+  /** The hit that a press resolves to. A tool snaps to survey points and to the vertices of drawings only. */
+  findTarget({ hits }: PressEvent, isToolActive: boolean): LayerHit | undefined {
+    if (!isToolActive) return hits.find(({ layerId }) => this.layerHandlers.has(layerId));
+    if (!this.toolHandler) return undefined;
+    return hits.find(({ layerId, vertexIndex }) => layerId === POINTS_LAYER_ID || vertexIndex !== undefined);
+  }
+
   routeToTool(event: PressEvent): void {
-    const { position, isAdditive, hits } = event;
-    const hit = hits.find(
-      ({ layerId, vertexIndex }) => layerId === POINTS_LAYER_ID || vertexIndex !== undefined,
-    );
+    const { position, isAdditive } = event;
+    const hit = this.findTarget(event, true);
     const press = hit && this.resolveHit(hit, event);
     const pointIds = press?.itemIds ?? [];
     this.toolHandler?.({
@@ -48,7 +53,7 @@ export class PressRouter {
   }
 
   routeToLayers(event: PressEvent): void {
-    const hit = event.hits.find(({ layerId }) => this.layerHandlers.has(layerId));
+    const hit = this.findTarget(event, false);
     // A near miss while extending a selection must not discard that selection.
     if (event.isAdditive && hit?.layerId !== POINTS_LAYER_ID) return;
     this.deselectLayers(hit?.layerId);

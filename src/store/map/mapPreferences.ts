@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { type Basemap, BASEMAPS } from '@/types/mapProtocol';
 import type { Preference } from '../preferences/preferences';
 
 const layerSettingsSchema = z.object({
@@ -12,4 +13,16 @@ export const layerSettingsPreference: Preference<LayerSettings> = {
   key: 'mapLayer',
   schema: layerSettingsSchema,
   defaultValue: { isHidden: false, opacity: 1, hiddenCadLayers: [] },
+};
+
+export const basemapPreference: Preference<Basemap> = {
+  key: 'basemap',
+  schema: z.enum(BASEMAPS),
+  defaultValue: 'streets',
+};
+
+export const pointTablePreference: Preference<boolean> = {
+  key: 'mapPointTable',
+  schema: z.boolean(),
+  defaultValue: true,
 };

@@ -6,11 +6,13 @@ interface MapState {
   /** In the order of selection. */
   selectedPointIds: string[];
   selectedFeatureId?: string;
+  /** A drag selects points instead of moving the map. */
+  isBoxSelecting: boolean;
   /** Waits here until the map is mounted. */
   pendingCameraCommand?: CameraCommand;
 }
 
-const initialState: MapState = { selectedPointIds: [] };
+const initialState: MapState = { selectedPointIds: [], isBoxSelecting: false };
 
 export const mapSlice = createSlice({
   name: 'map',
@@ -18,10 +20,24 @@ export const mapSlice = createSlice({
   reducers: {
     setActiveTool(state, { payload }: PayloadAction<string | undefined>) {
       state.activeToolId = payload;
+      state.isBoxSelecting = false;
+    },
+    setBoxSelecting(state, { payload }: PayloadAction<boolean>) {
+      state.isBoxSelecting = payload;
     },
     selectPoints(state, { payload }: PayloadAction<readonly string[]>) {
       if (payload.length > 0) state.selectedFeatureId = undefined;
       state.selectedPointIds = payload.length > 0 ? [...payload] : initialState.selectedPointIds;
+    },
+    togglePoint(state, { payload }: PayloadAction<string>) {
+      const otherIds = state.selectedPointIds.filter((id) => id !== payload);
+      state.selectedFeatureId = undefined;
+      state.selectedPointIds =
+        otherIds.length < state.selectedPointIds.length ? otherIds : [...otherIds, payload];
+    },
+    clearSelection(state) {
+      state.selectedFeatureId = undefined;
+      state.selectedPointIds = initialState.selectedPointIds;
     },
     selectFeature(state, { payload }: PayloadAction<string | undefined>) {
       if (payload !== undefined) state.selectedPointIds = initialState.selectedPointIds;

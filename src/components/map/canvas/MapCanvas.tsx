@@ -1,0 +1,78 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking, StyleSheet, View } from 'react-native';
+import { useCameraCommands } from '@/hooks/map/useCameraCommands';
+import { useMapHost } from '@/hooks/map/useMapHost';
+import { useMapSettings } from '@/hooks/map/useMapSettings';
+import { useNotifications } from '@/hooks/useNotifications';
+import { subscribeToKeyStrokes } from '@/services/map/keyboard';
+import type { MapCommand, MapEvent, MapInsets } from '@/types/mapProtocol';
+import { PAGE_HTML } from '@/webview/map/page.generated';
+import { EmptyState, LoadingState } from '../../ui';
+import { EmbeddedPage } from '../../webview/EmbeddedPage';
+import type { EmbeddedPageHandle } from '../../webview/embeddedPageProps';
+
+/** The map page, connected to the host's channel. */
+export function MapCanvas({ insets }: { insets: MapInsets }): ReactElement {
+  const { t } = useTranslation('map');
+  const { showError } = useNotifications();
+  const { channel } = useMapHost();
+  const settings = useMapSettings();
+  const pageRef = useRef<EmbeddedPageHandle<MapCommand>>(null);
+  const [status, setStatus] = useState<'loading' | 'ready' | 'unsupported'>('loading');
+
+  useEffect(() => channel.setState({ type: 'setSettings', settings }), [channel, settings]);
+  useEffect(() => channel.setState({ type: 'setInsets', insets }), [channel, insets]);
+  useCameraCommands();
+  useFocusEffect(
+    useCallback(
+      () => subscribeToKeyStrokes((keyStroke) => channel.dispatchEvent({ type: 'key', ...keyStroke })),
+      [channel],
+    ),
+  );
+
+  function handleMessage(event: MapEvent): void {
+    if (event.type === 'ready') channel.connect((command) => pageRef.current?.postMessage(command));
+    if (event.type === 'ready' || event.type === 'unsupported') setStatus(event.type);
+    if (event.type === 'openLink' && event.url.startsWith('https://'))
+      Linking.openURL(event.url).catch(showError);
+    channel.dispatchEvent(event);
+  }
+
+  return (
+    <View style={[styles.canvas, { backgroundColor: settings.colors.background }]}>
+      {/* The page's camera is bound to one zone. */}
+      <EmbeddedPage
+        key={settings.zone}
+        ref={pageRef}
+        html={PAGE_HTML}
+        title={settings.title}
+        onMessage={handleMessage}
+        testID="map-page"
+      />
+      {status !== 'ready' && (
+        <View style={styles.status}>
+          {status === 'loading' ? (
+            <LoadingState />
+          ) : (
+            <EmptyState icon="map" title={t('unsupported.title')} message={t('unsupported.message')} />
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  canvas: { flex: 1, minWidth: 0 },
+  status: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    justifyContent: 'center',
+    paddingHorizontal: 48,
+  },
+});

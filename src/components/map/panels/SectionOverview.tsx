@@ -1,0 +1,74 @@
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import type { ResolvedFeature } from '@/domain/features/featureGeometry';
+import { formatFeatureSize } from '@/domain/features/featureText';
+import { computeBounds } from '@/domain/geometry/plane';
+import { useResolvedFeatures } from '@/hooks/features/useResolvedFeatures';
+import { useMapCamera } from '@/hooks/map/useMapCamera';
+import { useMapSelection } from '@/hooks/map/useMapSelection';
+import { useMapShortcuts } from '@/hooks/map/useMapShortcuts';
+import { spacing } from '@/theme/metrics';
+import { FEATURE_ICONS } from '../../features/featureIcons';
+import { Column, EmptyState, IconButton, ListRow, Row, Text } from '../../ui';
+import { ShortcutDialog } from './ShortcutDialog';
+
+const collator = new Intl.Collator('ja', { numeric: true });
+
+/** Fills the details panel while nothing is selected: the section's features, which a keyboard can reach here. */
+export function SectionOverview(): ReactElement {
+  const { t } = useTranslation(['map', 'drawing']);
+  const { selectFeature } = useMapSelection();
+  const { fitBounds } = useMapCamera();
+  const features = useResolvedFeatures();
+  const sortedFeatures = useMemo(
+    () => [...features].sort((left, right) => collator.compare(left.feature.name, right.feature.name)),
+    [features],
+  );
+  const [isHelpOpen, setIsHelpOpen] = useState(false);
+  useMapShortcuts({ '?': () => setIsHelpOpen(true) });
+
+  function showFeature({ feature, points }: ResolvedFeature): void {
+    selectFeature(feature.id);
+    fitBounds(computeBounds(points)!);
+  }
+
+  return (
+    <Column gap="none" isFlexible testID="section-overview">
+      <Row justify="space-between" style={styles.header}>
+        <Text role="heading" aria-level={2} variant="heading">
+          {t('overview.title')}
+        </Text>
+        <IconButton
+          icon="keyboard"
+          color="accent"
+          label={t('shortcuts.title')}
+          onPress={() => setIsHelpOpen(true)}
+        />
+      </Row>
+      <FlatList
+        data={sortedFeatures}
+        keyExtractor={({ feature }) => feature.id}
+        initialNumToRender={16}
+        contentContainerStyle={styles.list}
+        ListEmptyComponent={
+          <EmptyState icon="polyline" title={t('overview.emptyTitle')} message={t('overview.emptyMessage')} />
+        }
+        renderItem={({ item }) => (
+          <ListRow
+            icon={FEATURE_ICONS[item.feature.type]}
+            title={item.feature.name}
+            description={`${t(`drawing:types.${item.feature.type}`)} · ${formatFeatureSize(item)}`}
+            onPress={() => showFeature(item)}
+          />
+        )}
+      />
+      {isHelpOpen && <ShortcutDialog onClose={() => setIsHelpOpen(false)} />}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { padding: spacing.xs, paddingLeft: spacing.md },
+  list: { paddingHorizontal: spacing.md },
+});

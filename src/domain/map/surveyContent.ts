@@ -1,0 +1,49 @@
+import type { MapMarker, MapMesh, MapShape } from '@/types/mapContent';
+import type { SurveyPoint } from '@/types/records/surveyPoint';
+import { computeEnclosedArea, type ResolvedFeature } from '../features/featureGeometry';
+import { formatLegalArea } from '../parcel/area';
+import { buildTinSurface } from '../tin/tinSurface';
+
+/** An unchanged record keeps its map item, so a layer's diff compares identities instead of contents. */
+function memoizeByIdentity<Source extends object, Item>(
+  build: (source: Source) => Item,
+): (source: Source) => Item {
+  const items = new WeakMap<Source, Item>();
+  return (source) => {
+    if (!items.has(source)) items.set(source, build(source));
+    return items.get(source)!;
+  };
+}
+
+export const getPointMarker = memoizeByIdentity(({ id, x, y, kind, name }: SurveyPoint): MapMarker => ({
+  id,
+  x,
+  y,
+  symbol: kind,
+  label: name,
+}));
+
+export const getFeatureShape = memoizeByIdentity(({ feature, points }: ResolvedFeature): MapShape => {
+  const { id, type, name, lot, pipe_diameter_mm } = feature;
+  const positions = points.map(({ x, y }) => ({ x, y }));
+  if (type === 'pipe') {
+    return { id, type, positions, color: 'pipe', label: pipe_diameter_mm ? `φ${pipe_diameter_mm}` : name };
+  }
+  if (type !== 'polygon') return { id, type: 'line', positions, width: 2, label: name };
+  const area = computeEnclosedArea(positions);
+  const areaLine = area === undefined ? '' : `\n${formatLegalArea(area, lot?.land_category)} m²`;
+  return {
+    id,
+    type,
+    positions,
+    width: 2,
+    color: lot ? 'ink' : 'accent',
+    fillOpacity: 0.07,
+    label: (lot?.lot_number ?? name) + areaLine,
+  };
+});
+
+export const getFeatureMesh = memoizeByIdentity(({ feature, points }: ResolvedFeature): MapMesh => ({
+  id: feature.id,
+  ...buildTinSurface(points),
+}));

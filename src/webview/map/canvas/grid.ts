@@ -1,0 +1,62 @@
+import { formatFixed } from '@/domain/text/numbers';
+import type { MapColors, MapInsets } from '@/types/mapProtocol';
+import type { Viewport } from '../Viewport';
+import { drawHaloText, FONT_FAMILY } from './LabelLayout';
+
+const MAX_MAJOR_SPACING = 200;
+/** Labels of eastings keep this far from the sides, where the rails are. */
+const RAIL_CLEARANCE = 88;
+
+function listMultiples(step: number, min: number, max: number): number[] {
+  const first = Math.ceil(min / step);
+  return Array.from({ length: Math.floor(max / step) - first + 1 }, (_, index) => (first + index) * step);
+}
+
+function drawGridLines(
+  context: CanvasRenderingContext2D,
+  viewport: Viewport,
+  step: number,
+  color: string,
+): void {
+  const { min_x, min_y, max_x, max_y } = viewport.getBounds();
+  context.fillStyle = color;
+  for (const x of listMultiples(step, min_x, max_x))
+    context.fillRect(0, Math.floor(viewport.toTop(x)), viewport.width, 1);
+  for (const y of listMultiples(step, min_y, max_y))
+    context.fillRect(Math.floor(viewport.toLeft(y)), 0, 1, viewport.height);
+}
+
+export function drawGrid(context: CanvasRenderingContext2D, viewport: Viewport, colors: MapColors): void {
+  const step = viewport.getRoundLength(MAX_MAJOR_SPACING);
+  const divisionCount = step.toExponential(0).startsWith('2') ? 4 : 5;
+  drawGridLines(context, viewport, step / divisionCount, colors.minorGrid);
+  drawGridLines(context, viewport, step, colors.majorGrid);
+}
+
+/** Eastings along the top edge and northings along the right edge. */
+export function drawGridLabels(
+  context: CanvasRenderingContext2D,
+  viewport: Viewport,
+  colors: MapColors,
+  insets: MapInsets,
+): void {
+  const step = viewport.getRoundLength(MAX_MAJOR_SPACING);
+  const formatValue = (meters: number): string => formatFixed(meters, step < 1 ? 1 : 0);
+  const northWest = viewport.toPlane({ left: RAIL_CLEARANCE, top: insets.toolRailHeight + 24 });
+  const southEast = viewport.toPlane({
+    left: viewport.width - RAIL_CLEARANCE,
+    top: viewport.height - insets.bottom - 44,
+  });
+  context.font = `500 11px ${FONT_FAMILY}`;
+  context.fillStyle = colors.muted;
+  context.strokeStyle = colors.background;
+  context.textBaseline = 'middle';
+  context.textAlign = 'center';
+  for (const y of listMultiples(step, northWest.y, southEast.y)) {
+    drawHaloText(context, `Y ${formatValue(y)}`, { left: viewport.toLeft(y), top: 12 });
+  }
+  context.textAlign = 'right';
+  for (const x of listMultiples(step, southEast.x, northWest.x)) {
+    drawHaloText(context, `X ${formatValue(x)}`, { left: viewport.width - 6, top: viewport.toTop(x) - 8 });
+  }
+}

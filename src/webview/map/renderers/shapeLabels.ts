@@ -1,0 +1,64 @@
+import { computeBounds, computeDistance } from '@/domain/geometry/plane';
+import { findLabelPosition, listRingSides, type Side } from '@/domain/geometry/ring';
+import { formatMeters } from '@/domain/text/numbers';
+import type { MapShape } from '@/types/mapContent';
+import type { Label } from '../canvas/LabelLayout';
+import { clipSegment, interpolatePoint } from '../canvas/paths';
+import type { Viewport } from '../Viewport';
+
+type ShapeLabel = Omit<Label, 'color' | 'opacity'>;
+
+const SIDE_LABEL_OFFSET = 13;
+/** Room for the symbols at both ends of a side. */
+const SIDE_END_CLEARANCE = 16;
+
+/** Along the visible part of `side`, above it and never upside down. Empty when the side is out of view. */
+function placeAlongSide(
+  text: string,
+  [from, to]: Side,
+  viewport: Viewport,
+): (ShapeLabel & { maxWidth: number })[] {
+  const segment = clipSegment(viewport.toScreen(from), viewport.toScreen(to), viewport, 0);
+  if (!segment) return [];
+  const [start, end] = segment;
+  const angle = Math.atan((end.top - start.top) / (end.left - start.left)) || 0;
+  const { left, top } = interpolatePoint(start, end, 0.5);
+  const maxWidth = Math.hypot(end.left - start.left, end.top - start.top) - SIDE_END_CLEARANCE;
+  return [
+    {
+      text,
+      angle,
+      maxWidth,
+      left: left + SIDE_LABEL_OFFSET * Math.sin(angle),
+      top: top - SIDE_LABEL_OFFSET * Math.cos(angle),
+    },
+  ];
+}
+
+/** In ascending order of precedence. */
+export function listShapeLabels(shape: MapShape, viewport: Viewport): ShapeLabel[] {
+  const { label: text } = shape;
+  if (shape.type === 'circle') {
+    const { center, radius } = shape;
+    return text ? [{ text, ...viewport.toScreen({ x: center.x + radius, y: center.y }) }] : [];
+  }
+  if (shape.type === 'arrow') {
+    const segment = clipSegment(viewport.toScreen(shape.from), viewport.toScreen(shape.to), viewport, 0);
+    return text && segment ? [{ text, ...interpolatePoint(...segment, 0.5), symbolRadius: 8 }] : [];
+  }
+  const { type, positions, hasSideLengths } = shape;
+  if (positions.length === 0 || (!text && !hasSideLengths)) return [];
+  const sides = listRingSides(positions).slice(0, type === 'polygon' ? undefined : -1);
+  const labels: ShapeLabel[] = hasSideLengths
+    ? sides.flatMap((side) => placeAlongSide(formatMeters(computeDistance(...side)), side, viewport))
+    : [];
+  if (!text) return labels;
+  if (type === 'polygon') {
+    const { min_y, max_y } = computeBounds(positions)!;
+    const maxWidth = (max_y - min_y) * viewport.pixelsPerMeter * 0.8;
+    return [...labels, { text, maxWidth, ...viewport.toScreen(findLabelPosition(positions)) }];
+  }
+  const placements = sides.flatMap((side) => placeAlongSide(text, side, viewport));
+  const [longest] = placements.sort((left, right) => right.maxWidth - left.maxWidth);
+  return longest ? [...labels, { ...longest, isSecondary: true }] : labels;
+}
