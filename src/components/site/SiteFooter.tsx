@@ -4,6 +4,7 @@ import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { brandColors } from '@/theme/colors';
 import { spacing } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/usePalette';
+import { MeasurementSummary } from '../measurement/MeasurementSummary';
 import { AccuracyBadge } from '../receiver/AccuracyBadge';
 import { Row } from '../ui';
 import { SiteTabBar, type SiteTabBarProps } from './SiteTabBar';
@@ -16,7 +17,9 @@ export function SiteFooter(tabBarProps: SiteTabBarProps): ReactElement {
     <SafeAreaView edges={['bottom', 'left', 'right']} style={styles.footer}>
       <Row style={styles.row}>
         {!isPhone && <SiteTabBar {...tabBarProps} />}
-        <Row isFlexible justify={isPhone ? 'flex-start' : 'flex-end'}></Row>
+        <Row isFlexible justify={isPhone ? 'flex-start' : 'flex-end'}>
+          <MeasurementSummary />
+        </Row>
         <AccuracyBadge />
       </Row>
       {isPhone && <SiteTabBar {...tabBarProps} />}
