@@ -10,6 +10,7 @@ import { EmptyMapHint } from './canvas/EmptyMapHint';
 import { MapCanvas } from './canvas/MapCanvas';
 import { PressHandler } from './canvas/PressHandler';
 import { MapLayoutContext, SIDE_PANEL_WIDTH, TABLET_PANEL_HEIGHT } from './mapLayout';
+import { MapPointTable } from './panels/MapPointTable';
 import { SectionOverview } from './panels/SectionOverview';
 import { SelectionPanel } from './panels/SelectionPanel';
 import { LayerRail } from './rails/LayerRail';
@@ -43,7 +44,11 @@ export function MapWorkspace(): ReactElement {
   return (
     <MapLayoutContext value={layout}>
       <View style={styles.row}>
-        {layoutSize === 'desktop' && hasPointTable && <View style={styles.table}></View>}
+        {layoutSize === 'desktop' && hasPointTable && (
+          <View style={styles.table}>
+            <MapPointTable />
+          </View>
+        )}
         <View style={styles.row}>
           <View style={styles.map}>
             <MapCanvas insets={insets} />
@@ -51,7 +56,10 @@ export function MapWorkspace(): ReactElement {
             <ToolRail onHeightChange={setToolRailHeight} />
           </View>
           {layoutSize === 'tablet' && (
-            <View style={styles.side}>{cardHeight > 0 && <View style={styles.panelSpace} />}</View>
+            <View style={styles.side}>
+              <MapPointTable />
+              {cardHeight > 0 && <View style={styles.panelSpace} />}
+            </View>
           )}
           {layoutSize === 'desktop' && (
             <View style={styles.side}>{cardHeight === 0 && <SectionOverview />}</View>

@@ -1,5 +1,6 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatPosition } from '@/domain/measurement/pointText';
 import { useMapEvent } from '@/hooks/map/useMapEvent';
 import { useMapHost } from '@/hooks/map/useMapHost';
 import { useMapSelection } from '@/hooks/map/useMapSelection';
@@ -39,7 +40,8 @@ export function PressHandler({ isToolActive }: { isToolActive: boolean }): React
       title={t('chooseOverlapping')}
       options={points.map((point) => ({
         value: point.id,
-        label: point.name,
+        label: `${point.name} · ${t(`points:kinds.${point.kind}`)}`,
+        description: formatPosition(point),
       }))}
       onSelect={(id) =>
         routePress({ ...ambiguousPress.event, hits: [{ layerId: POINTS_LAYER_ID, itemIds: [id] }] })

@@ -5,6 +5,8 @@ import { useMapSelection } from '@/hooks/map/useMapSelection';
 import { useSelectedFeature, useSelectedPoints } from '@/hooks/map/useSelectedRecords';
 import type { SurveyPoint } from '@/types/records/surveyPoint';
 import { FeaturePanel } from '../../features/FeaturePanel';
+import { PointDetails } from '../../points/PointDetails';
+import { PointSelectionActions } from '../../points/PointSelectionActions';
 import { Text } from '../../ui';
 import { MapToolPanel } from '../MapToolPanel';
 
@@ -14,7 +16,11 @@ function PointPanel({ point, onClose }: { point: SurveyPoint; onClose: () => voi
   const { channel } = useMapHost();
   const { x, y } = point;
   useEffect(() => channel.moveCamera({ type: 'reveal', position: { x, y } }), [channel, x, y]);
-  return <MapToolPanel title={point.name} onClose={onClose} testID="point-panel"></MapToolPanel>;
+  return (
+    <MapToolPanel title={point.name} onClose={onClose} testID="point-panel">
+      <PointDetails point={point} onDeleted={onClose} />
+    </MapToolPanel>
+  );
 }
 
 /** Details of the selected feature, point or points. */
@@ -46,6 +52,7 @@ export function SelectionPanel(): ReactElement | null {
       <Text variant="secondary" color="mutedText" numberOfLines={2}>
         {points.length > 0 ? names.join(', ') : t('boxSelectHint')}
       </Text>
+      {points.length > 0 && <PointSelectionActions points={points} />}
     </MapToolPanel>
   );
 }

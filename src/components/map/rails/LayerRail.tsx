@@ -10,6 +10,7 @@ import { usePreference } from '@/hooks/usePreference';
 import { pointTablePreference } from '@/store/map/mapPreferences';
 import { spacing } from '@/theme/metrics';
 import { Column, IconButton } from '../../ui';
+import { FollowButton } from './FollowButton';
 import { LayerPanel } from './LayerPanel';
 
 /** The left rail: what the map shows. `isCompact` omits the buttons that a bottom card would cover. */
@@ -39,6 +40,7 @@ export function LayerRail({ isCompact }: { isCompact: boolean }): ReactElement {
           onPress={() => setIsPanelOpen(!isPanelOpen)}
           testID="map-layers"
         />
+        <FollowButton />
         <IconButton isFloating icon="zoom-out-map" label={t('fitContent')} onPress={fitContent} />
         {(layoutSize !== 'phone' || isBoxSelecting) && (
           <IconButton
