@@ -114,7 +114,8 @@ export type DrawingReader = (text: string) => Task<ReadResult>;
 
 export interface WriteOptions {
   title: string;
-  zone: number;
+  /** When absent, the file declares no zone or datum. */
+  zone?: number;
   /** The site is in 任意座標; the file must say so and must not declare JGD. */
   isLocalFrame: boolean;
   createdAt: Date;

@@ -65,8 +65,8 @@ export const formats: typeof japanese = {
       'Lines exported without heights because they have arcs or vertices of unknown height: {{count, number}}.',
     unknownHeightsAsZero: 'Points without a height, which CAD shows at Z = 0: {{count, number}}.',
     holesSeparated: 'Parcel holes exported as separate closed lines: {{count, number}}.',
-    pointsRenamed:
-      'Points with a repeated name, which get a suffix such as “_2”: {{count, number}}, such as “{{name}}”.',
+    namesSuffixed:
+      'Repeated point, lot or line names, which get a suffix such as “_2”: {{count, number}}, such as “{{name}}”.',
     layersRenamed: 'Layers renamed to fit DXF: {{count, number}}, such as “{{name}}” to “{{newName}}”.',
     charactersEscaped:
       'Characters outside Shift_JIS, written as Unicode escapes that some CAD programs cannot show: {{count, number}}, such as “{{character}}”.',

@@ -61,7 +61,8 @@ export const formats = {
     lineHeightsOmitted: '円弧や標高のない頂点を含む線 {{count, number}} 本は、標高なしで出力されます。',
     unknownHeightsAsZero: '標高のない {{count, number}} 点は、CADでは Z=0 と表示されます。',
     holesSeparated: '画地の中抜き {{count, number}} 個は、別の閉じた線になります。',
-    pointsRenamed: '点名が重複する {{count, number}} 点（「{{name}}」など）には「_2」などの番号が付きます。',
+    namesSuffixed:
+      '重複する点名・地番・線名 {{count, number}} 個（「{{name}}」など）には「_2」などの番号が付きます。',
     layersRenamed:
       'DXFの制限により、レイヤ名 {{count, number}} 個が変わります（「{{name}}」→「{{newName}}」など）。',
     charactersEscaped:

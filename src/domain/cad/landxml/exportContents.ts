@@ -91,7 +91,7 @@ function* assignPointNames(
   };
   const generateName = (point: PointEntity, index: number): void => {
     if (pointNames.has(point)) return;
-    if (point.name) diagnostics.add('formats:pointsRenamed', { name: point.name });
+    if (point.name) diagnostics.add('formats:namesSuffixed', { name: point.name });
     if (point.name || profile === 'j-landxml')
       pointNames.set(point, allocateName(point.name || `P${index + 1}`));
   };

@@ -68,6 +68,8 @@ function groupParcelRings(rings: PolylineEntity[]): PolylineEntity[] {
   const parcels = [largest];
   if (others.length === 0) return parcels;
   const outline = unpackVertices(tessellateEntity(largest));
+  // Each containment test walks the whole outline.
+  checkDrawingSize({ entityCount: rings.length, vertexCount: others.length * outline.length });
   for (const ring of others) {
     if (isPointInRing(getVertex(ring.vertices, 0), outline))
       (largest.holes ??= []).push(tessellateEntity(ring));

@@ -43,29 +43,29 @@ function* writeDocument(drawing: Drawing, options: WriteOptions, profile: Profil
 }
 
 function formatHeader(options: WriteOptions, profile: Profile): string {
-  const { title, zone, isLocalFrame } = options;
   const createdAt = dayjs(options.createdAt);
   const isJapanese = profile === 'j-landxml';
-  const epsgCode = isJapanese ? '' : ` epsgCode="${JGD2011_EPSG_OFFSET + zone}"`;
-  const datum = `${epsgCode} horizontalDatum="JGD2011" verticalDatum="T.P" horizontalCoordinateSystemName="${zone}(X,Y)"`;
   return [
     '<?xml version="1.0" encoding="UTF-8"?>',
     `<LandXML xmlns="http://www.landxml.org/schema/LandXML-1.2" version="1.2" date="${createdAt.format('YYYY-MM-DD')}" time="${createdAt.format('HH:mm:ss')}">`,
-    `<Project${formatAttribute('name', title)}>${isJapanese ? J_LANDXML_FEATURE : ''}</Project>`,
+    `<Project${formatAttribute('name', options.title)}>${isJapanese ? J_LANDXML_FEATURE : ''}</Project>`,
     '<Application name="Kuimori"/>',
-    `<CoordinateSystem name="${formatFrameLabel(options)}"${isLocalFrame ? '' : datum}/>`,
+    formatCoordinateSystem(options, profile),
     `<Units><Metric ${METRIC_UNITS}${isJapanese ? '' : ' diameterUnit="millimeter"'}/></Units>`,
   ].join(NEWLINE);
 }
 
-function formatCollections({
-  points,
-  planFeatures,
-  parcels,
-  pipes,
-  surfaces,
-  pointNames,
-}: ExportContents): Task<string> {
+function formatCoordinateSystem(options: WriteOptions, profile: Profile): string {
+  const { zone, isLocalFrame } = options;
+  const name = formatAttribute('name', formatFrameLabel(options));
+  if (isLocalFrame) return `<CoordinateSystem${name}/>`;
+  if (zone === undefined) return '';
+  const epsgCode = profile === 'j-landxml' ? '' : ` epsgCode="${JGD2011_EPSG_OFFSET + zone}"`;
+  return `<CoordinateSystem${name}${epsgCode} horizontalDatum="JGD2011" verticalDatum="T.P" horizontalCoordinateSystemName="${zone}(X,Y)"/>`;
+}
+
+function formatCollections(contents: ExportContents): Task<string> {
+  const { points, planFeatures, parcels, pipes, surfaces, pointNames } = contents;
   const allocateSurfaceName = createNameAllocator();
   const networks = Array.from(pipes, ([layer, polylines]) => formatPipeNetwork(layer, polylines, pointNames));
   return concatenateTasks([
@@ -76,8 +76,8 @@ function formatCollections({
         formatInBatches(entities.length, (index) => formatPoint(entities[index], pointNames)),
       ),
     ),
-    ...formatLinework('PlanFeature', planFeatures, pointNames),
-    ...formatLinework('Parcel', parcels, pointNames),
+    ...formatLinework('PlanFeature', planFeatures, contents),
+    ...formatLinework('Parcel', parcels, contents),
     ...(networks.length > 0 ? [wrapContent('PipeNetworks', undefined, concatenateTasks(networks))] : []),
     ...Array.from(surfaces, ([layer, entities]) => {
       const tasks = entities.map((surface) =>
@@ -95,13 +95,16 @@ function* wrapContent(tagName: string, name: string | undefined, content: Task<s
 function formatLinework(
   tagName: string,
   polylinesByLayer: Map<string, PolylineEntity[]>,
-  pointNames: PointNames,
+  { pointNames, diagnostics }: ExportContents,
 ): Task<string>[] {
   return Array.from(polylinesByLayer, ([layer, polylines]) => {
     const allocateName = createNameAllocator();
     const content = formatInBatches(polylines.length, (index) => {
-      const name = formatAttribute('name', allocateName(polylines[index].name || `${layer}-${index + 1}`));
-      return `<${tagName}${name}>${formatCoordGeom(polylines[index], pointNames)}</${tagName}>${NEWLINE}`;
+      const originalName = polylines[index].name;
+      const name = allocateName(originalName || `${layer}-${index + 1}`);
+      if (originalName && name !== originalName)
+        diagnostics.add('formats:namesSuffixed', { name: originalName });
+      return `<${tagName}${formatAttribute('name', name)}>${formatCoordGeom(polylines[index], pointNames)}</${tagName}>${NEWLINE}`;
     });
     return wrapContent(`${tagName}s`, layer, content);
   });

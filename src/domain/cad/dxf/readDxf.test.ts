@@ -1,0 +1,166 @@
+import { describe, expect, it } from 'vitest';
+import { runTask, runTaskSync, TaskCancelledError } from '../../task';
+import { decodeText } from '../../text/encoding';
+import type { PolylineEntity } from '../drawing';
+import { unpackVertices } from '../vertices';
+import { readDxf } from './readDxf';
+
+/** Each run of spaces stands for a line break. */
+function createDxf(entities: string, blocks = '', header = '') {
+  const text = `0 SECTION 2 HEADER ${header} 0 ENDSEC 0 SECTION 2 BLOCKS ${blocks} 0 ENDSEC
+    0 SECTION 2 ENTITIES ${entities} 0 ENDSEC 0 EOF `;
+  return text.replace(/\s+/g, '\r\n');
+}
+
+const readText = (text: string) => runTaskSync(readDxf(text));
+const readEntities = (...parts: Parameters<typeof createDxf>) =>
+  readText(createDxf(...parts)).drawings[0].entities;
+const matchNumber = (value: number) => expect.closeTo(value, 6);
+const createBlock = (name: string, content: string) => `0 BLOCK 2 ${name} ${content} 0 ENDBLK `;
+
+describe('entities', () => {
+  it('reads group 10 as the easting, and Z = 0 as an unknown height', () => {
+    expect(readEntities('0 POINT 10 -6000 20 -35000 30 12.5 0 POINT 10 1 20 2 30 0.0')).toMatchObject([
+      { x: -35000, y: -6000, h: 12.5 },
+      { x: 2, y: 1, h: undefined },
+    ]);
+  });
+
+  it('reads CP932 text in a file without a code page', () => {
+    const bytes = Buffer.from(createDxf('0 TEXT 8 \x8b\xab\x8aE 10 0 20 0 40 1 1 \x95\x5cU+0041'), 'latin1');
+    expect(readText(decodeText(bytes)).drawings[0].entities).toMatchObject([
+      { layer: '境界', text: '表U+0041' },
+    ]);
+  });
+
+  it('mirrors an ARC and a bulge with extrusion -1, but not a LINE', () => {
+    const extrusion = '210 0 220 0 230 -1';
+    const entities = readEntities(`0 ARC 10 10 20 5 40 2 50 0 51 90 ${extrusion}
+      0 LWPOLYLINE 38 3 10 1 20 2 42 0.5 10 3 20 4 ${extrusion} 0 LINE 10 1 20 2 11 3 21 4 ${extrusion}`);
+    expect(entities).toMatchObject([
+      { x: 5, y: -10, radius: 2, startAngle: matchNumber(90), sweepAngle: 90 },
+      { vertices: [2, -1, -3, 4, -3, -3], bulges: [-0.5, 0] },
+      { vertices: [2, 1, NaN, 4, 3, NaN] },
+    ]);
+  });
+
+  it('samples a rational spline on the circle that it describes', () => {
+    const [spline] = readEntities(`0 SPLINE 71 2 40 0 40 0 40 0 40 1 40 1 40 1 41 1 41 ${Math.SQRT1_2} 41 1
+      10 10 20 0 10 10 20 10 10 0 20 10`);
+    const radii = unpackVertices((spline as PolylineEntity).vertices).map(({ x, y }) => Math.hypot(x, y));
+    expect(radii.length).toBeGreaterThan(16);
+    expect(radii).toEqual(radii.map(() => matchNumber(10)));
+  });
+
+  it('passes a spline through its fit points', () => {
+    const [spline] = readEntities('0 SPLINE 11 0 21 0 11 5 21 3 11 10 21 0');
+    expect(unpackVertices((spline as PolylineEntity).vertices)).toContainEqual({ x: 3, y: 5 });
+  });
+
+  it('joins 3DFACE records into one counterclockwise surface', () => {
+    const entities = readEntities(
+      '0 3DFACE 10 0 20 0 11 0 21 1 12 1 22 1 13 1 23 1 0 3DFACE 10 0 20 0 11 1 21 0 12 1 22 1',
+    );
+    expect(entities).toMatchObject([{ type: 'surface', faces: [0, 2, 1, 0, 3, 2] }]);
+  });
+
+  it('removes the formatting of MTEXT', () => {
+    expect(readEntities('0 MTEXT 10 0 20 0 3 {\\fArial|b0;%%c150} 1 \\P\\U+5883')).toMatchObject([
+      { text: 'φ150\n境' },
+    ]);
+  });
+
+  it('counts unsupported and paper space entities', () => {
+    expect(readText(createDxf('0 HATCH 0 HATCH 0 LINE 67 1')).skippedCounts).toEqual({ HATCH: 2, LINE: 1 });
+  });
+
+  it('converts feet, and takes millimetres only as a hint', () => {
+    expect(readEntities('0 POINT 10 100 20 10', '', '9 $INSUNITS 70 2')).toMatchObject([
+      { y: matchNumber(30.48) },
+    ]);
+    expect(readText(createDxf('', '', '9 $INSUNITS 70 4'))).toMatchObject({
+      isUnitDeclared: false,
+      unitHint: 'mm',
+    });
+  });
+});
+
+describe('point names', () => {
+  it('takes the label beside a point, but no spot height or distant text', () => {
+    const entities = readEntities(`0 POINT 10 0 20 0 0 POINT 10 50 20 0 0 TEXT 10 0.2 20 0 40 1 1 12.34
+      0 TEXT 10 1 20 1 40 1 1 K1 0 TEXT 10 70 20 0 40 1 1 道路`);
+    expect(entities).toMatchObject([
+      { name: 'K1' },
+      { name: undefined },
+      { text: '12.34' },
+      { text: '道路' },
+    ]);
+  });
+
+  it('follows the common label offset where labels are nearer to the next point', () => {
+    const eastings = [0, 1.1, 2.3, 3.6];
+    const points = eastings.map((y) => `0 POINT 10 ${y} 20 0`);
+    const labels = eastings.map((y, index) => `0 TEXT 10 ${y + 1} 20 0 40 1 1 K${index}`);
+    expect(readEntities([...points, ...labels].join(' '))).toMatchObject(
+      eastings.map((y, index) => ({ y, name: `K${index}` })),
+    );
+  });
+
+  it('takes the name attribute of a block reference', () => {
+    const entities = readEntities(
+      '0 INSERT 2 杭 10 3 20 4 30 5 66 1 0 ATTRIB 2 点名 1 T-1 0 SEQEND',
+      createBlock('杭', ''),
+    );
+    expect(entities).toMatchObject([{ type: 'point', name: 'T-1', x: 4, y: 3, h: 5 }]);
+  });
+});
+
+describe('blocks', () => {
+  it('subtracts the base point, then scales, rotates and translates', () => {
+    const blocks = createBlock('A', '10 1 20 1 0 POINT 8 0 10 2 20 1');
+    expect(readEntities('0 INSERT 8 杭 2 a 10 100 20 200 41 3 42 3 50 90', blocks)).toMatchObject([
+      { layer: '杭', x: matchNumber(203), y: matchNumber(100) },
+    ]);
+  });
+
+  const createChain = (depth: number, fanOut: number) =>
+    Array.from({ length: depth }, (_, index) =>
+      createBlock(`B${index}`, `0 INSERT 2 B${index + 1} `.repeat(fanOut)),
+    ).join('');
+
+  it.each([
+    ['cyclicNesting', '', createChain(1, 1) + createBlock('B1', '0 INSERT 2 B0')],
+    ['nestingTooDeep', '', createChain(100, 1)],
+    ['expansionTooLarge', '', createChain(12, 10)],
+    ['expansionTooLarge', '70 30000 71 30000', createBlock('B0', '')],
+  ])('refuses with %s', (code, groups, blocks) => {
+    expect(() => readEntities(`0 INSERT 2 B0 ${groups}`, blocks)).toThrow(`formats:${code}`);
+  });
+});
+
+describe('damaged files', () => {
+  it('refuses every prefix that ends before the entities do', () => {
+    const text = createDxf(
+      '0 POINT 10 -1.5e3 20 2 0 POLYLINE 0 VERTEX 10 1 20 1 0 VERTEX 10 2 20 2 0 SEQEND',
+    );
+    for (let length = 0; length < text.lastIndexOf('ENDSEC') + 5; length += 1) {
+      expect(() => readText(text.slice(0, length))).toThrow('formats:truncatedFile');
+    }
+  });
+
+  it.each([
+    ['formats:binaryDxf', 'AutoCAD Binary DXF\r\n\x1a\0'],
+    ['formats:invalidNumber {"line":20,"value":"1,5"}', createDxf('0 POINT 10 1,5 20 2')],
+    ['formats:invalidGroupCode {"line":19}', createDxf('0 POINT x 1')],
+  ])('refuses with %s', (message, text) => {
+    expect(() => readText(text)).toThrow(message);
+  });
+});
+
+it('reports rising progress and can be cancelled', async () => {
+  const text = createDxf('0 POINT 10 1 20 2 '.repeat(5000));
+  const fractions = [...readDxf(text)];
+  expect(fractions.length).toBeGreaterThan(10);
+  expect(fractions).toEqual([...fractions].sort((left, right) => left - right));
+  await expect(runTask(readDxf(text), { signal: AbortSignal.abort() })).rejects.toThrow(TaskCancelledError);
+});
