@@ -24,7 +24,8 @@ export function isLotFeature(feature: Feature): feature is LotFeature {
 }
 
 export function assertSimpleRing(ring: readonly PlanePosition[]): void {
-  if (ring.length < 3 || isSelfIntersecting(ring)) throw new AppError('parcel:selfIntersecting');
+  if (ring.length < 3) throw new AppError('parcel:tooFewCorners');
+  if (isSelfIntersecting(ring)) throw new AppError('parcel:selfIntersecting');
 }
 
 /** The distance between coordinates as a sheet prints them, so that a reader can reproduce it. */
@@ -38,6 +39,10 @@ export interface LotSide {
   length: number;
   recordedLength?: number;
   check?: ToleranceCheck;
+}
+
+export function formatSideName({ from, to }: LotSide): string {
+  return `${from.name}–${to.name}`;
 }
 
 /** A lot with its corners, area and tolerance checks. */
@@ -67,11 +72,11 @@ export function getPointFitStatus(point: SurveyPoint): FitStatus | undefined {
 
 /** Throws AppError when a corner is missing or the ring intersects itself. */
 export function resolveCorners(
-  feature: Feature,
+  vertexIds: readonly string[],
   findPoint: (id: string) => SurveyPoint | undefined,
 ): SurveyPoint[] {
-  const corners = feature.vertex_ids.flatMap((id) => findPoint(id) ?? []);
-  if (corners.length < feature.vertex_ids.length) throw new AppError('parcel:missingCorner');
+  const corners = vertexIds.flatMap((id) => findPoint(id) ?? []);
+  if (corners.length < vertexIds.length) throw new AppError('parcel:missingCorner');
   assertSimpleRing(corners);
   return corners;
 }

@@ -1,4 +1,5 @@
 import { MAX_NAME_LENGTH, type NamedPosition } from '@/types/primitives';
+import type { Feature } from '@/types/records/feature';
 import type { Lot } from '@/types/records/lot';
 import type { RestorationJob } from '@/types/records/restorationJob';
 import type { FitStatus, StakeDesign, SurveyPoint } from '@/types/records/surveyPoint';
@@ -8,7 +9,7 @@ import { listRingSides } from '../geometry/ring';
 import { roundPosition } from '../geometry/vector';
 import { buildManualPointFields } from '../measurement/manualPoint';
 import { getUnusedPointName } from '../measurement/pointNames';
-import { buildInsert, getRecordScope } from '../records/recordChanges';
+import { buildInsert, buildUpdate, getRecordScope } from '../records/recordChanges';
 import type { Outline } from '../restoration/plan';
 import { assertSimpleRing, computeSideLength, type LotSurvey } from './lot';
 import type { CutVertex } from './ringCut';
@@ -17,13 +18,11 @@ const LOT_LAYER = '筆界';
 const FIRST_NEW_CORNER_NAME = 'B1';
 const RESTORED_SUFFIX = 'R';
 
-/** `name` followed by `suffix`, and by a number when that name is in use. */
+/** `name` followed by `suffix`, and by a number when that name is in use: K3S, then K3S2. */
 export function deriveUnusedName(name: string, suffix: string, points: readonly NamedPosition[]): string {
-  const candidate = name.slice(0, MAX_NAME_LENGTH - suffix.length) + suffix;
-  return getUnusedPointName(
-    candidate,
-    points.map((point) => point.name),
-  );
+  const usedNames = points.map((point) => point.name);
+  const candidate = name.slice(0, MAX_NAME_LENGTH - suffix.length - 1) + suffix;
+  return usedNames.includes(candidate) ? getUnusedPointName(`${candidate}2`, usedNames) : candidate;
 }
 
 function buildCornerInsert(
@@ -51,8 +50,13 @@ export function buildLotInsert(
   });
 }
 
+/** A lot's feature is named after its lot number. */
+export function buildLotUpdate(feature: Feature, lot: Lot): RecordChange {
+  return buildUpdate('features', feature, { name: lot.lot_number, lot });
+}
+
 /** The corners of `outline` in the plan's own coordinates. */
-export function getRecordedRing(job: RestorationJob, { vertices }: Outline): NamedPosition[] {
+function getRecordedRing(job: RestorationJob, { vertices }: Outline): NamedPosition[] {
   const positionsByName = new Map([
     ...job.control_pairs.map(({ recorded_id, recorded }) => [recorded_id, recorded] as const),
     ...job.stakeout_points.map(({ name, recorded }) => [name, recorded] as const),

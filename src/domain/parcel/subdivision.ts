@@ -141,3 +141,12 @@ export function subdivideRing(ring: Ring, rule: SubdivisionRule): CutVertex[][] 
   if (pieces.some(isSelfIntersecting)) throw new AppError('parcel:sliver');
   return pieces;
 }
+
+const MAX_SIDE_OFFSET_METERS = 0.002;
+
+/** Whether a new corner lies on no side of `ring`, and so bends the dividing line. */
+export function isInteriorCorner(corner: PlanePosition, ring: Ring): boolean {
+  return [...ring.keys()].every(
+    (sideIndex) => Math.abs(computeOffset(getBaseLine(ring, sideIndex), corner)) > MAX_SIDE_OFFSET_METERS,
+  );
+}

@@ -76,13 +76,42 @@ function renderBlockContent(block: SheetBlock, { isLocalFrame }: ReportContext):
   }
 }
 
-export function renderSheetHtml({ title, warning, blocks }: Sheet, context: ReportContext): string {
+export function renderSheetHtml(
+  { title, warning, blocks }: Sheet,
+  context: ReportContext,
+  extraStyles: string = '',
+): string {
   const sections = blocks.map((block) => {
     const isCompact = block.type !== 'table' || block.rows.length <= MAX_COMPACT_ROW_COUNT;
     const heading = block.title === undefined ? '' : `<h2>${escapeMarkup(block.title)}</h2>`;
     return `<section class="${isCompact ? 'compact' : ''}">${heading}${renderBlockContent(block, context)}</section>`;
   });
-  return renderReportPage({ title, context, warning, bodyHtml: sections.join('\n'), styles: SHEET_STYLES });
+  return renderReportPage({
+    title,
+    context,
+    warning,
+    bodyHtml: sections.join('\n'),
+    styles: SHEET_STYLES + extraStyles,
+  });
+}
+
+export const MAX_PREVIEW_ROW_COUNT = 200;
+
+export function isPreviewTruncated({ blocks }: Sheet): boolean {
+  return blocks.some((block) => block.type === 'table' && block.rows.length > MAX_PREVIEW_ROW_COUNT);
+}
+
+/** The sheet as one continuous page, scaled to `width` pixels. */
+export function renderSheetPreview(sheet: Sheet, context: ReportContext, width: number): string {
+  const blocks = sheet.blocks.map((block) =>
+    block.type === 'table' ? { ...block, rows: block.rows.slice(0, MAX_PREVIEW_ROW_COUNT) } : block,
+  );
+  const zoom = width / (0.2 * CSS_PIXELS_PER_METER);
+  return renderSheetHtml(
+    { ...sheet, blocks },
+    context,
+    `body { width: 180mm; margin: 10mm auto; zoom: ${zoom}; }`,
+  );
 }
 
 function listBlockRows(block: Exclude<SheetBlock, { type: 'figure' }>): string[][] {

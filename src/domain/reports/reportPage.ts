@@ -41,7 +41,7 @@ export function listTitleFields(context: ReportContext): ReportField[][] {
 const PAGE_STYLES = `
 @page { size: A4 portrait; margin: 14mm 12mm 16mm 18mm;
   @bottom-center { content: counter(page) " / " counter(pages); font: 8pt sans-serif; } }
-* { box-sizing: border-box; }
+* { box-sizing: border-box; -webkit-text-size-adjust: none; }
 body { margin: 0; color: #000; background: #fff; print-color-adjust: exact; -webkit-print-color-adjust: exact;
   font: 9pt/1.35 "Hiragino Sans", "Yu Gothic", "Noto Sans CJK JP", "Noto Sans JP", sans-serif; }
 h1 { margin: 0 0 3mm; font-size: 16pt; letter-spacing: 0.5em; text-indent: 0.5em; text-align: center; }
@@ -82,7 +82,8 @@ export function renderReportPage({ title, context, warning, bodyHtml, styles = '
     warning === undefined ? '' : `<p class="warning">${escapeMarkup(warning)}</p>`,
   ];
   return `<!doctype html>
-<html lang="ja"><head><meta charset="utf-8"><title>${escapeMarkup(title)}</title><style>${PAGE_STYLES}${styles}</style></head>
+<html lang="ja"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width">
+<title>${escapeMarkup(title)}</title><style>${PAGE_STYLES}${styles}</style></head>
 <body><table class="page" role="presentation"><thead><tr><td>${header.join('')}</td></tr></thead>
 <tbody><tr><td>${bodyHtml}</td></tr></tbody></table></body></html>`;
 }

@@ -1,6 +1,8 @@
 import type { NamedPosition } from '@/types/primitives';
 import { type ControlPair, MAX_PAIR_COUNT } from '@/types/records/restorationJob';
 import type { SurveyPoint } from '@/types/records/surveyPoint';
+import { computeDistance } from '../geometry/plane';
+import { toMillimeters } from '../text/numbers';
 import { normalizeForSearch } from '../text/search';
 
 /** The user's decision for one recorded point, which overrides the suggestion. */
@@ -22,9 +24,20 @@ function getNameKey(name: string): string {
   return tokens.map((token) => token.replace(/^0+(?=\d)/, '')).join(' ');
 }
 
-function indexLatestByName(points: readonly SurveyPoint[]): Map<string, SurveyPoint> {
-  const ascendingPoints = [...points].sort((left, right) => left.measured_at - right.measured_at);
-  return new Map(ascendingPoints.map((point) => [getNameKey(point.name), point]));
+/** The latest point of each name comes first. */
+function groupByName(points: readonly SurveyPoint[]): Map<string, SurveyPoint[]> {
+  const groups = new Map<string, SurveyPoint[]>();
+  for (const point of [...points].sort((left, right) => right.measured_at - left.measured_at)) {
+    const key = getNameKey(point.name);
+    if (groups.has(key)) groups.get(key)!.push(point);
+    else groups.set(key, [point]);
+  }
+  return groups;
+}
+
+/** A plan that was also imported as points would otherwise be fitted to itself, and pass. */
+function isCopyOf(recorded: NamedPosition, point: SurveyPoint): boolean {
+  return point.fix === 'manual' && toMillimeters(computeDistance(recorded, point)) === 0;
 }
 
 /**
@@ -39,19 +52,23 @@ export function buildControlPairs(
   const choicesByName = new Map(choices.map((choice) => [choice.recordedName, choice]));
   const chosenIds = new Set(choices.flatMap(({ measuredId }) => measuredId ?? []));
   const chosenPoints = candidates.filter(({ id }) => chosenIds.has(id));
-  const suggestions = indexLatestByName(candidates.filter(({ id }) => !chosenIds.has(id)));
+  const suggestions = groupByName(candidates.filter(({ id }) => !chosenIds.has(id)));
   let pairCount = chosenPoints.length;
 
-  function takeSuggestion(name: string): SurveyPoint | undefined {
-    const key = getNameKey(name);
-    const point = pairCount < MAX_PAIR_COUNT ? suggestions.get(key) : undefined;
-    if (suggestions.delete(key)) pairCount += 1;
+  function takeSuggestion(recorded: NamedPosition): SurveyPoint | undefined {
+    const key = getNameKey(recorded.name);
+    const point = suggestions.get(key)?.find((candidate) => !isCopyOf(recorded, candidate));
+    if (point === undefined || pairCount >= MAX_PAIR_COUNT) return undefined;
+    suggestions.delete(key);
+    pairCount += 1;
     return point;
   }
 
   return recordedPoints.flatMap(({ name, x, y }) => {
     const choice = choicesByName.get(name);
-    const point = choice ? chosenPoints.find(({ id }) => id === choice.measuredId) : takeSuggestion(name);
+    const point = choice
+      ? chosenPoints.find(({ id }) => id === choice.measuredId)
+      : takeSuggestion({ name, x, y });
     if (point === undefined) return [];
     return {
       recorded_id: name,

@@ -78,7 +78,18 @@ export function buildPlanRings(
   });
 }
 
-/** The ring through all points in table order, as a 求積表 lists them; none when that is no simple ring. */
-export function buildTableOrderRings(points: readonly NamedPosition[], name: string): Plan['rings'] {
-  return points.length < 3 || isSelfIntersecting(points) ? [] : [{ name, point_indexes: [...points.keys()] }];
+/** The outline through all points in table order, as a 求積表 lists them; none when that is no simple ring. */
+export function buildTableOrderOutlines(points: readonly NamedPosition[], name: string): OutlineDraft[] {
+  if (points.length < 3 || isSelfIntersecting(points)) return [];
+  return [{ name, pointNames: points.map((point) => point.name) }];
+}
+
+/** Undefined when the plan's only outline follows the table, and so is to follow any edit of it. */
+export function listCustomOutlines(plan: Plan): OutlineDraft[] | undefined {
+  const tableOrder = [...plan.points.keys()].join();
+  if (plan.rings.length === 1 && plan.rings[0].point_indexes.join() === tableOrder) return undefined;
+  return listPlanOutlines(plan).map(({ name, vertices }) => ({
+    name,
+    pointNames: vertices.map((vertex) => vertex.name),
+  }));
 }

@@ -55,6 +55,20 @@ export function buildLotSketch(surveys: readonly LotSurvey[]): Sketch {
   };
 }
 
+const MAX_LABELLED_LOT_COUNT = 30;
+
+export function buildOverviewSketch(surveys: readonly LotSurvey[]): Sketch {
+  const isLabelled = surveys.length <= MAX_LABELLED_LOT_COUNT;
+  return {
+    outlines: surveys.map(({ corners, feature: { lot } }) => ({
+      vertices: corners,
+      fill: 'accent',
+      labels: isLabelled ? [lot.lot_number] : [],
+    })),
+    points: [],
+  };
+}
+
 /** (A), (B), …, as a 地積測量図 marks the pieces. */
 export function formatPieceSymbol(index: number): string {
   return `(${index < 26 ? String.fromCharCode(65 + index) : index + 1})`;

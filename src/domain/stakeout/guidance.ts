@@ -1,7 +1,9 @@
-import type { PlanePosition } from '@/types/primitives';
+import { MAX_NAME_LENGTH, type PlanePosition } from '@/types/primitives';
+import type { StakeDesign } from '@/types/records/surveyPoint';
 import { computeBearing, computeDistance } from '../geometry/plane';
-import { addScaledVector, computeDirection } from '../geometry/vector';
+import { addScaledVector, computeDirection, roundPosition } from '../geometry/vector';
 import { computeOffset, computeStation } from '../parcel/ringCut';
+import { getWorstStatus } from '../restoration/findings';
 import { toMillimeters } from '../text/numbers';
 
 /** Within this distance the pole is on the point, and a stake counts as correctly placed. */
@@ -81,4 +83,15 @@ export function computeTickIntervalMs({ proximity, distanceMm }: Guidance): numb
   return (
     MIN_TICK_INTERVAL_MS + ((MAX_TICK_INTERVAL_MS - MIN_TICK_INTERVAL_MS) * distanceMm) / NEAR_DISTANCE_MM
   );
+}
+
+/** The design of a stake on the line: the foot of `position`, named after its station, such as K1+5.20. */
+export function buildLineDesign(position: PlanePosition, start: StakeDesign, end: StakeDesign): StakeDesign {
+  const { foot, station } = locateOnLine(position, start, end);
+  const stationText = `${station < 0 ? '-' : '+'}${Math.abs(station).toFixed(2)}`;
+  return {
+    name: start.name.slice(0, MAX_NAME_LENGTH - stationText.length) + stationText,
+    ...roundPosition(foot),
+    fit_status: getWorstStatus([start.fit_status, end.fit_status]),
+  };
 }

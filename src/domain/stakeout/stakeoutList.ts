@@ -3,7 +3,7 @@ import type { StakeDesign, SurveyPoint } from '@/types/records/surveyPoint';
 import { computeDistance } from '../geometry/plane';
 import { getPointFitStatus } from '../parcel/lot';
 import { toMillimeters } from '../text/numbers';
-import { computeDisplacement, type Displacement } from './guidance';
+import { computeDisplacement, type Displacement, STAKE_TOLERANCE_MM } from './guidance';
 
 export type StakedPoint = SurveyPoint & { design: StakeDesign };
 
@@ -32,13 +32,13 @@ export interface StakeoutEntry {
   hasPhoto: boolean;
 }
 
-function getPositionKey({ x, y }: PlanePosition): string {
+export function getPositionKey({ x, y }: PlanePosition): string {
   return `${toMillimeters(x)},${toMillimeters(y)}`;
 }
 
 /**
  * A stake belongs to every design at the position that it was staked from, so it counts for a restoration and for
- * the lot made of it, and stops counting when a new fit moves the corner.
+ * the lot made of it. After a new fit it counts only while it is within the tolerance of its corner.
  */
 export function buildStakeoutEntries(
   designs: readonly StakeDesign[],
@@ -49,6 +49,12 @@ export function buildStakeoutEntries(
     .filter(isStakedPoint)
     .sort((left, right) => left.measured_at - right.measured_at);
   const stakes = new Map(ascendingStakes.map((stake) => [getPositionKey(stake.design), stake]));
+  const stakesByName = new Map(ascendingStakes.map((stake) => [stake.design.name, stake]));
+  function findStake(design: StakeDesign): StakedPoint | undefined {
+    const namesake = stakesByName.get(design.name);
+    const isValid = namesake && computeDisplacement(design, namesake).distanceMm <= STAKE_TOLERANCE_MM;
+    return stakes.get(getPositionKey(design)) ?? (isValid ? namesake : undefined);
+  }
   const designPointIds = new Set(designs.map(({ point_id }) => point_id));
   const designPoints = new Map<string | undefined, SurveyPoint>(
     points.filter(({ id }) => designPointIds.has(id)).map((point) => [point.id, point]),
@@ -56,7 +62,7 @@ export function buildStakeoutEntries(
   const photographedIds = new Set(photos.map(({ point_id }) => point_id));
 
   return designs.map((design) => {
-    const stake = stakes.get(getPositionKey(design));
+    const stake = findStake(design);
     const point = designPoints.get(design.point_id);
     const unstakedState = point !== undefined && point.fix !== 'manual' ? 'existing' : 'pending';
     return {
@@ -84,4 +90,12 @@ export function findNearestUnstaked(
     if (nearest === undefined || distance < nearest.distance) nearest = { index, distance };
   }
   return nearest?.index;
+}
+
+/** Existing markers need no stake, so they are not counted. */
+export function countProgress(entries: readonly StakeoutEntry[]): { staked: number; total: number } {
+  return {
+    staked: entries.filter(({ state }) => state === 'staked').length,
+    total: entries.filter(({ state }) => state !== 'existing').length,
+  };
 }

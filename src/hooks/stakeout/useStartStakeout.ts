@@ -10,7 +10,7 @@ import { useAppDispatch } from '../useStore';
 
 /** Each function shows the map with the stakeout tool. `toStakeDesign` makes a design of a survey point. */
 interface StakeoutStarter {
-  /** Guides to the target at `activeIndex` first. Does nothing without targets. */
+  /** Guides to the target at `activeIndex` first. Does nothing without that target. */
   stakePoints: (targets: StakeDesign[], activeIndex?: number) => void;
   stakeLine: (start: StakeDesign, end: StakeDesign) => void;
   /** Lets the user choose a point or a line on the map. */
@@ -34,7 +34,7 @@ export function useStartStakeout(): StakeoutStarter {
 
   return {
     stakePoints(targets, activeIndex = 0) {
-      if (targets.length > 0) showTool({ mode: 'point', targets, activeIndex });
+      if (targets[activeIndex]) showTool({ mode: 'point', targets, activeIndex });
     },
     stakeLine(start, end) {
       if (computeDisplacement(start, end).distanceMm === 0)

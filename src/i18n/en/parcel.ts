@@ -18,6 +18,8 @@ export const parcel: typeof japanese = {
   invalid: 'Check',
   splitFrom: 'Split from {{name}}',
   pieces: 'Lots after subdivision',
+  piecesHint: 'To subdivide differently, delete these lots first.',
+  overview: 'Overview',
   deleteTitle: 'Delete {{name}}?',
   deleteMessage: 'Its corner points are kept.',
   fields: {
@@ -33,7 +35,6 @@ export const parcel: typeof japanese = {
     label: 'Corners, in order',
     hint: 'Tap them in order around the outline. Tap again to remove one.',
     search: 'Search points',
-    tooFew: 'Choose at least 3 points',
   },
   checks: {
     title: 'Tolerance checks',
@@ -60,7 +61,6 @@ export const parcel: typeof japanese = {
     end: 'Second point',
     result: 'Result',
     pieceNumber: 'Lot number of {{symbol}}',
-    duplicateNumber: 'This lot number is already used',
     newCorners: 'New corners',
     bendAdded: 'One corner was added along the line, so that millimetre coordinates give the exact area.',
     save: 'Subdivide and stake out',
@@ -68,6 +68,10 @@ export const parcel: typeof japanese = {
   },
   errors: {
     coincidentPoints: 'The two points are at the same position. Choose another point.',
+    duplicateLotNumber: 'The lot number “{{name}}” is already used.',
+    invalidNumber: '“{{value}}” is not a number. Enter it like 80.00.',
+    missingLotNumber: 'Enter a lot number for every piece.',
+    tooFewCorners: 'Choose at least 3 points.',
     lineMissesLot: 'This line does not divide the lot. It must pass through the inside.',
     missingCorner: 'Some corners of this lot are missing. Wait until sync has finished.',
     selfIntersecting: 'The sides cross or overlap. Check the order and the coordinates of the points.',

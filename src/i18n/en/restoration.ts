@@ -72,7 +72,6 @@ export const restoration: typeof japanese = {
     pairsHint: 'Points with the same name are paired automatically.',
     addPair: 'Add control pair',
     editPair: 'Change the pair of {{name}}',
-    includePair: 'Use {{name}} in the fit',
     excludePair: 'Exclude {{name}}',
     removePair: 'Unpair (the marker is lost)',
     recordedPoint: 'Recorded point',
@@ -99,8 +98,6 @@ export const restoration: typeof japanese = {
     measuredDistance: 'Site (m)',
     difference: 'Δ (mm)',
     restoredPoints: 'Restored corners',
-    pointName: 'Name',
-    radius: 'Radius',
     radiusHint:
       'The true corner lies within its radius with 95% probability. The radius shrinks as you add found markers as pairs.',
     noRestoredPoints: 'Every point of the plan is a control pair, so there is nothing to restore.',

@@ -16,6 +16,7 @@ export const sheets: typeof japanese = {
   pointsOfKind: '{{kind}} ({{total}})',
   cornersOfLot: 'Corners of {{name}}',
   subdivisionOfLot: '{{name}} after subdivision ({{total}} lots)',
+  undividedLot: '{{name}} (before subdivision)',
   emptyTitle: 'Nothing to put on this sheet yet',
   emptyMessages: {
     coordinates: 'Measure or import points first.',

@@ -15,6 +15,8 @@ export const parcel = {
   invalid: '要確認',
   splitFrom: '{{name}} から分筆',
   pieces: '分筆後の筆',
+  piecesHint: '分筆をやり直すには、これらの筆を削除します。',
+  overview: '配置図',
   deleteTitle: '{{name}} を削除しますか？',
   deleteMessage: '筆界点は残ります。',
   fields: {
@@ -30,7 +32,6 @@ export const parcel = {
     label: '筆界点（外周の順）',
     hint: '外周に沿って順にタップします。もう一度タップすると外れます。',
     search: '点を検索',
-    tooFew: '3 点以上を選んでください',
   },
   checks: {
     title: '公差の点検',
@@ -56,7 +57,6 @@ export const parcel = {
     end: '2 点目',
     result: '分筆後',
     pieceNumber: '{{symbol}} の地番',
-    duplicateNumber: '地番が重複しています',
     newCorners: '新しい筆界点',
     bendAdded: 'ミリメートル単位の座標で地積を合わせるため、分筆線の途中に点を 1 つ追加しました。',
     save: '分筆して杭打ちへ',
@@ -64,6 +64,10 @@ export const parcel = {
   },
   errors: {
     coincidentPoints: '2 点が同じ位置です。別の点を選んでください。',
+    duplicateLotNumber: '地番「{{name}}」が重複しています。',
+    invalidNumber: '「{{value}}」は数値ではありません。80.00 のように入力してください。',
+    missingLotNumber: '分筆後の地番をすべて入力してください。',
+    tooFewCorners: '3 点以上を選んでください。',
     lineMissesLot: 'この線では筆が分かれません。筆の内側を通る線にしてください。',
     missingCorner: '筆界点の一部が見つかりません。同期が終わるまでお待ちください。',
     selfIntersecting: '辺が交差または重複しています。点の順序と座標を確認してください。',

@@ -69,7 +69,6 @@ export const restoration = {
     pairsHint: '同じ点名の測点は自動で対応づけます。',
     addPair: '準拠点を追加',
     editPair: '{{name}} の対応を変更',
-    includePair: '{{name}} を計算に使う',
     excludePair: '{{name}} を除外',
     removePair: '対応を解除（亡失とする）',
     recordedPoint: '図面の点',
@@ -96,8 +95,6 @@ export const restoration = {
     measuredDistance: '実測 (m)',
     difference: '差 (mm)',
     restoredPoints: '復元点',
-    pointName: '点名',
-    radius: '誤差半径',
     radiusHint:
       '真の位置は 95% の確率で誤差半径の中にあります。見つかった境界標を準拠点に加えると小さくなります。',
     noRestoredPoints: '図面の点はすべて準拠点です。復元する点はありません。',

@@ -14,6 +14,7 @@ export const sheets = {
   pointsOfKind: '{{kind}}（{{total}} 点）',
   cornersOfLot: '{{name}} の筆界点',
   subdivisionOfLot: '{{name}} の分筆後（{{total}} 筆）',
+  undividedLot: '{{name}}（分筆前）',
   emptyTitle: '出力する内容がまだありません',
   emptyMessages: {
     coordinates: '点を観測するか、取り込んでください。',

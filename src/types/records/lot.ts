@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema, nameSchema } from '../primitives';
 
-export const areaSchema = z.number().positive().max(1e9);
+export const sideLengthSchema = z.number().positive().max(1e5);
 
 /** The register's entry for a polygon that is a lot (筆). */
 export const lotSchema = z.object({
@@ -10,10 +10,10 @@ export const lotSchema = z.object({
   /** 地目, as the register spells it, for example 宅地. */
   land_category: nameSchema.optional(),
   /** 公簿地積 in m². */
-  registered_area: areaSchema.optional(),
+  registered_area: z.number().positive().max(1e9).optional(),
   /** Side lengths in metres from an old plan or a tape, which the sides between those points are checked against. */
   recorded_sides: z
-    .array(z.object({ from_id: idSchema, to_id: idSchema, length: z.number().positive() }))
+    .array(z.object({ from_id: idSchema, to_id: idSchema, length: sideLengthSchema }))
     .optional(),
   /** The feature that this lot was split from. */
   parent_id: idSchema.optional(),

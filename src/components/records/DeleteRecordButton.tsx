@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { buildDelete } from '@/domain/records/recordChanges';
+import { useCanChange } from '@/hooks/directory/useDirectory';
+import { useSaveChanges } from '@/hooks/records/useSaveChanges';
+import { useNotifications } from '@/hooks/useNotifications';
+import type { RecordEnvelope } from '@/types/records/table';
+import type { TableName } from '@/types/records/tables';
+import { IconButton } from '../ui';
+
+interface DeleteRecordButtonProps {
+  table: TableName;
+  record: RecordEnvelope;
+  /** Of the confirmation. */
+  title: string;
+  message: string;
+  onDeleted: () => void;
+}
+
+/** Deletes `record` after a confirmation. Shown to its owner only. */
+export function DeleteRecordButton({
+  table,
+  record,
+  title,
+  message,
+  onDeleted,
+}: DeleteRecordButtonProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { requestConfirmation, showError } = useNotifications();
+  const canChange = useCanChange();
+  const saveChanges = useSaveChanges();
+  if (!canChange(record)) return null;
+
+  async function deleteRecord(): Promise<void> {
+    if (
+      !(await requestConfirmation({ title, message, confirmLabel: t('actions.delete'), isDestructive: true }))
+    )
+      return;
+    await saveChanges([buildDelete(table, record)]);
+    onDeleted();
+  }
+
+  return (
+    <IconButton
+      icon="delete-outline"
+      label={t('actions.delete')}
+      onPress={() => deleteRecord().catch(showError)}
+    />
+  );
+}

@@ -1,0 +1,108 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatPosition } from '@/domain/measurement/pointText';
+import { computeDisplacement, STAKE_TOLERANCE_MM } from '@/domain/stakeout/guidance';
+import { countProgress, type StakeoutEntry } from '@/domain/stakeout/stakeoutList';
+import { useShowPoint } from '@/hooks/stakeout/useShowPoint';
+import { useUncertaintyRadiusMm } from '@/hooks/stakeout/useStakeoutEntries';
+import { useStartStakeout } from '@/hooks/stakeout/useStartStakeout';
+import { spacing } from '@/theme/metrics';
+import { createStylesHook } from '@/theme/usePalette';
+import { PagedRows } from '../records/PagedRows';
+import { Card, Column, Icon, IconButton, ProgressBar, Row, StatusChip, Text, Touchable } from '../ui';
+import { FitWarningChip } from './FitWarningChip';
+
+function StakeoutRow({ entry, onGuide }: { entry: StakeoutEntry; onGuide: () => void }): ReactElement {
+  const { t } = useTranslation('stakeout');
+  const styles = useStyles();
+  const showPoint = useShowPoint();
+  const { design, stake, marker, state, hasPhoto } = entry;
+  const radiusMm = useUncertaintyRadiusMm(design);
+  const errorMm = stake && computeDisplacement(design, stake).distanceMm;
+  return (
+    <Row gap="none" style={styles.row} testID={`stakeout-row-${design.name}`}>
+      <Touchable onPress={() => onGuide()} style={styles.content}>
+        <Column gap="xs" isFlexible>
+          <Row canWrap>
+            <Text variant="heading">{design.name}</Text>
+            {state === 'pending' && (
+              <StatusChip severity="info" icon="radio-button-unchecked" label={t('list.states.pending')} />
+            )}
+            {errorMm !== undefined && (
+              <StatusChip
+                severity={errorMm > STAKE_TOLERANCE_MM ? 'warning' : 'success'}
+                label={t('list.states.staked')}
+              />
+            )}
+            {state !== 'pending' && (
+              <StatusChip
+                severity={hasPhoto ? 'neutral' : 'warning'}
+                icon={hasPhoto ? 'photo-camera' : 'no-photography'}
+                label={t(hasPhoto ? 'list.hasPhoto' : 'list.noPhoto')}
+              />
+            )}
+            {errorMm !== undefined && (
+              <Text variant="secondary">{t('list.difference', { distance: errorMm })}</Text>
+            )}
+            {!stake && radiusMm !== undefined && (
+              <Text variant="secondary">{t('list.radius', { radius: radiusMm })}</Text>
+            )}
+          </Row>
+          <Text variant="secondary" color="mutedText">
+            {formatPosition({ x: design.x, y: design.y })}
+          </Text>
+          <FitWarningChip status={design.fit_status} />
+        </Column>
+        <Icon name="near-me" color="accent" />
+      </Touchable>
+      {marker && state !== 'pending' && (
+        <IconButton
+          icon="info-outline"
+          color="mutedText"
+          label={t('list.openMarker', { name: marker.name })}
+          onPress={() => showPoint(marker)}
+        />
+      )}
+    </Row>
+  );
+}
+
+/** A row starts the guidance to its point. */
+export function StakeoutCard({ title, entries }: { title: string; entries: StakeoutEntry[] }): ReactElement {
+  const { t } = useTranslation('stakeout');
+  const { stakePoints } = useStartStakeout();
+  const progress = countProgress(entries);
+  const progressText = t('list.progress', progress);
+  const designs = entries.map(({ design }) => design);
+  return (
+    <Card
+      title={title}
+      actions={
+        progress.total > 0 && (
+          <Text variant="secondary" color="mutedText">
+            {progressText}
+          </Text>
+        )
+      }
+    >
+      {progress.total > 0 && <ProgressBar label={progressText} fraction={progress.staked / progress.total} />}
+      <PagedRows
+        items={entries}
+        renderRow={(entry, index) => (
+          <StakeoutRow key={index} entry={entry} onGuide={() => stakePoints(designs, index)} />
+        )}
+      />
+    </Card>
+  );
+}
+
+const useStyles = createStylesHook((palette) => ({
+  row: { borderBottomWidth: 1, borderColor: palette.border },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
+}));

@@ -1,0 +1,68 @@
+import type { Feature } from '@/types/records/feature';
+import type { RestorationJob } from '@/types/records/restorationJob';
+import type { SurveyPoint } from '@/types/records/surveyPoint';
+import { listCurrentJobs, listJobDesigns } from '../restoration/solution';
+import { compareNames } from '../text/search';
+import {
+  buildStakeoutEntries,
+  getPositionKey,
+  isStakedPoint,
+  type StakeoutEntry,
+  toStakeDesign,
+} from './stakeoutList';
+
+interface SectionRecords {
+  jobs: readonly RestorationJob[];
+  features: readonly Feature[];
+  points: readonly SurveyPoint[];
+  photos: readonly { point_id?: string }[];
+}
+
+/** The corners that subdivisions added. Without the undivided lot, every corner of its pieces counts. */
+function listNewCornerIds(features: readonly Feature[]): string[] {
+  const featuresById = new Map(features.map((feature) => [feature.id, feature]));
+  return features.flatMap(({ lot, vertex_ids }) => {
+    if (lot?.parent_id === undefined) return [];
+    const parentVertexIds = new Set(featuresById.get(lot.parent_id)?.vertex_ids);
+    return vertex_ids.filter((id) => !parentVertexIds.has(id));
+  });
+}
+
+/**
+ * In order of name: the corners of current restorations and of subdivisions, any other stake, and as `existing`
+ * entries the boundary markers that were found on the site.
+ */
+export function buildSectionStakeoutList({
+  jobs,
+  features,
+  points,
+  photos,
+}: SectionRecords): StakeoutEntry[] {
+  const currentJobs = listCurrentJobs(jobs);
+  const pairedIds = new Set(currentJobs.flatMap((job) => job.control_pairs.map((pair) => pair.measured_id)));
+  const isMarker = (point: SurveyPoint): boolean =>
+    pairedIds.has(point.id) || (point.kind === 'boundary' && point.fix !== 'manual' && !isStakedPoint(point));
+  const newCornerIds = new Set(listNewCornerIds(features));
+  const newCorners = points.filter((point) => newCornerIds.has(point.id) && !isMarker(point));
+  const buildUniqueEntries = (designs: StakeoutEntry['design'][]): StakeoutEntry[] =>
+    buildStakeoutEntries(
+      [...new Map(designs.map((design) => [getPositionKey(design), design])).values()],
+      points,
+      photos,
+    );
+
+  const entries = buildUniqueEntries([
+    ...newCorners.map(toStakeDesign),
+    ...currentJobs.flatMap(listJobDesigns),
+  ]);
+  const listedKeys = new Set(entries.flatMap(({ stake }) => (stake ? getPositionKey(stake.design) : [])));
+  const otherDesigns = points.flatMap(({ design }) =>
+    design && !listedKeys.has(getPositionKey(design)) ? design : [],
+  );
+  const markerEntries = buildUniqueEntries(points.filter(isMarker).map(toStakeDesign))
+    .filter(({ stake }) => stake === undefined)
+    .map((entry): StakeoutEntry => ({ ...entry, state: 'existing' }));
+  return [...entries, ...buildUniqueEntries(otherDesigns), ...markerEntries].sort((left, right) =>
+    compareNames(left.design.name, right.design.name),
+  );
+}

@@ -1,0 +1,20 @@
+import { deriveUnusedName } from '@/domain/parcel/lotChanges';
+import { useMeasurePoint } from '../measurement/useMeasurePoint';
+import { useSectionRecords } from '../records/useRecords';
+import { useFitDraft } from './useFitDraft';
+
+const FOUND_SUFFIX = 'F';
+
+/** Returns a function that measures the marker of a recorded point and pairs them. It resolves to whether it did. */
+export function useMeasureMarker(planId: string): (recordedName: string) => Promise<boolean> {
+  const { choosePair } = useFitDraft(planId);
+  const points = useSectionRecords('points');
+  const measurePoint = useMeasurePoint();
+  return async (recordedName) => {
+    const isNameInUse = points.some(({ name }) => name === recordedName);
+    const name = isNameInUse ? deriveUnusedName(recordedName, FOUND_SUFFIX, points) : recordedName;
+    const point = await measurePoint({ name, kind: 'boundary' });
+    if (point) choosePair({ recordedName, measuredId: point.id, isIncluded: true });
+    return point !== undefined;
+  };
+}

@@ -1,0 +1,26 @@
+import { useMemo } from 'react';
+import { toStakeDesign } from '@/domain/stakeout/stakeoutList';
+import { type StakeoutSession, stakeoutSlice } from '@/store/stakeout/stakeoutSlice';
+import { useRecordLookup } from '../records/useRecords';
+import { useOpenSite } from '../site/useOpenSite';
+import { useAppDispatch, useAppSelector } from '../useStore';
+
+/** The selected section's session. A target that is a survey point follows any correction of that point. */
+export function useStakeoutSession(): {
+  session: StakeoutSession | undefined;
+  selectTarget: (index: number) => void;
+} {
+  const dispatch = useAppDispatch();
+  const { section } = useOpenSite();
+  const findPoint = useRecordLookup('points');
+  const storedSession = useAppSelector((state) => state.stakeout.session);
+  const session = useMemo(() => {
+    if (storedSession?.sectionId !== section.id) return undefined;
+    const targets = storedSession.targets.map((target) => {
+      const point = target.point_id === undefined ? undefined : findPoint(target.point_id);
+      return point ? toStakeDesign(point) : target;
+    });
+    return { ...storedSession, targets };
+  }, [storedSession, section.id, findPoint]);
+  return { session, selectTarget: (index) => void dispatch(stakeoutSlice.actions.selectTarget(index)) };
+}
