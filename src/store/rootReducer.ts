@@ -3,12 +3,10 @@ import { chatReducers } from './chat/reducers';
 import { mapReducers } from './map/reducers';
 import { mediaReducers } from './media/reducers';
 import { stakeoutReducers } from './stakeout/reducers';
-import { syncReducers } from './sync/reducers';
 import { preferencesSlice } from './preferences/preferencesSlice';
 
 export const rootReducer = combineReducers({
   preferences: preferencesSlice.reducer,
-  ...syncReducers,
   ...mapReducers,
   ...stakeoutReducers,
   ...mediaReducers,

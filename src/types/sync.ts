@@ -100,7 +100,8 @@ export interface AppliedResult {
 export type ChangeResult =
   | AppliedResult
   | { status: 'superseded'; change_id: string; remote: RemoteVersion }
-  | { status: 'refused'; change_id: string; reason: RefusalReason };
+  /** Stands for the whole save of that change. `save_id` is absent when the payload could not be read. */
+  | { status: 'refused'; change_id: string; save_id?: string; reason: RefusalReason };
 
 /** `{scope}/counters/sequence`. Each write takes the next `sequence_number` as its `revision`. */
 export interface SequenceCounter {

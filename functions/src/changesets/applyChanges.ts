@@ -2,6 +2,7 @@ import { AppError } from '@/domain/AppError';
 import { type Author, getIdList } from '@/domain/records/recordFields';
 import { groupBySave } from '@/domain/records/saveOrder';
 import { getScopePath } from '@/domain/records/scopes';
+import { buildRefusal } from '@/domain/records/settleResults';
 import { FORMAT_VERSION, type MemberRoles } from '@/types/directory';
 import type { RecordScope } from '@/types/records/table';
 import type { ChangeResult, SentChange, SequenceCounter } from '@/types/sync';
@@ -22,13 +23,11 @@ export interface ChangesetOutcome {
   obsoleteChunkPaths: string[];
 }
 
-/** The result of a save's first change, which stands for all of its changes. */
-export function buildRefusal(changeId: string, { code, parameters }: AppError): ChangeResult {
-  return { status: 'refused', change_id: changeId, reason: { code, parameters } };
-}
-
 export function refuseSaves(changes: SentChange[], error: AppError): ChangesetOutcome {
-  return { results: groupBySave(changes).map(([{ id }]) => buildRefusal(id, error)), obsoleteChunkPaths: [] };
+  return {
+    results: groupBySave(changes).map(([change]) => buildRefusal(change, error)),
+    obsoleteChunkPaths: [],
+  };
 }
 
 function resolveSaves(content: ChangesetContent, state: ScopeState, lastRevision: number): Resolution {
@@ -41,7 +40,7 @@ function resolveSaves(content: ChangesetContent, state: ScopeState, lastRevision
       writes.push(...resolution.writes);
     } catch (error) {
       if (!(error instanceof AppError)) throw error;
-      results.push(buildRefusal(save[0].id, error));
+      results.push(buildRefusal(save[0], error));
     }
   }
   return { results, writes };

@@ -1,9 +1,10 @@
 import { AppError } from '@/domain/AppError';
 import { getRecordScope } from '@/domain/records/recordChanges';
 import { measureJsonBytes } from '@/domain/records/recordFields';
+import { buildRefusal } from '@/domain/records/settleResults';
 import { FORMAT_VERSION } from '@/types/directory';
 import { type ChangeResult, type Changeset, changesetPayloadSchema, type SentChange } from '@/types/sync';
-import { applyChanges, buildRefusal, type ChangesetOutcome, refuseSaves } from './applyChanges';
+import { applyChanges, type ChangesetOutcome, refuseSaves } from './applyChanges';
 import type { DocumentTransaction } from './DocumentTransaction';
 
 type StoredChangeset = Changeset & { received_at: { toMillis(): number }; results?: string };
@@ -42,7 +43,7 @@ async function decideChangeset(
     const error = isSupported
       ? new AppError('sync:invalidRecord', { field: 'payload' })
       : new AppError('sync:updateRequired');
-    return { results: [buildRefusal(changesetId, error)], obsoleteChunkPaths: [] };
+    return { results: [buildRefusal({ id: changesetId }, error)], obsoleteChunkPaths: [] };
   }
   if (refusal) return refuseSaves(changes, refusal);
   return applyChanges(transaction, {

@@ -1,4 +1,5 @@
 import { HttpsError } from 'firebase-functions/https';
+import { getScopeRole } from '@/domain/records/roles';
 import { getScopePath } from '@/domain/records/scopes';
 import { reprocessChangesetRequestSchema } from '@/types/sync';
 import { defineCallable, firestore, requireMemberRoles } from '../shared';
@@ -9,7 +10,7 @@ export const reprocessChangeset = defineCallable(reprocessChangesetRequestSchema
   const roles = await requireMemberRoles(request);
   const path = `${getScopePath(roles.org_id, input)}/changesets/${input.changeset_id}`;
   const snapshot = await firestore.doc(path).get();
-  if (snapshot.get('owner_id') !== roles.id) {
+  if (getScopeRole(roles, input) === undefined || snapshot.get('owner_id') !== roles.id) {
     throw new HttpsError('permission-denied', `Member ${roles.id} has no changeset ${input.changeset_id}`);
   }
   return JSON.stringify(await commitChangeset(path));

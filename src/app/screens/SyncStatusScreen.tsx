@@ -6,16 +6,28 @@ import { UnsentWork } from '@/components/sync/UnsentWork';
 import { Button, Card, Column, ErrorBanner, Icon, Page, Row, Section, Text } from '@/components/ui';
 import { useMemberSession } from '@/hooks/sync/useMemberSession';
 import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
+import { useNotifications } from '@/hooks/useNotifications';
 
 /** Later conflicts appear as these are dismissed. */
 const MAX_CONFLICT_COUNT = 20;
 
 export function SyncStatusScreen(): ReactElement {
   const { t } = useTranslation('sync');
-  const { requestSync } = useMemberSession();
+  const { replica, requestSync } = useMemberSession();
+  const { requestConfirmation, showError } = useNotifications();
   const status = useSyncStatus();
   const { state, conflicts, error } = status;
   const { icon, color } = SYNC_APPEARANCE[state];
+
+  async function confirmDismissAll(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('conflict.dismissAllTitle', { count: conflicts.length }),
+      message: t('conflict.dismissAllMessage'),
+      confirmLabel: t('conflict.dismissAll'),
+    });
+    if (isConfirmed) await replica.dismissConflicts(conflicts).catch(showError);
+  }
+
   return (
     <Page
       title={t('title')}
@@ -37,7 +49,14 @@ export function SyncStatusScreen(): ReactElement {
       </Card>
       <UnsentWork />
       {conflicts.length > 0 && (
-        <Section title={t('conflict.title')}>
+        <Section
+          title={t('conflict.title')}
+          actions={
+            conflicts.length > 1 && (
+              <Button variant="text" label={t('conflict.dismissAll')} onPress={confirmDismissAll} />
+            )
+          }
+        >
           {conflicts.slice(0, MAX_CONFLICT_COUNT).map((conflict) => (
             <ConflictCard key={conflict.change.id} conflict={conflict} />
           ))}

@@ -15,7 +15,7 @@ export function ConflictCard({ conflict }: { conflict: ConflictNotice }): ReactE
   const getMemberName = useMemberName();
   const { formatRecord, formatLocation, listConflictRows } = useChangeText();
   const restore = useAsyncAction(() => replica.restoreOverwritten(conflict));
-  const dismiss = useAsyncAction(() => replica.removeNotices([conflict]));
+  const dismiss = useAsyncAction(() => replica.dismissConflicts([conflict]));
   const { change, remote, winner } = conflict;
   const overwritten =
     winner === 'local' ? { ...change, op: 'update' as const, payload: remote.fields } : change;

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useMemberSession } from '@/hooks/sync/useMemberSession';
 import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useNotifications } from '@/hooks/useNotifications';
@@ -8,7 +9,8 @@ import { Button } from '../ui';
 
 export function SignOutButton(): ReactElement {
   const { t } = useTranslation('sync');
-  const { auth } = useServices();
+  const { signOutMember } = useServices();
+  const session = useMemberSession();
   const { requestConfirmation, showError } = useNotifications();
   const { pendingChanges, refusals, outboxEntries } = useSyncStatus();
 
@@ -29,7 +31,7 @@ export function SignOutButton(): ReactElement {
       message: summary ? t('signOut.unsentMessage', { summary }) : t('signOut.message'),
       confirmLabel: t('signOut.action'),
     });
-    if (isConfirmed) await auth.signOut().catch(showError);
+    if (isConfirmed) await signOutMember(session).catch(showError);
   });
 
   return <Button variant="secondary" icon="logout" label={t('signOut.action')} onPress={signOut.run} />;

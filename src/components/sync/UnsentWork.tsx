@@ -28,21 +28,12 @@ function RefusedChanges({ refusals }: { refusals: RefusalNotice[] }): ReactEleme
   const { replica } = useMemberSession();
   const changes = refusals.map(({ change }) => change);
   const { code, parameters } = refusals[0].reason;
-
-  async function retrySaves(): Promise<void> {
-    const errors: unknown[] = [];
-    for (const saveId of new Set(changes.map(({ save_id }) => save_id))) {
-      await replica.retrySave(saveId).catch((error: unknown) => errors.push(error));
-    }
-    if (errors.length > 0) throw errors[0];
-  }
-
   return (
     <RefusalCard
       reason={new AppError(code, parameters)}
       exportButtons={<ExportChangesButtons changes={changes} />}
-      onRetry={retrySaves}
-      onDiscard={() => replica.removeNotices(refusals)}
+      onRetry={() => replica.retryRefusals(refusals)}
+      onDiscard={() => replica.discardRefusals(refusals)}
     >
       <ChangeList changes={changes} />
     </RefusalCard>

@@ -6,6 +6,7 @@ import type { IconName } from '../ui';
 export const SYNC_APPEARANCE: Record<SyncState, { icon: IconName; color: ColorName }> = {
   synced: { icon: 'cloud-done', color: 'success' },
   connecting: { icon: 'cloud-queue', color: 'mutedText' },
+  downloading: { icon: 'cloud-download', color: 'accent' },
   pending: { icon: 'sync', color: 'accent' },
   offline: { icon: 'cloud-off', color: 'warning' },
   failed: { icon: 'sync-problem', color: 'danger' },

@@ -23,6 +23,8 @@ export interface LocalRecords {
   getRecord(table: TableName, scope: RecordScope, id: string): SyncedRecord | undefined;
   listRecords(table: TableName, scope: RecordScope): readonly SyncedRecord[];
   getPendingChange(table: TableName, scope: RecordScope, id: string): PendingChange | undefined;
+  /** Whether the record exists or has been deleted. */
+  hasHistory(table: TableName, scope: RecordScope, id: string): boolean;
 }
 
 export interface SaveContext {

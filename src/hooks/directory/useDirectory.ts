@@ -1,11 +1,12 @@
 import { useCallback } from 'react';
 import { canChangeRecord, type OwnedRecord } from '@/domain/records/changeRules';
 import type { Directory, Member } from '@/types/directory';
-import { useMemberSession, useObservableValue } from '../sync/useMemberSession';
+import { useMemberSession } from '../sync/useMemberSession';
+import { useObservable } from '../useObservable';
 
 /** Live while online, cached otherwise. `sections` are in their display order. */
 export function useDirectory(): Directory {
-  return useObservableValue(useMemberSession().directory);
+  return useObservable(useMemberSession().directory);
 }
 
 /** The signed-in member. */

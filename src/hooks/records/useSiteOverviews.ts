@@ -1,11 +1,12 @@
 import { lruMemoize } from '@reduxjs/toolkit';
 import { useCallback, useMemo, useSyncExternalStore } from 'react';
-import { listSiteScopes } from '@/domain/records/scopes';
+import { getScopeKey, listSiteScopes } from '@/domain/records/scopes';
 import { listVisibleRecords } from '@/services/sync/visibleRecords';
 import type { ProgressCell } from '@/types/records/progressCell';
 import type { WorkProcess } from '@/types/records/workProcess';
 import { useDirectory } from '../directory/useDirectory';
-import { useMemberSession, useObservableValue } from '../sync/useMemberSession';
+import { useMemberSession } from '../sync/useMemberSession';
+import { useObservable } from '../useObservable';
 import { useAsyncValue } from '../useAsyncValue';
 
 export interface SiteOverview {
@@ -23,7 +24,7 @@ export function useSiteOverviews(): ReadonlyMap<string, SiteOverview> {
   const session = useMemberSession();
   const { records } = session.replica;
   const { roles } = useDirectory();
-  const activityTimes = useObservableValue(session.activityTimes);
+  const scopeStatuses = useObservable(session.replica.scopeStatuses);
   const scopes = useMemo(() => Object.keys(roles.sites).flatMap((id) => listSiteScopes(roles, id)), [roles]);
   useAsyncValue(
     useCallback(
@@ -35,16 +36,19 @@ export function useSiteOverviews(): ReadonlyMap<string, SiteOverview> {
   const buildOverviews = useMemo(() => {
     function buildOverview(siteId: string): SiteOverview {
       const siteScopes = listSiteScopes(roles, siteId);
+      const writeTimes = siteScopes.flatMap(
+        (scope) => scopeStatuses.get(getScopeKey(scope))?.updated_at ?? [],
+      );
       return {
         processes: siteScopes.flatMap((scope) => listVisibleRecords(records, 'processes', scope)),
         progressCells: siteScopes.flatMap((scope) => listVisibleRecords(records, 'progress_cells', scope)),
-        lastActivityAt: activityTimes.get(siteId),
+        lastActivityAt: writeTimes.length > 0 ? Math.max(...writeTimes) : undefined,
       };
     }
     return lruMemoize(
       (..._lists: unknown[]) => new Map(Object.keys(roles.sites).map((id) => [id, buildOverview(id)])),
     );
-  }, [records, roles, activityTimes]);
+  }, [records, roles, scopeStatuses]);
 
   return useSyncExternalStore(records.subscribe, () =>
     buildOverviews(

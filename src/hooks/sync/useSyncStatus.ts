@@ -1,11 +1,13 @@
 import { useMemo, useSyncExternalStore } from 'react';
+import { isConnectionError } from '@/services/sync/firestoreBackend';
 import type { OutboxEntry } from '@/services/sync/outboxes';
 import type { ConflictNotice, PendingChange, RefusalNotice } from '@/types/sync';
 import { useDirectory } from '../directory/useDirectory';
 import { useServices } from '../useServices';
-import { useMemberSession, useObservableValue } from './useMemberSession';
+import { useMemberSession } from './useMemberSession';
+import { useObservable } from '../useObservable';
 
-export type SyncState = 'failed' | 'offline' | 'pending' | 'connecting' | 'synced';
+export type SyncState = 'failed' | 'offline' | 'pending' | 'connecting' | 'downloading' | 'synced';
 
 export interface SyncStatus {
   state: SyncState;
@@ -29,10 +31,11 @@ export function useSyncStatus(): SyncStatus {
   const session = useMemberSession();
   const { outboxes } = useServices();
   const memberId = useDirectory().roles.id;
-  const pendingChanges = useObservableValue(session.replica.queue);
-  const notices = useObservableValue(session.replica.notices);
-  const connection = useObservableValue(session.connection);
-  const errors = useObservableValue(session.errors);
+  const pendingChanges = useObservable(session.replica.queue);
+  const notices = useObservable(session.replica.notices);
+  const connection = useObservable(session.connection);
+  const errors = useObservable(session.errors);
+  const isStale = useObservable(session.staleScopeCount) > 0;
   const outboxEntries = useSyncExternalStore(outboxes.subscribe, () => outboxes.listEntries(memberId));
 
   return useMemo(() => {
@@ -41,10 +44,14 @@ export function useSyncStatus(): SyncStatus {
     const refusedEntryCount = outboxEntries.filter((entry) => entry.error !== undefined).length;
     const pendingCount = countRecords(pendingChanges) + outboxEntries.length - refusedEntryCount;
     const refusedCount = countRecords(refusals.map(({ change }) => change)) + refusedEntryCount;
-    const [error] = connection === 'online' ? errors.values() : [];
-    let state: SyncState = connection === 'online' ? 'synced' : connection;
-    if (pendingCount > 0 && connection !== 'offline') state = 'pending';
+    const failures = [...errors.values()];
+    const isOffline = connection === 'offline' || failures.some(isConnectionError);
+    const [error] = connection === 'online' && !isOffline ? failures : [];
+    let state: SyncState = isStale ? 'downloading' : 'synced';
+    if (connection === 'connecting') state = 'connecting';
+    if (pendingCount > 0) state = 'pending';
+    if (isOffline) state = 'offline';
     if (refusedCount > 0 || error !== undefined) state = 'failed';
     return { state, pendingChanges, refusals, conflicts, outboxEntries, pendingCount, refusedCount, error };
-  }, [pendingChanges, notices, connection, errors, outboxEntries]);
+  }, [pendingChanges, notices, connection, errors, isStale, outboxEntries]);
 }

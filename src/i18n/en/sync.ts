@@ -6,6 +6,7 @@ export const sync: typeof japanese = {
   states: {
     synced: 'Synced',
     connecting: 'Connecting',
+    downloading: 'Updating',
     pending: '{{count}} pending',
     offline: 'Offline',
     offlinePending: 'Offline, {{count}} pending',
@@ -14,6 +15,7 @@ export const sync: typeof japanese = {
   descriptions: {
     synced: 'Everything saved on this device has reached the cloud.',
     connecting: 'Connecting to the cloud. You can keep working.',
+    downloading: 'Downloading this site’s latest data. Let it finish before you leave coverage.',
     pending: 'Your changes are saved on this device and are being sent in order.',
     offline: 'You can keep working. Changes are saved on this device and sent when the connection returns.',
     failed: 'Something could not be synced. Your changes are still on this device.',
@@ -49,6 +51,9 @@ export const sync: typeof japanese = {
     itemCount: 'Count: {{count}}',
     restore: 'Restore overwritten values',
     dismiss: 'Dismiss',
+    dismissAll: 'Dismiss all',
+    dismissAllTitle: 'Dismiss all {{count}} notices?',
+    dismissAllMessage: 'The overwritten values can then no longer be restored.',
   },
   kinds: {
     points: 'Point',
@@ -127,8 +132,9 @@ export const sync: typeof japanese = {
     siteScope: 'Site level (backgrounds, common processes)',
     from: 'Current owner',
     to: 'New owner',
-    toHint: 'Must be an editor or a manager there.',
+    toHint: 'Must be an editor or a manager there. Processes go only to a manager.',
     owner: '{{name}} (records: {{count}})',
+    offline: 'Reassigning needs a connection.',
     empty: 'No records to reassign here yet',
     action: 'Reassign',
     confirmTitle: 'Reassign these records?',
@@ -151,6 +157,12 @@ export const sync: typeof japanese = {
     zoneMismatch:
       'These coordinates were saved in zone {{statedZone}}, but the site is now in zone {{siteZone}}.',
     frameMismatch: 'The site changed between public and local coordinates after this was saved.',
+    frameChangeIncomplete:
+      'Point “{{pointName}}”, measured on another device, was not recomputed. Discard this change, then change the frame again.',
+    serverFailure:
+      'The cloud could not process this change. If a retry fails too, export it and contact your administrator.',
+    siteNotDownloaded:
+      'This site has not been fully downloaded to this device. Its existing points and coordinate settings appear when the connection returns.',
     updateRequired: 'The data has a different format from this version. Update the app.',
     memberRemoved: 'This account was removed from the organization. Contact your administrator.',
     invalidNewOwner: 'The new owner must be an editor or a manager there.',

@@ -4,6 +4,7 @@ export const sync = {
   states: {
     synced: '同期済み',
     connecting: '接続中',
+    downloading: '受信中',
     pending: '未送信 {{count}}件',
     offline: 'オフライン',
     offlinePending: 'オフライン・未送信 {{count}}件',
@@ -12,6 +13,7 @@ export const sync = {
   descriptions: {
     synced: 'この端末で保存した内容は、すべてクラウドに届いています。',
     connecting: 'クラウドに接続しています。そのまま作業できます。',
+    downloading: '現場の最新データを受信しています。圏外へ出る前に、完了をお待ちください。',
     pending: '端末に保存した変更を順番に送信しています。',
     offline: 'そのまま作業できます。変更は端末に保存され、通信が戻ると自動で送信されます。',
     failed: '同期できなかったものがあります。変更の内容はこの端末に残っています。',
@@ -46,6 +48,9 @@ export const sync = {
     itemCount: '{{count}}件',
     restore: '上書きされた値に戻す',
     dismiss: '確認した',
+    dismissAll: 'すべて確認済みにする',
+    dismissAllTitle: '{{count}}件をすべて確認済みにしますか？',
+    dismissAllMessage: '上書きされた値には戻せなくなります。',
   },
   kinds: {
     points: '測点',
@@ -119,8 +124,9 @@ export const sync = {
     siteScope: '現場共通（背景図・共通工程）',
     from: '現在の所有者',
     to: '新しい所有者',
-    toHint: '対象の編集者または管理者から選びます。',
+    toHint: '対象の編集者または管理者から選びます。工程は管理者にだけ引き継がれます。',
     owner: '{{name}}（{{count}}件）',
+    offline: '引き継ぎには通信が必要です。',
     empty: '引き継げるデータはまだありません',
     action: '引き継ぐ',
     confirmTitle: 'データを引き継ぎますか？',
@@ -142,6 +148,12 @@ export const sync = {
     chunkNotDownloaded: 'このデータはまだ端末にありません。通信できる場所で一度現場を開いてください。',
     zoneMismatch: '{{statedZone}}系で保存した座標ですが、現場は{{siteZone}}系に変更されています。',
     frameMismatch: '保存後に、現場の座標の基準（公共座標・任意座標）が変更されています。',
+    frameChangeIncomplete:
+      '別の端末で観測した測点「{{pointName}}」が再計算されていません。この変更を破棄して、座標の基準をもう一度変更してください。',
+    serverFailure:
+      'クラウドでこの変更を処理できませんでした。再送信しても直らないときは、内容を出力して管理者に連絡してください。',
+    siteNotDownloaded:
+      'この現場のデータは、まだこの端末にそろっていません。既存の測点や座標設定は、通信が戻ると表示されます。',
     updateRequired: 'データの形式がこのバージョンと異なります。アプリを更新してください。',
     memberRemoved: 'このアカウントは組織から削除されました。管理者に連絡してください。',
     invalidNewOwner: '新しい所有者には、対象の編集権限が必要です。',

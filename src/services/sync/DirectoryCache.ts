@@ -61,4 +61,8 @@ export class DirectoryCache {
   writeDirectory(directory: Directory): Promise<void> {
     return this.store.writeEntries(Object.entries(directory));
   }
+
+  removeDirectory(): Promise<void> {
+    return this.store.removeKeys(DIRECTORY_PARTS);
+  }
 }

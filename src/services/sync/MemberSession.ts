@@ -3,12 +3,11 @@ import type { Directory } from '@/types/directory';
 import type { RecordScope } from '@/types/records/table';
 import type { TableName } from '@/types/records/tables';
 import type { SequenceCounter } from '@/types/sync';
-import { createMemberStore, type JsonStore } from '../storage/memberStorage';
-import { ObservableValue } from './ObservableValue';
+import { createObservable, type MutableObservable } from '../observable';
 import { pullChanges } from './pullChanges';
-import { listTableAddresses, Replica, type ReplicaDependencies } from './Replica';
+import { listTableAddresses, type TableAddress } from './RecordCache';
+import { Replica, type ReplicaDependencies } from './Replica';
 import { keepSubscribed, RetryLoop } from './RetryLoop';
-import type { TableAddress } from './RecordCache';
 import type { LiveSyncBackend } from './SyncBackend';
 
 interface SessionDependencies extends Omit<ReplicaDependencies, 'getDirectory'> {
@@ -22,19 +21,18 @@ interface WatchOptions {
   tables?: readonly TableName[];
 }
 
-/** How long a site that has never been cached waits for its first download before it opens empty. */
-const FIRST_PULL_TIMEOUT_MS = 5_000;
+/** How long a site that has never been cached waits for its first download before it opens with what it has. */
+const FIRST_PULL_TIMEOUT_MS = 15_000;
 
-/** The signed-in member's data, and the loops that keep it in step with the server. */
+/** The signed-in member's data, and the loops that synchronize it with the server. */
 export class MemberSession {
   readonly replica: Replica;
-  readonly directory: ObservableValue<Directory>;
-  readonly connection = new ObservableValue<'connecting' | 'online' | 'offline'>('connecting');
+  readonly directory: MutableObservable<Directory>;
+  readonly connection = createObservable<'connecting' | 'online' | 'offline'>('connecting');
   /** The latest failure of each loop that is being retried. */
-  readonly errors = new ObservableValue<ReadonlyMap<object, unknown>>(new Map());
-  /** The time of the latest write in each site, by site id. */
-  readonly activityTimes = new ObservableValue<ReadonlyMap<string, number>>(new Map());
-  private readonly activityStore: JsonStore<number>;
+  readonly errors = createObservable<ReadonlyMap<object, unknown>>(new Map());
+  /** The number of scopes of the open site that have not been pulled since it opened. */
+  readonly staleScopeCount = createObservable(0);
   private readonly loops = new Set<RetryLoop>();
   private readonly watchedTables = new Set<TableAddress[]>();
 
@@ -42,9 +40,8 @@ export class MemberSession {
     directory: Directory,
     private readonly dependencies: SessionDependencies,
   ) {
-    this.directory = new ObservableValue(directory);
+    this.directory = createObservable(directory);
     this.replica = new Replica({ ...dependencies, getDirectory: this.directory.getValue });
-    this.activityStore = createMemberStore(dependencies.storage, directory.roles.id, 'activity');
   }
 
   /** Reads the queue from storage, then sends it whenever it is not empty, until `signal` aborts. */
@@ -52,15 +49,13 @@ export class MemberSession {
     const { replica, dependencies } = this;
     const reloader = this.createLoop(() => replica.reloadState(), signal);
     keepSubscribed(() => dependencies.tabs.subscribe(replica.topic, reloader.requestRun), signal);
-    await replica.reloadState();
-    this.activityTimes.setValue(
-      new Map(await this.activityStore.readEntries(await this.activityStore.listKeys())),
-    );
+    await Promise.all([replica.reloadState(), replica.scopeStatuses.loadStatuses()]);
     const sender = this.createLoop(async () => {
-      while (replica.queue.getValue().length > 0 && !signal.aborted) {
-        await dependencies.waitForCredentials();
-        if (!signal.aborted) await replica.sendNextChangeset();
-      }
+      if (replica.queue.getValue().length === 0) return;
+      await dependencies.waitForCredentials();
+      if (signal.aborted) return;
+      await replica.sendNextChangeset();
+      sender.requestRun();
     }, signal);
     // While a failed send waits for its retry, a save does not start another attempt.
     replica.queue.subscribe(() => this.errors.getValue().has(sender) || sender.requestRun());
@@ -68,7 +63,13 @@ export class MemberSession {
   }
 
   /** Runs every loop now, without waiting for its retry delay. */
-  readonly requestSync = (): void => this.loops.forEach((loop) => loop.requestRun());
+  readonly runLoops = (): void => this.loops.forEach((loop) => loop.requestRun());
+
+  /** Also skips the delay before the backend's next connection attempt. */
+  readonly requestSync = async (): Promise<void> => {
+    if (this.connection.getValue() === 'offline') await this.dependencies.backend.reconnect();
+    this.runLoops();
+  };
 
   /** Resolves once the tables can be shown, and keeps them current until `signal` aborts. */
   async watchScopes(scopes: readonly RecordScope[], { signal, tables }: WatchOptions): Promise<void> {
@@ -81,12 +82,15 @@ export class MemberSession {
       const scopeAddresses = addresses.filter((address) => getScopeKey(address.scope) === getScopeKey(scope));
       return this.watchScope(scope, scopeAddresses, { signal, tables });
     });
-    const isCached = addresses.some(
-      (address) => address.scope.site_id !== null && this.replica.records.hasData(address),
+    if (tables) return;
+    const addStaleScopes = (count: number): void =>
+      this.staleScopeCount.setValue(this.staleScopeCount.getValue() + count);
+    addStaleScopes(scopes.length);
+    const download = Promise.all(firstPulls.map((firstPull) => firstPull.then(() => addStaleScopes(-1))));
+    const isCached = scopes.some(
+      (scope) => scope.section_id !== null && this.replica.scopeStatuses.areDownloaded([scope]),
     );
-    if (isCached || this.connection.getValue() === 'offline') return;
-    const timeout = new Promise((resolve) => setTimeout(resolve, FIRST_PULL_TIMEOUT_MS));
-    await Promise.race([Promise.all(firstPulls), timeout]);
+    if (!isCached) await this.waitForDownload(download);
   }
 
   /** A loop whose failures show in `errors`. */
@@ -104,24 +108,47 @@ export class MemberSession {
     return loop;
   }
 
-  /** Resolves after the first complete pull. */
+  /** Also resolves when the device is offline, and after FIRST_PULL_TIMEOUT_MS. */
+  private async waitForDownload(download: Promise<unknown>): Promise<void> {
+    if (this.connection.getValue() === 'offline') return;
+    await new Promise<void>((resolve) => {
+      const timer = setTimeout(stopWaiting, FIRST_PULL_TIMEOUT_MS);
+      const unsubscribe = this.connection.subscribe((state) => state === 'offline' && stopWaiting());
+      void download.then(stopWaiting);
+
+      function stopWaiting(): void {
+        clearTimeout(timer);
+        unsubscribe();
+        resolve();
+      }
+    });
+  }
+
+  /** Resolves after the first complete pull, or when `signal` aborts. */
   private watchScope(scope: RecordScope, addresses: TableAddress[], options: WatchOptions): Promise<void> {
     const { signal, tables } = options;
     const { replica } = this;
     const { backend, waitForCredentials } = this.dependencies;
     return new Promise((resolve) => {
+      signal.addEventListener('abort', () => resolve());
       let latest: { counter: SequenceCounter | undefined } | undefined;
-      const chunkLoader = this.createLoop(() => replica.chunks.reconcileScope(scope, signal), signal);
+      // With only some tables loaded, the chunks of the others would look unused and be evicted.
+      const chunkLoader = tables
+        ? undefined
+        : this.createLoop(() => replica.chunks.reconcileScope(scope, signal), signal);
       const puller = this.createLoop(async () => {
         if (!latest) return;
         await pullChanges(addresses, latest.counter, { replica, backend, signal });
+        if (chunkLoader && !signal.aborted) {
+          replica.scopeStatuses.updateStatus(scope, { is_downloaded: true });
+          chunkLoader.requestRun();
+        }
         resolve();
-        if (!tables) chunkLoader.requestRun();
       }, signal);
       const handleCounter = (counter: SequenceCounter | undefined): void => {
         latest = { counter };
         puller.requestRun();
-        if (counter && scope.site_id !== null) this.recordActivity(scope.site_id, counter.updated_at);
+        replica.scopeStatuses.updateStatus(scope, { updated_at: counter?.updated_at });
       };
       // A rejection means that the member signed out, which ends the session.
       waitForCredentials().then(
@@ -129,13 +156,5 @@ export class MemberSession {
         () => undefined,
       );
     });
-  }
-
-  private recordActivity(siteId: string, time: number): void {
-    const times = this.activityTimes.getValue();
-    if (time <= (times.get(siteId) ?? 0)) return;
-    this.activityTimes.setValue(new Map(times).set(siteId, time));
-    // The next connection supplies the time again if this write fails.
-    this.activityStore.writeEntries([[siteId, time]]).catch(() => undefined);
   }
 }

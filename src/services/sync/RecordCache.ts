@@ -1,12 +1,12 @@
 import type { LocalRecords } from '@/domain/records/prepareSave';
 import type { Author } from '@/domain/records/recordFields';
-import { getScopeKey, parseScopeKey } from '@/domain/records/scopes';
+import { getScopeKey, listReplicatedTables, parseScopeKey } from '@/domain/records/scopes';
 import { planCompaction, type Segment, splitSegment } from '@/domain/records/segments';
 import type { RecordScope } from '@/types/records/table';
 import type { TableName } from '@/types/records/tables';
 import type { PendingChange, SyncedRecord } from '@/types/sync';
+import { createEmitter } from '../observable';
 import type { JsonStore } from '../storage/memberStorage';
-import { ChangeEmitter } from './ObservableValue';
 import { TableView } from './TableView';
 
 export interface TableAddress {
@@ -14,12 +14,21 @@ export interface TableAddress {
   scope: RecordScope;
 }
 
+export function listTableAddresses(scopes: readonly RecordScope[]): TableAddress[] {
+  const distinctScopes = new Map(scopes.map((scope) => [getScopeKey(scope), scope]));
+  return [...distinctScopes.values()].flatMap((scope) =>
+    listReplicatedTables(scope).map((table) => ({ table, scope })),
+  );
+}
+
 function getTableKey({ table, scope }: TableAddress): string {
   return `${getScopeKey(scope)}/${table}`;
 }
 
 /** One member's replicated records. On disk, each table of each scope is an append-only set of segments. */
-export class RecordCache extends ChangeEmitter implements LocalRecords {
+export class RecordCache implements LocalRecords {
+  private readonly changes = createEmitter();
+  readonly subscribe = this.changes.subscribe;
   private readonly views = new Map<string, TableView>();
   /** By table key. `segmentKeys` are the stored segments that the table's view already contains. */
   private readonly loadedTables = new Map<string, TableAddress & { segmentKeys: Set<string> }>();
@@ -29,9 +38,7 @@ export class RecordCache extends ChangeEmitter implements LocalRecords {
     private readonly author: Author,
     private readonly store: JsonStore<Segment>,
     private readonly createId: () => string,
-  ) {
-    super();
-  }
+  ) {}
 
   getRecord(table: TableName, scope: RecordScope, id: string): SyncedRecord | undefined {
     return this.getView({ table, scope }).getRecord(id);
@@ -49,8 +56,8 @@ export class RecordCache extends ChangeEmitter implements LocalRecords {
     return this.getView(address).cursor;
   }
 
-  hasData(address: TableAddress): boolean {
-    return this.getCursor(address) > 0 || this.getView(address).listRecords().length > 0;
+  hasHistory(table: TableName, scope: RecordScope, id: string): boolean {
+    return this.getView({ table, scope }).hasHistory(id);
   }
 
   /** Changes leave the queue at its head and join it at its tail. */
@@ -63,7 +70,7 @@ export class RecordCache extends ChangeEmitter implements LocalRecords {
     const added = isAppend ? queue.slice(previous.length) : [...remaining];
     removed.forEach((change) => this.getView(change).removePendingChange(change));
     added.forEach((change) => this.getView(change).addPendingChange(change));
-    this.emitChange();
+    this.changes.emit();
   }
 
   async loadTables(addresses: TableAddress[]): Promise<void> {
@@ -89,7 +96,7 @@ export class RecordCache extends ChangeEmitter implements LocalRecords {
     additions.forEach((addition, index) => {
       if (this.loadedTables.has(getTableKey(addition))) this.mergeEntries(addition, entries[index]);
     });
-    this.emitChange();
+    this.changes.emit();
   }
 
   async purgeScopes(isPurged: (scope: RecordScope) => boolean): Promise<void> {
@@ -102,7 +109,7 @@ export class RecordCache extends ChangeEmitter implements LocalRecords {
       this.getView(address).clearVersions();
       this.loadedTables.delete(getTableKey(address));
     }
-    this.emitChange();
+    this.changes.emit();
   }
 
   private getView(address: TableAddress): TableView {
@@ -138,7 +145,7 @@ export class RecordCache extends ChangeEmitter implements LocalRecords {
       if (!knownKeys) await this.compactSegments(address, entries).catch(() => undefined);
     };
     await Promise.all(addresses.map(readTable));
-    this.emitChange();
+    this.changes.emit();
   }
 
   private async compactSegments(address: TableAddress, entries: [string, Segment][]): Promise<void> {

@@ -1,10 +1,12 @@
 import { AppError } from '@/domain/AppError';
 import { buildChangeset, selectBatch } from '@/domain/records/buildChangeset';
+import { buildRestoreRequest, buildRetryRequest, buildStagedDeletes } from '@/domain/records/noticeActions';
 import { prepareSave, type SaveContext, type SaveRequest } from '@/domain/records/prepareSave';
 import { getScopeRole } from '@/domain/records/roles';
-import { getScopeKey, getSiteScope, listReplicatedTables } from '@/domain/records/scopes';
+import { groupBySave } from '@/domain/records/saveOrder';
+import { getSiteScope } from '@/domain/records/scopes';
 import type { Segment } from '@/domain/records/segments';
-import { settleResults } from '@/domain/records/settleResults';
+import { buildDenialResults, settleResults } from '@/domain/records/settleResults';
 import type { RecordScope } from '@/types/records/table';
 import type {
   ChangeResult,
@@ -18,7 +20,8 @@ import type { KeyValueStore } from '../storage/KeyValueStore';
 import { createMemberStore, type JsonStore } from '../storage/memberStorage';
 import type { TabCoordinator } from '../storage/TabCoordinator';
 import { ChunkCache } from './ChunkCache';
-import { RecordCache, type TableAddress } from './RecordCache';
+import { listTableAddresses, RecordCache, type TableAddress } from './RecordCache';
+import { ScopeStatusCache } from './ScopeStatusCache';
 import { StoredList } from './StoredList';
 import type { SyncBackend } from './SyncBackend';
 
@@ -37,13 +40,6 @@ function getChangeKey({ queue_index }: PendingChange): string {
   return String(queue_index).padStart(12, '0');
 }
 
-export function listTableAddresses(scopes: readonly RecordScope[]): TableAddress[] {
-  const distinctScopes = new Map(scopes.map((scope) => [getScopeKey(scope), scope]));
-  return [...distinctScopes.values()].flatMap((scope) =>
-    listReplicatedTables(scope).map((table) => ({ table, scope })),
-  );
-}
-
 /**
  * One member's records, PendingChange queue and notices on this device. It has no timers: the caller decides when
  * to send. Its storage writes are ordered so that a restart between any two loses and repeats nothing.
@@ -51,11 +47,14 @@ export function listTableAddresses(scopes: readonly RecordScope[]): TableAddress
 export class Replica {
   readonly records: RecordCache;
   readonly chunks: ChunkCache;
+  readonly scopeStatuses: ScopeStatusCache;
   readonly queue: StoredList<PendingChange>;
   readonly notices: StoredList<SyncNotice>;
   /** Names this replica's lock and its broadcasts. */
   readonly topic: string;
   private readonly counters: JsonStore<number>;
+  /** Differs from the stored counter after a save in another tab. */
+  private nextQueueIndex = 0;
 
   constructor(private readonly dependencies: ReplicaDependencies) {
     const { storage, backend, getDirectory, createId } = dependencies;
@@ -63,6 +62,7 @@ export class Replica {
     this.topic = `records/${author.id}`;
     this.records = new RecordCache(author, createMemberStore(storage, author.id, 'records'), createId);
     this.chunks = new ChunkCache(createMemberStore(storage, author.id, 'chunks'), this.records, backend);
+    this.scopeStatuses = new ScopeStatusCache(createMemberStore(storage, author.id, 'scopes'));
     this.queue = new StoredList(createMemberStore(storage, author.id, 'pending'));
     this.notices = new StoredList(createMemberStore(storage, author.id, 'notices'));
     this.counters = createMemberStore(storage, author.id, 'counters');
@@ -84,39 +84,52 @@ export class Replica {
     return this.runWrite(() => this.enqueueChanges(requests, time));
   };
 
-  /** Queues the refused changes of one save again. A record that was deleted meanwhile is restored. */
-  retrySave(saveId: string): Promise<void> {
-    const isRetried = (notice: SyncNotice): notice is RefusalNotice =>
-      notice.kind === 'refusal' && notice.change.save_id === saveId;
+  /** Queues the saves of `refusals` again. A save that is still invalid stays refused, and its error is rethrown. */
+  retryRefusals(refusals: readonly RefusalNotice[]): Promise<void> {
     return this.runWrite(async () => {
-      await this.notices.reloadItems();
-      const refusals = this.notices.getValue().filter(isRetried);
-      const requests = refusals.map(({ change, reason }) => ({
-        table: change.table,
-        op: change.op === 'update' && reason.code === 'sync:recordDeleted' ? 'insert' : change.op,
-        id: change.record_id,
-        scope: change.scope,
-        fields: change.payload,
-        original: change,
-      }));
-      await this.enqueueChanges(requests as SaveRequest[], this.dependencies.readClock());
-      await this.notices.removeItems(isRetried);
+      const notices = await this.listRefusalsOfSaves(refusals);
+      const noticesById = new Map(notices.map((notice) => [notice.change.id, notice]));
+      // A change that was made on top of a refused one must not conflict with the retry of that one.
+      const retryIds = new Map<string | undefined, string | undefined>();
+      const errors: unknown[] = [];
+      for (const save of groupBySave(notices.map(({ change }) => change))) {
+        const requests = save.map(({ id, base_change_id }) =>
+          buildRetryRequest(noticesById.get(id)!, retryIds.get(base_change_id) ?? base_change_id),
+        );
+        try {
+          await this.enqueueChanges(requests, this.dependencies.readClock());
+          for (const { id, table, scope, record_id } of save) {
+            retryIds.set(id, this.records.getPendingChange(table, scope, record_id)?.id);
+          }
+        } catch (error) {
+          errors.push(error);
+        }
+      }
+      await this.notices.removeItems(({ change }) => retryIds.has(change.id));
+      if (errors.length > 0) throw errors[0];
     });
   }
 
-  /** Saves the side of a conflict that lost, as a new edit. */
-  async restoreOverwritten(conflict: ConflictNotice): Promise<void> {
-    const { table, scope, record_id, payload, coordinate_system } = conflict.change;
-    const isRemoteRestored = conflict.winner === 'local';
-    const fields = isRemoteRestored ? conflict.remote.fields : payload;
-    const original = isRemoteRestored ? undefined : { coordinate_system };
-    const request = { table, scope, id: record_id, op: fields ? 'insert' : 'delete', fields, original };
-    await this.saveChanges([request as SaveRequest]);
-    await this.removeNotices([conflict]);
+  /** Drops the saves of `refusals`, and deletes what their earlier changesets staged on the server. */
+  discardRefusals(refusals: readonly RefusalNotice[]): Promise<void> {
+    return this.runWrite(async () => {
+      const changes = new Set((await this.listRefusalsOfSaves(refusals)).map(({ change }) => change));
+      await this.notices.removeItems(({ change }) => changes.has(change));
+      await this.records.loadTables(listTableAddresses([...changes].map(({ scope }) => scope)));
+      const deletes = [...changes].flatMap((change) => buildStagedDeletes(change, this.records));
+      // A member who lost the role cannot delete them, and they stay invisible.
+      if (deletes.length > 0)
+        await this.enqueueChanges(deletes, this.dependencies.readClock()).catch(() => undefined);
+    });
   }
 
-  removeNotices(notices: readonly SyncNotice[]): Promise<void> {
-    const changeIds = new Set(notices.map(({ change }) => change.id));
+  async restoreOverwritten(conflict: ConflictNotice): Promise<void> {
+    await this.saveChanges([buildRestoreRequest(conflict)]);
+    await this.dismissConflicts([conflict]);
+  }
+
+  dismissConflicts(conflicts: readonly ConflictNotice[]): Promise<void> {
+    const changeIds = new Set(conflicts.map(({ change }) => change.id));
     return this.runWrite(() => this.notices.removeItems(({ change }) => changeIds.has(change.id)));
   }
 
@@ -130,7 +143,8 @@ export class Replica {
       // The head's id was stored with the change, so every attempt, in any tab or run, uses one idempotency key.
       const [head] = batch;
       const changeset = buildChangeset(getDirectory().roles, batch, readClock());
-      const results = await backend.submitChangeset(head.id, changeset);
+      const response = await backend.submitChangeset(head.id, changeset);
+      const results = response === 'denied' ? buildDenialResults(batch) : response;
       await this.runWrite(() => this.settleChangeset(head, results));
       return true;
     });
@@ -145,15 +159,30 @@ export class Replica {
 
   /** Removes cached records that the member may no longer read. Pending and refused changes stay. */
   purgeRevokedScopes(): Promise<void> {
-    return this.purgeScopes((scope) => this.isRevoked(scope));
+    return this.runWrite(async () => {
+      await this.purgeScopes((scope) => this.isRevoked(scope));
+      await this.notices.removeItems(
+        ({ kind, change }) => kind === 'conflict' && this.isRevoked(change.scope),
+      );
+    });
   }
 
-  purgeScopes(isPurged: (scope: RecordScope) => boolean): Promise<void> {
-    return this.runWrite(async () => {
-      await this.records.purgeScopes(isPurged);
-      await this.chunks.purgeScopes(isPurged);
-      await this.notices.removeItems(({ kind, change }) => kind === 'conflict' && isPurged(change.scope));
-    });
+  /** Removes everything that the server can supply again. */
+  purgeAllScopes(): Promise<void> {
+    return this.runWrite(() => this.purgeScopes(() => true));
+  }
+
+  private async purgeScopes(isPurged: (scope: RecordScope) => boolean): Promise<void> {
+    for (const cache of [this.scopeStatuses, this.records, this.chunks]) await cache.purgeScopes(isPurged);
+  }
+
+  private async listRefusalsOfSaves(refusals: readonly RefusalNotice[]): Promise<RefusalNotice[]> {
+    const saveIds = new Set(refusals.map(({ change }) => change.save_id));
+    await this.readStoredState();
+    return this.notices
+      .getValue()
+      .filter((notice) => notice.kind === 'refusal')
+      .filter(({ change }) => saveIds.has(change.save_id));
   }
 
   private isRevoked(scope: RecordScope): boolean {
@@ -180,11 +209,16 @@ export class Replica {
     try {
       await this.records.loadTables(listTableAddresses(scopes));
       const [counter] = await this.counters.readEntries([NEXT_QUEUE_INDEX_KEY]);
-      const lastQueueIndex = this.queue.getValue().at(-1)?.queue_index ?? -1;
-      const firstQueueIndex = Math.max(counter?.[1] ?? 0, lastQueueIndex + 1);
+      const storedQueueIndex = counter?.[1] ?? 0;
+      if (storedQueueIndex !== this.nextQueueIndex) await this.readStoredState();
+      const firstQueueIndex = Math.max(
+        storedQueueIndex,
+        (this.queue.getValue().at(-1)?.queue_index ?? -1) + 1,
+      );
       const context = { directory: getDirectory(), records: this.records, time, firstQueueIndex, createId };
       const changes = prepareSave(requests, context);
       await this.counters.writeEntries([[NEXT_QUEUE_INDEX_KEY, firstQueueIndex + changes.length]]);
+      this.nextQueueIndex = firstQueueIndex + changes.length;
       await this.queue.addEntries(changes.map((change) => [getChangeKey(change), change]));
     } catch (cause) {
       throw cause instanceof AppError ? cause : new AppError('common:saveFailed', {}, { cause });
@@ -210,6 +244,8 @@ export class Replica {
         ]);
       }
     }
-    await this.queue.removeItems(({ id }) => changeIds.has(id));
+    // AsyncStorage on iOS does not remove keys atomically. The head goes last, so that after an interruption it
+    // still names this changeset.
+    await this.queue.removeItems(({ id }) => changeIds.has(id), { isFirstRemovedLast: true });
   }
 }

@@ -1,13 +1,14 @@
+import { createObservable, type Observable } from '../observable';
 import type { JsonStore } from '../storage/memberStorage';
-import { ObservableValue } from './ObservableValue';
 
 /** Immutable items with one storage key each, listed in key order. Memory changes only after storage has. */
-export class StoredList<Item> extends ObservableValue<readonly Item[]> {
+export class StoredList<Item> implements Observable<readonly Item[]> {
   private keys: string[] = [];
+  private readonly items = createObservable<readonly Item[]>([]);
+  readonly getValue = this.items.getValue;
+  readonly subscribe = this.items.subscribe;
 
-  constructor(private readonly store: JsonStore<Item>) {
-    super([]);
-  }
+  constructor(private readonly store: JsonStore<Item>) {}
 
   /** Takes in what other tabs added or removed. */
   async reloadItems(): Promise<void> {
@@ -27,17 +28,16 @@ export class StoredList<Item> extends ObservableValue<readonly Item[]> {
     );
     if (!isAppend) return this.reloadItems();
     entries.forEach(([key]) => this.keys.push(key));
-    this.setValue(this.getValue().concat(entries.map(([, item]) => item)));
+    this.items.setValue(this.getValue().concat(entries.map(([, item]) => item)));
   }
 
-  async removeItems(isRemoved: (item: Item) => boolean): Promise<void> {
+  async removeItems(isRemoved: (item: Item) => boolean, { isFirstRemovedLast = false } = {}): Promise<void> {
     const items = new Map(this.listEntries());
     const removedKeys = this.keys.filter((key) => isRemoved(items.get(key) as Item));
     if (removedKeys.length === 0) return;
-    // AsyncStorage on iOS does not remove keys atomically. The first goes last, so that after an interruption the
-    // queue's head still names the changeset that is being settled.
-    await this.store.removeKeys(removedKeys.slice(1));
-    await this.store.removeKeys(removedKeys.slice(0, 1));
+    const deferredCount = isFirstRemovedLast ? 1 : 0;
+    await this.store.removeKeys(removedKeys.slice(deferredCount));
+    await this.store.removeKeys(removedKeys.slice(0, deferredCount));
     removedKeys.forEach((key) => items.delete(key));
     this.publishItems([...items.keys()], items);
   }
@@ -48,6 +48,6 @@ export class StoredList<Item> extends ObservableValue<readonly Item[]> {
 
   private publishItems(keys: string[], items: Map<string, Item>): void {
     this.keys = keys;
-    this.setValue(keys.map((key) => items.get(key) as Item));
+    this.items.setValue(keys.map((key) => items.get(key) as Item));
   }
 }

@@ -4,8 +4,11 @@ import type { ChangeResult, Changeset, RecordVersion, SequenceCounter, SyncedRec
 
 /** One member's requests to the server. A rejection is transient: the caller keeps its state and retries. */
 export interface SyncBackend {
-  /** Creates the changeset unless `changesetId` exists, and resolves to the results of the stored one. */
-  submitChangeset(changesetId: string, changeset: Changeset): Promise<ChangeResult[]>;
+  /**
+   * Creates the changeset unless `changesetId` exists, and resolves to the results of the stored one. Resolves to
+   * `denied` if the security rules refuse it from its signed-in author.
+   */
+  submitChangeset(changesetId: string, changeset: Changeset): Promise<ChangeResult[] | 'denied'>;
   /** In ascending order of revision. */
   fetchRecords(
     table: TableName,
@@ -25,4 +28,6 @@ export interface LiveSyncBackend extends SyncBackend {
     onCounter: (counter: SequenceCounter | undefined) => void,
     onError: (error: unknown) => void,
   ): () => void;
+  /** Connects now, instead of after the current backoff delay. */
+  reconnect(): Promise<void>;
 }

@@ -31,6 +31,10 @@ export class TableView {
     return this.pendingChanges.get(id);
   }
 
+  hasHistory(id: string): boolean {
+    return this.versions.has(id) || this.pendingChanges.has(id);
+  }
+
   mergeSegments(segments: readonly Segment[]): void {
     for (const { versions } of segments) {
       for (const version of versions) {

@@ -1,8 +1,10 @@
 import {
   collection,
+  disableNetwork,
   doc,
   type DocumentData,
   type DocumentReference,
+  enableNetwork,
   type FirestoreError,
   getDocFromServer,
   getDocsFromServer,
@@ -28,6 +30,19 @@ const STALL_TIMEOUT_MS = 15_000;
 
 function isPermissionDenied(error: unknown): boolean {
   return (error as Partial<FirestoreError>).code === 'permission-denied';
+}
+
+const CONNECTION_ERROR_CODES: unknown[] = [
+  'unavailable',
+  'deadline-exceeded',
+  'auth/network-request-failed',
+  'auth:serverUnreachable',
+  'sync:chunkNotDownloaded',
+];
+
+/** Whether a request failed because the server could not be reached. */
+export function isConnectionError(error: unknown): boolean {
+  return CONNECTION_ERROR_CODES.includes((error as { code?: unknown } | null)?.code);
 }
 
 /** Unlike `setDoc`, a transaction fails when offline instead of committing later. Resolves to stored results. */
@@ -89,8 +104,7 @@ export function createFirestoreBackend(firebase: FirebaseConnection, author: Aut
       } catch (error) {
         // A signed-out request is denied too, and is no refusal.
         if (!isPermissionDenied(error) || auth.currentUser !== user) throw error;
-        const reason = { code: 'sync:roleRequired', parameters: {} } as const;
-        return [{ status: 'refused', change_id: changesetId, reason }];
+        return 'denied';
       }
       const request = {
         site_id: changeset.site_id,
@@ -123,5 +137,9 @@ export function createFirestoreBackend(firebase: FirebaseConnection, author: Aut
           snapshot.metadata.fromCache || onCounter(snapshot.data() as SequenceCounter | undefined),
         onError,
       ),
+    async reconnect() {
+      await disableNetwork(firestore);
+      await enableNetwork(firestore);
+    },
   };
 }

@@ -4,11 +4,11 @@ import type { Directory } from '@/types/directory';
 import type { ClockReading } from '@/types/sync';
 import type { AuthServices } from '../auth/authServices';
 import type { CoreServices } from '../coreServices';
+import { createObservable, type Observable } from '../observable';
 import type { TabCoordinator } from '../storage/TabCoordinator';
 import { buildRemovedDirectory, DirectoryCache, isMemberRemoved, mergeDirectory } from './DirectoryCache';
 import { createFirestoreBackend } from './firestoreBackend';
 import { MemberSession } from './MemberSession';
-import { ObservableValue } from './ObservableValue';
 import type { OutboxRegistry } from './outboxes';
 import { keepSubscribed } from './RetryLoop';
 import { type DirectoryObserver, watchDirectory } from './watchDirectory';
@@ -17,7 +17,7 @@ export type SessionServices = CoreServices &
   AuthServices & { tabs: TabCoordinator; outboxes: OutboxRegistry };
 
 /** The latest directory from the server; `removed` when the member has no roles document. */
-type ServerDirectory = ObservableValue<Directory | 'removed' | undefined>;
+type ServerDirectory = Observable<Directory | 'removed' | undefined>;
 
 function createClock(): () => ClockReading {
   const clock_id = createUuid();
@@ -45,7 +45,8 @@ function followDirectory(
     const directory = session.directory.getValue();
     const { roles } = directory;
     const isRemoved = isMemberRemoved(directory);
-    await (isRemoved ? session.replica.purgeScopes(() => true) : session.replica.purgeRevokedScopes());
+    await session.replica.purgeRevokedScopes();
+    if (isRemoved) await session.replica.purgeAllScopes();
     await new DirectoryCache(storage, roles.id).writeDirectory(directory);
     await outboxes.purgeCaches(roles.id, isRemoved ? undefined : roles);
   }, signal);
@@ -63,17 +64,23 @@ function followDirectory(
 
 function followConnection(
   session: MemberSession,
-  isReachable: ObservableValue<boolean | undefined>,
+  isReachable: Observable<boolean | undefined>,
   { network }: SessionServices,
   signal: AbortSignal,
 ): void {
   const updateConnection = (): void => {
     const isOffline = !network.isConnected() || isReachable.getValue() === false;
     session.connection.setValue(isOffline ? 'offline' : isReachable.getValue() ? 'online' : 'connecting');
-    if (network.isConnected()) session.requestSync();
   };
-  isReachable.subscribe(updateConnection);
-  keepSubscribed(() => network.subscribe(updateConnection), signal);
+  isReachable.subscribe((value) => {
+    updateConnection();
+    if (value) session.runLoops();
+  });
+  const handleLinkChange = (isConnected: boolean): void => {
+    updateConnection();
+    if (isConnected) void session.requestSync();
+  };
+  keepSubscribed(() => network.subscribe(handleLinkChange), signal);
   updateConnection();
 }
 
@@ -89,9 +96,10 @@ export async function openMemberSession(
   const { firebase, storage, tabs, auth } = services;
   const cachedDirectory = await new DirectoryCache(storage, memberId).readDirectory();
   const waitForCredentials = (): Promise<unknown> => auth.waitForCredentials(memberId);
-  const serverDirectory: ServerDirectory = new ObservableValue<Directory | 'removed' | undefined>(undefined);
-  const isReachable = new ObservableValue<boolean | undefined>(undefined);
-  setTimeout(() => isReachable.setValue(isReachable.getValue() ?? false), CONNECT_TIMEOUT_MS);
+  const serverDirectory = createObservable<Directory | 'removed' | undefined>(undefined);
+  const isReachable = createObservable<boolean | undefined>(undefined);
+  const timer = setTimeout(() => isReachable.setValue(isReachable.getValue() ?? false), CONNECT_TIMEOUT_MS);
+  signal.addEventListener('abort', () => clearTimeout(timer));
   const observer: DirectoryObserver = {
     onDirectory: (directory) => serverDirectory.setValue(directory ?? 'removed'),
     onConnectionChange: (value) => isReachable.setValue(value),

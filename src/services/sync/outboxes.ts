@@ -1,6 +1,6 @@
 import type { MemberRoles } from '@/types/directory';
 import type { OutputFile } from '../files/FileService';
-import { ChangeEmitter } from './ObservableValue';
+import { createEmitter } from '../observable';
 
 export interface OutboxItem {
   id: string;
@@ -30,14 +30,16 @@ export interface OutboxEntry extends OutboxItem {
 }
 
 /** Lets the sync indicator, the sync status screen and the sign-out notice cover every queue. */
-export class OutboxRegistry extends ChangeEmitter {
+export class OutboxRegistry {
+  private readonly changes = createEmitter();
+  readonly subscribe = this.changes.subscribe;
   private readonly outboxes: Outbox[] = [];
   private readonly entriesByMember = new Map<string, readonly OutboxEntry[]>();
 
   register(outbox: Outbox): void {
     const invalidateEntries = (): void => {
       this.entriesByMember.clear();
-      this.emitChange();
+      this.changes.emit();
     };
     this.outboxes.push(outbox);
     outbox.subscribe(invalidateEntries);

@@ -1,7 +1,7 @@
 import { AppError } from '@/domain/AppError';
 import type { Segment } from '@/domain/records/segments';
 import { FORMAT_VERSION } from '@/types/directory';
-import type { SequenceCounter } from '@/types/sync';
+import type { RecordVersion, SequenceCounter } from '@/types/sync';
 import type { TableAddress } from './RecordCache';
 import type { Replica } from './Replica';
 import type { SyncBackend } from './SyncBackend';
@@ -31,9 +31,12 @@ async function fetchTable(
     const isLastPage = records.length < pageSize;
     const from = Math.min(afterRevision, targetRevision);
     afterRevision = isLastPage ? targetRevision : records[records.length - 1].revision;
-    const versions = tombstones.concat(
-      records.map((record) => ({ id: record.id, revision: record.revision, record })),
-    );
+    // An import record newer than the counter would show an import whose other records are not fetched yet.
+    const isUsable = ({ revision }: RecordVersion): boolean =>
+      table !== 'imports' || revision <= targetRevision;
+    const versions = tombstones
+      .concat(records.map((record) => ({ id: record.id, revision: record.revision, record })))
+      .filter(isUsable);
     // A page can hold revisions above `targetRevision`, but the tombstones are complete only up to it.
     const page = { table, scope, segment: { from, to: Math.min(afterRevision, targetRevision), versions } };
     if (isLastPage || signal?.aborted) return page;
@@ -59,5 +62,5 @@ export async function pullChanges(
     }),
   );
   // Stored together, so that a feature and its new vertices appear at once.
-  if (lastPages.length > 0) await context.replica.addSegments(lastPages);
+  if (lastPages.length > 0 && !context.signal?.aborted) await context.replica.addSegments(lastPages);
 }

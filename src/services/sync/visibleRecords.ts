@@ -9,11 +9,18 @@ type RecordList = readonly SyncedRecord[];
 /** By unfiltered list: the imports that it was last filtered with, and the result. */
 const filteredLists = new WeakMap<RecordList, { imports: RecordList; visible: RecordList }>();
 
-function omitIncompleteImports(all: RecordList, imports: RecordList): RecordList {
+/** The import record is sent last. Its tombstone counts too, so that a record which outlives it stays visible. */
+function isRecordVisible(records: LocalRecords, record: SyncedRecord): boolean {
+  return record.import_id === undefined || records.hasHistory('imports', record, record.import_id as string);
+}
+
+function omitIncompleteImports(records: LocalRecords, scope: RecordScope, all: RecordList): RecordList {
+  const imports = records.listRecords('imports', scope);
   const previous = filteredLists.get(all);
   if (previous?.imports === imports) return previous.visible;
-  const importIds = new Set<unknown>([undefined, ...imports.map(({ id }) => id)]);
-  const isVisible = (record: SyncedRecord): boolean => importIds.has(record.import_id);
+  const importIds = new Set<unknown>(imports.map(({ id }) => id));
+  const isVisible = (record: SyncedRecord): boolean =>
+    importIds.has(record.import_id) || isRecordVisible(records, record);
   const visible = all.every(isVisible) ? all : all.filter(isVisible);
   filteredLists.set(all, { imports, visible });
   return visible;
@@ -27,7 +34,7 @@ export function listVisibleRecords<Table extends TableName>(
 ): readonly StoredRecord<Table>[] {
   const all = records.listRecords(table, scope);
   const isImportable = 'import_id' in getTableDefinition(table).fields.shape;
-  const visible = isImportable ? omitIncompleteImports(all, records.listRecords('imports', scope)) : all;
+  const visible = isImportable ? omitIncompleteImports(records, scope, all) : all;
   return visible as unknown as readonly StoredRecord<Table>[];
 }
 
@@ -39,10 +46,7 @@ export function findVisibleRecord<Table extends TableName>(
 ): StoredRecord<Table> | undefined {
   for (const scope of scopes) {
     const record = records.getRecord(table, scope, id);
-    const importId = record?.import_id as string | undefined;
-    if (record && (importId === undefined || records.getRecord('imports', scope, importId))) {
-      return record as unknown as StoredRecord<Table>;
-    }
+    if (record && isRecordVisible(records, record)) return record as unknown as StoredRecord<Table>;
   }
   return undefined;
 }

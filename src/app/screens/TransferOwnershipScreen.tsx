@@ -1,0 +1,133 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Banner,
+  Button,
+  Card,
+  EmptyState,
+  ErrorBanner,
+  Page,
+  SelectField,
+  SplitColumns,
+  Text,
+} from '@/components/ui';
+import { listScopeEditors } from '@/domain/records/ownershipTransfer';
+import { getScopeRole } from '@/domain/records/roles';
+import { useDirectory, useMemberName } from '@/hooks/directory/useDirectory';
+import { useOpenSite } from '@/hooks/site/useOpenSite';
+import { useMemberSession } from '@/hooks/sync/useMemberSession';
+import { useOwnerCounts } from '@/hooks/sync/useOwnerCounts';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useNotifications } from '@/hooks/useNotifications';
+import { useObservable } from '@/hooks/useObservable';
+import { useServices } from '@/hooks/useServices';
+import { transferOwnership } from '@/services/sync/transferOwnership';
+
+interface Selection {
+  /** Null for the site level. */
+  sectionId: string | null;
+  fromId?: string;
+  toId?: string;
+}
+
+export function TransferOwnershipScreen(): ReactElement {
+  const { t } = useTranslation('sync');
+  const { firebase } = useServices();
+  const { requestConfirmation, showToast } = useNotifications();
+  const { site, sections, section, sectionRole, siteRole } = useOpenSite();
+  const directory = useDirectory();
+  const getMemberName = useMemberName();
+  const isOffline = useObservable(useMemberSession().connection) === 'offline';
+  const [{ sectionId, fromId, toId }, setSelection] = useState<Selection>({
+    sectionId: sectionRole === 'manager' ? section.id : null,
+  });
+  const scope = { site_id: site.id, section_id: sectionId };
+  const ownerCounts = useOwnerCounts(scope);
+  const managedSections = sections.filter(
+    ({ id }) => getScopeRole(directory.roles, { site_id: site.id, section_id: id }) === 'manager',
+  );
+
+  const transfer = useAsyncAction(async () => {
+    if (fromId === undefined || toId === undefined) return;
+    const isConfirmed = await requestConfirmation({
+      title: t('transfer.confirmTitle'),
+      message: t('transfer.confirmMessage', {
+        from: getMemberName(fromId),
+        to: getMemberName(toId),
+        count: ownerCounts.get(fromId) ?? 0,
+      }),
+      confirmLabel: t('transfer.action'),
+    });
+    if (!isConfirmed) return;
+    const count = await transferOwnership(firebase, { ...scope, from_member_id: fromId, to_member_id: toId });
+    setSelection({ sectionId });
+    showToast(t('transfer.done', { count }));
+  });
+
+  if (siteRole !== 'manager') {
+    return (
+      <Page title={t('transfer.title')} subtitle={site.name}>
+        <EmptyState icon="lock-outline" title={t('errors.managerRequired')} />
+      </Page>
+    );
+  }
+  return (
+    <Page
+      title={t('transfer.title')}
+      subtitle={site.name}
+      actions={
+        <Button
+          icon="swap-horiz"
+          label={t('transfer.action')}
+          isBusy={transfer.isBusy}
+          isDisabled={isOffline || toId === undefined}
+          onPress={transfer.run}
+        />
+      }
+    >
+      <Text color="mutedText">{t('transfer.description')}</Text>
+      {isOffline && <Banner severity="warning" message={t('transfer.offline')} />}
+      <Card>
+        <SelectField<string | null>
+          label={t('transfer.scope')}
+          options={[
+            ...managedSections.map(({ id, name }) => ({ value: id, label: name })),
+            { value: null, label: t('transfer.siteScope') },
+          ]}
+          value={sectionId}
+          onChange={(id) => setSelection({ sectionId: id })}
+        />
+        {ownerCounts.size === 0 ? (
+          <EmptyState icon="inventory-2" title={t('transfer.empty')} />
+        ) : (
+          <SplitColumns
+            left={
+              <SelectField
+                label={t('transfer.from')}
+                options={[...ownerCounts].map(([id, count]) => ({
+                  value: id,
+                  label: t('transfer.owner', { name: getMemberName(id), count }),
+                }))}
+                value={fromId}
+                onChange={(id) => setSelection({ sectionId, fromId: id })}
+              />
+            }
+            right={
+              <SelectField
+                label={t('transfer.to')}
+                hint={t('transfer.toHint')}
+                options={listScopeEditors(directory, scope)
+                  .filter(({ id }) => id !== fromId)
+                  .map(({ id, display_name }) => ({ value: id, label: display_name }))}
+                value={toId}
+                isDisabled={fromId === undefined}
+                onChange={(id) => setSelection({ sectionId, fromId, toId: id })}
+              />
+            }
+          />
+        )}
+      </Card>
+      <ErrorBanner error={transfer.error} />
+    </Page>
+  );
+}
