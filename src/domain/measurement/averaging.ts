@@ -6,7 +6,7 @@ import {
   type PositionedEpoch,
   type PositionedStatus,
 } from './acceptance';
-import { computeMeanPosition, computeOffset } from './epochStatistics';
+import { addToMean, computeOffset, type MeanPosition } from './epochStatistics';
 
 /** The state of one set while its epochs are collected. */
 export interface Averaging {
@@ -15,6 +15,9 @@ export interface Averaging {
   /** The worst status that the user agreed to store. Without it, only epochs that meet the acceptance rule count. */
   confirmedStatus?: PositionedStatus;
   epochs: readonly PositionedEpoch[];
+  /** Both are of `epochs`, and are kept so that adding one does not revisit the others. */
+  mean?: MeanPosition;
+  worstSigmaH: number;
   /** `moved` and `complete` are final. `no_signal` and `below_limit` pause the count. */
   phase: 'counting' | 'no_signal' | 'below_limit' | 'moved' | 'complete';
 }
@@ -30,7 +33,7 @@ const VERTICAL_LIMIT_FACTOR = 2;
 export function startAveraging(
   options: Pick<Averaging, 'targetEpochCount' | 'source' | 'confirmedStatus'>,
 ): Averaging {
-  return { ...options, epochs: [], phase: 'counting' };
+  return { ...options, epochs: [], worstSigmaH: 0, phase: 'counting' };
 }
 
 export function isAveragingFinished({ phase }: Averaging): boolean {
@@ -41,14 +44,9 @@ export function isEpochAccepted(epoch: GnssEpoch, confirmedStatus: PositionedSta
   return confirmedStatus ? !isWorseStatus(epoch.status, confirmedStatus) : meetsAcceptanceRule(epoch);
 }
 
-function hasPoleMoved(epochs: readonly PositionedEpoch[], epoch: PositionedEpoch): boolean {
-  if (epochs.length === 0) return false;
-  const sigmaH = [...epochs, epoch].reduce(
-    (worst, { accuracy }) => Math.max(worst, accuracy?.sigmaH ?? Infinity),
-    0,
-  );
+function hasPoleMoved(mean: MeanPosition, epoch: PositionedEpoch, sigmaH: number): boolean {
   const limit = Math.max(MIN_MOVEMENT_LIMIT_METERS, MOVEMENT_LIMIT_SIGMAS * sigmaH);
-  const { north, east, up = 0 } = computeOffset(computeMeanPosition(epochs), epoch);
+  const { north, east, up = 0 } = computeOffset(mean, epoch);
   return Math.hypot(north, east) > limit || Math.abs(up) > VERTICAL_LIMIT_FACTOR * limit;
 }
 
@@ -57,11 +55,15 @@ export function addEpoch(averaging: Averaging, epoch: GnssEpoch | undefined): Av
   if (isAveragingFinished(averaging)) return averaging;
   if (!hasPosition(epoch) || epoch.source !== averaging.source) return { ...averaging, phase: 'no_signal' };
   if (!isEpochAccepted(epoch, averaging.confirmedStatus)) return { ...averaging, phase: 'below_limit' };
-  if (hasPoleMoved(averaging.epochs, epoch)) return { ...averaging, phase: 'moved' };
+  const worstSigmaH = Math.max(averaging.worstSigmaH, epoch.accuracy?.sigmaH ?? Infinity);
+  if (averaging.mean && hasPoleMoved(averaging.mean, epoch, worstSigmaH))
+    return { ...averaging, phase: 'moved' };
   const epochs = [...averaging.epochs, epoch];
   return {
     ...averaging,
     epochs,
+    mean: addToMean(averaging.mean, epoch, averaging.epochs.length),
+    worstSigmaH,
     phase: epochs.length < averaging.targetEpochCount ? 'counting' : 'complete',
   };
 }

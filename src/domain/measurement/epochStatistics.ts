@@ -17,16 +17,26 @@ export interface EpochOffset {
 /** On a sphere of GRS80's mean radius. Its error of 0.5% is immaterial for the spread of epochs. */
 const METERS_PER_DEGREE = 6_371_009 * RADIANS_PER_DEGREE;
 
-/** Of at least one epoch. The height is absent unless every epoch has one. */
-export function computeMeanPosition(epochs: readonly PositionedEpoch[]): MeanPosition {
-  const computeMean = (getValue: (epoch: PositionedEpoch) => number): number =>
-    epochs.reduce((sum, epoch) => sum + getValue(epoch), 0) / epochs.length;
-  const meanHeight = computeMean(({ ellipsoidalHeight }) => ellipsoidalHeight ?? NaN);
+/** `mean` is that of `epochCount` earlier epochs. The height is absent unless every epoch has one. */
+export function addToMean(
+  mean: MeanPosition | undefined,
+  { position: { lat, lon }, ellipsoidalHeight }: PositionedEpoch,
+  epochCount: number,
+): MeanPosition {
+  if (!mean) return { lat, lon, ellipsoidalHeight };
+  const updateMean = (previous: number, value: number): number =>
+    previous + (value - previous) / (epochCount + 1);
+  const meanHeight = updateMean(mean.ellipsoidalHeight ?? NaN, ellipsoidalHeight ?? NaN);
   return {
-    lat: computeMean(({ position }) => position.lat),
-    lon: computeMean(({ position }) => position.lon),
+    lat: updateMean(mean.lat, lat),
+    lon: updateMean(mean.lon, lon),
     ellipsoidalHeight: Number.isNaN(meanHeight) ? undefined : meanHeight,
   };
+}
+
+/** Of at least one epoch. */
+export function computeMeanPosition(epochs: readonly PositionedEpoch[]): MeanPosition {
+  return epochs.reduce(addToMean, addToMean(undefined, epochs[0], 0));
 }
 
 export function computeOffset(
@@ -42,6 +52,7 @@ export function computeOffset(
 }
 
 export function computeOffsetsFromMean(epochs: readonly PositionedEpoch[]): EpochOffset[] {
+  if (epochs.length === 0) return [];
   const mean = computeMeanPosition(epochs);
   return epochs.map((epoch) => computeOffset(mean, epoch));
 }
