@@ -16,10 +16,6 @@ service cloud.firestore {
       return request.auth != null && getRoles().org_id == orgId;
     }
 
-    function isAdmin(orgId) {
-      return isMember(orgId) && getRoles().is_admin;
-    }
-
     function canReadSite(orgId, siteId) {
       return isMember(orgId) && siteId in getRoles().sites;
     }
@@ -41,9 +37,9 @@ service cloud.firestore {
       ];
     }
 
-    // The owner reads a changeset before creating it, and reads its result even after losing the role.
-    function canGetChangeset(orgId) {
-      return resource == null ? isMember(orgId) : isCaller(resource.data.owner_id);
+    // The owner reads a changeset before creating it, and later for its results.
+    function isMissingOrOwned() {
+      return resource == null || isCaller(resource.data.owner_id);
     }
 
     // applyChangeset checks the payload, and the owner of each record that it changes.
@@ -100,12 +96,12 @@ service cloud.firestore {
       }
 
       match /changesets/{changesetId} {
-        allow get: if canGetChangeset(orgId);
+        allow get: if isMember(orgId) && isMissingOrOwned();
         allow create: if isMember(orgId) && isValidChangeset(orgId, null, null, getRoles().organization_role);
       }
 
       match /sites/{siteId} {
-        allow read: if canReadSite(orgId, siteId);
+        allow get: if canReadSite(orgId, siteId);
 
         match /section_access/{accessId} {
           allow read: if canReadSite(orgId, siteId);
@@ -116,7 +112,7 @@ service cloud.firestore {
         }
 
         match /changesets/{changesetId} {
-          allow get: if canGetChangeset(orgId);
+          allow get: if canReadSite(orgId, siteId) && isMissingOrOwned();
           allow create: if canReadSite(orgId, siteId)
             && isValidChangeset(orgId, siteId, null, getRoles().sites[siteId].role);
         }
@@ -139,15 +135,14 @@ service cloud.firestore {
         }
 
         match /sections/{sectionId} {
-          allow read: if canReadSection(orgId, siteId, sectionId);
-          allow list: if isAdmin(orgId) && canReadSite(orgId, siteId);
+          allow get: if canReadSection(orgId, siteId, sectionId);
 
           match /{collectionName}/{recordId} {
             allow read: if isSyncedCollection(collectionName) && canReadSection(orgId, siteId, sectionId);
           }
 
           match /changesets/{changesetId} {
-            allow get: if canGetChangeset(orgId);
+            allow get: if canReadSection(orgId, siteId, sectionId) && isMissingOrOwned();
             allow create: if canReadSection(orgId, siteId, sectionId)
               && isValidChangeset(orgId, siteId, sectionId, getRoles().sites[siteId].sections[sectionId]);
           }

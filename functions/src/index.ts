@@ -2,6 +2,7 @@
 // The options apply only to functions that are defined after this import.
 import './globalOptions';
 
+export * from './admin';
 export * from './changesets';
 export * from './chat';
 export * from './media';

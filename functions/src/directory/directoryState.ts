@@ -33,9 +33,12 @@ export function deriveMemberRoles(
 ): StoredMemberRoles {
   const sites = { ...previousRoles?.sites };
   for (const site of state.sites) {
-    const sections = site.deleted_at === null ? deriveSectionRoles(state, member, site.id) : {};
-    const role = ROLES.findLast((candidate) => Object.values(sections).includes(candidate));
-    if (role) sites[site.id] = { role, sections };
+    const sections = deriveSectionRoles(state, member, site.id);
+    // An admin also manages a site that has no sections.
+    const role = member.is_admin
+      ? 'manager'
+      : ROLES.findLast((candidate) => Object.values(sections).includes(candidate));
+    if (role && site.deleted_at === null) sites[site.id] = { role, sections };
     else delete sites[site.id];
   }
   const { id, org_id, is_admin } = member;

@@ -13,10 +13,10 @@ import {
 } from '@/types/signIn';
 import { getMemberEmailReference } from '../directory/memberEmails';
 import { buildSignInMail } from '../mail/mailTemplates';
+import { consumeMailQuota } from '../mail/mailQuota';
 import { MAIL_SECRETS, sendMail } from '../mail/sendMail';
-import { defineCallable, firestore } from '../shared';
+import { defineCallable } from '../shared';
 import { readSettings, readWebAppOrigins, secureUrlSchema } from '../shared/settings';
-import { appendRequestTime, computeRetryDelayMinutes } from './rateLimit';
 import { CODE_LENGTH, createRandomToken, getSignInRequestReference, hashSecret } from './signInRequests';
 
 const CODE_LIFETIME_MS = 10 * 60_000;
@@ -30,20 +30,6 @@ function isAllowedRedirectUri(redirectUri: string): boolean {
   return [NATIVE_REDIRECT_URI, ...webRedirectUris].includes(redirectUri);
 }
 
-function enforceRateLimit(memberId: string): Promise<void> {
-  const reference = firestore.doc(`sign_in_limits/${memberId}`);
-  return firestore.runTransaction(async (transaction) => {
-    const requestTimes: number[] = (await transaction.get(reference)).get('request_times') ?? [];
-    const now = Date.now();
-    const minutes = computeRetryDelayMinutes(requestTimes, now);
-    if (minutes > 0) throw new AppError('auth:tooManyRequests', { minutes });
-    transaction.set(reference, {
-      format_version: FORMAT_VERSION,
-      request_times: appendRequestTime(requestTimes, now),
-    });
-  });
-}
-
 async function mailSignInCode({
   email,
   language,
@@ -54,7 +40,8 @@ async function mailSignInCode({
     throw new AppError('auth:invalidRedirectUri');
   const memberEmail = (await getMemberEmailReference(email).get()).data();
   if (!memberEmail) throw new AppError('auth:accountNotFound');
-  await enforceRateLimit(memberEmail.member_id);
+  const minutes = await consumeMailQuota('sign_in', email);
+  if (minutes > 0) throw new AppError('auth:tooManyRequests', { minutes });
 
   const requestId = createRandomToken();
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');

@@ -1,3 +1,18 @@
 import type { AppModule } from '@/components/modules/AppModule';
+import { MemberScreen } from '../screens/MemberScreen';
+import { MembersScreen } from '../screens/MembersScreen';
+import { SiteEditorScreen } from '../screens/SiteEditorScreen';
 
-export const adminModule: AppModule = {};
+declare module '@/hooks/navigation/routeParams' {
+  interface RootRouteParams {
+    Member: { memberId: string };
+  }
+}
+
+export const adminModule: AppModule = {
+  rootScreens: [
+    { name: 'SiteEditor', path: 'admin/site/:siteId?', component: SiteEditorScreen },
+    { name: 'Members', path: 'admin/members', component: MembersScreen },
+    { name: 'Member', path: 'admin/members/:memberId', component: MemberScreen },
+  ],
+};

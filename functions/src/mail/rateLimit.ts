@@ -1,6 +1,6 @@
 const MINUTE_MS = 60_000;
 
-/** With 5 attempts per code, these allow 150 guesses a day among 10^8 codes. */
+/** With 5 attempts per sign-in code, these allow 150 guesses a day among 10^8 codes. */
 const LIMITS = [
   { windowMs: 15 * MINUTE_MS, maxRequestCount: 5 },
   { windowMs: 24 * 60 * MINUTE_MS, maxRequestCount: 30 },

@@ -1,0 +1,4 @@
+export { changeDirectory } from './changeDirectory';
+export { purgeDeletedSection } from './purgeDeletedSection';
+export { sendInvitation } from './sendInvitation';
+export { getSiteUsage } from './siteUsage';

@@ -1,0 +1,17 @@
+import '../../dev/backend/emulatorEnvironment';
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
+import { PROJECT_ID } from '../../dev/backend/addresses';
+
+/** Runs the provider's script against the emulator. */
+export async function runProvisioning(adminEmail: string): Promise<{ org_id: string; member_id: string }> {
+  const options = {
+    project: PROJECT_ID,
+    organization: 'Aoki Survey Office',
+    'admin-name': 'Aoki',
+    'admin-email': adminEmail,
+  };
+  const optionArguments = Object.entries(options).map(([name, value]) => `--${name}=${value}`);
+  const { stdout } = await promisify(execFile)('npm', ['run', '-s', 'provision', '--', ...optionArguments]);
+  return JSON.parse(stdout);
+}
