@@ -1,7 +1,9 @@
 import { firestore } from '../backend/emulatorFirestore';
 import { seedOrganization } from '../backend/seedOrganization';
 import { seedRecords } from '../backend/seedRecords';
+import { seedDemoMessages } from './chatDemo';
 import { DEMO_MEMBERS, DEMO_ORGANIZATION, DEMO_SITES, type DemoSave } from './demoSites';
+import { buildProgressDemo } from './progressDemo';
 
 /** Does nothing when the demo organization exists. */
 export async function seedDemo(): Promise<void> {
@@ -18,6 +20,7 @@ export async function seedDemo(): Promise<void> {
       sections: sections.map((section) => ({ ...section, roles })),
     })),
   });
-  const saves: DemoSave[] = [];
+  const saves: DemoSave[] = [...buildProgressDemo()];
   for (const { memberId, changes } of saves) await seedRecords(DEMO_ORGANIZATION.id, memberId, changes);
+  await seedDemoMessages();
 }

@@ -39,7 +39,7 @@ export function createAppServices({
   const auth = createAuthServices(core);
   const sync = createSyncServices({ ...core, ...auth });
   const media = createMediaServices({ ...core, ...auth, ...sync }, mediaDevices);
-  const chat = createChatServices({ ...core, ...auth, ...sync, ...media });
+  const chat = createChatServices({ ...core, ...sync });
   const receiver = createReceiverServices(core, receiverDevices);
   const measurement = createMeasurementServices({ ...core, ...receiver });
   return { ...core, ...auth, ...sync, ...media, ...chat, ...receiver, ...measurement, mapboxAccessToken };

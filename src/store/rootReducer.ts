@@ -1,5 +1,4 @@
 import { combineReducers } from '@reduxjs/toolkit';
-import { chatReducers } from './chat/reducers';
 import { mapReducers } from './map/reducers';
 import { mediaReducers } from './media/reducers';
 import { stakeoutReducers } from './stakeout/reducers';
@@ -10,7 +9,6 @@ export const rootReducer = combineReducers({
   ...mapReducers,
   ...stakeoutReducers,
   ...mediaReducers,
-  ...chatReducers,
 });
 
 export type RootState = ReturnType<typeof rootReducer>;

@@ -4,6 +4,7 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 32 } as cons
 export const radii = { chip: 5, control: 8, dialog: 12 } as const;
 
 export const TOUCH_TARGET_SIZE = 44;
+export const MAX_FONT_SCALE = 1.6;
 export const CONTROL_HEIGHT = 48;
 export const FLOATING_SHADOW = '0 2px 4px rgba(0, 0, 0, 0.25)';
 

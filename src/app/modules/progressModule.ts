@@ -1,3 +1,22 @@
 import type { AppModule } from '@/components/modules/AppModule';
+import { ProcessesScreen } from '../screens/ProcessesScreen';
+import { ProgressScreen } from '../screens/ProgressScreen';
 
-export const progressModule: AppModule = {};
+declare module '@/hooks/navigation/routeParams' {
+  interface SiteRouteParams {
+    Processes: undefined;
+  }
+}
+
+export const progressModule: AppModule = {
+  siteTabs: [
+    {
+      name: 'Progress',
+      path: 'progress',
+      component: ProgressScreen,
+      labelKey: 'progress:title',
+      icon: 'checklist',
+    },
+  ],
+  siteScreens: [{ name: 'Processes', path: 'processes', component: ProcessesScreen }],
+};

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import type { ColorName } from '@/theme/colors';
-import { type TextVariant, textVariants } from '@/theme/metrics';
+import { MAX_FONT_SCALE, type TextVariant, textVariants } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 
 interface TextProps extends NativeTextProps {
@@ -13,7 +13,7 @@ export function Text({ variant = 'body', color = 'text', style, ...props }: Text
   const palette = usePalette();
   return (
     <NativeText
-      maxFontSizeMultiplier={1.6}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
       style={[textVariants[variant], { color: palette[color] }, style]}
     />

@@ -24,4 +24,5 @@ export { StatusChip } from './StatusChip';
 export { Text } from './Text';
 export { NumberField, TextField } from './TextField';
 export { CheckboxRow, SwitchRow } from './ToggleRows';
+export { Toolbar } from './Toolbar';
 export { Touchable } from './Touchable';

@@ -1,1 +1,28 @@
-export const progress = {};
+export const progress = {
+  title: '進捗',
+  process: '工程',
+  common: '共通',
+  statuses: { not_started: '未着手', in_progress: '作業中', done: '完了', on_hold: '保留' },
+  status: '状態',
+  percent: '進捗率',
+  note: 'メモ',
+  assignee: '担当者',
+  unassigned: '未割当',
+  lastChange: '最終更新：{{name}}（{{time}}）',
+  readOnly: 'この工区は閲覧のみです。変更するには編集者の権限が必要です。',
+  empty: {
+    title: '工程がまだありません',
+    manager: '全工区に共通の工程と、工区ごとの工程を追加してください。',
+    member: '責任者が工程を追加すると、ここに進捗表が表示されます。',
+  },
+  processes: {
+    title: '工程を編集',
+    commonTitle: '全工区に共通',
+    sectionTitle: '{{name}} のみ',
+    add: '工程を追加',
+    name: '工程名',
+    deleteTitle: '工程「{{name}}」を削除しますか？',
+    deleteMessage: 'この工程の進捗とメモも削除されます。',
+    managerOnly: '工程を編集できるのは責任者と管理者だけです',
+  },
+};

@@ -1,12 +1,13 @@
-import type { AuthServices } from '../auth/authServices';
 import type { CoreServices } from '../coreServices';
-import type { MediaServices } from '../media/mediaServices';
 import type { SyncServices } from '../sync/syncServices';
+import { MessageOutbox } from './MessageOutbox';
 
-export type ChatServices = object;
+export interface ChatServices {
+  messageOutbox: MessageOutbox;
+}
 
-export function createChatServices(
-  dependencies: CoreServices & AuthServices & SyncServices & MediaServices,
-): ChatServices {
-  return {};
+export function createChatServices({ storage, outboxes }: CoreServices & SyncServices): ChatServices {
+  const messageOutbox = new MessageOutbox(storage);
+  outboxes.register(messageOutbox);
+  return { messageOutbox };
 }

@@ -5,7 +5,7 @@ const PROGRAM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** CHROMIUM_PATH, else a browser on PATH. Undefined selects the browser that Playwright installed. */
 export function findChromium() {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
   const candidates = PROGRAM_NAMES.flatMap((name) =>
     directories.map((directory) => path.join(directory, name)),
   );

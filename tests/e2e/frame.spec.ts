@@ -1,0 +1,88 @@
+import { buildInsert } from '@/domain/records/recordChanges';
+import { firestore } from '../../dev/backend/emulatorFirestore';
+import { checkScreen, expect, getButton, getVisibleText, test } from './support/fixtures';
+
+test('each site and tab has a URL that survives reload and Back, and the section is remembered', async ({
+  organization,
+  openApp,
+}) => {
+  const page = await openApp('editor', '/');
+  const search = page.getByRole('textbox', { name: 'Search by site name' });
+  await search.fill('elsewhere');
+  await expect(getVisibleText(page, 'No matches')).toBeVisible();
+  await search.fill('ＴＥＳＴ');
+  await expect(getButton(page, 'New site')).toBeHidden();
+  await expect(page.getByTestId('site-item')).toContainText('Zone 9');
+  await page.getByTestId('site-item').click();
+  await expect(page).toHaveURL(`/sites/${organization.siteId}/map`);
+
+  await page.getByTestId('section-selector').click();
+  await checkScreen(page, 'section-selector');
+  await page.getByRole('dialog').getByText('Section B').click();
+  await page.getByTestId('tab-Progress').click();
+  await expect(page).toHaveURL(/progress$/);
+  await page.getByTestId('tab-Chat').click();
+  await expect(page).toHaveURL(/chat$/);
+  await page.goBack();
+  await expect(page.getByRole('tab', { selected: true })).toContainText('Progress');
+  await page.reload();
+  await expect(page.getByRole('tab', { selected: true })).toContainText('Progress');
+  await expect(page.getByTestId('section-selector')).toContainText('Section B');
+  await expect(page).toHaveTitle('Progress – Test Site – Kuimori');
+  await page.getByTestId('site-menu').click();
+  await checkScreen(page, 'site-menu');
+
+  await page.goto('/sites/another-site/map');
+  await expect(getVisibleText(page, 'This site cannot be opened')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await expect(page.getByTestId('site-item')).toBeVisible();
+});
+
+test.describe('on a Japanese device', () => {
+  test.use({ locale: 'ja-JP' });
+
+  test('the language follows the device until it is set, and the about page credits the data', async ({
+    openApp,
+  }) => {
+    const page = await openApp('viewer', '/');
+    await getButton(page, '設定').click();
+    await checkScreen(page, 'settings');
+    await page.getByRole('radio', { name: 'English' }).click();
+    await getButton(page, /About Kuimori/).click();
+    await expect(page).toHaveURL('/about');
+    await page.reload();
+    await expect(getVisibleText(page, /JPGEO2024.*CC BY 4\.0/)).toBeVisible();
+    await expect(getVisibleText(page, /Version \d+\.\d+\.\d+/)).toBeVisible();
+    await expect(getVisibleText(page, 'proj4')).toBeAttached();
+    await checkScreen(page, 'about');
+  });
+});
+
+test('a rendering error shows the recovery screen and keeps an unsent change', async ({
+  organization,
+  openApp,
+  browserErrors,
+}) => {
+  await organization.seedRecords('manager', [
+    buildInsert('processes', organization.siteScope, { name: 'Staking', order: 0 }),
+  ]);
+  const page = await openApp('editor', 'progress');
+  await page.route(/documents:(commit|batchGet)/, (route) => route.abort());
+  const cell = page.getByRole('button', { name: 'Staking, Section A' });
+  await cell.click();
+  await page.getByRole('radio', { name: '75%' }).click();
+  await getButton(page, 'Save').click();
+  await expect(cell).toHaveAccessibleName(/75%/);
+
+  // React throws when a child is a plain object.
+  const site = firestore.doc(`orgs/${organization.id}/sites/${organization.siteId}`);
+  await site.update({ name: { malformed: true } });
+  await expect(getVisibleText(page, 'This screen could not be shown')).toBeVisible();
+  await checkScreen(page, 'recovery');
+  await site.update({ name: 'Repaired Site' });
+  await getButton(page, 'Back to sites').click();
+  await page.getByTestId('site-item').filter({ hasText: 'Repaired Site' }).click();
+  await page.getByTestId('tab-Progress').click();
+  await expect(cell).toHaveAccessibleName(/75%/);
+  expect(browserErrors.splice(0).join()).toContain('React error #31');
+});
