@@ -57,10 +57,16 @@ export function joinPaths(parts: readonly Path[]): Path[] {
 }
 
 /** Only a straight polyline whose positions are all point entities gets `vertexPoints`. */
-export function convertPathToPolyline(path: Path, layer: string): PolylineEntity {
+export function convertPathToPolyline(path: Path, layer: string, name?: string): PolylineEntity {
   const isClosed = isPathClosed(path);
   const positions = isClosed ? path.positions.slice(0, -1) : path.positions;
-  const polyline: PolylineEntity = { type: 'polyline', layer, vertices: packVertices(positions), isClosed };
+  const polyline: PolylineEntity = {
+    type: 'polyline',
+    layer,
+    name,
+    vertices: packVertices(positions),
+    isClosed,
+  };
   if (path.bulges.some(Boolean)) polyline.bulges = isClosed ? path.bulges : [...path.bulges, 0];
   else if (positions.every((position) => 'type' in position)) polyline.vertexPoints = positions;
   return polyline;

@@ -5,6 +5,7 @@ const GROUP_CODE_COUNT = 1072;
 /** Starts an embedded object (AutoCAD 2018), which reuses the group codes of its owner. */
 const EMBEDDED_OBJECT_CODE = 101;
 const LINE_FEED = 10;
+const CARRIAGE_RETURN = 13;
 const SPACE = 32;
 const DIGIT_ZERO = 48;
 const DIGIT_NINE = 57;
@@ -28,6 +29,7 @@ export class DxfScanner {
   private firstGroupNumber = 0;
   private offset: number;
   private nextType = '';
+  private isAtEnd = false;
 
   constructor(text: string) {
     this.text = text.includes('\n') ? text : text.replaceAll('\r', '\n');
@@ -40,7 +42,7 @@ export class DxfScanner {
 
   /** Advances to the next record. Returns false when the text has no more. */
   readRecord(): boolean {
-    if (this.offset === Infinity) return false;
+    if (this.isAtEnd) return false;
     const { text, codes, valueStarts, valueEnds, groupNumbers } = this;
     const firstGroupNumber = this.firstGroupNumber + this.groupCount;
     const { length } = text;
@@ -49,7 +51,7 @@ export class DxfScanner {
     let groupCount = 0;
     this.type = this.nextType;
     this.firstGroupNumber = firstGroupNumber;
-    this.offset = Infinity;
+    this.isAtEnd = true;
 
     while (offset < length) {
       // A code line has about four characters, for which a loop is cheaper than a substring.
@@ -70,13 +72,14 @@ export class DxfScanner {
       if (code === 0) {
         this.nextType = text.startsWith('EOF', offset) ? 'EOF' : text.slice(offset, end).trim();
         this.offset = end + 1;
+        this.isAtEnd = false;
         break;
       }
       if (groupCount === 0 || codes[groupCount - 1] !== EMBEDDED_OBJECT_CODE) {
         if (groupNumbers[code] < firstGroupNumber) groupNumbers[code] = firstGroupNumber + groupCount;
         codes[groupCount] = code;
         valueStarts[groupCount] = offset;
-        valueEnds[groupCount] = end;
+        valueEnds[groupCount] = text.charCodeAt(end - 1) === CARRIAGE_RETURN ? end - 1 : end;
         groupCount += 1;
       }
       offset = end + 1;
@@ -120,13 +123,13 @@ export class DxfScanner {
     return this.findGroups(code).map((index) => this.getNumberAt(index));
   }
 
-  /** The value line of group `index`, untrimmed. */
+  /** The value of group `index`, with its spaces. */
   getLineAt(index: number): string {
     return this.text.slice(this.valueStarts[index], this.valueEnds[index]);
   }
 
   getNumberAt(index: number): number {
-    const value = parseNumberField(this.getLineAt(index));
+    const value = parseNumberField(this.text.slice(this.valueStarts[index], this.valueEnds[index]));
     if (!Number.isNaN(value)) return value;
     if (this.valueEnds[index] === this.text.length) throw new AppError('formats:truncatedFile');
     throw createInvalidNumberError(this.getLineAt(index), this.getLineNumber(this.valueStarts[index]));

@@ -10,6 +10,14 @@ function createSurface({ layer, color }: EntityStyle): GrowingSurface {
   return { type: 'surface', layer, color, vertices: [], faces: [] };
 }
 
+/** More collisions than this only duplicate a vertex. */
+const MAX_PROBE_COUNT = 8;
+
+/** A small integer, which is a far cheaper key than a string or a double. */
+function hashCoordinates(x: number, y: number, h: number): number {
+  return (Math.imul(x * 1e4, 73856093) ^ Math.imul(y * 1e4, 19349663) ^ Math.imul(h * 1e4, 83492791)) >> 2;
+}
+
 /** Joins 3DFACE records into one surface in which faces share their common vertices. */
 export class FaceCollector {
   readonly surface: GrowingSurface;
@@ -34,10 +42,10 @@ export class FaceCollector {
     const y = scanner.getNumber(code);
     const h = scanner.getNumber(code + 20);
     const { vertices } = this.surface;
-    // A numeric key is far cheaper than a string. A collision only duplicates a vertex.
-    const hash = x * 1000 * Math.PI + y + h * Math.E;
-    const index = this.indexesByHash.get(hash);
-    if (index !== undefined) {
+    let hash = hashCoordinates(x, y, h);
+    for (let probeCount = 0; probeCount < MAX_PROBE_COUNT; probeCount += 1, hash += 1) {
+      const index = this.indexesByHash.get(hash);
+      if (index === undefined) break;
       const offset = index * 3;
       if (vertices[offset] === x && vertices[offset + 1] === y && vertices[offset + 2] === h) return index;
     }

@@ -40,7 +40,7 @@ export function addFeatures(
 
   function addLine(feature: JpgisFeature): void {
     const path = geometry.resolvePath([feature.geometryId]);
-    if (path) builder.addEntity({ ...convertPathToPolyline(path, feature.layer), name: feature.name });
+    if (path) builder.addEntity(convertPathToPolyline(path, feature.layer, feature.name));
     else skipFeature(feature);
   }
 
@@ -51,7 +51,7 @@ export function addFeatures(
     for (const { exterior, interiors } of patches) {
       const paths = [exterior, ...interiors].map((curveIds) => geometry.resolvePath(curveIds));
       if (!paths.every((path) => path !== undefined)) return skipFeature(feature);
-      const allRings = paths.map((path) => convertPathToPolyline(path, layer));
+      const allRings = paths.map((path) => convertPathToPolyline(path, layer, name));
       const rings = allRings.filter((ring) => computeEnclosedArea(ring) >= MIN_RING_AREA);
       if (rings.some(({ isClosed }) => !isClosed)) return skipFeature(feature);
       if (rings.length < allRings.length)
@@ -60,7 +60,7 @@ export function addFeatures(
         builder.countSkipped(typeName);
         continue;
       }
-      const parcel: PolylineEntity = { ...rings[0], role: 'parcel', name };
+      const parcel: PolylineEntity = { ...rings[0], role: 'parcel' };
       if (rings.length > 1) parcel.holes = rings.slice(1).map(tessellateEntity);
       builder.addEntity(parcel);
     }

@@ -25,6 +25,11 @@ export function readLinework(element: XmlElement): Linework {
   return { typeName: element.name, layer: getLayerName(element), name: getName(element), segments };
 }
 
+/** Whether the element lists the coordinates of all its vertices. */
+export function isSelfContained({ segments }: Linework): boolean {
+  return segments.every(({ references, spiral }) => !spiral && references.every(({ position }) => position));
+}
+
 /** One incomplete segment omits the whole element, because the rest would show a different boundary. */
 export function buildLinework(
   linework: Linework,
@@ -51,7 +56,7 @@ export function buildLinework(
     return [];
   }
 
-  const polylines = joinPaths(parts).map((path) => ({ ...convertPathToPolyline(path, layer), name }));
+  const polylines = joinPaths(parts).map((path) => convertPathToPolyline(path, layer, name));
   if (typeName === 'Alignment') return polylines.map((polyline) => ({ ...polyline, role: 'alignment' }));
   if (typeName !== 'Parcel') return polylines;
   if (polylines.every(({ isClosed }) => isClosed)) return groupParcelRings(polylines);
@@ -61,12 +66,13 @@ export function buildLinework(
 
 /** Rings inside the largest ring are its holes; the others are separate parts of the same lot. */
 function groupParcelRings(rings: PolylineEntity[]): PolylineEntity[] {
+  for (const ring of rings) ring.role = 'parcel';
+  if (rings.length === 1) return rings;
   const [largest, ...others] = rings
     .map((ring) => ({ ring, area: computeEnclosedArea(ring) }))
     .sort((left, right) => right.area - left.area)
-    .map(({ ring }): PolylineEntity => ({ ...ring, role: 'parcel' }));
+    .map(({ ring }) => ring);
   const parcels = [largest];
-  if (others.length === 0) return parcels;
   const outline = unpackVertices(tessellateEntity(largest));
   // Each containment test walks the whole outline.
   checkDrawingSize({ entityCount: rings.length, vertexCount: others.length * outline.length });

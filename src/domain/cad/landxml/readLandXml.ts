@@ -1,12 +1,12 @@
 import { scaleProgress, type Task } from '../../task';
 import { transformEntity } from '../affineTransform';
 import { visitInBatches } from '../batches';
-import type { DrawingEntity, PointEntity, ReadResult } from '../drawing';
+import type { DrawingEntity, PointEntity, PolylineEntity, ReadResult } from '../drawing';
 import { DrawingBuilder } from '../drawingBuilder';
 import { parsePosition, readXmlRecords, type XmlElement, type XmlSchema } from '../xmlRecords';
 import { readFrame, readUnitTransform, type Declarations } from './declarations';
 import { getLayerName, getName } from './elementNames';
-import { buildLinework, readLinework, type Linework } from './linework';
+import { buildLinework, isSelfContained, readLinework, type Linework } from './linework';
 import { addPipeNetwork } from './pipeNetworks';
 import { PointTable } from './pointTable';
 import { SurfaceCollector } from './surfaceCollector';
@@ -27,6 +27,9 @@ interface LandXmlDocument {
   name?: string;
   declarations: Declarations;
   points: PointEntity[];
+  pointTable: PointTable;
+  polylines: PolylineEntity[];
+  /** Those that may need points from later in the file. */
   lineworks: Linework[];
   pipeNetworks: XmlElement[];
   surfaceCollector: SurfaceCollector;
@@ -38,24 +41,22 @@ export function* readLandXml(text: string): Task<ReadResult> {
   const document: LandXmlDocument = {
     declarations: {},
     points: [],
+    pointTable: new PointTable(),
+    polylines: [],
     lineworks: [],
     pipeNetworks: [],
     surfaceCollector: new SurfaceCollector(builder),
   };
   yield* scaleProgress(readXmlRecords(text, createSchema(document, builder)), 0, 0.85);
 
-  const { declarations, lineworks, pipeNetworks } = document;
+  const { declarations, pointTable: points, lineworks, pipeNetworks } = document;
   const transform = readUnitTransform(declarations, builder.diagnostics);
   const transformedPoints = new Map<PointEntity, PointEntity>();
-  const points = new PointTable();
   const addEntity = (entity: DrawingEntity): void =>
     builder.addEntity(transform ? transformEntity(entity, transform, transformedPoints) : entity);
-  const addPoint = (point: PointEntity): void => {
-    if (lineworks.length + pipeNetworks.length > 0) points.addPoint(point);
-    addEntity(point);
-  };
   const tasks = [
-    visitInBatches(document.points, addPoint),
+    visitInBatches(document.points, addEntity),
+    visitInBatches(document.polylines, addEntity),
     visitInBatches(lineworks, (linework) => buildLinework(linework, points, builder).forEach(addEntity)),
     ...pipeNetworks.map((network) => addPipeNetwork(network, { points, declarations, builder, addEntity })),
     visitInBatches(document.surfaceCollector.surfaces, addEntity),
@@ -72,8 +73,17 @@ export function* readLandXml(text: string): Task<ReadResult> {
 }
 
 function createSchema(document: LandXmlDocument, builder: DrawingBuilder): XmlSchema {
-  const { declarations, surfaceCollector } = document;
-  const addLinework = (element: XmlElement): number => document.lineworks.push(readLinework(element));
+  const { declarations, pointTable, surfaceCollector } = document;
+
+  /** A polyline takes a fraction of the memory of its segments, so it is built as early as possible. */
+  function addLinework(element: XmlElement): void {
+    const linework = readLinework(element);
+    if (document.points.length > 0 && isSelfContained(linework)) {
+      for (const polyline of buildLinework(linework, pointTable, builder)) document.polylines.push(polyline);
+    } else {
+      document.lineworks.push(linework);
+    }
+  }
 
   function addPoint(element: XmlElement): void {
     const { desc, code, pntRef } = element.attributes;
@@ -89,6 +99,7 @@ function createSchema(document: LandXmlDocument, builder: DrawingBuilder): XmlSc
         name,
         note: desc || code || undefined,
       });
+      pointTable.addPoint(document.points[document.points.length - 1]);
       return;
     }
     // Civil 3D lists the members of a point group again, as references.
