@@ -2,7 +2,6 @@ import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Icon, type IconName, Row, Text, Touchable } from '@/components/ui';
-import type { GeoidModel } from '@/domain/geodesy/geoid';
 import { useMember } from '@/hooks/directory/useDirectory';
 import { useOpenSite } from '@/hooks/site/useOpenSite';
 import { useStakeoutTarget } from '@/hooks/stakeout/useStakeoutTarget';
@@ -52,9 +51,7 @@ function BarButton(props: { icon: IconName; label: string; onPress: () => void }
 export function SimulatorPanel({ simulator }: { simulator: ReceiverSimulator }): ReactElement {
   const texts = useSimulatorTexts();
   const dispatch = useAppDispatch();
-  const { receiver, geoid } = useServices() as ReturnType<typeof useServices> & {
-    geoid: { loadModel(): Promise<GeoidModel> };
-  };
+  const { receiver, geoid } = useServices();
   const memberId = useMember().id;
   const { id: siteId, plane_zone: planeZone } = useOpenSite().site;
   const { status } = useObservable(receiver.linkState);

@@ -54,6 +54,7 @@ export function createReceiverSimulator(): ReceiverSimulator {
   let fixedAntenna: AntennaPosition | undefined;
   let replay: { parts: Uint8Array[]; nextIndex: number } | undefined;
   let timestamp = 0;
+  let openStreamCount = 0;
 
   const getStepMs = (): number => (replay ? 1000 : 1000 / settings.getValue().ggaRateHz);
 
@@ -94,7 +95,11 @@ export function createReceiverSimulator(): ReceiverSimulator {
     }
 
     timer.start(0, emitSolution);
-    runOnAbort(signal, timer.stop);
+    openStreamCount += 1;
+    runOnAbort(signal, () => {
+      timer.stop();
+      openStreamCount -= 1;
+    });
     return { maxWriteLength: PACKET_LENGTH, write: () => Promise.resolve() };
   };
 
@@ -115,6 +120,7 @@ export function createReceiverSimulator(): ReceiverSimulator {
     logName,
     moveTo,
     stopReplay,
+    getOpenStreamCount: () => openStreamCount,
     updateSettings: (patch) => settings.setValue({ ...settings.getValue(), ...patch }),
     walkTo(position) {
       moveTo(position);

@@ -30,7 +30,7 @@ const SOURCE_TABLE = [
 ].join('\r\n');
 
 /** An RTCM 3 frame with a valid CRC around `payload`. */
-export function buildRtcmFrame(payload: Uint8Array): Uint8Array {
+function buildRtcmFrame(payload: Uint8Array): Uint8Array {
   const message = concatBytes([Uint8Array.of(0xd3, payload.length >> 8, payload.length), payload]);
   const crc = computeCrc24q(message);
   return concatBytes([message, Uint8Array.of(crc >> 16, crc >> 8, crc)]);

@@ -46,6 +46,7 @@ export interface SimulatorTestApi {
   updateSettings(patch: Partial<SimulatorSettings>): void;
   moveTo(position: GroundPosition | AntennaPosition): void;
   replayLog(name: string, bytes: Uint8Array): void;
+  getOpenStreamCount(): number;
 }
 
 declare global {

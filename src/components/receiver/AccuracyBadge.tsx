@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: brandColors.navy,
   },
-  statusPanel: { width: 94, alignItems: 'center', justifyContent: 'center', borderRadius: radii.chip },
+  statusPanel: { width: 98, alignItems: 'center', justifyContent: 'center', borderRadius: radii.chip },
   line: { flexDirection: 'row', alignItems: 'center', gap: 3 },
   status: { fontSize: 17, lineHeight: 21, fontWeight: '800', color: brandColors.navy },
   caption: { fontSize: 12, lineHeight: 16, fontWeight: '700', color: brandColors.navy },
