@@ -4,10 +4,10 @@ import {
   computeEnclosedArea,
   computeLength,
   computeSlopeLength,
-  type OutlineType,
   type ResolvedFeature,
 } from '@/domain/features/featureGeometry';
 import { formatArea, formatLength } from '@/domain/features/featureText';
+import type { OutlineType } from '@/types/featureDraft';
 import { DetailRow } from '../ui';
 
 /** Lengths, area and diameter of a line, polygon or pipe. */

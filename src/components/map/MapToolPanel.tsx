@@ -34,13 +34,13 @@ export function MapToolPanel({
   const styles = useStyles();
   const layoutSize = useLayoutSize();
   const cardId = useId();
-  const { setCardHeight } = useMapLayout();
+  const { maxCardHeight, setCardHeight } = useMapLayout();
   useEffect(() => () => setCardHeight(cardId, 0), [setCardHeight, cardId]);
   useMapShortcuts({ Escape: onClose });
   return (
     <View
       testID={testID}
-      style={[styles.panel, styles[layoutSize]]}
+      style={[styles.panel, styles[layoutSize], layoutSize === 'phone' && { maxHeight: maxCardHeight }]}
       onLayout={({ nativeEvent }) => setCardHeight(cardId, nativeEvent.layout.height + spacing.sm)}
     >
       {title ? (
@@ -81,7 +81,7 @@ const useStyles = createStylesHook((palette) => ({
     left: spacing.sm,
     right: spacing.sm,
     bottom: spacing.sm,
-    maxHeight: '56%',
+
     borderWidth: 1,
     borderRadius: radii.dialog,
     boxShadow: FLOATING_SHADOW,

@@ -1,11 +1,14 @@
-import { Fragment, type ReactElement, useCallback, useMemo, useState } from 'react';
+import { Fragment, type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 import { useOpenSite } from '@/hooks/site/useOpenSite';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { usePreference } from '@/hooks/usePreference';
 import { pointTablePreference } from '@/store/map/mapPreferences';
+import { spacing } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/usePalette';
+import { DraftReminders } from '../drawing/DraftReminders';
 import { useModuleEntries } from '../modules/AppModule';
+import { SurfaceReadouts } from '../tin/SurfaceReadouts';
 import { EmptyMapHint } from './canvas/EmptyMapHint';
 import { MapCanvas } from './canvas/MapCanvas';
 import { PressHandler } from './canvas/PressHandler';
@@ -16,6 +19,7 @@ import { SelectionPanel } from './panels/SelectionPanel';
 import { LayerRail } from './rails/LayerRail';
 import { ToolRail } from './rails/ToolRail';
 import { useAvailableTools } from './useAvailableTools';
+import { useMapMeasurements } from './useMapMeasurements';
 
 const POINT_TABLE_WIDTH = 380;
 
@@ -27,18 +31,7 @@ export function MapWorkspace(): ReactElement {
   const layers = useModuleEntries('mapLayers');
   const { activeTool } = useAvailableTools();
   const [hasPointTable] = usePreference(pointTablePreference);
-  const [toolRailHeight, setToolRailHeight] = useState(0);
-  const [cardHeights, setCardHeights] = useState<Record<string, number>>({});
-
-  const setCardHeight = useCallback((cardId: string, height: number) => {
-    setCardHeights(({ [cardId]: _previous, ...others }) =>
-      height > 0 ? { ...others, [cardId]: height } : others,
-    );
-  }, []);
-  const cardHeight = Math.max(0, ...Object.values(cardHeights));
-  const bottom = layoutSize === 'phone' ? cardHeight : 0;
-  const insets = useMemo(() => ({ bottom, toolRailHeight }), [bottom, toolRailHeight]);
-  const layout = useMemo(() => ({ toolRailHeight, setCardHeight }), [toolRailHeight, setCardHeight]);
+  const { layout, insets, hasCard, hasOwnRail, setMapHeight, setToolRailHeight } = useMapMeasurements();
   const layerElements = useMemo(() => layers.map((Layer, index) => <Layer key={index} />), [layers]);
 
   return (
@@ -50,21 +43,23 @@ export function MapWorkspace(): ReactElement {
           </View>
         )}
         <View style={styles.row}>
-          <View style={styles.map}>
+          <View style={styles.map} onLayout={({ nativeEvent }) => setMapHeight(nativeEvent.layout.height)}>
             <MapCanvas insets={insets} />
             {!activeTool && <EmptyMapHint />}
-            <ToolRail onHeightChange={setToolRailHeight} />
+            <View style={styles.notices}>
+              <DraftReminders />
+              <SurfaceReadouts />
+            </View>
+            {!hasOwnRail && <ToolRail onHeightChange={setToolRailHeight} />}
           </View>
           {layoutSize === 'tablet' && (
             <View style={styles.side}>
               <MapPointTable />
-              {cardHeight > 0 && <View style={styles.panelSpace} />}
+              {hasCard && <View style={styles.panelSpace} />}
             </View>
           )}
-          {layoutSize === 'desktop' && (
-            <View style={styles.side}>{cardHeight === 0 && <SectionOverview />}</View>
-          )}
-          <LayerRail isCompact={bottom > 0} />
+          {layoutSize === 'desktop' && <View style={styles.side}>{!hasCard && <SectionOverview />}</View>}
+          <LayerRail isCompact={insets.bottom > 0} />
           <Fragment key={section.id}>
             {layerElements}
             {activeTool ? <activeTool.component key={activeTool.id} /> : <SelectionPanel />}
@@ -85,6 +80,15 @@ const useStyles = createStylesHook((palette) => ({
     backgroundColor: palette.background,
   },
   map: { flex: 1, minWidth: 0 },
+  notices: {
+    position: 'absolute',
+    top: spacing.sm,
+    left: 64,
+    right: 84,
+    alignItems: 'center',
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
   table: { width: POINT_TABLE_WIDTH, borderRightWidth: 1, borderColor: palette.border },
   side: { width: SIDE_PANEL_WIDTH, borderLeftWidth: 1, borderColor: palette.border },
   panelSpace: { height: TABLET_PANEL_HEIGHT },

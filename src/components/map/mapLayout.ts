@@ -7,8 +7,10 @@ export const TABLET_PANEL_HEIGHT = '55%';
 
 /** Measurements that the controls floating over the map share, in pixels. */
 export interface MapLayout {
-  /** Of the permanent buttons of the tool rail. */
-  toolRailHeight: number;
+  /** Keeps a bottom card clear of the tool rail. */
+  maxCardHeight: number;
+  /** Reports the height of a tool's own rail; 0 when that rail closes. */
+  setOwnRailHeight: (height: number) => void;
   /** Reports how much of the map a bottom card covers; 0 when the card closes. */
   setCardHeight: (cardId: string, height: number) => void;
 }

@@ -1,12 +1,11 @@
-import type { PlanePosition } from '@/types/primitives';
-import type { Feature, FeatureType } from '@/types/records/feature';
+import type { OutlineType } from '@/types/featureDraft';
+import type { NamedPosition, PlanePosition } from '@/types/primitives';
+import type { Feature } from '@/types/records/feature';
 import type { SurveyPoint } from '@/types/records/surveyPoint';
 import { computeDistance } from '../geometry/plane';
 import { isSelfIntersecting, listRingSides, type Side } from '../geometry/ring';
 import { computeRingArea } from '../parcel/area';
 import { hasHeight } from '../tin/tinSurface';
-
-export type OutlineType = Exclude<FeatureType, 'tin'>;
 
 export interface ResolvedFeature {
   feature: Feature;
@@ -50,6 +49,13 @@ export function computeSlopeLength(
     (sum, [start, end]) => sum + Math.hypot(computeDistance(start, end), end.h - start.h),
     0,
   );
+}
+
+/** Metres of rise in 1,000 m; negative for a fall. Undefined without both heights, and for a vertical side. */
+export function computeGradePerMille(start: NamedPosition, end: NamedPosition): number | undefined {
+  const distance = computeDistance(start, end);
+  if (start.h === undefined || end.h === undefined || distance === 0) return undefined;
+  return ((end.h - start.h) / distance) * 1000;
 }
 
 /** In m². Undefined for a ring that is incomplete or intersects itself. */

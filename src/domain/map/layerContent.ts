@@ -40,8 +40,6 @@ export interface MapLayerPress extends PressBase {
 export interface MapPress extends PressBase {
   /** The nearest survey point within the touch target. */
   pointId?: string;
-  /** `pointId` and the points that overlap it on the screen. */
-  pointIds: string[];
   /** The nearest vertex of a drawing, when no survey point is a better match. */
   drawingVertex?: DrawingVertex;
 }

@@ -2,13 +2,7 @@ import type { NamedPosition, PlanePosition } from '@/types/primitives';
 import { MAX_VERTEX_COUNT } from '@/types/records/feature';
 import { AppError } from '../AppError';
 import { toMillimeters } from '../text/numbers';
-import {
-  createInterpolator,
-  type Interpolator,
-  isCollinear,
-  type Sample,
-  triangulatePositions,
-} from './triangulation';
+import { isCollinear, type Sample, triangulatePositions } from './triangulation';
 
 type SurfacePoint = PlanePosition & { h?: number };
 
@@ -30,10 +24,6 @@ export function buildTinSurface(points: readonly SurfacePoint[]): TinSurface {
     vertices: surfacePoints.flatMap(({ x, y, h }) => [x, y, h]),
     faces: triangulatePositions(surfacePoints),
   };
-}
-
-export function createHeightInterpolator(points: readonly SurfacePoint[]): Interpolator {
-  return createInterpolator(points.filter(hasHeight).map(({ x, y, h }) => ({ x, y, value: h })));
 }
 
 /** Why `samples` define no single surface, or undefined when they do. */

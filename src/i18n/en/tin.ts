@@ -1,3 +1,65 @@
 import type { tin as japanese } from '../ja/tin';
 
-export const tin: typeof japanese = {};
+export const tin: typeof japanese = {
+  build: 'Build a TIN',
+  hint: 'Tap or box-select at least 3 points that have a height.',
+  selectAll: 'Select all',
+  save: 'Save TIN',
+  size: 'Points: {{pointCount}} · Triangles: {{triangleCount}}',
+  omitted: 'Left out because they have no height: {{total}}',
+  above: 'Above {{name}}',
+  below: 'Below {{name}}',
+  withoutFix: 'Rough without Fix',
+  correction: {
+    title: 'TIN correction',
+    menuDescription: 'Adjust measured heights to known ones',
+    defaultName: 'Correction {{sequenceNumber}}',
+    saved: 'Corrections of this section',
+    create: 'New correction',
+    apply: 'Apply',
+    applied: 'Heights updated: {{total}}',
+    revert: 'Revert',
+    reverted: 'Heights restored: {{total}}',
+    delete: 'Delete correction',
+    deletionTitle: 'Delete this correction?',
+    deletionMessage: 'Your points return to their measured heights.',
+  },
+  controls: {
+    title: 'Control points',
+    description:
+      'Measure 3 or more known points around the work and enter their heights. The differences are interpolated over their triangles and added to the points inside.',
+    ownedByOther: 'Only {{owner}} can change these control points.',
+    heights: 'Known\u00a0{{known}}  Measured\u00a0{{measured}}',
+    add: 'Add control point',
+    remove: 'Remove {{name}}',
+    measuredPoint: 'Measured point',
+    knownHeight: 'Known height',
+    knownPoint: 'Or take the height of a stored point',
+    implausible: 'The difference at {{names}} is over 0.3 m. Check the known height and the antenna height.',
+    noMeasuredPoints: 'This section has no measured heights yet. Measure the known points on the map first.',
+  },
+  heights: {
+    title: 'Measured heights',
+    emptyTitle: 'Needs 3 control points that form a triangle',
+    emptyMessage: 'You can then check each corrected height here before you apply it.',
+    point: 'Point',
+    measured: 'Measured',
+    corrected: 'Corrected',
+    uncorrected: 'Uncorrected',
+    appliedCount: 'Applied: {{total}}',
+    pendingCount: 'Not applied yet: {{total}}',
+    outsideCount: 'Outside the triangles: {{total}}',
+    showMore: 'Show more',
+  },
+  point: {
+    corrected: 'The height includes a TIN correction of {{offset}} mm. It was measured as {{measured}} m.',
+    pending: 'Uncorrected: the TIN correction has not been applied to this point.',
+    outside: 'Uncorrected: this point is outside the triangles of the TIN correction.',
+  },
+  errors: {
+    tooFewPoints: 'This needs at least 3 points that have a height.',
+    collinearPoints: 'These points are all on one line and form no triangle. Add a point beside that line.',
+    conflictingHeights:
+      '{{first}} and {{second}} are at the same position with different heights. Leave one out.',
+  },
+};

@@ -42,12 +42,11 @@ export class PressRouter {
     const { position, isAdditive } = event;
     const hit = this.findTarget(event, true);
     const press = hit && this.resolveHit(hit, event);
-    const pointIds = press?.itemIds ?? [];
+
     this.toolHandler?.({
       position,
       isAdditive,
-      pointId: pointIds[0],
-      pointIds,
+      pointId: press?.itemId,
       drawingVertex: press?.vertex,
     });
   }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { type FeatureDraft, featureDraftSchema } from '@/types/featureDraft';
 import { type Basemap, BASEMAPS } from '@/types/mapProtocol';
 import type { Preference } from '../preferences/preferences';
 
@@ -25,4 +26,10 @@ export const pointTablePreference: Preference<boolean> = {
   key: 'mapPointTable',
   schema: z.boolean(),
   defaultValue: true,
+};
+
+export const featureDraftPreference: Preference<FeatureDraft | undefined> = {
+  key: 'featureDraft',
+  schema: featureDraftSchema,
+  defaultValue: undefined,
 };

@@ -3,6 +3,8 @@ import type { CameraCommand } from '@/types/mapProtocol';
 
 interface MapState {
   activeToolId?: string;
+  /** The TIN whose points the TIN tool replaces. */
+  editedTinId?: string;
   /** In the order of selection. */
   selectedPointIds: string[];
   selectedFeatureId?: string;
@@ -21,6 +23,10 @@ export const mapSlice = createSlice({
     setActiveTool(state, { payload }: PayloadAction<string | undefined>) {
       state.activeToolId = payload;
       state.isBoxSelecting = false;
+      state.editedTinId = undefined;
+    },
+    setEditedTin(state, { payload }: PayloadAction<string | undefined>) {
+      state.editedTinId = payload;
     },
     setBoxSelecting(state, { payload }: PayloadAction<boolean>) {
       state.isBoxSelecting = payload;

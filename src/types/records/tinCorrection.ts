@@ -1,14 +1,18 @@
 import { z } from 'zod';
-import { namedPositionSchema, nameSchema } from '../primitives';
+import { heightSchema, idSchema, namedPositionSchema, nameSchema } from '../primitives';
 import type { RecordEnvelope, TableDefinition } from './table';
+
+/** A measured point with its known height `h`. `offset` is the known height minus the measured one, in metres. */
+const heightControlSchema = namedPositionSchema.extend({
+  point_id: idSchema,
+  h: heightSchema,
+  offset: z.number(),
+});
+export type HeightControl = z.infer<typeof heightControlSchema>;
 
 const tinCorrectionFieldsSchema = z.object({
   name: nameSchema,
-  /** `offset` is the known height minus the measured height, in metres. */
-  control_points: z
-    .array(namedPositionSchema.extend({ offset: z.number() }))
-    .min(3)
-    .max(1_000),
+  control_points: z.array(heightControlSchema).min(3).max(1_000),
 });
 
 export type TinCorrectionFields = z.infer<typeof tinCorrectionFieldsSchema>;

@@ -30,7 +30,7 @@ export class PaneStack {
       (levels, index) =>
         new CanvasPane(parent, (context, viewport) => {
           const { colors, isDark, hasGrid, insets } = getAppearance();
-          const labels = new LabelLayout(viewport, this.labelLayouts[index - 1]);
+          const labels = new LabelLayout(viewport, insets, this.labelLayouts[index - 1]);
           this.labelLayouts[index] = labels;
           if (index === 0 && hasGrid) drawGrid(context, viewport, colors);
           scene.drawLevels(levels, { context, viewport, colors, isDark, labels });

@@ -96,7 +96,8 @@ body > div:not(#basemap) {
 
 #legend {
   bottom: calc(var(--bottom-inset, 0px) + var(--credit-height) + 10px);
-  left: 14px;
+  /* Above a bottom card the legend is level with the layer rail, so it moves aside. */
+  left: calc(14px + min(var(--bottom-inset, 0px), 52px));
   display: flex;
   align-items: flex-end;
   gap: 12px;

@@ -8,6 +8,10 @@ import { useMapSelection } from '@/hooks/map/useMapSelection';
 import { FEATURE_TYPES, type FeatureType } from '@/types/records/feature';
 import { MapLayer } from '../MapLayer';
 
+export function getFeatureLayerId(type: FeatureType): string {
+  return `features-${type}`;
+}
+
 function FeatureLayer({ type, features }: { type: FeatureType; features: ResolvedFeature[] }): ReactElement {
   const { t } = useTranslation('map');
   const { selectFeature } = useMapSelection();
@@ -19,7 +23,7 @@ function FeatureLayer({ type, features }: { type: FeatureType; features: Resolve
   }, [type, features]);
   return (
     <MapLayer
-      id={`features-${type}`}
+      id={getFeatureLayerId(type)}
       content={content}
       panelEntry={{ label: t(`layers.${type}`), hasOpacity: type === 'tin' }}
       isInExtent

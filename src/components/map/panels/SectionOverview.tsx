@@ -4,6 +4,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import type { ResolvedFeature } from '@/domain/features/featureGeometry';
 import { formatFeatureSize } from '@/domain/features/featureText';
 import { computeBounds } from '@/domain/geometry/plane';
+import { compareNames } from '@/domain/text/search';
 import { useResolvedFeatures } from '@/hooks/features/useResolvedFeatures';
 import { useMapCamera } from '@/hooks/map/useMapCamera';
 import { useMapSelection } from '@/hooks/map/useMapSelection';
@@ -13,8 +14,6 @@ import { FEATURE_ICONS } from '../../features/featureIcons';
 import { Column, EmptyState, IconButton, ListRow, Row, Text } from '../../ui';
 import { ShortcutDialog } from './ShortcutDialog';
 
-const collator = new Intl.Collator('ja', { numeric: true });
-
 /** Fills the details panel while nothing is selected: the section's features, which a keyboard can reach here. */
 export function SectionOverview(): ReactElement {
   const { t } = useTranslation(['map', 'drawing']);
@@ -22,7 +21,7 @@ export function SectionOverview(): ReactElement {
   const { fitBounds } = useMapCamera();
   const features = useResolvedFeatures();
   const sortedFeatures = useMemo(
-    () => [...features].sort((left, right) => collator.compare(left.feature.name, right.feature.name)),
+    () => [...features].sort((left, right) => compareNames(left.feature.name, right.feature.name)),
     [features],
   );
   const [isHelpOpen, setIsHelpOpen] = useState(false);

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 import { useMapEvent } from '@/hooks/map/useMapEvent';
 import { useMapHost } from '@/hooks/map/useMapHost';
 import { useMapSelection } from '@/hooks/map/useMapSelection';
@@ -8,7 +8,8 @@ import { useMapShortcuts } from '@/hooks/map/useMapShortcuts';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { usePreference } from '@/hooks/usePreference';
 import { pointTablePreference } from '@/store/map/mapPreferences';
-import { spacing } from '@/theme/metrics';
+import { FLOATING_SHADOW, radii, spacing } from '@/theme/metrics';
+import { createStylesHook } from '@/theme/usePalette';
 import { Column, IconButton } from '../../ui';
 import { FollowButton } from './FollowButton';
 import { LayerPanel } from './LayerPanel';
@@ -16,6 +17,7 @@ import { LayerPanel } from './LayerPanel';
 /** The left rail: what the map shows. `isCompact` omits the buttons that a bottom card would cover. */
 export function LayerRail({ isCompact }: { isCompact: boolean }): ReactElement {
   const { t } = useTranslation('map');
+  const styles = useStyles();
   const layoutSize = useLayoutSize();
   const { channel } = useMapHost();
   const { isBoxSelecting, setBoxSelecting } = useMapSelection();
@@ -41,8 +43,12 @@ export function LayerRail({ isCompact }: { isCompact: boolean }): ReactElement {
           testID="map-layers"
         />
         <FollowButton />
-        <IconButton isFloating icon="zoom-out-map" label={t('fitContent')} onPress={fitContent} />
-        {(layoutSize !== 'phone' || isBoxSelecting) && (
+        <View style={styles.group}>
+          <IconButton icon="zoom-out-map" label={t('fitContent')} onPress={fitContent} />
+          {!isCompact && <IconButton icon="add" label={t('zoomIn')} onPress={zoomIn} />}
+          {!isCompact && <IconButton icon="remove" label={t('zoomOut')} onPress={zoomOut} />}
+        </View>
+        {layoutSize !== 'phone' && (
           <IconButton
             isFloating
             icon="highlight-alt"
@@ -59,12 +65,18 @@ export function LayerRail({ isCompact }: { isCompact: boolean }): ReactElement {
             onPress={() => setHasPointTable(!hasPointTable)}
           />
         )}
-        {!isCompact && <IconButton isFloating icon="add" label={t('zoomIn')} onPress={zoomIn} />}
-        {!isCompact && <IconButton isFloating icon="remove" label={t('zoomOut')} onPress={zoomOut} />}
       </Column>
       {isPanelOpen && <LayerPanel />}
     </>
   );
 }
 
-const styles = StyleSheet.create({ rail: { position: 'absolute', top: spacing.sm, left: spacing.sm } });
+const useStyles = createStylesHook((palette) => ({
+  rail: { position: 'absolute', top: spacing.sm, left: spacing.sm },
+  group: {
+    paddingVertical: 2,
+    borderRadius: radii.control,
+    backgroundColor: palette.surface,
+    boxShadow: FLOATING_SHADOW,
+  },
+}));

@@ -1,9 +1,11 @@
+import type { MapInsets } from '@/types/mapProtocol';
 import type { ScreenPoint, Viewport } from '../Viewport';
 import { OccupancyGrid, type ScreenBox } from './OccupancyGrid';
 
 export const FONT_FAMILY = 'system-ui, sans-serif';
 const LINE_HEIGHT = 16;
 const CELL_SIZE = 3;
+const TOOL_RAIL_WIDTH = 76;
 /** Horizontal and vertical direction from a symbol, in order of preference. */
 const SYMBOL_SIDES = [
   [1, -1],
@@ -67,9 +69,10 @@ export class LabelLayout {
   private readonly labels: Label[] = [];
   private readonly grid: OccupancyGrid;
 
-  /** Labels also avoid those of `lowerLayout` where they can. */
+  /** Labels also avoid the tool rail and the labels of `lowerLayout` where they can. */
   constructor(
     private readonly viewport: Viewport,
+    private readonly insets: MapInsets,
     private readonly lowerLayout?: LabelLayout,
   ) {
     this.grid = new OccupancyGrid(viewport, CELL_SIZE);
@@ -118,7 +121,8 @@ export class LabelLayout {
     const isFree = (box: ScreenBox): boolean => this.grid.isBoxFree(box);
     const isUnobstructed = (box: ScreenBox): boolean =>
       box.left > box.width / 2 &&
-      box.left < this.viewport.width - box.width / 2 &&
+      box.left + box.width / 2 <
+        this.viewport.width - (box.top < this.insets.toolRailHeight ? TOOL_RAIL_WIDTH : 0) &&
       (this.lowerLayout?.grid.isBoxFree(box) ?? true);
     const box =
       candidates.find((candidate) => isFree(candidate) && isUnobstructed(candidate)) ??

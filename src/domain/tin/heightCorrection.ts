@@ -1,0 +1,83 @@
+import type { SurveyPoint, SurveyPointFields } from '@/types/records/surveyPoint';
+import type { HeightControl } from '@/types/records/tinCorrection';
+import type { AppError } from '../AppError';
+import { roundToMillimeter } from '../text/numbers';
+import { findSampleError } from './tinSurface';
+import { createInterpolator, type Interpolator, type Sample } from './triangulation';
+
+export type MeasuredHeightPoint = SurveyPoint & { h: number };
+type HeightFields = Pick<SurveyPointFields, 'tin_correction'> & { h: number };
+
+/** Typed, imported and computed heights are not measurements, so no correction applies to them. */
+export function hasMeasuredHeight(point: SurveyPoint): point is MeasuredHeightPoint {
+  return point.fix !== 'manual' && point.h !== undefined;
+}
+
+/** The height before any TIN correction. Heights and offsets are whole millimetres, so this is exact. */
+export function getMeasuredHeight({ h, tin_correction }: HeightFields): number {
+  return roundToMillimeter(h - (tin_correction?.offset ?? 0));
+}
+
+export function buildHeightControl(point: MeasuredHeightPoint, knownHeight: number): HeightControl {
+  const { id: point_id, name, x, y } = point;
+  const h = roundToMillimeter(knownHeight);
+  return { point_id, name, x, y, h, offset: roundToMillimeter(h - getMeasuredHeight(point)) };
+}
+
+/** Follows a later change of a control's point, such as a corrected antenna height. A deleted point keeps its copy. */
+export function refreshControl(control: HeightControl, point: SurveyPoint | undefined): HeightControl {
+  return point && hasMeasuredHeight(point) ? buildHeightControl(point, control.h) : control;
+}
+
+function toSamples(controls: readonly HeightControl[]): (Sample & { name: string })[] {
+  return controls.map(({ name, x, y, offset }) => ({ name, x, y, value: offset }));
+}
+
+export function findControlError(controls: readonly HeightControl[]): AppError | undefined {
+  return findSampleError(toSamples(controls));
+}
+
+/** Gives whole millimetres. Controls that define no surface cover no position. */
+export function createOffsetInterpolator(controls: readonly HeightControl[]): Interpolator {
+  const interpolate = createInterpolator(findControlError(controls) ? [] : toSamples(controls));
+  return (position) => {
+    const offset = interpolate(position);
+    return offset === undefined ? undefined : roundToMillimeter(offset);
+  };
+}
+
+/** The fields that replace any earlier correction of `point`; without `correction`, its measured height. */
+export function buildHeightPatch(
+  point: HeightFields,
+  correction?: HeightFields['tin_correction'],
+): HeightFields {
+  return {
+    h: roundToMillimeter(getMeasuredHeight(point) + (correction?.offset ?? 0)),
+    tin_correction: correction,
+  };
+}
+
+export interface CorrectionRow {
+  point: MeasuredHeightPoint;
+  /** Undefined outside the triangles. */
+  offset: number | undefined;
+  /** Present when the stored height differs from what the correction gives. */
+  patch?: HeightFields;
+}
+
+/** Outside the triangles a point loses this correction, and keeps any other. */
+export function planCorrection(
+  correctionId: string,
+  controls: readonly HeightControl[],
+  points: readonly SurveyPoint[],
+): CorrectionRow[] {
+  const interpolateOffset = createOffsetInterpolator(controls);
+  return points.filter(hasMeasuredHeight).map((point) => {
+    const offset = interpolateOffset(point);
+    const appliedOffset =
+      point.tin_correction?.correction_id === correctionId ? point.tin_correction.offset : undefined;
+    if (offset === appliedOffset) return { point, offset };
+    const correction = offset === undefined ? undefined : { correction_id: correctionId, offset };
+    return { point, offset, patch: buildHeightPatch(point, correction) };
+  });
+}

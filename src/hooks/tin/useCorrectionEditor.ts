@@ -1,0 +1,112 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { AppError } from '@/domain/AppError';
+import { findUnusedName } from '@/domain/features/featureText';
+import { sortPoints } from '@/domain/measurement/pointList';
+import { buildDelete, buildInsert, buildUpdate } from '@/domain/records/recordChanges';
+import {
+  buildHeightPatch,
+  type CorrectionRow,
+  findControlError,
+  planCorrection,
+  refreshControl,
+} from '@/domain/tin/heightCorrection';
+import type { SurveyPoint } from '@/types/records/surveyPoint';
+import type { RecordChange } from '@/types/records/tables';
+import type { HeightControl, TinCorrection } from '@/types/records/tinCorrection';
+import { useCanChange } from '../directory/useDirectory';
+import { useRecordLookup, useSectionRecords } from '../records/useRecords';
+import { useSaveChanges } from '../records/useSaveChanges';
+import { useOpenSite } from '../site/useOpenSite';
+import { useNotifications } from '../useNotifications';
+
+export interface CorrectionEditor {
+  /** Absent until the correction is first applied. */
+  correction: TinCorrection | undefined;
+  controls: HeightControl[];
+  /** Absent for a viewer and for a colleague's correction. */
+  setControls: ((controls: HeightControl[]) => void) | undefined;
+  hasUnsavedControls: boolean;
+  controlError: AppError | undefined;
+  rows: CorrectionRow[];
+  /** The points whose heights include this correction, colleagues' too. */
+  correctedPoints: SurveyPoint[];
+  canApply: boolean;
+  canRevert: boolean;
+  applyCorrection: () => Promise<void>;
+  revertCorrection: () => Promise<void>;
+  deleteCorrection: () => Promise<void>;
+}
+
+/** Edits the correction `correctionId`, which need not exist yet. Each action changes the member's own points only. */
+export function useCorrectionEditor(correctionId: string): CorrectionEditor {
+  const { t } = useTranslation('tin');
+  const { showToast } = useNotifications();
+  const { sectionScope, canEditSection } = useOpenSite();
+  const canChange = useCanChange();
+  const saveChanges = useSaveChanges();
+  const points = useSectionRecords('points');
+  const findPoint = useRecordLookup('points');
+  const corrections = useSectionRecords('tin_corrections');
+  const correction = corrections.find(({ id }) => id === correctionId);
+  const isOwner = correction ? canChange(correction) : canEditSection;
+  const [editedControls, setEditedControls] = useState<HeightControl[]>();
+
+  const baseControls = editedControls ?? correction?.control_points;
+  const controls = useMemo(
+    () =>
+      (baseControls ?? []).map((control) =>
+        isOwner ? refreshControl(control, findPoint(control.point_id)) : control,
+      ),
+    [baseControls, isOwner, findPoint],
+  );
+  const rows = useMemo(
+    () => planCorrection(correctionId, controls, sortPoints(points)),
+    [correctionId, controls, points],
+  );
+  const controlError = findControlError(controls);
+  const pendingRows = rows.filter(({ point, patch }) => patch && canChange(point));
+  const correctedPoints = rows
+    .map(({ point }) => point)
+    .filter((point) => point.tin_correction?.correction_id === correctionId);
+
+  function buildRecordChanges(): RecordChange[] {
+    if (correction)
+      return isOwner ? [buildUpdate('tin_corrections', correction, { control_points: controls })] : [];
+    const name = findUnusedName(corrections, (sequenceNumber) =>
+      t('correction.defaultName', { sequenceNumber }),
+    );
+    return [buildInsert('tin_corrections', sectionScope, { name, control_points: controls }, correctionId)];
+  }
+
+  async function revertPoints(otherChanges: RecordChange[]): Promise<void> {
+    const updates = correctedPoints
+      .filter(canChange)
+      .map((point) => buildUpdate('points', point, buildHeightPatch(point)));
+    await saveChanges([...updates, ...otherChanges]);
+    showToast(t('correction.reverted', { total: updates.length }));
+  }
+
+  return {
+    correction,
+    controls,
+    setControls: isOwner ? setEditedControls : undefined,
+    hasUnsavedControls: editedControls !== undefined,
+    controlError,
+    rows,
+    correctedPoints,
+    canApply: !controlError && (pendingRows.length > 0 || editedControls !== undefined),
+    canRevert: correctedPoints.some(canChange),
+    async applyCorrection() {
+      const updates = pendingRows.map(({ point, patch }) => buildUpdate('points', point, { ...patch }));
+      await saveChanges([...buildRecordChanges(), ...updates]);
+      setEditedControls(undefined);
+      showToast(t('correction.applied', { total: updates.length }));
+    },
+    revertCorrection: () => revertPoints([]),
+    async deleteCorrection() {
+      await revertPoints([buildDelete('tin_corrections', { ...sectionScope, id: correctionId })]);
+      setEditedControls(undefined);
+    },
+  };
+}
