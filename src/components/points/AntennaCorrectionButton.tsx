@@ -5,12 +5,13 @@ import { buildUpdate } from '@/domain/records/recordChanges';
 import { formatMeters } from '@/domain/text/numbers';
 import { useCanChange } from '@/hooks/directory/useDirectory';
 import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
+import { useAntennaHeight } from '@/hooks/measurement/useAntennaHeight';
 import { usePointOwnership } from '@/hooks/points/usePointOwnership';
 import { useSaveChanges } from '@/hooks/records/useSaveChanges';
 import { useNotifications } from '@/hooks/useNotifications';
 import type { SurveyPoint } from '@/types/records/surveyPoint';
 import { antennaHeightFormSchema } from '../measurement/AntennaHeightPrompt';
-import { Banner, Button, FormDialog, FormNumberField, Text } from '../ui';
+import { Banner, Button, CheckboxRow, FormDialog, FormNumberField, Text } from '../ui';
 
 function AntennaCorrectionDialog({
   points,
@@ -24,6 +25,8 @@ function AntennaCorrectionDialog({
   const { ownPoints, ownNames, unchangedNotice } = usePointOwnership(points);
   const saveChanges = useSaveChanges();
   const form = useSchemaForm(antennaHeightFormSchema, { antennaHeight: '' });
+  const { setAntennaHeight } = useAntennaHeight();
+  const [isForNextPoints, setIsForNextPoints] = useState(false);
   const targets = ownPoints.filter(isReceiverPoint);
   const recordedHeights = new Set(targets.map(({ observation }) => formatMeters(observation.antenna_height)));
 
@@ -31,6 +34,7 @@ function AntennaCorrectionDialog({
     await saveChanges(
       targets.map((point) => buildUpdate('points', point, correctAntennaHeight(point, antennaHeight))),
     );
+    if (isForNextPoints) setAntennaHeight(antennaHeight);
     showToast(t('antennaCorrection.done', { total: targets.length }));
   }
 
@@ -50,6 +54,11 @@ function AntennaCorrectionDialog({
         label={t('antennaCorrection.label')}
         hint={t('antennaCorrection.recorded', { heights: [...recordedHeights].join(', ') })}
         unit="m"
+      />
+      <CheckboxRow
+        label={t('antennaCorrection.forNextPoints')}
+        isChecked={isForNextPoints}
+        onChange={setIsForNextPoints}
       />
     </FormDialog>
   );

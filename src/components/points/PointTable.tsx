@@ -20,6 +20,9 @@ import { PointTableHeader } from './PointTableHeader';
 import { type ModifierKeys, PointTableRow } from './PointTableRow';
 import { fitColumns, type PointSort, usePointColumns } from './usePointColumns';
 
+/** For the checkbox and a browser's scroll bar. */
+const RESERVED_WIDTH = TOUCH_TARGET_SIZE + spacing.lg;
+
 interface PointTableProps {
   points: readonly SurveyPoint[];
   /** In the order of selection. */
@@ -44,13 +47,14 @@ export function PointTable({
   const [sort, setSort] = useState<PointSort>({ columnId: 'name', isDescending: false });
 
   const columns = usePointColumns();
-  const visibleColumns = useMemo(() => fitColumns(columns, width - TOUCH_TARGET_SIZE), [columns, width]);
+  const visibleColumns = useMemo(() => fitColumns(columns, width - RESERVED_WIDTH), [columns, width]);
   const sortColumn = columns.find(({ id }) => id === sort.columnId) ?? columns[0];
   const sortedPoints = useMemo(
     () => sortPoints(points, sortColumn.getValue, sort.isDescending),
     [points, sortColumn, sort.isDescending],
   );
-  const rows = usePointSearch(sortedPoints, useDeferredValue(query));
+  const deferredQuery = useDeferredValue(query);
+  const rows = usePointSearch(sortedPoints, deferredQuery);
   const selectedIdSet = useMemo(() => new Set(selectedIds), [selectedIds]);
   const isAllSelected = rows.length > 0 && rows.every(({ id }) => selectedIdSet.has(id));
 
@@ -61,6 +65,7 @@ export function PointTable({
     if (index < startIndex || index > endIndex)
       void listRef.current.scrollToIndex({ index, viewPosition: 0.5 });
   });
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [sort, deferredQuery]);
   const onlySelectedId = selectedIds.length === 1 ? selectedIds[0] : undefined;
   useEffect(() => revealRow(onlySelectedId), [onlySelectedId]);
 

@@ -83,17 +83,18 @@ export function usePointColumns(): PointColumn[] {
   }, [t, getMemberName]);
 }
 
-/** The leading columns that fit in `availableWidth`, or undefined when too few do. */
+/** The leading columns that fit, widened to fill `availableWidth`. Undefined when too few fit. */
 export function fitColumns(columns: PointColumn[], availableWidth: number): PointColumn[] | undefined {
   let usedWidth = 0;
   const fittingColumns = columns.filter(({ width }) => (usedWidth += width) <= availableWidth);
-  return fittingColumns.length < MIN_COLUMN_COUNT ? undefined : fittingColumns;
+  if (fittingColumns.length < MIN_COLUMN_COUNT) return undefined;
+  const scale = availableWidth / fittingColumns.reduce((sum, { width }) => sum + width, 0);
+  return fittingColumns.map((column) => ({ ...column, width: column.width * scale }));
 }
 
-export function getCellStyle({ id, width, isNumeric }: PointColumn): ViewStyle {
+export function getCellStyle({ width, isNumeric }: PointColumn): ViewStyle {
   return {
     width,
-    flexGrow: id === 'name' ? 4 : 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: isNumeric ? 'flex-end' : 'flex-start',

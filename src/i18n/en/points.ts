@@ -93,6 +93,7 @@ export const points: typeof japanese = {
     label: 'Correct height',
     submit: 'Recompute',
     message: 'Heights are recomputed from the raw observations; X and Y stay the same. Points: {{names}}',
+    forNextPoints: 'Also use it for the next points',
     recorded: 'Recorded: {{heights}} m',
     done: 'Points recomputed: {{total}}',
   },
