@@ -20,7 +20,7 @@ export const featureDraftSchema = z.object({
   /** The feature whose vertices are edited; absent for a new one. */
   featureId: idSchema.optional(),
   vertices: z.array(draftVertexSchema),
-  /** The next vertex is inserted after this one. -1 without vertices. */
+  /** The next vertex is inserted after this one; -1 inserts at the start. */
   selectedIndex: z.int(),
   /** Oldest first, for undo. */
   edits: z.array(draftEditSchema),

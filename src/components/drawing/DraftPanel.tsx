@@ -60,7 +60,7 @@ export function DraftPanel({ editor, hasMissed, saveError, onPickPoint }: DraftP
   function getHint(): string | undefined {
     if (hasMissed) return t('missedHint');
     if (names.length === 0) return undefined;
-    return t('insertHint', { name: names[selectedIndex] });
+    return selectedIndex < 0 ? t('prependHint') : t('insertHint', { name: names[selectedIndex] });
   }
 
   return (
@@ -102,6 +102,7 @@ export function DraftPanel({ editor, hasMissed, saveError, onPickPoint }: DraftP
               icon="backspace"
               color="accent"
               label={t('removeVertex')}
+              isDisabled={selectedIndex < 0}
               onPress={() => setDraft(removeSelectedVertex(draft))}
             />
           </Row>

@@ -18,7 +18,7 @@ export function VertexStrip({ names, selectedIndex, onSelect }: VertexStripProps
   const styles = useStyles();
   const listRef = useRef<FlashListRef<string>>(null);
   useEffect(() => {
-    void listRef.current?.scrollToIndex({ index: selectedIndex, viewPosition: 0.5 });
+    void listRef.current?.scrollToIndex({ index: Math.max(0, selectedIndex), viewPosition: 0.5 });
   }, [selectedIndex]);
   return (
     <View role="radiogroup" aria-label={t('vertices')} style={styles.strip}>

@@ -19,7 +19,7 @@ function applyEdit(
   }
   vertices.splice(edit.index, 1);
   // The predecessor is selected, so that the next vertex replaces the removed one.
-  return { ...draft, edits, vertices, selectedIndex: (edit.index > 0 ? edit.index : vertices.length) - 1 };
+  return { ...draft, edits, vertices, selectedIndex: edit.index - 1 };
 }
 
 export function insertVertex(draft: FeatureDraft, vertex: DraftVertex): FeatureDraft {

@@ -59,7 +59,8 @@ export function buildNewPointInserts(
   now: number,
 ): RecordChange[] {
   const usedNames = [...pointNames];
-  return draft.vertices.flatMap(({ id, newPoint }) => {
+  const newPointsById = new Map(draft.vertices.map(({ id, newPoint }) => [id, newPoint]));
+  return [...newPointsById].flatMap(([id, newPoint]) => {
     if (!newPoint) return [];
     const name = getUnusedPointName(newPoint.name, usedNames);
     usedNames.push(name);

@@ -1,7 +1,7 @@
 import type { MapMarker, MapMesh, MapShape } from '@/types/mapContent';
 import type { SurveyPoint } from '@/types/records/surveyPoint';
 import { computeEnclosedArea, type ResolvedFeature } from '../features/featureGeometry';
-import { formatLegalArea } from '../parcel/area';
+import { formatArea } from '../features/featureText';
 import { buildTinSurface } from '../tin/tinSurface';
 
 /** An unchanged record keeps its map item, so a layer's diff compares identities instead of contents. */
@@ -31,7 +31,7 @@ export const getFeatureShape = memoizeByIdentity(({ feature, points }: ResolvedF
   }
   if (type !== 'polygon') return { id, type: 'line', positions, width: 2, label: name };
   const area = computeEnclosedArea(positions);
-  const areaLine = area === undefined ? '' : `\n${formatLegalArea(area, lot?.land_category)} m²`;
+  const areaLine = area === undefined ? '' : `\n${formatArea(area, lot?.land_category)}`;
   return {
     id,
     type,

@@ -34,6 +34,7 @@ export const drawing: typeof japanese = {
   missingVertex: 'Deleted',
   startHint: 'Tap points or a drawing’s vertices in order, or measure each vertex where you stand.',
   insertHint: 'The next point follows {{name}}',
+  prependHint: 'The next point becomes the first',
   missedHint: 'No point or vertex there',
   unfinished: '{{type}} not finished',
   resume: 'Resume',

@@ -26,6 +26,7 @@ export const drawing = {
   missingVertex: '削除済み',
   startHint: '測点や図面の頂点を順にタップするか、その場で観測します。',
   insertHint: '次の点は {{name}} の後に入ります',
+  prependHint: '次の点は先頭に入ります',
   missedHint: 'そこには測点も頂点もありません',
   unfinished: '作図途中の{{type}}',
   resume: '続きから再開',

@@ -1,0 +1,80 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import {
+  buildHeightControl,
+  buildHeightPatch,
+  type MeasuredHeightPoint,
+  planCorrection,
+  refreshControl,
+} from './heightCorrection';
+import { createSurfaceComparer } from './surfaceDifference';
+
+const buildPoint = (x: number, y: number, h?: number, fix = 'fix') =>
+  ({ id: `${x}-${y}`, name: `${x}-${y}`, x, y, h, fix }) as MeasuredHeightPoint;
+
+// The offsets lie on the plane 10 mm + 0.2 mm/m × X − 0.4 mm/m × Y.
+const CONTROL_POINTS = [buildPoint(0, 0, 10), buildPoint(100, 0, 11), buildPoint(0, 100, 12)];
+const CONTROLS = [10.01, 11.03, 11.97].map((knownHeight, index) =>
+  buildHeightControl(CONTROL_POINTS[index], knownHeight),
+);
+
+function applyCorrection(points: MeasuredHeightPoint[], id = 'first', controls = CONTROLS) {
+  return planCorrection(id, controls, points).map(({ point, patch }) => ({ ...point, ...patch }));
+}
+
+it('gives control points their known heights and interpolates between them', () => {
+  const points = applyCorrection([...CONTROL_POINTS, buildPoint(50, 10, 20), buildPoint(10, 80, 20)]);
+  expect(points.map(({ h }) => h)).toEqual([10.01, 11.03, 11.97, 20.016, 19.98]);
+});
+
+it('changes no point that is outside the triangles, typed or without a height', () => {
+  const outsidePoint = buildPoint(60, 60, 20);
+  const rows = planCorrection('first', CONTROLS, [
+    outsidePoint,
+    buildPoint(5, 5, 20, 'manual'),
+    buildPoint(6, 6),
+  ]);
+  expect(rows).toEqual([{ point: outsidePoint, offset: undefined }]);
+});
+
+it('replaces an earlier correction instead of adding to it', () => {
+  const correctedPoints = applyCorrection(CONTROL_POINTS);
+  const controls = correctedPoints.map((point, index) => buildHeightControl(point, 10.1 + index));
+  expect(controls.map(({ offset }) => offset)).toEqual([0.1, 0.1, 0.1]);
+  expect(applyCorrection(correctedPoints, 'second', controls).map(({ h }) => h)).toEqual([10.1, 11.1, 12.1]);
+});
+
+it('restores a point that the edited triangles no longer cover, unless another correction applies to it', () => {
+  const points = applyCorrection([buildPoint(50, 10, 20)]);
+  const smallerControls = CONTROLS.map((control) => ({ ...control, x: control.x / 10 }));
+  expect(applyCorrection(points, 'first', smallerControls)).toEqual([buildPoint(50, 10, 20)]);
+  expect(applyCorrection(points, 'second', smallerControls)).toEqual(points);
+});
+
+it('follows a recomputed control point and keeps the copy of a deleted one', () => {
+  expect(refreshControl(CONTROLS[0], buildPoint(0, 0, 10.2)).offset).toBe(-0.19);
+  expect(refreshControl(CONTROLS[0], undefined)).toBe(CONTROLS[0]);
+});
+
+it('is idempotent and reverts to exactly the measured height', () => {
+  const meters = (min: number, max: number) =>
+    fc.integer({ min: min * 1000, max: max * 1000 }).map((millimeters) => millimeters / 1000);
+  fc.assert(
+    fc.property(meters(0, 50), meters(0, 50), meters(-10, 3776), (x, y, h) => {
+      const [point] = applyCorrection([buildPoint(x, y, h)]);
+      expect(Math.abs(point.h - (h + 0.01 + 0.0002 * x - 0.0004 * y))).toBeLessThan(0.00051);
+      expect(planCorrection('first', CONTROLS, [point])[0].patch).toBeUndefined();
+      expect(buildHeightPatch(point)).toEqual({ h, tin_correction: undefined });
+    }),
+    { seed: 1 },
+  );
+});
+
+it('compares a live height with a TIN on the same height basis', () => {
+  const corrections = [{ id: 'first', control_points: CONTROLS }];
+  for (const points of [CONTROL_POINTS, applyCorrection(CONTROL_POINTS)]) {
+    const compareWithSurface = createSurfaceComparer(points, corrections);
+    expect(compareWithSurface({ x: 50, y: 10, h: 11 })).toBeCloseTo(0.3, 6);
+    expect(compareWithSurface({ x: 60, y: 60, h: 11 })).toBeUndefined();
+  }
+});
