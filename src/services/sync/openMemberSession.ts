@@ -68,20 +68,21 @@ function followConnection(
   { network }: SessionServices,
   signal: AbortSignal,
 ): void {
-  const updateConnection = (): void => {
-    const isOffline = !network.isConnected() || isReachable.getValue() === false;
+  // The latest event decides: a server that answers outweighs a link that is reported as down.
+  const updateConnection = (isConnected: boolean): void => {
+    const isOffline = !isConnected || isReachable.getValue() === false;
     session.connection.setValue(isOffline ? 'offline' : isReachable.getValue() ? 'online' : 'connecting');
   };
   isReachable.subscribe((value) => {
-    updateConnection();
+    updateConnection(value === true);
     if (value) session.runLoops();
   });
   const handleLinkChange = (isConnected: boolean): void => {
-    updateConnection();
+    updateConnection(isConnected);
     if (isConnected) void session.requestSync();
   };
   keepSubscribed(() => network.subscribe(handleLinkChange), signal);
-  updateConnection();
+  updateConnection(isReachable.getValue() ?? network.isConnected());
 }
 
 /** Firebase Auth can block for a minute on a stalled connection, before Firestore is asked anything. */

@@ -1,0 +1,118 @@
+import { getScopeRole, hasMinimumRole } from '@/domain/records/roles';
+import { getScopePath } from '@/domain/records/scopes';
+import { createSingleTabCoordinator } from '@/services/storage/TabCoordinator';
+import type { SyncBackend } from '@/services/sync/SyncBackend';
+import type { MemberRoles, Role } from '@/types/directory';
+import type { RecordScope } from '@/types/records/table';
+import type { ChangeResult, Fields, SyncedRecord } from '@/types/sync';
+import type {
+  DocumentFilter,
+  DocumentTransaction,
+} from '../../../functions/src/changesets/DocumentTransaction';
+import { processChangeset } from '../../../functions/src/changesets/processChangeset';
+import { buildDirectory, MEMBER_KEYS, MEMBER_ROLES, type MemberKey, SITE_SCOPE } from './fixtures';
+import type { TestServer } from './TestServer';
+
+function matchesFilter(document: Fields, [fieldPath, operator, operand]: DocumentFilter) {
+  const value = fieldPath.split('.').reduce<unknown>((parent, key) => (parent as Fields)?.[key], document);
+  return operator === '=='
+    ? value === operand
+    : (value as unknown[]).some((item) => (operand as unknown[]).includes(item));
+}
+
+/** Runs the production changeset logic on documents in memory. */
+export class MemoryServer implements TestServer {
+  readonly orgId = 'org';
+  private readonly collections = new Map<string, Map<string, Fields>>();
+  private readonly locks = createSingleTabCoordinator();
+
+  constructor(private readonly getTime: () => number = Date.now) {
+    MEMBER_KEYS.forEach((member) => void this.setRole(member, MEMBER_ROLES[member]));
+    this.setZone(9);
+  }
+
+  setZone(zone: number) {
+    this.setDocument(getScopePath(this.orgId, SITE_SCOPE), { plane_zone: zone });
+    this.setDocument(`${getScopePath(this.orgId, SITE_SCOPE)}/sections/section`, { id: 'section' });
+  }
+
+  async setRole(member: MemberKey, role: Role | undefined) {
+    const { roles } = buildDirectory(this.orgId, member, role);
+    this.setDocument(`member_roles/${roles.id}`, roles);
+  }
+
+  async listDocuments<Document = Fields>(scope: RecordScope, collectionName: string) {
+    return [
+      ...this.getCollection(`${getScopePath(this.orgId, scope)}/${collectionName}`).values(),
+    ] as Document[];
+  }
+
+  runTrigger(scope: RecordScope, changesetId: string) {
+    return this.locks.runExclusive('transaction', async (): Promise<ChangeResult[]> => {
+      const writes = new Map<string, object | undefined>();
+      const transaction: DocumentTransaction = {
+        getDocuments: async (paths) => paths.map((path) => this.getDocument(path)),
+        queryDocuments: async (path, filter) =>
+          [...this.getCollection(path).values()].filter(
+            (document) => !filter || matchesFilter(document, filter),
+          ),
+        setDocument: (path, document) => writes.set(path, JSON.parse(JSON.stringify(document))),
+        deleteDocument: (path) => writes.set(path, undefined),
+      };
+      const outcome = await processChangeset(
+        transaction,
+        `${getScopePath(this.orgId, scope)}/changesets/${changesetId}`,
+      );
+      writes.forEach((document, path) => this.setDocument(path, document));
+      outcome.obsoleteChunkPaths.forEach((path) => this.setDocument(path, undefined));
+      return JSON.parse(JSON.stringify(outcome.results));
+    });
+  }
+
+  async connectBackend(member: MemberKey): Promise<SyncBackend> {
+    const listAfterRevision = async (scope: RecordScope, collectionName: string, afterRevision: number) =>
+      (await this.listDocuments<SyncedRecord>(scope, collectionName))
+        .filter(({ revision }) => revision > afterRevision)
+        .sort((left, right) => left.revision - right.revision);
+    return {
+      submitChangeset: async (changesetId, changeset) => {
+        const path = `${getScopePath(this.orgId, changeset)}/changesets/${changesetId}`;
+        const role = getScopeRole(
+          this.getDocument(`member_roles/${this.orgId}-${member}`) as MemberRoles,
+          changeset,
+        );
+        if (role === undefined) return 'denied';
+        if (!this.getDocument(path)) {
+          if (!hasMinimumRole(role, changeset.tables.includes('processes') ? 'manager' : 'editor'))
+            return 'denied';
+          const receivedAt = this.getTime();
+          this.setDocument(path, { ...changeset, received_at: { toMillis: () => receivedAt } });
+        }
+        return this.runTrigger(changeset, changesetId);
+      },
+      fetchRecords: async (table, scope, afterRevision, pageSize) =>
+        (await listAfterRevision(scope, table, afterRevision)).slice(0, pageSize),
+      fetchTombstones: async (table, scope, afterRevision) =>
+        (await listAfterRevision(scope, 'tombstones', afterRevision)).filter(
+          (tombstone) => tombstone.table === table,
+        ),
+      fetchChunk: async (scope, chunkId) =>
+        this.getDocument(`${getScopePath(this.orgId, scope)}/chunks/${chunkId}`)?.data as string | undefined,
+    };
+  }
+
+  private getCollection(path: string) {
+    if (!this.collections.has(path)) this.collections.set(path, new Map());
+    return this.collections.get(path)!;
+  }
+
+  private getDocument(path: string) {
+    return this.getCollection(path.slice(0, path.lastIndexOf('/'))).get(path);
+  }
+
+  private setDocument(path: string, document: object | undefined) {
+    const collection = this.getCollection(path.slice(0, path.lastIndexOf('/')));
+    if (document) collection.set(path, document as Fields);
+    else collection.delete(path);
+  }
+}

@@ -1,0 +1,186 @@
+import { expect } from 'vitest';
+import { AppError } from '@/domain/AppError';
+import { pickFields } from '@/domain/records/recordFields';
+import type { Replica } from '@/services/sync/Replica';
+import type { ChangeResult, PendingChange, SyncedRecord } from '@/types/sync';
+import { FaultInjector, InjectedError } from './faults';
+import { buildPointInsert, type MemberKey, SECTION_SCOPE } from './fixtures';
+import { buildEdit, type Schedule, type Step, type Turn } from './schedule';
+import { sortById, TestDevice } from './TestDevice';
+import type { TestServer } from './TestServer';
+
+interface Participant {
+  member: MemberKey;
+  device: TestDevice;
+  secondTab: Replica;
+  faults: FaultInjector;
+}
+
+/** Only an owner edits a point, so conflicts on points need two devices of one member. */
+const DEVICE_MEMBERS = ['editor', 'editor', 'colleague'] as const;
+const TABLES = ['points', 'features', 'progress_cells'] as const;
+const YEAR_MS = 365 * 86_400_000;
+
+function ignoreExpectedError(error: unknown) {
+  const isRefusal = error instanceof AppError && error.code !== 'common:saveFailed';
+  if (!isRefusal && !(error instanceof InjectedError || (error as Error).cause instanceof InjectedError))
+    throw error;
+}
+
+class Simulation {
+  private readonly participants: Participant[] = [];
+  /** Every change that reached a queue, by id. */
+  private readonly savedChanges = new Map<string, PendingChange & { member: MemberKey }>();
+  /** The changes that a notice has shown to their user. */
+  private readonly listedChangeIds = new Set<string>();
+  private serialNumber = 0;
+
+  constructor(
+    private readonly server: TestServer,
+    private readonly getTime: () => number,
+  ) {}
+
+  async runSchedule(schedule: Schedule) {
+    for (const member of DEVICE_MEMBERS) await this.addParticipant(member);
+    await this.participants[0].device.syncChanges(...['A', 'B', 'C'].map((name) => buildPointInsert(name)));
+    for (const { device } of this.participants) await device.pullChanges();
+    for (const turns of schedule) {
+      await Promise.all(turns.map((turn, index) => this.runTurn(this.participants[index], turn)));
+    }
+    for (const { member, device, faults } of this.participants) {
+      await this.server.setRole(member, 'editor');
+      await device.sendChanges();
+      for (const deliverRequest of faults.delayedRequests) await deliverRequest();
+    }
+    await this.assertConvergence();
+    return this.assertExactlyOnce();
+  }
+
+  private async addParticipant(member: MemberKey) {
+    const faults = new FaultInjector();
+    const device = await TestDevice.create(this.server, member, {
+      storage: faults.createStorage(),
+      backend: faults.wrapBackend(await this.server.connectBackend(member), this.server),
+      getTime: this.getTime,
+      pageSize: 3,
+    });
+    device.clockOffsetMs = (this.participants.length - 1) * YEAR_MS;
+    const participant = { member, device, faults, secondTab: device.replica };
+    this.participants.push(participant);
+    await this.restartApp(participant);
+  }
+
+  private async restartApp(participant: Participant) {
+    const { device, member } = participant;
+    await device.restartApp();
+    participant.secondTab = await device.openTab();
+    for (const { queue } of [device.replica, participant.secondTab]) {
+      queue.subscribe((changes) =>
+        changes.forEach((change) => this.savedChanges.set(change.id, { ...change, member })),
+      );
+    }
+  }
+
+  private async runTurn(participant: Participant, { steps, networkFault, writeCountBeforeCrash }: Turn) {
+    const { faults } = participant;
+    Object.assign(faults, { networkFault, remainingWriteCount: writeCountBeforeCrash });
+    await Promise.all(steps.map((step) => this.runStep(participant, step).catch(ignoreExpectedError)));
+    const needsRestart = faults.hasCrashed || steps.some(({ action }) => action === 'restart');
+    Object.assign(faults, { networkFault: undefined, remainingWriteCount: Infinity });
+    if (needsRestart) await this.restartApp(participant);
+  }
+
+  private async runStep({ member, device, secondTab, faults }: Participant, step: Step): Promise<unknown> {
+    const replica = step.tabIndex === 0 ? device.replica : secondTab;
+    switch (step.action) {
+      case 'send':
+        return replica.sendNextChangeset();
+      case 'pull':
+        return device.pullChanges(replica);
+      case 'deliverDelayed':
+        return faults.delayedRequests.pop()?.();
+      case 'resolveNotices':
+        return this.resolveNotices(device);
+      case 'adjustClock':
+        device.clockOffsetMs = ((step.selector - 6) * YEAR_MS) / 6;
+        return undefined;
+      case 'changeRole':
+        return this.server.setRole(member, step.selector < 4 ? 'viewer' : 'editor');
+      default:
+        this.serialNumber += 1;
+        return replica.saveChanges(buildEdit(step, replica, this.serialNumber));
+    }
+  }
+
+  private async resolveNotices(device: TestDevice) {
+    const { replica } = device;
+    await replica.reloadState();
+    replica.notices.getValue().forEach(({ change }) => this.listedChangeIds.add(change.id));
+    const [conflict] = device.listConflicts();
+    await replica.retryRefusals(device.listRefusals());
+    if (conflict) await replica.restoreOverwritten(conflict);
+  }
+
+  private async assertConvergence() {
+    const expectedTables = await Promise.all(TABLES.map((table) => this.listServerRecords(table)));
+    const listTables = ({ records }: Replica) =>
+      TABLES.map((table) => sortById(records.listRecords(table, SECTION_SCOPE)));
+    for (const { device, secondTab } of this.participants) {
+      await device.pullChanges();
+      await secondTab.reloadState();
+      const reopened = await device.openTab();
+      for (const replica of [device.replica, secondTab, reopened]) {
+        expect(replica.queue.getValue()).toEqual([]);
+        expect(listTables(replica)).toEqual(expectedTables);
+      }
+      reopened.notices.getValue().forEach(({ change }) => this.listedChangeIds.add(change.id));
+    }
+    const [points, features] = expectedTables;
+    const vertexIds = features.flatMap(({ vertex_ids }) => vertex_ids as string[]);
+    expect(vertexIds.filter((vertexId) => !points.some(({ id }) => id === vertexId))).toEqual([]);
+  }
+
+  /** Replaying the applied changes in order of revision must give the server's records. */
+  private async assertExactlyOnce() {
+    const changesets = await this.server.listDocuments<{ results: string }>(SECTION_SCOPE, 'changesets');
+    const results = changesets.flatMap((changeset): ChangeResult[] => JSON.parse(changeset.results));
+    const applied = results
+      .filter((result) => result.status === 'applied')
+      .sort((left, right) => left.revision - right.revision);
+    const appliedIds = new Set(applied.map(({ change_id }) => change_id));
+    expect(appliedIds.size, 'distinct applied changes').toBe(applied.length);
+    expect(applied.map(({ revision }) => revision)).toEqual(applied.map((_, index) => index + 1));
+    const lostChanges = [...this.savedChanges.values()].filter(
+      ({ id }) => !appliedIds.has(id) && !this.listedChangeIds.has(id),
+    );
+    expect(lostChanges).toEqual([]);
+
+    const history = applied.map(({ change_id }) => this.savedChanges.get(change_id)!);
+    for (const table of TABLES) {
+      const liveChanges = new Map<string, (typeof history)[number]>();
+      for (const change of history.filter((candidate) => candidate.table === table)) {
+        const owner = table === 'progress_cells' ? undefined : liveChanges.get(change.record_id)?.member;
+        expect(change.member).toBe(owner ?? change.member);
+        if (change.op === 'delete') liveChanges.delete(change.record_id);
+        else liveChanges.set(change.record_id, change);
+      }
+      const records = await this.listServerRecords(table);
+      expect(Object.fromEntries(records.map((record) => [record.id, pickFields(table, record)]))).toEqual(
+        Object.fromEntries([...liveChanges].map(([id, { payload }]) => [id, payload])),
+      );
+    }
+    return results;
+  }
+
+  private async listServerRecords(table: string) {
+    return sortById(await this.server.listDocuments<SyncedRecord>(SECTION_SCOPE, table));
+  }
+}
+
+/**
+ * Runs `schedule` on three devices with two tabs each. Asserts that they converge, and that every saved change is
+ * applied once or listed for its user. Resolves to the server's results.
+ */
+export function runSchedule(server: TestServer, schedule: Schedule, getTime: () => number = Date.now) {
+  return new Simulation(server, getTime).runSchedule(schedule);
+}
