@@ -8,12 +8,13 @@ const ZONE = /(?:平面直角|公共座標)(?:座標)?系?[\s(]*第?\s*(\d{1,2}|
 const TOKYO_DATUM = /日本測地系(?!\s*20\d\d)|旧測地系|tokyo\s*datum/i;
 const JGD = /JGD|世界測地系|測地(?:系|成果)\s*20\d\d/i;
 
-/** The comment by which a format without a coordinate system field states its frame. */
+/** The comment by which a format without a coordinate system field states its frame; empty when that is unknown. */
 export function formatFrameLabel({
   zone,
   isLocalFrame,
 }: Pick<WriteOptions, 'zone' | 'isLocalFrame'>): string {
-  return isLocalFrame ? '任意座標系' : `JGD2011 平面直角${zone}系`;
+  if (isLocalFrame) return '任意座標系';
+  return zone === undefined ? '' : `JGD2011 平面直角${zone}系`;
 }
 
 /** Reads the frame that a title or comment states, if any. */

@@ -22,10 +22,18 @@ export const tables: typeof japanese = {
     unclosedQuote: 'Line {{line}} has a quotation mark (") that is not closed. Correct the quotes.',
   },
   diagnostics: {
+    csvPointsOnly:
+      'Lines, texts and other entities left out, since CSV holds only points: {{count, number}}.',
+    simaArcsOmitted: 'Circles and arcs that are not exported: {{count, number}}.',
+    simaChords: 'Lines whose curves are exported as chords: {{count, number}}.',
+    simaSurfacesOmitted: 'TINs that are not exported: {{count, number}}.',
+    simaUnknownLines:
+      'Lines left out because they are not SIMA records: {{count, number}} (first: “{{value}}” on line {{line}})',
+    simaZeroHeights: 'Every height is 0.000. Some programs write 0 for an unknown height.',
     simaInvalidParcels:
-      'Parcels left out because their points are missing: {{total}} (first: “{{value}}” on line {{line}})',
-    simaLongNames: 'Point names over 16 bytes, which some programs shorten: {{total}}',
-    simaNamesChanged: 'Names whose commas and line breaks become “，” and spaces: {{total}}',
+      'Parcels left out because their points are missing: {{count, number}} (first: “{{value}}” on line {{line}})',
+    simaLongNames: 'Point names over 16 bytes, which some programs shorten: {{count, number}}',
+    simaNamesChanged: 'Names whose commas and line breaks become “，” and spaces: {{count, number}}',
     skippedRows: 'Rows left out because they are not points: {{total}} (first: “{{value}}” on line {{line}})',
   },
 };

@@ -19,10 +19,17 @@ export const tables = {
     unclosedQuote: '{{line}}行目の引用符（"）が閉じていません。引用符を直してください。',
   },
   diagnostics: {
+    csvPointsOnly: 'CSV には点だけを書き出します。書き出さない線・文字など：{{count, number}} 件',
+    simaArcsOmitted: '円・円弧は書き出しません：{{count, number}} 件',
+    simaChords: '曲線を含む線は折れ線になります：{{count, number}} 件',
+    simaSurfacesOmitted: 'TIN の面は書き出しません：{{count, number}} 件',
+    simaUnknownLines:
+      'SIMA のレコードでない行は読み込みません：{{count, number}} 行（最初は {{line}}行目の「{{value}}」）',
+    simaZeroHeights: '標高がすべて 0.000 です。標高なしの意味で 0 を書くソフトもあります。',
     simaInvalidParcels:
-      '構成点が不足、または座標データにない画地は読み込みません：{{total}} 件（最初は {{line}}行目の「{{value}}」）',
-    simaLongNames: '16 バイトを超える点名は、ソフトによっては途中で切れます：{{total}} 点',
-    simaNamesChanged: '名前のカンマと改行は「，」と空白に置き換えます：{{total}} 件',
+      '構成点が不足、または座標データにない画地は読み込みません：{{count, number}} 件（最初は {{line}}行目の「{{value}}」）',
+    simaLongNames: '16 バイトを超える点名は、ソフトによっては途中で切れます：{{count, number}} 点',
+    simaNamesChanged: '名前のカンマと改行は「，」と空白に置き換えます：{{count, number}} 件',
     skippedRows: '座標でない行は読み込みません：{{total}} 行（最初は {{line}}行目の「{{value}}」）',
   },
 };

@@ -117,3 +117,15 @@ export function inferColumnMapping(table: DelimitedTable): ColumnMapping | undef
   const header = findHeaderRow(table);
   return header ? mapByHeader(header) : mapByContent(table);
 }
+
+/** A column has one role, so the role that had `columnIndex` takes the former column of `role`. */
+export function assignColumn(
+  mapping: Partial<ColumnMapping>,
+  role: ColumnRole,
+  columnIndex: number | undefined,
+): Partial<ColumnMapping> {
+  const displacedRole = COLUMN_ROLES.find(
+    (other) => columnIndex !== undefined && mapping[other] === columnIndex,
+  );
+  return { ...mapping, ...(displacedRole && { [displacedRole]: mapping[role] }), [role]: columnIndex };
+}

@@ -30,7 +30,7 @@ const ROWS_PER_STEP = 200;
 const SUMMARY_LABEL =
   /^(合\s*計|小\s*計|総\s*計|計|平\s*均|倍\s*面\s*積|面\s*積|地\s*積|(grand |sub)?totals?|sum|average):?$/i;
 const GEOGRAPHIC_HEADER = /^(緯度|経度|lat|lon|lng|latitude|longitude)($|[\s(（])/i;
-const MILLIMETER_LABEL = /(^|[^a-z])mm([^a-z]|$)/i;
+const UNIT_LABEL = /(?:^|[^a-z])(mm?)(?:[^a-z]|$)/;
 const UNKNOWN_HEIGHT = /^[-−－—―ー]+$/;
 
 function readCoordinate(row: TableRow, columnIndex: number, unitsPerMeter: number): number {
@@ -62,7 +62,7 @@ export function readPositionCells(
 
 /** Removes the apostrophe that keeps a spreadsheet from evaluating the cell. */
 function readTextCell(row: TableRow, columnIndex: number | undefined): string {
-  return columnIndex === undefined ? '' : (row.cells[columnIndex] ?? '').replace(/^'(?=[=+\-@])/, '');
+  return columnIndex === undefined ? '' : (row.cells[columnIndex] ?? '').replace(/^'(?='*[=+\-@])/, '');
 }
 
 function readPointRow(
@@ -94,9 +94,11 @@ function requireInferredMapping(table: DelimitedTable, header: TableRow | undefi
   throw new AppError('tables:ambiguousColumns', { line: row.lineNumber, value });
 }
 
+/** `unit` applies to the columns whose header states none. */
 export function* readCoordinateRows(
   table: DelimitedTable,
   chosenMapping?: ColumnMapping,
+  unit: 'm' | 'mm' = 'm',
 ): Task<CoordinateTable> {
   const { rows } = table;
   const header = findHeaderRow(table);
@@ -111,9 +113,10 @@ export function* readCoordinateRows(
   if (firstDataIndex === -1) throw new AppError('tables:noCoordinates');
   const titleRows = rows.slice(0, firstDataIndex);
   const labelRows = header ? titleRows.slice(headerIndex, headerIndex + 2) : [];
-  const unitsPerMeter = header?.cells.map((_, index) =>
-    labelRows.some(({ cells }) => MILLIMETER_LABEL.test((cells[index] ?? '').normalize('NFKC'))) ? 1000 : 1,
-  );
+  const unitsPerMeter = Array.from({ length: table.columnCount }, (_, index) => {
+    const label = labelRows.map(({ cells }) => cells[index]).join(' ');
+    return (UNIT_LABEL.exec(label.normalize('NFKC').toLowerCase())?.[1] ?? unit) === 'mm' ? 1000 : 1;
+  });
 
   const points: CoordinateRow[] = [];
   const skippedRows = titleRows.slice(headerIndex + 1);
@@ -134,7 +137,7 @@ export function* readCoordinateRows(
         const value = abbreviateValue(cells.join(','));
         throw new AppError('tables:extraCells', { line: row.lineNumber, value });
       }
-      points.push(readPointRow(row, mapping, unitsPerMeter ?? [], points.length + 1));
+      points.push(readPointRow(row, mapping, unitsPerMeter, points.length + 1));
     }
   }
   if (points.length === 0) throw new AppError('tables:noCoordinates');

@@ -22,6 +22,8 @@ const DELIMITERS = ['\t', ';', '|', ',', '，', '、', SPACE];
 const SAMPLE_LENGTH = 8_000;
 const BLOCK_LENGTH = 32_000;
 const MAX_QUOTED_VALUE_LENGTH = 40;
+/** The formula by which a CSV file keeps a name such as 12-3 as text in Excel. */
+const TEXT_FORMULA = /^="([^"]*)"$/;
 const NUMBER_LIKE = /^[-+−‐‑‒–—―ー△▲(]?\s*\.?\d[\d\s.,]*(?:e[+-]?\d+)?[-)]?$/i;
 
 /** True for a number in any notation, including those that `readNumberCell` refuses as ambiguous. */
@@ -93,7 +95,7 @@ export function* scanDelimitedTable(source: string): Task<DelimitedTable> {
     const malformedRowIndex = errors.find(({ type }) => type === 'Quotes')?.row;
     data.forEach((rawCells, rowIndex) => {
       if (rowIndex === malformedRowIndex) throw new AppError('tables:unclosedQuote', { line: lineNumber });
-      const cells = rawCells.map((cell) => cell.trim());
+      const cells = rawCells.map((cell) => cell.trim().replace(TEXT_FORMULA, '$1'));
       while (cells[cells.length - 1] === '') cells.pop();
       if (cells.length > 0) table.rows.push({ lineNumber, cells });
       table.columnCount = Math.max(table.columnCount, cells.length);

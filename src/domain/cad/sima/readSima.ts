@@ -1,0 +1,170 @@
+import { AppError } from '../../AppError';
+import { scaleProgress, type Task } from '../../task';
+import { BATCH_SIZE, visitInBatches } from '../batches';
+import { readPositionCells } from '../csv/coordinateTable';
+import { POINT_LAYER } from '../csv/csvDrawing';
+import { abbreviateValue, type TableRow } from '../csv/delimitedTable';
+import type { PointEntity, ReadResult } from '../drawing';
+import { DrawingBuilder } from '../drawingBuilder';
+import { parseFrameLabel } from '../frameLabel';
+import { packVertices } from '../vertices';
+
+export const CLOSED_PARCEL_CODE = '1';
+export const OPEN_LINE_CODE = '2';
+
+const PARCEL_LAYER = '画地';
+const LINE_LAYER = '結線';
+const LINE = /([^\r\n]*)(?:\r\n?|\n|$)/y;
+const RECORD_CODE = /^[A-Z]\d\d$/;
+/** The site name, comments, block delimiters, and side lengths, which follow from the coordinates. */
+const NON_GEOMETRY_CODE = /^(Z..|G00|G99|A00|C03|.99)$/;
+const CLOSING_CODES = new Map([
+  ['A00', 'A99'],
+  ['D00', 'D99'],
+  ['F00', 'F99'],
+]);
+
+interface Parcel {
+  header: TableRow;
+  vertexRows: TableRow[];
+}
+
+/** Null marks a key that several positions share. */
+type PointLookup = Map<string, PointEntity | null>;
+
+interface SimaDocument {
+  title?: string;
+  comments: string[];
+  parcels: Parcel[];
+  /** By point number and, where numbers repeat, by `number,name`. */
+  points: PointLookup;
+}
+
+/** SIMA has no quoting, but a spreadsheet that saves the file can quote every field, the code included. */
+function splitFields(line: string): string[] {
+  const fields = line.split(',').map((field) => field.trim());
+  return line.startsWith('"') ? fields.map((field) => field.replace(/^"(.*)"$/, '$1').trim()) : fields;
+}
+
+function getPointNumber({ cells }: TableRow): string {
+  return (cells[1] ?? '').normalize('NFKC').replace(/^0+(?=\d)/, '');
+}
+
+function isSamePosition(left: PointEntity, right: PointEntity): boolean {
+  return left.x === right.x && left.y === right.y;
+}
+
+function registerPoint(points: PointLookup, key: string, point: PointEntity): void {
+  const existing = points.get(key);
+  if (existing === undefined) points.set(key, point);
+  else if (existing && !isSamePosition(existing, point)) points.set(key, null);
+}
+
+function readPoint(row: TableRow, points: PointLookup): PointEntity {
+  const { cells, lineNumber } = row;
+  // A decimal comma or a thousands separator splits each number in two.
+  if (/^[\d.]+$/.test(cells[6] ?? '') && !(cells[3].includes('.') && cells[4].includes('.'))) {
+    throw new AppError('tables:extraCells', { line: lineNumber, value: abbreviateValue(cells.join(',')) });
+  }
+  const position = readPositionCells(row, { x: 3, y: 4, h: 5 });
+  const pointNumber = getPointNumber(row);
+  const point: PointEntity = {
+    type: 'point',
+    layer: POINT_LAYER,
+    name: cells[2] || pointNumber || undefined,
+    ...position,
+  };
+  const existing = points.get(pointNumber);
+  if (existing) registerPoint(points, `${pointNumber},${existing.name}`, existing);
+  if (existing !== undefined) registerPoint(points, `${pointNumber},${point.name}`, point);
+  registerPoint(points, pointNumber, point);
+  return point;
+}
+
+function* parseSima(text: string, builder: DrawingBuilder): Task<SimaDocument> {
+  const document: SimaDocument = { comments: [], parcels: [], points: new Map() };
+  let block: { line: number; record: string } | undefined;
+  for (let offset = 0, lineNumber = 1; offset < text.length; lineNumber += 1) {
+    LINE.lastIndex = offset;
+    const cells = splitFields(LINE.exec(text)![1]);
+    offset = LINE.lastIndex;
+    const row = { lineNumber, cells };
+    const code = RECORD_CODE.test(cells[0]) ? cells[0] : cells[0].normalize('NFKC').toUpperCase();
+    const closingCode = CLOSING_CODES.get(code);
+    if (closingCode) block = { line: lineNumber, record: closingCode };
+    else if (code === block?.record) block = undefined;
+    if (block && offset === text.length) throw new AppError('tables:simaTruncated', block);
+
+    if (code === 'G00') document.title ??= cells[2] || undefined;
+    if (code === 'G00' || code === 'Z00') document.comments.push(cells.join(' '));
+    else if (code === 'A01') builder.addEntity(readPoint(row, document.points));
+    else if (code === 'D00') document.parcels.push({ header: row, vertexRows: [] });
+    else if (code === 'B01' && block?.record === 'D99')
+      document.parcels[document.parcels.length - 1].vertexRows.push(row);
+    // A route counts once. Joining its vertices would lose its curves.
+    else if (code === 'F00') builder.countSkipped(code);
+    else if (!RECORD_CODE.test(code)) {
+      const value = abbreviateValue(cells.join(' ').replace('\x1a', '').trim());
+      if (value) builder.diagnostics.add('tables:simaUnknownLines', { line: lineNumber, value });
+    } else if (block?.record !== 'F99' && !NON_GEOMETRY_CODE.test(code)) builder.countSkipped(code);
+    if (lineNumber % BATCH_SIZE === 0) yield offset / text.length;
+  }
+  return document;
+}
+
+function findVertexPoint(row: TableRow, points: PointLookup): PointEntity | undefined {
+  const number = getPointNumber(row);
+  const point = points.get(number);
+  if (point !== null) return point;
+  const namedPoint = points.get(`${number},${row.cells[2]}`);
+  if (!namedPoint) throw new AppError('tables:simaAmbiguousPoint', { line: row.lineNumber, number });
+  return namedPoint;
+}
+
+function addParcel({ header, vertexRows }: Parcel, points: PointLookup, builder: DrawingBuilder): void {
+  const name = header.cells[2] || header.cells[1] || undefined;
+  const isClosed = header.cells[3] !== OPEN_LINE_CODE;
+  const vertexPoints = vertexRows.flatMap((row) => findVertexPoint(row, points) ?? []);
+  const isComplete = vertexPoints.length === vertexRows.length;
+  if (
+    isClosed &&
+    vertexPoints.length > 1 &&
+    isSamePosition(vertexPoints[0], vertexPoints[vertexPoints.length - 1])
+  ) {
+    vertexPoints.pop();
+  }
+  if (!isComplete || vertexPoints.length < (isClosed ? 3 : 2)) {
+    builder.diagnostics.add('tables:simaInvalidParcels', {
+      line: header.lineNumber,
+      value: abbreviateValue(name ?? ''),
+    });
+    return;
+  }
+  const kind = isClosed ? ({ layer: PARCEL_LAYER, role: 'parcel' } as const) : { layer: LINE_LAYER };
+  builder.addEntity({
+    type: 'polyline',
+    ...kind,
+    name,
+    isClosed,
+    vertices: packVertices(vertexPoints),
+    vertexPoints,
+  });
+}
+
+/** `Z01` is not read: some programs write the zone there, and others a datum code. */
+export function* readSima(text: string): Task<ReadResult> {
+  const builder = new DrawingBuilder();
+  const { title, comments, parcels, points } = yield* scaleProgress(parseSima(text, builder), 0, 0.9);
+  if (
+    builder.entities.length > 0 &&
+    builder.entities.every((entity) => entity.type === 'point' && entity.h === 0)
+  ) {
+    builder.diagnostics.add('tables:simaZeroHeights');
+  }
+  yield* scaleProgress(
+    visitInBatches(parcels, (parcel) => addParcel(parcel, points, builder)),
+    0.9,
+    1,
+  );
+  return builder.buildResult({ name: title, isUnitDeclared: true, ...parseFrameLabel(comments.join(' ')) });
+}

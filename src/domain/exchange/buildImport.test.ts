@@ -1,0 +1,269 @@
+import { describe, expect, it } from 'vitest';
+import { type RecordChange, type StoredRecord, type TableName, TABLES } from '@/types/records/tables';
+import type { DrawingEntity, PointEntity, PolylineEntity } from '../cad/drawing';
+import { packVertices } from '../cad/vertices';
+import { buildManualPointFields } from '../measurement/manualPoint';
+import { joinChunks } from '../records/chunks';
+import { buildInsert, buildUpdate } from '../records/recordChanges';
+import { runTaskSync } from '../task';
+import { buildImport, type ImportRequest } from './buildImport';
+import { buildEntityCopy, listStakeTargets } from './copyEntity';
+import { measureEntity } from './entityMeasures';
+import { buildExportContent, SURVEY_SOURCE_ID } from './exportDrawing';
+import { unpackDrawing } from './packedDrawing';
+import { buildImportUndo, decodeReplacedPoints, splitChunkIds } from './undoImport';
+
+const sectionScope = { site_id: 'site', section_id: 'section' };
+const canChange = ({ owner_id }: { owner_id: string }) => owner_id === 'user';
+const createPoint = (name: string | undefined, x: number, y: number): PointEntity => ({
+  type: 'point',
+  layer: 'points',
+  name,
+  x,
+  y,
+});
+const CORNERS = [createPoint('K1', 0, 0), createPoint('K2', 10, 0), createPoint('K3', 10, 10)];
+const LOT: PolylineEntity = {
+  type: 'polyline',
+  layer: 'lots',
+  role: 'parcel',
+  name: '12-3',
+  isClosed: true,
+  vertices: packVertices(CORNERS),
+};
+
+/** Applies changes through the stored schemas. */
+class TestSection {
+  private readonly records = new Map<string, { table: TableName; record: object }>();
+
+  applyChanges(changes: RecordChange[], owner_id = 'user') {
+    for (const { table, id, scope, ...change } of changes) {
+      if (change.op === 'delete') this.records.delete(id);
+      else
+        this.records.set(id, {
+          table,
+          record: { ...TABLES[table].fields.parse(change.fields), ...scope, id, owner_id },
+        });
+    }
+    return this;
+  }
+
+  listRecords<Table extends TableName>(table: Table) {
+    return [...this.records.values()]
+      .filter((entry) => entry.table === table)
+      .map(({ record }) => record as StoredRecord<Table>);
+  }
+
+  readChunks(ids: string[]) {
+    return joinChunks(ids.map((id) => this.listRecords('chunks').find((chunk) => chunk.id === id)!.data));
+  }
+
+  importEntities(entities: DrawingEntity[], overrides: Partial<ImportRequest> = {}) {
+    const bounds = { min_x: 0, min_y: 0, max_x: 10, max_y: 10 };
+    const request = {
+      fileName: 'a.sim',
+      destination: 'section',
+      policy: 'skip',
+      sectionScope,
+      bounds,
+      canChange,
+      now: 1,
+    } as const;
+    const result = runTaskSync(
+      buildImport({
+        ...request,
+        drawing: { layers: [], entities },
+        existingPoints: this.listRecords('points'),
+        ...overrides,
+      }),
+    );
+    this.applyChanges(result.changes);
+    return result;
+  }
+
+  undoImport() {
+    const [record] = this.listRecords('imports');
+    const replacedPoints = decodeReplacedPoints(this.readChunks(splitChunkIds(record).undoChunkIds));
+    return this.applyChanges(buildImportUndo(record, replacedPoints, this.getRecords(), canChange).changes);
+  }
+
+  getRecords() {
+    return {
+      points: this.listRecords('points'),
+      features: this.listRecords('features'),
+      coordinateSets: this.listRecords('coordinate_sets'),
+    };
+  }
+
+  describePoints() {
+    return this.listRecords('points').map(({ name, x }) => `${name} ${x}`);
+  }
+}
+
+function createSectionWithK1(ownerId?: string, x = 0.05) {
+  const fields = {
+    ...buildManualPointFields({ name: 'K1', x, y: 0, h: 3 }, 'control', 0),
+    fix: 'fix',
+    sigma_h: 0.01,
+  } as const;
+  return new TestSection().applyChanges([buildInsert('points', sectionScope, fields)], ownerId);
+}
+
+describe('an import into a section', () => {
+  it('stores points, the lines made of them, and the rest as a drawing', () => {
+    const section = new TestSection();
+    const freeLine = { ...LOT, vertices: [0, 0, NaN, 10, 0, NaN, 5, 5, NaN] };
+    const { id } = section.importEntities([...CORNERS, createPoint(undefined, 7, 7), LOT, freeLine]);
+    const { points, features } = section.getRecords();
+    expect(points.map(({ name, kind }) => `${name} ${kind}`)).toEqual([
+      'K1 boundary',
+      'K2 boundary',
+      'K3 boundary',
+      'P1 measured',
+    ]);
+    expect(points[0]).not.toHaveProperty('h');
+    expect(features).toMatchObject([
+      {
+        type: 'polygon',
+        lot: { lot_number: '12-3' },
+        vertex_ids: points.slice(0, 3).map((point) => point.id),
+      },
+    ]);
+    expect([...points, ...features].every(({ import_id }) => import_id === id)).toBe(true);
+    expect(
+      runTaskSync(unpackDrawing(section.readChunks(section.listRecords('imports')[0].chunk_ids))).entities,
+    ).toEqual([freeLine]);
+    expect(section.undoImport().getRecords()).toEqual({ points: [], features: [], coordinateSets: [] });
+  });
+
+  it('keeps more than 10,000 points in the drawing', () => {
+    const result = new TestSection().importEntities(
+      Array.from({ length: 10_001 }, (_, index) => createPoint(undefined, index, 0)),
+    );
+    expect(result).toMatchObject({
+      outcomes: [],
+      drawingEntityCount: 10_001,
+      diagnostics: [{ code: 'cad:pointsKeptInDrawing' }],
+    });
+  });
+
+  it('merges a repeated point and renames a namesake within the file', () => {
+    const section = new TestSection();
+    section.importEntities([
+      CORNERS[0],
+      { ...CORNERS[0] },
+      createPoint('K1', 5, 5),
+      createPoint('K1_2', 6, 6),
+    ]);
+    expect(section.describePoints()).toEqual(['K1 0', 'K1_3 5', 'K1_2 6']);
+  });
+
+  it.each([
+    ['skip', 'user', ['K1 0.05', 'K2 10', 'K3 10'], 0],
+    ['rename', 'user', ['K1 0.05', 'K1_2 0', 'K2 10', 'K3 10'], 1],
+    ['replace', 'user', ['K1 0', 'K2 10', 'K3 10'], 1],
+    ['replace', 'colleague', ['K1 0.05', 'K2 10', 'K3 10'], 0],
+  ] as const)(
+    'applies %s to a point of the %s without reshaping the lot, and undoes it',
+    (policy, ownerId, expectedPoints, featureCount) => {
+      const section = createSectionWithK1(ownerId);
+      const original = section.getRecords();
+      expect(section.importEntities([...CORNERS, LOT], { policy })).toMatchObject({
+        featureCount,
+        drawingEntityCount: 1 - featureCount,
+      });
+      expect(section.describePoints()).toEqual(expectedPoints);
+      expect(section.undoImport().getRecords()).toEqual(original);
+    },
+  );
+
+  it('removes the measured quality from a point that it moves, and only then', () => {
+    const [moved, unmoved] = [0.05, 0].map((x) => {
+      const section = createSectionWithK1('user', x);
+      section.importEntities(CORNERS, { policy: 'replace' });
+      return section.listRecords('points')[0];
+    });
+    expect([moved.fix, moved.sigma_h, moved.h, moved.kind]).toEqual([
+      'manual',
+      undefined,
+      undefined,
+      'control',
+    ]);
+    expect([unmoved.fix, unmoved.sigma_h, unmoved.h]).toEqual(['fix', 0.01, 3]);
+  });
+
+  it('leaves later work alone when undone', () => {
+    const section = createSectionWithK1();
+    section.importEntities(CORNERS, { policy: 'replace' });
+    const [first, second] = section.listRecords('points');
+    const line = buildInsert('features', sectionScope, {
+      name: 'L1',
+      type: 'line',
+      layer: '',
+      vertex_ids: [first.id, second.id],
+    });
+    section.applyChanges([buildUpdate('points', first, { x: 0.02 }), line]);
+    expect(section.undoImport().describePoints()).toEqual(['K1 0.02', 'K2 10']);
+  });
+});
+
+it('stores an old plan as a coordinate set only, up to its limit', () => {
+  const section = new TestSection();
+  section.importEntities([CORNERS[1], CORNERS[0], LOT], { destination: 'coordinateSet' });
+  expect(section.getRecords()).toMatchObject({
+    points: [],
+    coordinateSets: [
+      {
+        points: [{ name: 'K2' }, { name: 'K1' }, { name: 'P1', x: 10, y: 10 }],
+        rings: [{ name: '12-3', point_indexes: [1, 0, 2] }],
+      },
+    ],
+  });
+  const points = Array.from({ length: 2_001 }, (_, index) => createPoint(undefined, index, 0));
+  expect(() => section.importEntities(points, { destination: 'coordinateSet' })).toThrow(
+    'coordinateSetTooLarge',
+  );
+});
+
+describe('an entity of a stored drawing', () => {
+  const neighbor = { ...LOT, name: '12-4', vertices: [0, 0, NaN, 10, 10, NaN, 0, 10, NaN] };
+  const drawing = { layers: [], entities: [...CORNERS, LOT, neighbor] };
+  const hole = [6, 1, NaN, 8, 1, NaN, 8, 3, NaN];
+  const copyEntity = (section: TestSection, entity: PolylineEntity) =>
+    section.applyChanges(buildEntityCopy(entity, { ...section.getRecords(), drawing, sectionScope, now: 1 }));
+
+  it('is copied once, with its corners’ names, sharing corners with its neighbour', () => {
+    const section = copyEntity(copyEntity(createSectionWithK1(), LOT), neighbor);
+    expect(section.describePoints()).toEqual(['K1 0.05', 'K1_2 0', 'K2 10', 'K3 10', 'P1 0']);
+    expect(section.listRecords('features').map(({ lot }) => lot?.lot_number)).toEqual(['12-3', '12-4']);
+    expect(() => copyEntity(section, LOT)).toThrow('alreadyCopied');
+  });
+
+  it('is not registered as a lot when it has a hole', () => {
+    const features = copyEntity(new TestSection(), { ...LOT, holes: [hole] }).listRecords('features');
+    expect(features.map(({ type, lot }) => [type, lot])).toEqual(Array(2).fill(['polygon', undefined]));
+  });
+
+  it('is measured without its holes and with its arcs', () => {
+    expect(measureEntity({ ...LOT, holes: [hole] }).area).toBe(48);
+    expect(measureEntity({ ...LOT, bulges: [-1, 0, 0] })).toEqual({
+      area: expect.closeTo(50 + 12.5 * Math.PI, 6),
+      length: expect.closeTo(5 * Math.PI + 10 + 10 * Math.SQRT2, 6),
+    });
+  });
+
+  it('is staked from the pressed vertex', () => {
+    const { targets, activeIndex } = listStakeTargets(neighbor, drawing, { x: 10, y: 10 });
+    expect([targets.map(({ name }) => name), activeIndex]).toEqual([['K1', 'K3', '12-4#3'], 1]);
+  });
+});
+
+it('exports the vertices of a lot although their layer is excluded', () => {
+  const section = new TestSection();
+  section.importEntities([createPoint('T1', 7, 7), ...[...CORNERS].reverse(), LOT]);
+  const excludedLayers = new Map([[SURVEY_SOURCE_ID, new Set(['points'])]]);
+  const { drawing } = runTaskSync(
+    buildExportContent({ ...section.getRecords(), drawings: new Map() }, excludedLayers),
+  );
+  expect(drawing.entities).toMatchObject([...CORNERS, LOT]);
+});

@@ -1,0 +1,107 @@
+import { v4 as createUuid } from 'uuid';
+import type { SurveyPoint } from '@/types/records/surveyPoint';
+import { visitInBatches } from '../cad/batches';
+import type { DrawingEntity, PointEntity } from '../cad/drawing';
+import { isAtVertex } from '../cad/PositionIndex';
+import { createSerialNamer } from '../cad/serialNames';
+import type { Task } from '../task';
+import { createRenamer, fitName } from './entityRecords';
+
+/** A file with more keeps them all in its drawing. */
+export const MAX_SURVEY_POINT_COUNT = 10_000;
+
+export const DUPLICATE_POLICIES = ['skip', 'rename', 'replace'] as const;
+export type DuplicatePolicy = (typeof DUPLICATE_POLICIES)[number];
+
+/** A point of the file whose name the section already has. */
+export interface DuplicatePoint {
+  point: PointEntity;
+  existing: SurveyPoint;
+}
+
+export interface PointImportRules {
+  existingPoints: readonly SurveyPoint[];
+  policy: DuplicatePolicy;
+  canChange: (point: SurveyPoint) => boolean;
+}
+
+/**
+ * What becomes of one point of the file. `repeated` is a second entry for the same name and position; `protected`
+ * is skipped although the policy is to replace, because the existing point is a colleague's.
+ */
+export type PointOutcome = { point: PointEntity; name: string; id: string } & (
+  | { action: 'added' | 'renamed' | 'repeated' }
+  | { action: 'skipped' | 'protected' | 'replaced'; existing: SurveyPoint }
+);
+
+/** The points that an import stores as survey points. */
+export function listSurveyPoints(entities: readonly DrawingEntity[]): PointEntity[] {
+  const points = entities.filter((entity) => entity.type === 'point');
+  return points.length <= MAX_SURVEY_POINT_COUNT ? points : [];
+}
+
+/** When several existing points have the name, the match is the one at the same position, if any. */
+export function findDuplicates(
+  points: readonly PointEntity[],
+  existingPoints: readonly SurveyPoint[],
+): DuplicatePoint[] {
+  const existingByName = new Map<string, SurveyPoint[]>();
+  for (const existing of existingPoints) {
+    if (!existingByName.get(existing.name)?.push(existing)) existingByName.set(existing.name, [existing]);
+  }
+  return points.flatMap((point) => {
+    const candidates = existingByName.get(fitName(point.name));
+    return candidates
+      ? { point, existing: candidates.find((existing) => isAtVertex(existing, point)) ?? candidates[0] }
+      : [];
+  });
+}
+
+/** Neither default loses a coordinate. */
+export function proposeDuplicatePolicy(duplicates: readonly DuplicatePoint[]): DuplicatePolicy {
+  return duplicates.every(({ point, existing }) => isAtVertex(existing, point)) ? 'skip' : 'rename';
+}
+
+/** One outcome for each of `points`, in order. A point without a name is named P1, P2… */
+export function* decidePointOutcomes(
+  points: readonly PointEntity[],
+  { existingPoints, policy, canChange }: PointImportRules,
+): Task<PointOutcome[]> {
+  const duplicates = new Map(
+    findDuplicates(points, existingPoints).map(({ point, existing }) => [point, existing]),
+  );
+  const usedNames = new Set([...existingPoints, ...points].map(({ name }) => fitName(name)));
+  const createName = createSerialNamer('P', (name) => usedNames.has(name));
+  const renamePoint = createRenamer(usedNames);
+  const firstOutcomes = new Map<string, PointOutcome>();
+
+  function decideOutcome(point: PointEntity, name: string): PointOutcome {
+    const first = firstOutcomes.get(name);
+    const existing = duplicates.get(point);
+    const isKept = existing && (policy === 'skip' || (policy === 'replace' && !canChange(existing)));
+    if (isKept)
+      return { point, name, id: existing.id, existing, action: policy === 'skip' ? 'skipped' : 'protected' };
+    if (first && isAtVertex(first.point, point))
+      return { point, name: first.name, id: first.id, action: 'repeated' };
+    if (first || (existing && policy === 'rename'))
+      return { point, name: renamePoint(name), id: createUuid(), action: 'renamed' };
+    if (!existing) return { point, name, id: createUuid(), action: 'added' };
+    // Replacing a measured point with its own exported coordinates would only discard its observation.
+    return {
+      point,
+      name,
+      id: existing.id,
+      existing,
+      action: isAtVertex(existing, point) ? 'skipped' : 'replaced',
+    };
+  }
+
+  const outcomes: PointOutcome[] = [];
+  yield* visitInBatches(points, (point) => {
+    const name = fitName(point.name) || createName();
+    const outcome = decideOutcome(point, name);
+    if (!firstOutcomes.has(name)) firstOutcomes.set(name, outcome);
+    outcomes.push(outcome);
+  });
+  return outcomes;
+}

@@ -1,0 +1,130 @@
+import { type PlaneBounds, planeBoundsSchema } from '@/types/primitives';
+import { AppError } from '../AppError';
+import type { Diagnostic, Drawing, PolylineEntity } from '../cad/drawing';
+import { computeDrawingBounds, computeExtent } from '../cad/drawingBounds';
+import type { SiteDistanceWarning } from '../measurement/siteDistance';
+import { scaleProgress, type Task } from '../task';
+import { formatFixed } from '../text/numbers';
+import { isParcelMap } from './detectFormat';
+import { countEntities, countEntitiesByLayer, type EntityCounts } from './entityCounts';
+import { placeEntities, type Placement } from './placeDrawing';
+import {
+  checkPlacement,
+  type ImportSite,
+  isInSiteFrame,
+  type PlacementChoices,
+  proposePlacement,
+  samplePositions,
+} from './proposePlacement';
+import { isSheet, type SourceDrawing } from './readSource';
+import { selectEntities, selectLots } from './selectEntities';
+
+export type ImportDestination = 'section' | 'parcelBackground' | 'coordinateSet';
+
+export interface ImportChoices extends PlacementChoices {
+  destination?: ImportDestination;
+  excludedLayers?: ReadonlySet<string>;
+  /** Parcels of the chosen drawing. When there are any, only they and their corners are imported. */
+  lots?: readonly PolylineEntity[];
+}
+
+/** The user's choices, completed with proposals. */
+export interface ImportSettings {
+  source: SourceDrawing;
+  placement: Placement;
+  destination: ImportDestination;
+  availableDestinations: ImportDestination[];
+  /** An SXF sheet, which holds only the frame, does not count. */
+  otherDrawingCount: number;
+  /** Of the whole source drawing. */
+  layerCounts: Map<string, number>;
+}
+
+/** What confirming the import would store. */
+export interface ImportPreview {
+  /** In metres: in the site's zone or, for a coordinate set, in the file's own system. */
+  drawing: Drawing;
+  bounds: PlaneBounds;
+  counts: EntityCounts;
+  distanceWarning?: SiteDistanceWarning;
+  diagnostics: Diagnostic[];
+}
+
+const PLAUSIBLE_EXTENT_METERS = { min: 1, max: 10_000 };
+
+function listDestinations(source: SourceDrawing, site: ImportSite): ImportDestination[] {
+  if (!isInSiteFrame(source, site)) return ['coordinateSet'];
+  return isParcelMap(source.format) ? ['parcelBackground', 'coordinateSet'] : ['section', 'coordinateSet'];
+}
+
+export function* resolveImportSettings(
+  sources: SourceDrawing[],
+  site: ImportSite,
+  choices: ImportChoices,
+): Task<ImportSettings> {
+  // An old plan has its own system, so where its numbers would land says nothing about its unit or axes.
+  const positions = choices.destination === 'coordinateSet' ? [] : site.positions;
+  const placement = yield* scaleProgress(proposePlacement(sources, { ...site, positions }, choices), 0, 0.5);
+  const source = sources[placement.drawingIndex];
+  const availableDestinations = listDestinations(source, site);
+  const destination =
+    availableDestinations.find((candidate) => candidate === choices.destination) ?? availableDestinations[0];
+  if (destination === 'coordinateSet') placement.sourceZone = undefined;
+  const layerCounts = yield* scaleProgress(countEntitiesByLayer(source.drawing.entities), 0.5, 1);
+  const otherDrawingCount = sources.filter((other) => other !== source && !isSheet(other)).length;
+  return { source, placement, destination, availableDestinations, otherDrawingCount, layerCounts };
+}
+
+function listDiagnostics(
+  { source, destination, otherDrawingCount }: ImportSettings,
+  site: ImportSite,
+  bounds: PlaneBounds,
+): Diagnostic[] {
+  const diagnostics = [...source.diagnostics];
+  if (isSheet(source)) diagnostics.push({ code: 'cad:sheetCoordinates' });
+  if (otherDrawingCount > 0)
+    diagnostics.push({ code: 'cad:otherDrawings', parameters: { count: otherDrawingCount } });
+  const extent = computeExtent(bounds);
+  if (
+    !source.isUnitDeclared &&
+    extent > 0 &&
+    (extent < PLAUSIBLE_EXTENT_METERS.min || extent > PLAUSIBLE_EXTENT_METERS.max)
+  ) {
+    diagnostics.push({ code: 'cad:implausibleExtent', parameters: { extent: formatFixed(extent, 3) } });
+  }
+  if (site.isLocalFrame && destination !== 'coordinateSet' && source.declaredDatum) {
+    diagnostics.push({
+      code: source.declaredDatum === 'jgd' ? 'cad:jgdOnLocalSite' : 'cad:arbitraryOnLocalSite',
+    });
+  }
+  return diagnostics;
+}
+
+export function* buildImportPreview(
+  settings: ImportSettings,
+  site: ImportSite,
+  { excludedLayers, lots }: ImportChoices,
+): Task<ImportPreview> {
+  const { source, placement, destination } = settings;
+  let { entities } = source.drawing;
+  if (lots?.length) entities = yield* scaleProgress(selectLots(entities, lots), 0, 0.1);
+  if (excludedLayers?.size) {
+    entities = yield* scaleProgress(
+      selectEntities(entities, ({ layer }) => !excludedLayers.has(layer)),
+      0.1,
+      0.2,
+    );
+  }
+  entities = yield* scaleProgress(placeEntities(entities, placement, site.zone), 0.2, 0.8);
+  const bounds = yield* scaleProgress(computeDrawingBounds(entities), 0.8, 0.9);
+  if (!bounds) throw new AppError('cad:noLayers');
+  if (!planeBoundsSchema.safeParse(bounds).success) throw new AppError('cad:coordinatesOutOfRange');
+  return {
+    drawing: { ...source.drawing, entities },
+    bounds,
+    counts: yield* scaleProgress(countEntities(entities), 0.9, 1),
+    distanceWarning:
+      destination === 'coordinateSet' ? undefined : checkPlacement(samplePositions(entities), site),
+    diagnostics: listDiagnostics(settings, site, bounds),
+  };
+}
