@@ -5,6 +5,7 @@ import type { RestorationInput } from '@/domain/restoration/solveRestoration';
 import { normalizeForSearch } from '@/domain/text/search';
 
 const COLUMN_NAMES = ['name', 'recorded_x', 'recorded_y', 'measured_x', 'measured_y'];
+const EMPTY_OR_UNIT = /^(-|[([]?m[)\]]?)?$/;
 const SUMMARY_LABEL = /^(合計|計|(grand |sub)?totals?|sum):?$/i;
 
 function normalizeHeader(cell: string): string {
@@ -31,7 +32,7 @@ export function readPairTable(text: string): Pick<RestorationInput, 'plan' | 'pa
     const { cells, lineNumber: line } = row;
     const name = cells[nameColumn];
     if (
-      coordinateColumns.every((column) => !cells[column]) ||
+      coordinateColumns.every((column) => EMPTY_OR_UNIT.test(cells[column] ?? '')) ||
       SUMMARY_LABEL.test(cells[0]) ||
       isHeader(cells)
     )

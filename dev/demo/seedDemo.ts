@@ -1,6 +1,7 @@
 import { firestore } from '../backend/emulatorFirestore';
 import { seedOrganization } from '../backend/seedOrganization';
 import { seedRecords } from '../backend/seedRecords';
+import { buildBoundaryDemo } from './boundaryDemo';
 import { seedDemoMessages } from './chatDemo';
 import { buildConstructionDemo } from './constructionDemo';
 import { DEMO_MEMBERS, DEMO_ORGANIZATION, DEMO_SITES, type DemoSave } from './demoSites';
@@ -21,7 +22,7 @@ export async function seedDemo(): Promise<void> {
       sections: sections.map((section) => ({ ...section, roles })),
     })),
   });
-  const saves: DemoSave[] = [...buildConstructionDemo(), ...buildProgressDemo()];
+  const saves: DemoSave[] = [...buildBoundaryDemo(), ...buildConstructionDemo(), ...buildProgressDemo()];
   for (const { memberId, changes } of saves) await seedRecords(DEMO_ORGANIZATION.id, memberId, changes);
   await seedDemoMessages();
 }

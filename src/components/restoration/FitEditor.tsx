@@ -85,6 +85,7 @@ export function FitEditor({ plan }: { plan: CoordinateSet }): ReactElement {
       actions={
         canEditSection && (
           <MainButton
+            variant={solution?.validation_status === 'failed' ? 'secondary' : 'primary'}
             icon="playlist-add-check"
             label={t('fit.save')}
             isDisabled={!solution}

@@ -36,7 +36,7 @@ function MarkerFoundButton({ planId, recordedName, runMeasurement }: MarkerFound
 
   return (
     <Button
-      variant="text"
+      variant="secondary"
       icon="add-location-alt"
       label={t('markerFound')}
       onPress={() => runMeasurement(addMarker)}

@@ -8,7 +8,7 @@ import { fontFamilies } from '@/theme/metrics';
 
 // In a view box of 128 units around the origin.
 const TARGET_RADIUS = 44;
-const ARROW_PATH = 'M0 -42L27 32L0 17L-27 32Z';
+const ARROW_PATH = 'M0 -44L29 -4H11V40H-11V-4H-29Z';
 const CROSSHAIR_PATH = `M-${TARGET_RADIUS} 0H${TARGET_RADIUS}M0 -${TARGET_RADIUS}V${TARGET_RADIUS}`;
 const RING_DISTANCES_MM = [100, NEAR_DISTANCE_MM];
 const LINEAR_RANGE_MM = 7;

@@ -11,7 +11,7 @@ import { MAX_NAME_LENGTH, type NamedPosition } from '@/types/primitives';
 import type { StakeDesign } from '@/types/records/surveyPoint';
 import { MapToolPanel } from '../map/MapToolPanel';
 import { PointSelectField } from '../points/PointSelectField';
-import { ChoiceChips, Row, Text } from '../ui';
+import { ChoiceChips } from '../ui';
 
 const MODES = ['point', 'line'] as const;
 
@@ -65,7 +65,12 @@ export function StakeoutSetupPanel(): ReactElement {
   });
 
   return (
-    <MapToolPanel testID="stakeout-setup" title={t('title')} onClose={stopTool}>
+    <MapToolPanel
+      testID="stakeout-setup"
+      title={t('title')}
+      subtitle={t(`setup.${mode}Hint`)}
+      onClose={stopTool}
+    >
       <ChoiceChips
         label={t('setup.mode')}
         isLabelHidden
@@ -73,9 +78,7 @@ export function StakeoutSetupPanel(): ReactElement {
         value={mode}
         onChange={setMode}
       />
-      <Text variant="secondary" color="mutedText">
-        {t(`setup.${mode}Hint`)}
-      </Text>
+
       {mode === 'point' ? (
         <PointSelectField
           label={t('setup.point')}
@@ -84,23 +87,22 @@ export function StakeoutSetupPanel(): ReactElement {
           onChange={chooseTarget}
         />
       ) : (
-        <Row align="flex-start">
+        <>
           <PointSelectField
-            isFlexible
             label={t('setup.start')}
             points={start && !options.some(({ id }) => id === start.id) ? [start, ...options] : options}
             value={start?.id}
             onChange={setStart}
           />
-          <PointSelectField
-            isFlexible
-            label={t('setup.end')}
-            points={options}
-            value={undefined}
-            onChange={chooseTarget}
-            isDisabled={!start}
-          />
-        </Row>
+          {start && (
+            <PointSelectField
+              label={t('setup.end')}
+              points={options}
+              value={undefined}
+              onChange={chooseTarget}
+            />
+          )}
+        </>
       )}
     </MapToolPanel>
   );

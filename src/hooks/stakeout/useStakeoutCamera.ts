@@ -5,7 +5,7 @@ import type { PlanePosition } from '@/types/primitives';
 import { useMapCamera } from '../map/useMapCamera';
 
 /** 0 fits both the pole and the target. */
-const PIXELS_PER_METER: Record<Proximity, number> = { far: 0, near: 90, arrived: 900 };
+const PIXELS_PER_METER: Record<Proximity, number> = { far: 0, near: 70, arrived: 220 };
 
 /** Zooms in as the pole approaches, and never out again, so that noise at a threshold cannot shake the map. */
 export function useStakeoutCamera(

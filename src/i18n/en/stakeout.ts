@@ -24,8 +24,8 @@ export const stakeout: typeof japanese = {
   setup: {
     mode: 'Kind of stakeout',
     modes: { point: 'To a point', line: 'To a line' },
-    pointHint: 'Tap a point or a vertex of a drawing, or choose from the list.',
-    lineHint: 'Tap the start and the end of the line, or choose them from the list.',
+    pointHint: 'Tap a point or a vertex on the map',
+    lineHint: 'Tap its start, then its end, on the map',
     point: 'Target',
     start: 'Start',
     end: 'End',

@@ -21,8 +21,8 @@ export const stakeout = {
   setup: {
     mode: '誘導の種類',
     modes: { point: '点へ', line: '線へ' },
-    pointHint: '地図の点か図面の頂点をタップするか、一覧から選びます。',
-    lineHint: '線の始点と終点を、地図でタップするか一覧から選びます。',
+    pointHint: '地図の点や図面の頂点をタップ',
+    lineHint: '始点、終点の順に地図をタップ',
     point: '目標点',
     start: '始点',
     end: '終点',

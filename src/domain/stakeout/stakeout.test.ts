@@ -1,0 +1,95 @@
+import { describe, expect, it } from 'vitest';
+import { buildJob, buildPoint } from '../../../tests/support/boundaryRecords';
+import { listJobDesigns } from '../restoration/solution';
+import { buildLineDesign, computeGuidance, computeTickIntervalMs, locateOnLine } from './guidance';
+import { buildSectionStakeoutList } from './sectionStakeoutList';
+import { buildStakeoutEntries, findNearestUnstaked } from './stakeoutList';
+
+const ORIGIN = { name: 'A', x: 0, y: 0 };
+
+it('says how the pole has to move', () => {
+  expect(computeGuidance({ x: -0.3, y: 0.4 }, ORIGIN)).toEqual({
+    northMm: 300,
+    eastMm: -400,
+    distanceMm: 500,
+    bearing: expect.closeTo(306.87, 2),
+    proximity: 'near',
+  });
+});
+
+it('ticks only within a metre, and faster towards the point', () => {
+  const guidances = [5, 0.9, 0.1, 0.02].map((x) => computeGuidance({ x, y: 0 }, ORIGIN));
+  expect(guidances.map(({ proximity }) => proximity)).toEqual(['far', 'near', 'near', 'arrived']);
+  expect(guidances.map(computeTickIntervalMs)).toEqual([undefined, 1150, 350, undefined]);
+});
+
+it('locates the pole beside a line and beyond its ends', () => {
+  const end = { name: 'B', x: 0, y: 10, fit_status: 'unverified' } as const;
+  expect(locateOnLine({ x: -2, y: 4 }, ORIGIN, end)).toEqual({
+    foot: { x: 0, y: 4 },
+    station: 4,
+    remainingLength: 6,
+    offset: 2,
+  });
+  expect(buildLineDesign({ x: 1, y: -2.5 }, ORIGIN, end)).toEqual({
+    name: 'A-2.50',
+    x: 0,
+    y: -2.5,
+    fit_status: 'unverified',
+  });
+});
+
+describe('the stakeout list', () => {
+  const job = buildJob([
+    [0, 0, 0, 0],
+    [10, 0, 10, 0],
+    [10, 20],
+    [5, 22],
+    [0, 20],
+  ]);
+  const designs = listJobDesigns(job);
+  const stake = buildPoint('K3S', 10.004, 20, { kind: 'staked', design: designs[0] });
+
+  it('offers the nearest corner that is not staked', () => {
+    const entries = buildStakeoutEntries(designs, [stake], []);
+    expect(findNearestUnstaked(entries, stake)).toBe(1);
+    expect(findNearestUnstaked(entries, stake, 1)).toBe(2);
+  });
+
+  it('keeps a stake after a new fit only while it is within the tolerance of its corner', () => {
+    const refittedDesigns = [10.002, 10.05].map((x) => ({ ...designs[0], x }));
+    expect(buildStakeoutEntries(refittedDesigns, [stake], []).map(({ state }) => state)).toEqual([
+      'staked',
+      'pending',
+    ]);
+  });
+
+  it('lists the latest job of a plan with its markers, and which have a photo', () => {
+    const supersededJob = {
+      ...buildJob([
+        [0, 0, 0, 0],
+        [10, 0, 10, 1],
+        [10, 20],
+      ]),
+      created_at: -1,
+    };
+    const entries = buildSectionStakeoutList({
+      jobs: [job, supersededJob],
+      features: [],
+      points: [
+        buildPoint('K1', 0, 0),
+        buildPoint('K2', 10, 0, { fix: 'manual' }),
+        buildPoint('T1', 3, 3, { kind: 'control' }),
+        stake,
+      ],
+      photos: [{ point_id: 'K3S' }, { point_id: 'K1' }, {}],
+    });
+    expect(entries.map(({ design, state, hasPhoto }) => `${design.name} ${state} ${hasPhoto}`)).toEqual([
+      'K1 existing true',
+      'K2 existing false',
+      'K3 staked true',
+      'K4 pending false',
+      'K5 pending false',
+    ]);
+  });
+});

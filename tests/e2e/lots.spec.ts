@@ -1,0 +1,84 @@
+import { buildPointInserts, downloadSheetCsv } from './support/boundaries';
+import { checkScreen, expect, getButton, getVisibleText, test } from './support/fixtures';
+import { selectOption } from './support/measurement';
+import { pressMapAt, startMapTool } from './support/map';
+import { connectSimulator } from './support/simulator';
+
+const CORNERS = [
+  { name: 'P1', x: -35123.456, y: -6789.012 },
+  { name: 'P2', x: -35113.456, y: -6789.012 },
+  { name: 'P3', x: -35113.456, y: -6769.012 },
+  { name: 'P4', x: -35123.456, y: -6769.012 },
+];
+
+test.beforeEach(({ organization }) =>
+  organization.seedRecords('colleague', buildPointInserts(organization.sectionScope, CORNERS)),
+);
+
+test('adds a lot, checks its tolerances and divides it by an offset or through two points', async ({
+  openApp,
+}) => {
+  const page = await openApp('editor', 'lots');
+  await getButton(page, 'Add lot').click();
+  await page.getByLabel('Lot number').fill('7');
+  await page.getByLabel('Registered area').fill('199.2');
+  for (const { name } of CORNERS) await page.getByRole('checkbox', { name, exact: true }).click();
+  await checkScreen(page, 'lot-dialog');
+  await getButton(page, 'Save').click();
+  await expect(page.getByTestId('legal-area')).toHaveText('200.00 m²');
+  await expect(page.getByTestId('area-check')).toContainText('Within');
+  await selectOption(page, 'Accuracy class', '甲1');
+  await expect(page.getByTestId('area-check')).toContainText(
+    /\+0\.80 from 199\.20 \(tolerance 0\.51\).*Exceeded/,
+  );
+  await page.getByTestId('side-P1').click();
+  await page.getByLabel('Recorded or taped length').fill('10.02');
+  await getButton(page, 'Save').click();
+  await expect(page.getByTestId('side-P1')).toContainText(
+    /-0\.020 from 10\.020 \(tolerance 0\.029\).*Within/,
+  );
+
+  await getButton(page, 'Subdivide').click();
+  await page.getByRole('radio', { name: 'Parallel to a side' }).click();
+  await page.getByLabel('Distance from the side').fill('25');
+  await expect(getVisibleText(page, 'This line does not divide the lot')).toBeVisible();
+  await page.getByLabel('Distance from the side').fill('12.3');
+  await expect(page.getByTestId('piece-area-0')).toHaveText('123.00 m²');
+  await page.getByRole('radio', { name: 'Through two points' }).click();
+  await selectOption(page, 'First point', 'P1');
+  await selectOption(page, 'Second point', 'P3');
+  await getButton(page, 'Subdivide').click();
+  await expect(getVisibleText(page, 'Lots after subdivision')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await expect(page.getByTestId('lot-list')).toContainText(/Subdivided.*7-1.*100\.00 m².*7-2.*100\.00 m²/);
+  await checkScreen(page, 'lots');
+  await page.getByTestId('lot-list').getByText('7-2').click();
+  await getButton(page, 'Area sheet').click();
+  expect(await downloadSheetCsv(page)).toMatch(/地番 7番2[^]*倍面積,200\.000000[^]*地積,100\.00/);
+});
+
+test('stakes to a line, and never reports arrival without Fix', async ({ openApp }) => {
+  const page = await openApp('editor');
+  const simulator = await connectSimulator(page, { position: { x: -35119.456, y: -6788.762, h: 20 } });
+  const panel = page.getByTestId('stakeout-panel');
+  await startMapTool(page, 'Stakeout');
+  await page.getByRole('radio', { name: 'To a line' }).click();
+  await pressMapAt(page, CORNERS[0]);
+  await expect(getButton(page, 'Start: P1')).toBeVisible();
+  await checkScreen(page, 'stakeout-setup');
+  await selectOption(page, 'End', 'P2');
+  await expect(panel).toContainText('0.250 m right of the line');
+  await expect(panel).toContainText('4.000 m from P1 · 6.000 m to P2');
+  await checkScreen(page, 'stakeout-line');
+
+  await simulator.setFix('float');
+  await simulator.moveTo({ x: -35119.456, y: -6789.005, h: 20 });
+  await expect(panel).toContainText('Wait for Fix');
+  await expect(panel).not.toContainText('On target');
+  await simulator.setFix('fix');
+  await expect(panel).toContainText('On target');
+  await getButton(page, 'Staked').click();
+  await page.getByRole('textbox', { name: 'Antenna height' }).fill('2');
+  await getButton(page, 'Start measuring').click();
+  await expect(panel).toContainText('P1+4.00 staked, off by 7 mm (north 0, east +7)');
+});

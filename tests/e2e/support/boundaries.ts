@@ -1,0 +1,40 @@
+import { readFile } from 'node:fs/promises';
+import { expect, type Locator, type Page } from '@playwright/test';
+import { buildManualPointFields } from '@/domain/measurement/manualPoint';
+import { buildInsert } from '@/domain/records/recordChanges';
+import type { NamedPosition } from '@/types/primitives';
+import type { RecordScope } from '@/types/records/table';
+import { getButton } from './navigation';
+
+/** Each point's id is its name. */
+export function buildPointInserts(scope: RecordScope, points: NamedPosition[]) {
+  return points.map((point) =>
+    buildInsert('points', scope, buildManualPointFields(point, 'boundary', Date.now()), point.name),
+  );
+}
+
+/** Reads the X and Y that `locator` displays. */
+export async function readPosition(locator: Locator) {
+  const [, x, y] = /X\s(-?\d+\.\d{3})\s+Y\s(-?\d+\.\d{3})/.exec(await locator.innerText())!;
+  return { x: Number(x), y: Number(y) };
+}
+
+export async function downloadSheetCsv(page: Page) {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    getButton(page, 'Export CSV').click(),
+  ]);
+  return readFile(await download.path(), 'utf8');
+}
+
+/** Returns the HTML that the app hands to the browser's print dialog. */
+export async function printSheet(page: Page, title: string) {
+  await getButton(page, 'PDF / Print').click();
+  const frame = page.locator('#print-frame');
+  await expect(frame).toHaveAttribute('title', new RegExp(`^${title}`));
+  return (await frame.getAttribute('srcdoc'))!;
+}
+
+export async function readRadiusMm(page: Page, cornerName: string) {
+  return Number(/±(\d+)/.exec(await page.getByTestId(`restored-${cornerName}`).innerText())![1]);
+}
