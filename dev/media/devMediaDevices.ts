@@ -1,5 +1,6 @@
 import type { MediaDevices } from '@/services/media/mediaServices';
+import { createDeviceMediaStore } from './deviceMediaStore';
 
 export function createDevMediaDevices(): MediaDevices {
-  return {};
+  return { mediaStore: createDeviceMediaStore() };
 }

@@ -1,3 +1,4 @@
+import { MediaProvider } from '@/components/media/MediaProvider';
 import type { AppModule } from '@/components/modules/AppModule';
 
-export const photosModule: AppModule = {};
+export const photosModule: AppModule = { memberProviders: [MediaProvider] };

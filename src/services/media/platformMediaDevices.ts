@@ -1,6 +1,11 @@
+import { callFunction } from '../firebase/callFunction';
 import type { FirebaseConnection } from '../firebase/firebaseConnection';
 import type { MediaDevices } from './mediaServices';
+import { sendUpload } from './platformUpload';
+import { createPresignedMediaStore } from './presignedMediaStore';
 
 export function createPlatformMediaDevices(firebase: FirebaseConnection): MediaDevices {
-  return {};
+  return {
+    mediaStore: createPresignedMediaStore((name, input) => callFunction(firebase, name, input), sendUpload),
+  };
 }
