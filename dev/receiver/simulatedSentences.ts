@@ -27,11 +27,11 @@ const SKY = [
 ].map(({ ids, ...system }, systemIndex, systems) => {
   const firstIndex = systems.slice(0, systemIndex).reduce((count, { ids }) => count + ids.length, 0);
   // A golden-angle spiral from the horizon inwards spreads them evenly and ends with QZSS near the zenith.
-  const satellites = ids.map((id, index) => ({
-    id,
-    elevation: Math.round(90 - 82 * Math.sqrt(1 - (firstIndex + index) / 28)),
-    azimuth: Math.round((firstIndex + index) * 137.5) % 360,
-  }));
+  const satellites = ids.map((id, index) => {
+    const spiralIndex = system.talker === 'GQ' ? firstIndex + index : ((firstIndex + index) * 7) % 25;
+    const elevation = Math.round(90 - 80 * Math.sqrt(1 - spiralIndex / 28));
+    return { id, elevation, azimuth: Math.round(spiralIndex * 137.5) % 360 };
+  });
   return { ...system, satellites, usedIds: satellites.filter(isAboveMask).map(({ id }) => id) };
 });
 const USED_SATELLITE_COUNT = SKY.flatMap(({ usedIds }) => usedIds).length;

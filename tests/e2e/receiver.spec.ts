@@ -76,10 +76,19 @@ test('reports too few decimals, and shares a raw log that replays', async ({ ope
   await getButton(page, 'Raw NMEA log').click();
   const sentenceList = page.getByTestId('sentence-list');
   await expect(sentenceList).toContainText('$GQGSV');
-  await getButton(page, 'Pause').click();
-  await checkScreen(page, 'receiver-log');
   await page.getByRole('radio', { name: 'GGA' }).click();
   await expect(sentenceList).not.toContainText('GSV');
+
+  // GSI's example for zone 9, which lies at 36°06.2264875′ N, 140°05.2713025′ E.
+  await getButton(page, 'Walk to…').click();
+  await checkScreen(page, 'simulator-walk');
+  await getButton(page, 'Type coordinates…').click();
+  await getField(page, 'X').fill('11543.6883');
+  await getField(page, 'Y').fill('22916.2436');
+  await getButton(page, 'Walk').click();
+  await expect(sentenceList).toContainText('3606.22648,N,14005.27130,E');
+  await getButton(page, 'Pause').click();
+  await checkScreen(page, 'receiver-log');
 
   const [download] = await Promise.all([page.waitForEvent('download'), getButton(page, 'Share log').click()]);
   await getButton(page, 'Back').click();

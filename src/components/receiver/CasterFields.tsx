@@ -37,10 +37,11 @@ function MountpointPicker({ form }: CasterFieldsProps): ReactElement {
   const [mountpoints, setMountpoints] = useState<Mountpoint[]>();
   const listing = useAsyncAction(async () => {
     setMountpoints(undefined);
-    const { ntrip_host, port, user, password } = normalizeProfileInput(form.getValues());
+    const { ntrip_host, port, mountpoint, user, password } = normalizeProfileInput(form.getValues());
     // A mountpoint left in the host field would take precedence over the one that is picked here.
     form.setValue('ntrip_host', ntrip_host);
     form.setValue('port', port);
+    form.setValue('mountpoint', mountpoint);
     if (!(await form.trigger(['ntrip_host', 'port'], { shouldFocus: true }))) return;
     const address = socketAddressInputSchema.parse({ host: ntrip_host, port });
     const table = await receiver.fetchSourceTable({ ...address, user, password });

@@ -5,7 +5,7 @@ import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
 import { profileInputSchema } from '@/hooks/receiver/receiverInputSchemas';
 import type { ProfileEditor } from '@/hooks/receiver/useReceiverProfiles';
 import { COORDINATE_EPOCHS, CORRECTION_MODES } from '@/types/receiverProfile';
-import { ChoiceChips, FormDialog } from '../ui';
+import { Banner, ChoiceChips, FormDialog } from '../ui';
 import { CasterFields } from './CasterFields';
 
 export function ProfileDialog({ deviceName, initialInput, onSubmit, onClose }: ProfileEditor): ReactElement {
@@ -31,7 +31,6 @@ export function ProfileDialog({ deviceName, initialInput, onSubmit, onClose }: P
         value={mode}
         onChange={setMode}
       />
-      {mode === 'ntrip' && <CasterFields form={form} />}
       {mode !== 'clas' && (
         <ChoiceChips
           label={t('epoch.label')}
@@ -42,6 +41,9 @@ export function ProfileDialog({ deviceName, initialInput, onSubmit, onClose }: P
           onChange={setEpoch}
         />
       )}
+      {mode === 'ntrip' && <CasterFields form={form} />}
+      {/* On a phone the epoch's own error is scrolled out of view by the time the form is submitted. */}
+      {mode === 'ntrip' && epochState.error && <Banner severity="danger" message={t('epoch.missing')} />}
     </FormDialog>
   );
 }

@@ -34,5 +34,5 @@ const useStyles = createStylesHook((palette) => ({
   row: { padding: spacing.xs, borderBottomWidth: 1, borderColor: palette.border },
   epochStart: { backgroundColor: palette.accentSurface },
   type: { minWidth: 32, fontWeight: '700' },
-  text: { flex: 1, fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) },
+  text: { flex: 1, minWidth: 0, fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) },
 }));

@@ -3,7 +3,7 @@ import { CORRECTION_EXPIRY_AGE_SECONDS, CORRECTION_WARNING_AGE_SECONDS } from '.
 import type { FixStatus, GnssEpoch } from './gnssEpoch';
 
 /** What the accuracy badge shows. */
-export interface AccuracyReadout {
+interface AccuracyReadout {
   status: FixStatus;
   sigmaH?: number;
   sigmaV?: number;

@@ -14,7 +14,7 @@ function formatAngle(degrees: number, degreeDigitCount: number): string {
 }
 
 /** The four fields ddmm.mm,N,dddmm.mm,E. */
-export function formatNmeaPosition(position: GeographicPosition | undefined): string {
+function formatNmeaPosition(position: GeographicPosition | undefined): string {
   if (!position) return ',,,';
   const { lat, lon } = position;
   return `${formatAngle(lat, 2)},${lat < 0 ? 'S' : 'N'},${formatAngle(lon, 3)},${lon < 0 ? 'W' : 'E'}`;

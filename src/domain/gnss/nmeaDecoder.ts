@@ -11,7 +11,7 @@ import {
 } from './nmeaSentences';
 import { createSatelliteTracker, type Satellite } from './satellites';
 
-export interface NmeaDecoderOptions {
+interface NmeaDecoderOptions {
   /** Called once per UTC second, with the first GGA of that second and its GST. */
   onEpoch: (epoch: GnssEpoch) => void;
   /** Called for every GGA, and again when its GST arrives. For display. */

@@ -1,6 +1,6 @@
 import type { NmeaSentence } from './nmeaFramer';
 
-export const CONSTELLATIONS = ['gps', 'qzss', 'glonass', 'galileo', 'beidou', 'navic', 'sbas'] as const;
+const CONSTELLATIONS = ['gps', 'qzss', 'glonass', 'galileo', 'beidou', 'navic', 'sbas'] as const;
 export type Constellation = (typeof CONSTELLATIONS)[number];
 
 export interface Satellite {
@@ -15,7 +15,7 @@ export interface Satellite {
   isUsed: boolean;
 }
 
-export interface SatelliteTracker {
+interface SatelliteTracker {
   addGsv(sentence: NmeaSentence): void;
   addGsa(sentence: NmeaSentence): void;
   /** Marks the start of a UTC second. */

@@ -1,6 +1,6 @@
 import { AppError } from '../AppError';
 
-export type NtripContent = 'corrections' | 'source_table';
+type NtripContent = 'corrections' | 'source_table';
 
 export interface NtripResponseListener {
   onContent: (content: NtripContent) => void;

@@ -90,13 +90,18 @@ export const receiver: typeof japanese = {
     waitingHint: 'A VRS starts sending once the receiver has a position.',
     writeFailure: 'The receiver does not accept the corrections. Check its RTCM input settings.',
   },
-  mode: { ntrip: 'NTRIP', clas: 'CLAS', internal: 'Receiver’s own link' },
+  mode: { ntrip: 'NTRIP', clas: 'CLAS', internal: 'Built-in' },
   modeHint: {
     ntrip: 'This device fetches corrections over the internet and sends them to the receiver.',
     clas: 'The receiver gets corrections directly from QZSS and needs no network. CLAS gives current-epoch coordinates, so the site needs an epoch correction before measuring.',
     internal: 'The receiver gets corrections through its own LTE modem or radio. The app sends none.',
   },
-  epoch: { label: 'Base coordinates', reference: 'Reference epoch', current: 'Current epoch' },
+  epoch: {
+    label: 'Base coordinates',
+    reference: 'Reference epoch',
+    current: 'Current epoch',
+    missing: 'Choose the base coordinates above.',
+  },
   epochHint: {
     unselected:
       'Most network RTK services in Japan deliver the reference epoch (元期). For a private base, ask its owner. A wrong choice moves every point by 0.1 to 2.6 m.',

@@ -88,13 +88,18 @@ export const receiver = {
     waitingHint: 'VRS は、受信機が位置を出力してから配信を始めます。',
     writeFailure: '受信機が補正情報を受け付けません。受信機の RTCM 入力設定を確認してください。',
   },
-  mode: { ntrip: 'NTRIP', clas: 'CLAS', internal: '受信機側で受信' },
+  mode: { ntrip: 'NTRIP', clas: 'CLAS', internal: '内蔵通信' },
   modeHint: {
     ntrip: 'この端末の通信で補正情報を取得し、受信機へ送ります。',
     clas: '受信機が「みちびき」から補正情報を直接受信します。通信は不要です。CLAS は今期座標のため、観測前に現場の座標補正を設定します。',
     internal: '受信機が内蔵の LTE や無線で補正情報を受信します。アプリからは送りません。',
   },
-  epoch: { label: '基準局の座標', reference: '元期', current: '今期' },
+  epoch: {
+    label: '基準局の座標',
+    reference: '元期',
+    current: '今期',
+    missing: '上の「基準局の座標」を選んでください。',
+  },
   epochHint: {
     unselected:
       '国内のネットワーク型 RTK の多くは元期です。私設の基準局は管理者に確認してください。選び間違えると、すべての点が 0.1〜2.6 m ずれます。',

@@ -14,7 +14,7 @@ export interface LocationService extends SolutionSource, Pick<LocationSensors, '
 }
 
 /** A phone under a roof reports less often than a receiver. */
-export const PHONE_SOLUTION_TIMEOUT_MS = 15_000;
+const PHONE_SOLUTION_TIMEOUT_MS = 15_000;
 
 /** Has no height: iOS and Android refer theirs to different surfaces, and both are tens of metres off. */
 function buildPhoneSolution({ timestamp, coords }: PhoneLocation): GnssEpoch {

@@ -26,7 +26,7 @@ export interface CasterRequest {
   close(): void;
 }
 
-export const CASTER_INACTIVITY_TIMEOUT_MS = 20_000;
+const CASTER_INACTIVITY_TIMEOUT_MS = 20_000;
 
 /** One connection to a caster. */
 export function openCasterRequest(

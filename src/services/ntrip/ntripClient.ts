@@ -25,7 +25,7 @@ interface NtripClientOptions {
   onStateChange: (state: NtripState) => void;
 }
 
-export interface NtripClient {
+interface NtripClient {
   /** Uploads the rover's position as GGA, without which a VRS sends nothing. */
   sendPosition(epoch: GnssEpoch): void;
   stop(): void;

@@ -1,6 +1,6 @@
 import type { Characteristic } from 'react-native-ble-plx';
 
-export interface SerialCharacteristics {
+interface SerialCharacteristics {
   notify: Characteristic;
   /** Absent on a receiver that takes no input, which is enough for CLAS. */
   write?: Characteristic;

@@ -2,7 +2,7 @@ import { concatBytes } from '@/domain/bytes';
 import type { ByteStream } from '../stream/byteStream';
 import { createTimer } from '../timer';
 
-export interface CorrectionWriter {
+interface CorrectionWriter {
   enqueueFrames(frames: Uint8Array[]): void;
   stop(): void;
 }

@@ -18,7 +18,7 @@ interface LinkListener {
   onClose(): void;
 }
 
-export interface ReceiverLink {
+interface ReceiverLink {
   state: Observable<LinkState>;
   connect(transport: ReceiverTransport, deviceId: string): void;
   disconnect(): void;
@@ -32,9 +32,9 @@ interface LinkTarget {
 
 /** The delay before each automatic attempt to restore a link. */
 export const RETRY_DELAYS_MS = [2000, 5000, 10_000];
-export const BACKGROUND_TIMEOUT_MS = 10 * 60_000;
+const BACKGROUND_TIMEOUT_MS = 10 * 60_000;
 /** Bluetooth Classic and TCP do not always report a receiver that was switched off. */
-export const LINK_INACTIVITY_TIMEOUT_MS = 15_000;
+const LINK_INACTIVITY_TIMEOUT_MS = 15_000;
 
 /** The lifecycle of the connection to one receiver. */
 export function createReceiverLink(listener: LinkListener): ReceiverLink {

@@ -14,7 +14,7 @@ export interface SolutionSource {
   subscribeToEpochs: Subscribe<GnssEpoch>;
 }
 
-export interface SolutionFeed extends SolutionSource {
+interface SolutionFeed extends SolutionSource {
   pushBytes(bytes: Uint8Array): void;
   getSatellites: () => Satellite[];
   /** Discards the solution and everything that is partly decoded. */
