@@ -76,6 +76,7 @@ export interface RemoteVersion {
   fields: Fields;
   /** Fields were left out to keep the results within one document. */
   is_truncated?: boolean;
+  revision: number;
   updated_by: string;
   updated_at: number;
 }

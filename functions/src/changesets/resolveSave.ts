@@ -93,7 +93,8 @@ function findConflict(
     return undefined;
   const currentFields = pickFields(change.table, current);
   if (fields && listDifferentKeys(fields, currentFields).length === 0) return undefined;
-  return { fields: currentFields, updated_by: current.updated_by, updated_at: current.updated_at };
+  const { revision, updated_by, updated_at } = current;
+  return { fields: currentFields, revision, updated_by, updated_at };
 }
 
 /** Decides the changes of one save without modifying `state`. Throws an AppError that refuses all of them. */

@@ -29,7 +29,7 @@ const ENUM_MESSAGE_PREFIXES: Record<string, string | undefined> = {
   fix: 'points:fixes',
   marker_type: 'points:markerTypes',
   frame: 'coordinates:frames',
-  status: 'sync:progressStatuses',
+  status: 'progress:statuses',
 };
 
 /** Describes changes in the user's words. */

@@ -23,7 +23,8 @@ export function buildRetryRequest(
 export function buildRestoreRequest({ change, remote, winner }: ConflictNotice): SaveRequest {
   const { table, scope, record_id, payload, coordinate_system } = change;
   const fields = winner === 'local' ? remote.fields : payload;
-  const original = winner === 'local' ? undefined : { coordinate_system };
+  // The user has seen the remote version in the notice, even if this device has not pulled it.
+  const original = winner === 'local' ? undefined : { coordinate_system, base_revision: remote.revision };
   // Unlike an update, an insert is valid whether or not the record still exists.
   return { table, scope, id: record_id, op: fields ? 'insert' : 'delete', fields, original } as SaveRequest;
 }

@@ -35,7 +35,7 @@ export function useSyncStatus(): SyncStatus {
   const notices = useObservable(session.replica.notices);
   const connection = useObservable(session.connection);
   const errors = useObservable(session.errors);
-  const isStale = useObservable(session.staleScopeCount) > 0;
+  const isStale = useObservable(session.staleScopes).length > 0;
   const outboxEntries = useSyncExternalStore(outboxes.subscribe, () => outboxes.listEntries(memberId));
 
   return useMemo(() => {

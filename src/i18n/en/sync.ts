@@ -104,12 +104,6 @@ export const sync: typeof japanese = {
     assignee_id: 'Assignee',
     other: 'Other details',
   },
-  progressStatuses: {
-    not_started: 'Not started',
-    in_progress: 'In progress',
-    done: 'Done',
-    on_hold: 'On hold',
-  },
   firstDownload: {
     title: 'Your sites have not arrived yet',
     message: 'The first start on a device needs a connection. The app opens as soon as it has one.',
@@ -163,6 +157,8 @@ export const sync: typeof japanese = {
       'The cloud could not process this change. If a retry fails too, export it and contact your administrator.',
     siteNotDownloaded:
       'This site has not been fully downloaded to this device. Its existing points and coordinate settings appear when the connection returns.',
+    cacheWriteFailed:
+      'Part of this site could not be stored on the device, and will be missing offline. Free some space.',
     updateRequired: 'The data has a different format from this version. Update the app.',
     memberRemoved: 'This account was removed from the organization. Contact your administrator.',
     invalidNewOwner: 'The new owner must be an editor or a manager there.',

@@ -101,7 +101,6 @@ export const sync = {
     assignee_id: '担当者',
     other: 'その他の内容',
   },
-  progressStatuses: { not_started: '未着手', in_progress: '作業中', done: '完了', on_hold: '保留' },
   firstDownload: {
     title: '現場の一覧を取得できません',
     message: 'この端末で初めて使うときは通信が必要です。つながりしだい自動で開きます。',
@@ -154,6 +153,8 @@ export const sync = {
       'クラウドでこの変更を処理できませんでした。再送信しても直らないときは、内容を出力して管理者に連絡してください。',
     siteNotDownloaded:
       'この現場のデータは、まだこの端末にそろっていません。既存の測点や座標設定は、通信が戻ると表示されます。',
+    cacheWriteFailed:
+      '現場のデータを端末に保存できないため、圏外では一部を開けません。空き容量を確保してください。',
     updateRequired: 'データの形式がこのバージョンと異なります。アプリを更新してください。',
     memberRemoved: 'このアカウントは組織から削除されました。管理者に連絡してください。',
     invalidNewOwner: '新しい所有者には、対象の編集権限が必要です。',

@@ -40,11 +40,13 @@ export class ChunkCache {
     const unusedKeys = new Set(await this.store.listKeys(getChunkKey(scope, '')));
     if (signal.aborted) return;
     const missingIds = this.listReferencedIds(scope).filter(
-      (id) => !unusedKeys.delete(getChunkKey(scope, id)),
+      (id) => !unusedKeys.delete(getChunkKey(scope, id)) && !this.records.getRecord('chunks', scope, id),
     );
     await this.store.removeKeys([...unusedKeys]);
     for (const chunkId of missingIds) {
       if (!signal.aborted) await this.readText(scope, chunkId);
+      const isStored = (await this.store.listKeys(getChunkKey(scope, chunkId))).length > 0;
+      if (!isStored && !signal.aborted) throw new AppError('sync:cacheWriteFailed');
     }
   }
 

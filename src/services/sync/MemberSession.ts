@@ -31,8 +31,8 @@ export class MemberSession {
   readonly connection = createObservable<'connecting' | 'online' | 'offline'>('connecting');
   /** The latest failure of each loop that is being retried. */
   readonly errors = createObservable<ReadonlyMap<object, unknown>>(new Map());
-  /** The number of scopes of the open site that have not been pulled since it opened. */
-  readonly staleScopeCount = createObservable(0);
+  /** The scopes of the open site whose offline copy has not been brought up to date since it opened. */
+  readonly staleScopes = createObservable<readonly RecordScope[]>([]);
   private readonly loops = new Set<RetryLoop>();
   private readonly watchedTables = new Set<TableAddress[]>();
 
@@ -82,15 +82,10 @@ export class MemberSession {
       const scopeAddresses = addresses.filter((address) => getScopeKey(address.scope) === getScopeKey(scope));
       return this.watchScope(scope, scopeAddresses, { signal, tables });
     });
-    if (tables) return;
-    const addStaleScopes = (count: number): void =>
-      this.staleScopeCount.setValue(this.staleScopeCount.getValue() + count);
-    addStaleScopes(scopes.length);
-    const download = Promise.all(firstPulls.map((firstPull) => firstPull.then(() => addStaleScopes(-1))));
     const isCached = scopes.some(
       (scope) => scope.section_id !== null && this.replica.scopeStatuses.areDownloaded([scope]),
     );
-    if (!isCached) await this.waitForDownload(download);
+    if (!tables && !isCached) await this.waitForDownload(Promise.all(firstPulls));
   }
 
   /** A loop whose failures show in `errors`. */
@@ -124,6 +119,17 @@ export class MemberSession {
     });
   }
 
+  /** Returns the function that removes `scope` again. */
+  private addStaleScope(scope: RecordScope, signal: AbortSignal): () => void {
+    const { getValue, setValue } = this.staleScopes;
+    const removeStaleScope = (): void => {
+      if (getValue().includes(scope)) setValue(getValue().filter((candidate) => candidate !== scope));
+    };
+    setValue([...getValue(), scope]);
+    signal.addEventListener('abort', removeStaleScope);
+    return removeStaleScope;
+  }
+
   /** Resolves after the first complete pull, or when `signal` aborts. */
   private watchScope(scope: RecordScope, addresses: TableAddress[], options: WatchOptions): Promise<void> {
     const { signal, tables } = options;
@@ -132,18 +138,18 @@ export class MemberSession {
     return new Promise((resolve) => {
       signal.addEventListener('abort', () => resolve());
       let latest: { counter: SequenceCounter | undefined } | undefined;
-      // With only some tables loaded, the chunks of the others would look unused and be evicted.
-      const chunkLoader = tables
-        ? undefined
-        : this.createLoop(() => replica.chunks.reconcileScope(scope, signal), signal);
+      const removeStaleScope = tables ? undefined : this.addStaleScope(scope, signal);
+      const completeCopy = (): Promise<void> =>
+        replica.completeOfflineCopy(scope, signal).then(removeStaleScope);
+      let copyLoop: RetryLoop | undefined;
       const puller = this.createLoop(async () => {
         if (!latest) return;
         await pullChanges(addresses, latest.counter, { replica, backend, signal });
-        if (chunkLoader && !signal.aborted) {
-          replica.scopeStatuses.updateStatus(scope, { is_downloaded: true });
-          chunkLoader.requestRun();
-        }
         resolve();
+        // With only some tables loaded, the chunks of the others would look unused and be evicted.
+        if (tables || signal.aborted) return;
+        copyLoop ??= this.createLoop(completeCopy, signal);
+        copyLoop.requestRun();
       }, signal);
       const handleCounter = (counter: SequenceCounter | undefined): void => {
         latest = { counter };

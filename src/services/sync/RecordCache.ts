@@ -1,3 +1,4 @@
+import { AppError } from '@/domain/AppError';
 import type { LocalRecords } from '@/domain/records/prepareSave';
 import type { Author } from '@/domain/records/recordFields';
 import { getScopeKey, listReplicatedTables, parseScopeKey } from '@/domain/records/scopes';
@@ -32,6 +33,8 @@ export class RecordCache implements LocalRecords {
   private readonly views = new Map<string, TableView>();
   /** By table key. `segmentKeys` are the stored segments that the table's view already contains. */
   private readonly loadedTables = new Map<string, TableAddress & { segmentKeys: Set<string> }>();
+  /** Segments that are in memory only, because their write failed. */
+  private unwrittenEntries: [string, Segment][] = [];
   private queue: readonly PendingChange[] = [];
 
   constructor(
@@ -89,17 +92,25 @@ export class RecordCache implements LocalRecords {
     await this.readSegments([...this.loadedTables.values()]);
   }
 
-  /** Never rejects: a segment that could not be stored leaves a gap, which the next run fetches again. */
+  /** Never rejects: a segment that cannot be stored waits for `flushSegments`, or the next run fetches it again. */
   async addSegments(additions: (TableAddress & { segment: Segment })[]): Promise<void> {
     const entries = additions.map((addition) => this.buildEntries(addition, addition.segment));
-    await this.store.writeEntries(entries.flat()).catch(() => undefined);
+    await this.store.writeEntries(entries.flat()).catch(() => this.unwrittenEntries.push(...entries.flat()));
     additions.forEach((addition, index) => {
       if (this.loadedTables.has(getTableKey(addition))) this.mergeEntries(addition, entries[index]);
     });
     this.changes.emit();
   }
 
+  async flushSegments(): Promise<void> {
+    await this.store.writeEntries(this.unwrittenEntries).catch((cause: unknown) => {
+      throw new AppError('sync:cacheWriteFailed', {}, { cause });
+    });
+    this.unwrittenEntries = [];
+  }
+
   async purgeScopes(isPurged: (scope: RecordScope) => boolean): Promise<void> {
+    this.unwrittenEntries = this.unwrittenEntries.filter(([key]) => !isPurged(parseScopeKey(key)));
     this.unloadTables(({ scope }) => isPurged(scope));
     await this.store.removeMatchingKeys((key) => isPurged(parseScopeKey(key)));
   }

@@ -157,6 +157,13 @@ export class Replica {
     );
   }
 
+  /** Resolves once everything that was pulled for `scope`, and its chunks, is on disk. */
+  async completeOfflineCopy(scope: RecordScope, signal: AbortSignal): Promise<void> {
+    await this.runExclusive(() => this.records.flushSegments());
+    if (!signal.aborted) this.scopeStatuses.updateStatus(scope, { is_downloaded: true });
+    await this.chunks.reconcileScope(scope, signal);
+  }
+
   /** Removes cached records that the member may no longer read. Pending and refused changes stay. */
   purgeRevokedScopes(): Promise<void> {
     return this.runWrite(async () => {

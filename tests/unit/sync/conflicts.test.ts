@@ -48,7 +48,7 @@ it.each([
   async (firstName, secondName) => {
     const { [firstName]: first, [secondName]: second } = await setUpConflict();
     await first.syncChanges();
-    await second.syncChanges();
+    await second.sendChanges();
     await second.replica.restoreOverwritten(second.listConflicts()[0]);
     await second.syncChanges();
     await first.pullChanges();
