@@ -5,6 +5,7 @@ import { useServices } from '@/hooks/useServices';
 import { signInAsTestMember } from './backend/testLogin';
 
 declare global {
+  var mapboxTokenForTest: string | undefined;
   var signInForTest: ((memberId: string) => Promise<void>) | undefined;
   var setLanguageForTest: ((language: string) => void) | undefined;
 }

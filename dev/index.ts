@@ -14,7 +14,8 @@ const services = createAppServices({
   firebase: connectEmulators(),
   receiverDevices,
   mediaDevices: createDevMediaDevices(),
-  mapboxAccessToken: process.env.EXPO_PUBLIC_MAPBOX_ACCESS_TOKEN || undefined,
+  mapboxAccessToken:
+    globalThis.mapboxTokenForTest ?? (process.env.EXPO_PUBLIC_MAPBOX_ACCESS_TOKEN || undefined),
 });
 
 function SimulatorProvider({ children }: PropsWithChildren): ReactElement {

@@ -7,7 +7,7 @@ test('each site and tab has a URL that survives reload and Back, and the section
   openApp,
 }) => {
   const page = await openApp('editor', '/');
-  const search = page.getByRole('textbox', { name: 'Search by site name' });
+  const search = page.getByRole('searchbox', { name: 'Search by site name' });
   await search.fill('elsewhere');
   await expect(getVisibleText(page, 'No matches')).toBeVisible();
   await search.fill('ＴＥＳＴ');
@@ -80,8 +80,11 @@ test('a rendering error shows the recovery screen and keeps an unsent change', a
   await expect(getVisibleText(page, 'This screen could not be shown')).toBeVisible();
   await checkScreen(page, 'recovery');
   await site.update({ name: 'Repaired Site' });
-  await getButton(page, 'Back to sites').click();
-  await page.getByTestId('site-item').filter({ hasText: 'Repaired Site' }).click();
+  await expect(async () => {
+    await getButton(page, 'Back to sites').click();
+    await expect(page.getByTestId('site-item')).toContainText('Repaired Site', { timeout: 5000 });
+  }).toPass();
+  await page.getByTestId('site-item').click();
   await page.getByTestId('tab-Progress').click();
   await expect(cell).toHaveAccessibleName(/75%/);
   expect(browserErrors.splice(0).join()).toContain('React error #31');

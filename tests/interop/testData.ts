@@ -15,6 +15,7 @@ export function readTestData(relativePath: string) {
 /** Reads a CSV or TSV file with a header row. */
 export function readTestTable(relativePath: string) {
   const text = readFileSync(getTestDataPath(relativePath), 'utf8');
-  const delimiter = relativePath.endsWith('.tsv') ? '\t' : ',';
-  return Papa.parse<Record<string, string>>(text, { header: true, skipEmptyLines: true, delimiter }).data;
+  // TSV has no quoting, which fastMode turns off.
+  const dialect = relativePath.endsWith('.tsv') ? { delimiter: '\t', fastMode: true } : { delimiter: ',' };
+  return Papa.parse<Record<string, string>>(text, { header: true, skipEmptyLines: true, ...dialect }).data;
 }

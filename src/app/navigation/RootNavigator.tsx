@@ -9,6 +9,7 @@ import { Column } from '@/components/ui';
 import { useSession } from '@/hooks/auth/useSession';
 import type { ParamList, RootRouteParams } from '@/hooks/navigation/routeParams';
 import { usePalette } from '@/theme/usePalette';
+import { RenderErrorBoundary } from '../RenderErrorBoundary';
 import { SignInScreen } from '../screens/SignInScreen';
 import { SiteListScreen } from '../screens/SiteListScreen';
 import { SiteNavigator } from './SiteNavigator';
@@ -19,16 +20,20 @@ const SITE_LIST_STATE = { routes: [{ name: 'SiteList' }] };
 
 function MemberScreens({ memberId }: { memberId: string }): ReactElement {
   const screens = useModuleEntries('rootScreens');
+  const renderNavigator = (): ReactElement => (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="SiteList" component={SiteListScreen} />
+      <Stack.Screen name="Site" component={SiteNavigator} />
+      {screens.map(({ name, component }) => (
+        <Stack.Screen key={name} name={name} component={component} />
+      ))}
+    </Stack.Navigator>
+  );
+  // This boundary is inside the providers, so the queues keep sending after a screen fails.
   return (
     <MemberDataProvider memberId={memberId}>
       <ModuleProviders kind="memberProviders">
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="SiteList" component={SiteListScreen} />
-          <Stack.Screen name="Site" component={SiteNavigator} />
-          {screens.map(({ name, component }) => (
-            <Stack.Screen key={name} name={name} component={component} />
-          ))}
-        </Stack.Navigator>
+        <RenderErrorBoundary renderContent={renderNavigator} />
       </ModuleProviders>
     </MemberDataProvider>
   );

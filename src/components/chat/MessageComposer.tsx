@@ -25,7 +25,9 @@ export function MessageComposer(): ReactElement {
   const palette = usePalette();
   const { text, setText, mentionableMembers, canSend, submission } = useMessageDraft();
   const inputRef = useRef<TextInput>(null);
-  const [cursorIndex, setCursorIndex] = useState(0);
+  // Counted from the end, so that it stays valid during an IME composition, which sends no selection event.
+  const [cursorOffset, setCursorOffset] = useState(0);
+  const cursorIndex = Math.max(0, text.length - cursorOffset);
   const completions = listMentionCompletions(text, cursorIndex, mentionableMembers);
 
   function completeMention(completedText: string): void {
@@ -64,7 +66,9 @@ export function MessageComposer(): ReactElement {
               multiline
               value={text}
               onChangeText={setText}
-              onSelectionChange={({ nativeEvent }) => setCursorIndex(nativeEvent.selection.end)}
+              onSelectionChange={({ nativeEvent }) =>
+                setCursorOffset(Math.max(0, text.length - nativeEvent.selection.end))
+              }
               onKeyPress={(event) => canSend && isSendShortcut(event) && submission.run()}
               style={[inputStyles.input, styles.input]}
             />

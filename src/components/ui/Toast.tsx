@@ -11,14 +11,13 @@ import { Row } from './Stack';
 import { Text } from './Text';
 
 const SUCCESS_DURATION_MS = 3_000;
-/** Clears the title strip and the toolbar. The bottom of the screen belongs to the accuracy badge. */
-const TOP_OFFSET = 104;
 
 export interface ToastContent {
   message: string;
   isError: boolean;
 }
 
+/** Drawn over the title, because the map's rails and the accuracy badge must stay clear. */
 export function Toast({ toast, onClose }: { toast: ToastContent; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
@@ -35,7 +34,7 @@ export function Toast({ toast, onClose }: { toast: ToastContent; onClose: () => 
     <View
       style={[
         styles.container,
-        { top: top + TOP_OFFSET },
+        { top: top + spacing.xs },
         toast.isError ? styles.interactive : styles.passive,
       ]}
     >

@@ -1,14 +1,10 @@
+import { createObservable } from '../observable';
 import type { NetworkMonitor } from './networkMonitor';
 
 export function createNetworkMonitor(): NetworkMonitor {
-  return {
-    isConnected: () => navigator.onLine,
-    subscribe(listener) {
-      const controller = new AbortController();
-      for (const eventName of ['online', 'offline']) {
-        window.addEventListener(eventName, () => listener(navigator.onLine), { signal: controller.signal });
-      }
-      return () => controller.abort();
-    },
-  };
+  // `navigator.onLine` can be false while the backend is reachable, as behind some VPNs, so only its changes count.
+  const { getValue, setValue, subscribe } = createObservable(true);
+  window.addEventListener('online', () => setValue(true));
+  window.addEventListener('offline', () => setValue(false));
+  return { isConnected: getValue, subscribe };
 }
