@@ -1,11 +1,4 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-import { createGeoidModel } from '@/domain/geodesy/geoid';
-import { projectToGeographic } from '@/domain/geodesy/planeProjection';
 import { buildManualPointFields } from '@/domain/measurement/manualPoint';
-import { buildTwoSetMeasurement } from '@/domain/measurement/measuredPoint';
-import { INITIAL_MEASUREMENT_DEFAULTS } from '@/domain/measurement/measurementDefaults';
-import { DEFAULT_COORDINATE_SETTINGS } from '@/domain/measurement/reduction';
 import { computeLegalArea } from '@/domain/parcel/area';
 import { buildRestoredLotChanges } from '@/domain/parcel/lotChanges';
 import { buildInsert } from '@/domain/records/recordChanges';
@@ -15,69 +8,24 @@ import { solveRestoration } from '@/domain/restoration/solveRestoration';
 import type { NamedPosition } from '@/types/primitives';
 import type { CoordinateSetFields } from '@/types/records/coordinateSet';
 import { DEFAULT_TOLERANCE_MM } from '@/types/records/restorationJob';
-import type { MarkerType, SurveyPoint, SurveyPointFields } from '@/types/records/surveyPoint';
-import type { RecordEnvelope, RecordScope } from '@/types/records/table';
+import type { MarkerType, SurveyPoint } from '@/types/records/surveyPoint';
+import type { RecordScope } from '@/types/records/table';
 import type { RecordChange } from '@/types/records/tables';
-import { DEMO_MEMBERS, DEMO_ORGANIZATION, DEMO_SITES, type DemoSave, getDemoScope } from './demoSites';
+import { buildEnvelope, buildObservedPoint, FIELDWORK_START } from './demoPoints';
+import { DEMO_MEMBERS, DEMO_SITES, type DemoSave, getDemoScope } from './demoSites';
 import { DEMO_GROUND_MARKERS, DEMO_LOT_PLAN, DEMO_ROAD_PLAN, locateOnGround } from './groundMarkers';
 
 const site = DEMO_SITES.boundary;
 const memberId = DEMO_MEMBERS.editor.id;
-const geoid = createGeoidModel(readFileSync(path.resolve(__dirname, '../../assets/geoid/jpgeo2024.bin')));
 
-const ANTENNA_HEIGHT_METERS = 2;
 const MINUTE_MS = 60_000;
-/** 10:00 in Japan on the day before the demo is seeded. */
-const FIELDWORK_START = new Date().setUTCHours(1 - 24, 0, 0, 0);
-
-function buildEnvelope(id: string, scope: RecordScope): RecordEnvelope {
-  return {
-    ...scope,
-    id,
-    org_id: DEMO_ORGANIZATION.id,
-    owner_id: memberId,
-    updated_by: memberId,
-    updated_at: 0,
-    revision: 0,
-  };
-}
-
-/** Two sets that differ by a few millimetres, and whose mean is `position`. */
-function buildObservedPoint(
-  { name, x, y, h = site.origin.h }: NamedPosition,
-  minuteOffset: number,
-): SurveyPointFields {
-  const sets = [-1, 1].map((sign) => {
-    const [dx, dy, dh] = [1, 2, 3].map(
-      (axis) => sign * 0.001 * Math.round(3 * Math.sin(axis * (minuteOffset + 1))),
-    );
-    const position = projectToGeographic(site.plane_zone, { x: x + dx, y: y + dy });
-    return Array.from({ length: INITIAL_MEASUREMENT_DEFAULTS.epoch_count }, (_, second) => ({
-      source: 'receiver' as const,
-      status: 'fix' as const,
-      timestamp: FIELDWORK_START + (minuteOffset + sign) * MINUTE_MS + second * 1000,
-      position,
-      ellipsoidalHeight: h + dh + geoid.getGeoidHeight(position)! + ANTENNA_HEIGHT_METERS,
-      accuracy: { sigmaH: 0.009, sigmaV: 0.015, basis: 'gst' as const },
-      correctionAgeSeconds: 1,
-      hdop: 0.7,
-      satelliteCount: 22 + sign + (minuteOffset % 3),
-    }));
-  });
-  const measurement = buildTwoSetMeasurement(
-    sets,
-    INITIAL_MEASUREMENT_DEFAULTS,
-    { antennaHeight: ANTENNA_HEIGHT_METERS, coordinateEpoch: 'reference' },
-    { planeZone: site.plane_zone, settings: DEFAULT_COORDINATE_SETTINGS, geoid, parameterFiles: [] },
-  );
-  return { ...measurement, name, kind: 'boundary', observer_id: memberId };
-}
 
 function buildMarkerPoints(scope: RecordScope, markerTypes: Record<string, MarkerType>): SurveyPoint[] {
   return DEMO_GROUND_MARKERS.flatMap((marker, index) =>
     marker.name in markerTypes
       ? {
-          ...buildObservedPoint(marker, 11 * index),
+          ...buildObservedPoint(site, marker, 11 * index),
+          kind: 'boundary' as const,
           ...buildEnvelope(`demo-marker-${marker.name}`, scope),
           marker_type: markerTypes[marker.name],
         }
@@ -135,6 +83,7 @@ function buildRoadSection(scope: RecordScope): RecordChange[] {
   };
   const [design] = listJobDesigns(job);
   const stake = buildObservedPoint(
+    site,
     { name: `${design.name}S`, x: design.x + 0.003, y: design.y - 0.004 },
     190,
   );

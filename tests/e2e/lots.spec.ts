@@ -1,3 +1,4 @@
+import { buildInsert } from '@/domain/records/recordChanges';
 import { buildPointInserts, downloadSheetCsv } from './support/boundaries';
 import { checkScreen, expect, getButton, getVisibleText, test } from './support/fixtures';
 import { selectOption } from './support/measurement';
@@ -57,8 +58,11 @@ test('adds a lot, checks its tolerances and divides it by an offset or through t
   expect(await downloadSheetCsv(page)).toMatch(/地番 7番2[^]*倍面積,200\.000000[^]*地積,100\.00/);
 });
 
-test('stakes to a line, and never reports arrival without Fix', async ({ openApp }) => {
-  const page = await openApp('editor');
+test('stakes to a line, and never reports arrival without Fix', async ({ openApp, page }) => {
+  const playedSounds: string[] = [];
+  await page.exposeFunction('recordSound', (url: string) => playedSounds.push(url));
+  await page.addInitScript('HTMLMediaElement.prototype.play = function () { return recordSound(this.src); }');
+  await openApp('editor');
   const simulator = await connectSimulator(page, { position: { x: -35119.456, y: -6788.762, h: 20 } });
   const panel = page.getByTestId('stakeout-panel');
   await startMapTool(page, 'Stakeout');
@@ -69,16 +73,40 @@ test('stakes to a line, and never reports arrival without Fix', async ({ openApp
   await selectOption(page, 'End', 'P2');
   await expect(panel).toContainText('0.250 m right of the line');
   await expect(panel).toContainText('4.000 m from P1 · 6.000 m to P2');
+  await expect.poll(() => playedSounds.join()).toContain('tick');
   await checkScreen(page, 'stakeout-line');
 
   await simulator.setFix('float');
   await simulator.moveTo({ x: -35119.456, y: -6789.005, h: 20 });
   await expect(panel).toContainText('Wait for Fix');
   await expect(panel).not.toContainText('On target');
+  expect(playedSounds.join()).not.toContain('success');
   await simulator.setFix('fix');
   await expect(panel).toContainText('On target');
+  await expect.poll(() => playedSounds.join()).toContain('success');
   await getButton(page, 'Staked').click();
   await page.getByRole('textbox', { name: 'Antenna height' }).fill('2');
   await getButton(page, 'Start measuring').click();
   await expect(panel).toContainText('P1+4.00 staked, off by 7 mm (north 0, east +7)');
+});
+
+test('makes a lot of a polygon on the map, and stakes its vertices', async ({ organization, openApp }) => {
+  const polygon = {
+    name: 'Garden',
+    type: 'polygon' as const,
+    layer: '',
+    vertex_ids: CORNERS.map(({ name }) => name),
+  };
+  await organization.seedRecords('editor', [buildInsert('features', organization.sectionScope, polygon)]);
+  const page = await openApp('editor');
+  await pressMapAt(page, { x: CORNERS[1].x, y: CORNERS[1].y + 10 });
+  await getButton(page, 'Register as a lot').click();
+  await page.getByLabel('Lot number').fill('8-1');
+  await selectOption(page, 'Land category', '畑');
+  await getButton(page, 'Save').click();
+  await expect(page.getByTestId('legal-area')).toHaveText('200 m²');
+  await getButton(page, 'Stake out vertices').click();
+  await getButton(page, 'Choose target').click();
+  await getButton(page, /^P3/).click();
+  await expect(page.getByTestId('stakeout-panel')).toContainText(/Stakeout P3.*There is no position/);
 });

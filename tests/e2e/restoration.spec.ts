@@ -1,6 +1,6 @@
 import { buildInsert } from '@/domain/records/recordChanges';
 import { encodeCp932 } from '@/domain/text/encoding';
-import { buildPointInserts, readPosition } from './support/boundaries';
+import { buildPointInserts, readPosition, readRadiusMm } from './support/boundaries';
 import { checkScreen, expect, getButton, getVisibleText, test } from './support/fixtures';
 import { expectMapColor, mapColors, moveMapCamera } from './support/map';
 import { selectOption } from './support/measurement';
@@ -79,7 +79,7 @@ test('reads a plan from a Shift_JIS file, checks its outline and corrects swappe
   const table = ['点名,X,Y', ...PLAN_POINTS.map(({ name, x, y }) => `${name},${y},${x}`)].join('\r\n');
   const [fileChooser] = await Promise.all([
     page.waitForEvent('filechooser'),
-    getButton(page, 'Read a file').click(),
+    getButton(page, 'Read CSV or SIMA').click(),
   ]);
   await fileChooser.setFiles({
     name: '旧図面.csv',

@@ -72,7 +72,7 @@ export function JobDetails({ job }: { job: RestorationJob }): ReactElement {
               <Banner severity="info" message={t('fit.noRestoredPoints')} />
             )}
             {job.rings.length > 0 && <JobOutlineCard job={job} />}
-            <Row align="stretch">
+            <Row canWrap>
               <Button
                 isFlexible
                 variant="secondary"

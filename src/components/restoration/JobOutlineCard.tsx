@@ -58,7 +58,11 @@ export function JobOutlineCard({ job }: { job: RestorationJob }): ReactElement {
       {selectedOutline && (
         <LotDialog
           title={t('job.createLot')}
-          initialLot={{ lot_number: selectedOutline.name }}
+          initialLot={
+            selectedOutline.name === t('plan.defaultOutlineName')
+              ? undefined
+              : { lot_number: selectedOutline.name }
+          }
           buildChanges={(lot) =>
             buildRestoredLotChanges({ job, outline: selectedOutline, lot, points, now: Date.now() })
           }

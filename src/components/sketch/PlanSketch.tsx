@@ -9,7 +9,7 @@ import { usePalette } from '@/theme/usePalette';
 const HEIGHTS = { phone: 300, tablet: 360, desktop: 420 };
 const FONT_SIZE = 13;
 /** A browser draws SVG text in a serif face by default; a phone uses its system font. */
-const FONT_FAMILY = Platform.select({ web: 'system-ui, sans-serif' });
+const FONT_FAMILY = Platform.select({ web: '-apple-system, "Segoe UI", Roboto, sans-serif' });
 
 function renderElement({ tag, attributes, text }: SketchElement, index: number): ReactElement {
   if (tag === 'path') return <Path key={index} {...attributes} />;

@@ -73,8 +73,8 @@ export function LiveGuidance({ design, lineEnd, isSilent }: LiveGuidanceProps): 
   const shapes: MapShape[] = lineEnd
     ? [{ id: 'line', type: 'line', positions: designs, color: 'selection' }]
     : [];
-  if (position && guidance?.proximity !== 'arrived') {
-    const label = `${formatMeters(guidance && guidance.distanceMm / 1000)} m`;
+  if (position && guidance?.proximity === 'far') {
+    const label = `${formatMeters(guidance.distanceMm / 1000)} m`;
     shapes.push({
       id: 'arrow',
       type: 'arrow',

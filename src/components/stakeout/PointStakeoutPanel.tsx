@@ -7,7 +7,7 @@ import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useRecord } from '@/hooks/records/useRecords';
 import { useMeasureMarker } from '@/hooks/restoration/useMeasureMarker';
 import { useOpenSite } from '@/hooks/site/useOpenSite';
-import { useRecordStake } from '@/hooks/stakeout/useRecordStake';
+import { useRecordStake, useStakeMarkerType } from '@/hooks/stakeout/useRecordStake';
 import { useStakeoutEntries, useUncertaintyRadiusMm } from '@/hooks/stakeout/useStakeoutEntries';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import type { StakeoutSession } from '@/store/stakeout/stakeoutSlice';
@@ -57,6 +57,8 @@ export function PointStakeoutPanel({
   const { canEditSection } = useOpenSite();
   const { stopTool } = useMapTool();
   const getLivePosition = useLivePositionGetter();
+  const navigation = useAppNavigation();
+  const [markerType] = useStakeMarkerType();
   const recordStake = useRecordStake();
   const measuring = useAsyncAction((measure: () => Promise<unknown>) => measure());
   const [isListOpen, setIsListOpen] = useState(false);
@@ -76,6 +78,8 @@ export function PointStakeoutPanel({
 
   return (
     <MapToolPanel
+      // Remounting scrolls a phone's card back to the guidance.
+      key={`${activeIndex}/${stake?.id}/${markerType}`}
       testID="stakeout-panel"
       title={`${t('title')} ${design.name}`}
       subtitle={subtitleParts.filter(Boolean).join(' · ')}
@@ -91,15 +95,19 @@ export function PointStakeoutPanel({
       onClose={stopTool}
       actions={
         <>
-          <Button
-            isFlexible
-            variant={stake ? 'primary' : 'secondary'}
-            label={t('nextNearest')}
-            isDisabled={!hasNext}
-            onPress={() =>
-              onSelectTarget(findNearestUnstaked(entries, getLivePosition() ?? design, activeIndex)!)
-            }
-          />
+          {stake && !hasNext ? (
+            <Button isFlexible label={t('list.title')} onPress={() => navigation.navigate('StakeoutList')} />
+          ) : (
+            <Button
+              isFlexible
+              variant={stake ? 'primary' : 'secondary'}
+              label={t('nextNearest')}
+              isDisabled={!hasNext}
+              onPress={() =>
+                onSelectTarget(findNearestUnstaked(entries, getLivePosition() ?? design, activeIndex)!)
+              }
+            />
+          )}
           <Button
             isFlexible
             variant={stake ? 'secondary' : 'primary'}

@@ -6,7 +6,7 @@ import { countProgress, type StakeoutEntry } from '@/domain/stakeout/stakeoutLis
 import { useShowPoint } from '@/hooks/stakeout/useShowPoint';
 import { useUncertaintyRadiusMm } from '@/hooks/stakeout/useStakeoutEntries';
 import { useStartStakeout } from '@/hooks/stakeout/useStartStakeout';
-import { spacing } from '@/theme/metrics';
+import { spacing, TOUCH_TARGET_SIZE } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/usePalette';
 import { PagedRows } from '../records/PagedRows';
 import { Card, Column, Icon, IconButton, ProgressBar, Row, StatusChip, Text, Touchable } from '../ui';
@@ -53,7 +53,11 @@ function StakeoutRow({ entry, onGuide }: { entry: StakeoutEntry; onGuide: () => 
           </Text>
           <FitWarningChip status={design.fit_status} />
         </Column>
-        <Icon name="near-me" color="accent" />
+        {state === 'pending' && (
+          <Column align="center" style={styles.indicator}>
+            <Icon name="near-me" color="accent" />
+          </Column>
+        )}
       </Touchable>
       {marker && state !== 'pending' && (
         <IconButton
@@ -97,6 +101,7 @@ export function StakeoutCard({ title, entries }: { title: string; entries: Stake
 }
 
 const useStyles = createStylesHook((palette) => ({
+  indicator: { width: TOUCH_TARGET_SIZE },
   row: { borderBottomWidth: 1, borderColor: palette.border },
   content: {
     flex: 1,

@@ -59,7 +59,7 @@ export function FeatureStakeoutSection({ feature }: { feature: Feature }): React
   const vertices = feature.vertex_ids.flatMap((id) => findPoint(id) ?? []).map(toStakeDesign);
   const sides = listRingSides(vertices).slice(0, feature.type === 'polygon' ? undefined : -1);
   return (
-    <Row align="stretch">
+    <Row canWrap>
       <Button
         isFlexible
         variant="secondary"

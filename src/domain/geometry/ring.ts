@@ -77,10 +77,10 @@ export function isPointInRing(position: PlanePosition, ring: readonly PlanePosit
   return listCrossings(ring, position.x).filter((y) => y > position.y).length % 2 === 1;
 }
 
-/** A position inside the ring, also when it is concave: the middle of its widest span at half its X range. */
-export function findLabelPosition(ring: readonly PlanePosition[]): PlanePosition {
+/** A position inside the ring, also when it is concave: the middle of its widest span at `fraction` of its X range. */
+export function findLabelPosition(ring: readonly PlanePosition[], fraction: number = 0.5): PlanePosition {
   const northings = ring.map(({ x }) => x);
-  const x = (Math.min(...northings) + Math.max(...northings)) / 2;
+  const x = (1 - fraction) * Math.min(...northings) + fraction * Math.max(...northings);
   const crossings = listCrossings(ring, x);
   let widest = { y: ring[0].y, width: 0 };
   for (let index = 0; index + 1 < crossings.length; index += 2) {

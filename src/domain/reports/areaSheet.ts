@@ -92,18 +92,20 @@ function buildCheckBlocks({
 
 /** 求積表 of one or more lots, with one figure of them all. */
 export function buildAreaSheet(surveys: readonly LotSurvey[]): Sheet {
+  const totalArea = surveys.reduce((sum, { area }) => sum + area, 0);
+  const legend = surveys.length > 1 ? `合計面積 ${totalArea.toFixed(7)} m²` : undefined;
   return {
     title: '求積表',
     warning: formatFitWarning(surveys.flatMap(({ corners }) => corners)),
     blocks: [
-      { type: 'figure', sketch: buildLotSketch(surveys) },
-      ...surveys.flatMap((survey) => [buildAreaTable(survey), ...buildCheckBlocks(survey)]),
+      { type: 'figure', sketch: buildLotSketch(surveys), legend },
       {
         type: 'notes',
         lines: [
           '単位は m、m²。ミリメートルに丸めた座標による座標法。地積は不動産登記規則第100条の位未満を切り捨て。',
         ],
       },
+      ...surveys.flatMap((survey) => [buildAreaTable(survey), ...buildCheckBlocks(survey)]),
     ],
   };
 }

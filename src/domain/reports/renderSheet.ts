@@ -1,4 +1,4 @@
-import { computeFittingScale, layoutSketch } from '../sketch/layoutSketch';
+import { computeFittingScale, computeSketchHeight, layoutSketch } from '../sketch/layoutSketch';
 import type { Sketch, SketchViewport } from '../sketch/sketch';
 import { formatSvg } from '../sketch/sketchElements';
 import { escapeMarkup } from '../text/markup';
@@ -8,6 +8,7 @@ import type { Sheet, SheetBlock, SheetTable } from './sheet';
 
 const SHEET_STYLES = `
 section { margin-bottom: 3mm; }
+section:has(.note) { break-before: avoid; }
 section.compact { break-inside: avoid; }
 h2 { margin: 0 0 1mm; font-size: 10pt; break-after: avoid; }
 td.number { text-align: right; white-space: nowrap; font-variant-numeric: tabular-nums; }
@@ -24,9 +25,10 @@ figcaption { padding: 0 2mm 1mm; font-size: 8pt; text-align: right; }
 .note { margin: 0; font-size: 8pt; }
 `;
 
+/** The largest figure; a smaller sketch takes less height. */
 const FIGURE_VIEWPORT: SketchViewport = {
   width: 670,
-  height: 380,
+  height: 620,
   fontSize: 11,
   colors: { text: '#000', mutedText: '#222', accent: '#000', danger: '#b71c1c', surface: '#fff' },
 };
@@ -42,7 +44,12 @@ function renderFigure(sketch: Sketch, legend: string = ''): string {
   const denominator =
     SCALE_DENOMINATORS.find((candidate) => candidate >= minDenominator) ??
     Math.ceil(minDenominator / 10_000) * 10_000;
-  const viewport = { ...FIGURE_VIEWPORT, pixelsPerMeter: CSS_PIXELS_PER_METER / denominator };
+  const pixelsPerMeter = CSS_PIXELS_PER_METER / denominator;
+  const viewport = {
+    ...FIGURE_VIEWPORT,
+    pixelsPerMeter,
+    height: computeSketchHeight(sketch, pixelsPerMeter),
+  };
   const svg = formatSvg(layoutSketch(sketch, viewport), viewport);
   return `<figure>${svg}<figcaption>${escapeMarkup(legend)}&emsp;縮尺 1/${denominator}（A4 等倍印刷時）</figcaption></figure>`;
 }

@@ -48,7 +48,7 @@ h1 { margin: 0 0 3mm; font-size: 16pt; letter-spacing: 0.5em; text-indent: 0.5em
 table { width: 100%; border-collapse: collapse; }
 .page { table-layout: fixed; }
 .page > * > tr > td { padding: 0 1px; }
-.ruled th, .ruled td { padding: 0.7mm 1.4mm; border: 0.5pt solid #000; overflow-wrap: anywhere; }
+.ruled th, .ruled td { padding: 0.55mm 1.4mm; border: 0.5pt solid #000; overflow-wrap: anywhere; }
 .ruled th { background: #eee; font-weight: normal; white-space: nowrap; }
 .ruled tr { break-inside: avoid; }
 .title-block { margin-bottom: 3mm; font-size: 8pt; }

@@ -7,6 +7,7 @@ import {
   listCustomOutlines,
   parsePlanPoints,
 } from './plan';
+import { readPlanFile } from './planInput';
 
 const POINTS = [
   { name: 'K1', x: 100, y: -5.5 },
@@ -64,4 +65,22 @@ it('refuses an outline that crosses itself or names a missing point', () => {
   expect(() => buildPlanRings(POINTS, [{ name: 'A', pointNames: ['K1', 'K2', 'K9'] }])).toThrow(
     'restoration:unknownOutlinePoint',
   );
+});
+
+it('reads the points and parcels of a SIMA file, and refers a drawing to the import screen', () => {
+  const lines = [
+    'G00,01,Plan,',
+    'A00,',
+    ...POINTS.map(({ name, x, y }, index) => `A01,${index + 1},${name},${x},${y},,`),
+    'A99,',
+    'D00,1,12-3,1,',
+    'B01,1,K1,',
+    'B01,2,K2,',
+    'B01,4,K4,',
+    'D99,',
+  ];
+  const { text, customOutlines } = readPlanFile(Buffer.from(lines.join('\r\n')));
+  expect(parsePlanPoints(text).points).toEqual(POINTS);
+  expect(customOutlines).toEqual([{ name: '12-3', pointNames: ['K1', 'K2', 'K4'] }]);
+  expect(() => readPlanFile(Buffer.from('0\nSECTION\n2\nENTITIES\n'))).toThrow('restoration:drawingFile');
 });

@@ -13,7 +13,7 @@ import {
   floorToRoundNumber,
   type Pixel,
 } from './sketchElements';
-import { createLabelLayout, type LabelLayout } from './sketchLabels';
+import { createLabelLayout, type LabelLayout, LINE_HEIGHT_RATIO } from './sketchLabels';
 
 // Lengths are pixels unless named otherwise.
 const MARGIN = 44;
@@ -41,6 +41,12 @@ export function computeFittingScale(sketch: Sketch, { width, height }: SketchVie
   const fitAxis = (pixels: number, meters: number): number =>
     Math.max(1, pixels - 2 * MARGIN) / Math.max(1, meters);
   return Math.min(fitAxis(width, max_y - min_y), fitAxis(height, max_x - min_x));
+}
+
+/** The height in pixels that `sketch` and its labels need at the given scale. */
+export function computeSketchHeight(sketch: Sketch, pixelsPerMeter: number): number {
+  const { min_x, max_x } = getSketchBounds(sketch);
+  return Math.ceil((max_x - min_x) * pixelsPerMeter) + 2 * MARGIN;
 }
 
 function createCanvas(sketch: Sketch, viewport: SketchViewport): Canvas {
@@ -91,6 +97,15 @@ function drawSideLengths({ outlines }: Sketch, canvas: Canvas, labels: LabelLayo
   });
 }
 
+/** Of a few positions inside `ring`, the one furthest from its corners, whose names need the room. */
+function findClearPosition(ring: readonly PlanePosition[]): PlanePosition {
+  const getClearance = (position: PlanePosition): number =>
+    Math.min(...ring.map((vertex) => computeDistance(position, vertex)));
+  return [0.5, 0.4, 0.6, 0.3, 0.7]
+    .map((fraction) => findLabelPosition(ring, fraction))
+    .reduce((best, position) => (getClearance(position) > getClearance(best) ? position : best));
+}
+
 function drawLabels(sketch: Sketch, canvas: Canvas, arrows: Side[]): SketchElement[] {
   const { colors, fontSize, toPixel } = canvas;
   const labels = createLabelLayout(
@@ -99,11 +114,12 @@ function drawLabels(sketch: Sketch, canvas: Canvas, arrows: Side[]): SketchEleme
     fontSize,
   );
   const outlineLabels = sketch.outlines.flatMap(({ vertices, labels: lines = [] }) => {
-    const { x, y } = toPixel(findLabelPosition(vertices));
+    const { x, y } = toPixel(findClearPosition(vertices));
+    labels.reserveLines(lines, { x, y });
     return lines.map((line, index) =>
       drawText(
         line,
-        { x, y: y + (index - (lines.length - 1) / 2) * 1.35 * fontSize },
+        { x, y: y + (index - (lines.length - 1) / 2) * LINE_HEIGHT_RATIO * fontSize },
         { fill: colors.text, fontSize },
       ),
     );

@@ -9,8 +9,11 @@ import {
 } from '../geometry/vector';
 import { estimateTextWidth, type Pixel } from './sketchElements';
 
+export const LINE_HEIGHT_RATIO = 1.35;
+
 /** Between a point's centre and the edge of its label. */
 const LABEL_CLEARANCE = 7;
+const BOLD_WIDTH_RATIO = 1.25;
 
 const CANDIDATE_DIRECTIONS = Array.from({ length: 16 }, (_, index) => ({
   x: Math.sin((index * Math.PI) / 8),
@@ -24,7 +27,9 @@ interface LabelBox {
 }
 
 export interface LabelLayout {
-  /** Beside the middle of `side`, outside `ring`. Undefined when the side is too short for `text`. */
+  /** Keeps later labels off `lines` of text around `center`. */
+  reserveLines(lines: string[], center: Pixel): void;
+  /** Beside `side`, preferably at its middle, outside `ring`. Undefined when the side is too short for `text`. */
   positionSideLabel(text: string, side: Side, ring: Pixel[]): { center: Pixel; rotation: number } | undefined;
   /** Away from the lines that meet at `anchor`. Undefined when every position overlaps another label. */
   positionPointLabel(text: string, anchor: Pixel): Pixel | undefined;
@@ -44,21 +49,30 @@ export function createLabelLayout(rings: Pixel[][], arrows: Side[], fontSize: nu
   }
 
   return {
+    reserveLines(lines, center) {
+      const width = Math.max(0, ...lines.map((line) => estimateTextWidth(line, fontSize)));
+      boxes.push({ center, width, height: lines.length * LINE_HEIGHT_RATIO * fontSize });
+    },
+
     positionSideLabel(text, [start, end], ring) {
       if (computeDistance(start, end) < estimateTextWidth(text, fontSize)) return undefined;
       const direction = computeDirection(start, end);
       const [middle, normal] = [interpolatePosition(start, end, 0.5), rotateRight(direction)];
       const outwardSign = isPointInRing(addScaledVector(middle, normal, 0.5), ring) ? -1 : 1;
-      const center = addScaledVector(middle, normal, outwardSign * 0.75 * fontSize);
       const [width, height] = [direction.x, direction.y].map((share) =>
         Math.max(fontSize, Math.abs(share) * estimateTextWidth(text, fontSize)),
       );
+      const centers = [0.5, 0.25, 0.75].map((fraction) =>
+        addScaledVector(interpolatePosition(start, end, fraction), normal, outwardSign * 0.75 * fontSize),
+      );
+      const center =
+        centers.find((candidate) => isVacant({ center: candidate, width, height })) ?? centers[0];
       boxes.push({ center, width, height });
       return { center, rotation: Math.atan(direction.y / direction.x) / RADIANS_PER_DEGREE };
     },
 
     positionPointLabel(text, anchor) {
-      const [width, height] = [estimateTextWidth(text, fontSize), fontSize];
+      const [width, height] = [BOLD_WIDTH_RATIO * estimateTextWidth(text, fontSize), fontSize];
       const lineDirections = lines
         .flatMap(([start, end]): Side[] => [
           [start, end],

@@ -8,22 +8,15 @@ import {
   buildPlanRings,
   buildTableOrderOutlines,
   formatPlanPoints,
-  listCustomOutlines,
   type OutlineDraft,
   parsePlanPoints,
   type Plan,
 } from '@/domain/restoration/plan';
-import { decodeText } from '@/domain/text/encoding';
+import { type PlanInput, readPlanFile, toPlanInput } from '@/domain/restoration/planInput';
 import { useNotifications } from '../useNotifications';
 import { useServices } from '../useServices';
 
 const MAX_FILE_MEGABYTES = 1;
-
-interface PlanInput {
-  text: string;
-  /** Absent while the only outline follows the table. */
-  customOutlines?: OutlineDraft[];
-}
 
 export interface PlanEditor {
   text: string;
@@ -45,11 +38,7 @@ export function usePlanEditor(initialPlan: Plan | undefined): PlanEditor {
   const { t } = useTranslation('restoration');
   const { files } = useServices();
   const { requestConfirmation } = useNotifications();
-  const [initialInput] = useState<PlanInput>(() =>
-    initialPlan
-      ? { text: formatPlanPoints(initialPlan.points), customOutlines: listCustomOutlines(initialPlan) }
-      : { text: '' },
-  );
+  const [initialInput] = useState<PlanInput>(() => (initialPlan ? toPlanInput(initialPlan) : { text: '' }));
   const [input, setInput] = useState(initialInput);
   const outlineName = initialPlan?.rings.at(0)?.name ?? t('plan.defaultOutlineName');
 
@@ -72,12 +61,12 @@ export function usePlanEditor(initialPlan: Plan | undefined): PlanEditor {
     if (!file) return undefined;
     if (file.sizeBytes > MAX_FILE_MEGABYTES * 2 ** 20)
       throw new AppError('restoration:planFileTooLarge', { limit: MAX_FILE_MEGABYTES });
-    const text = decodeText(await file.readBytes());
+    const fileInput = readPlanFile(await file.readBytes());
     const isConfirmed =
       input.text.trim() === '' ||
       (await requestConfirmation({ title: t('plan.replaceTitle'), confirmLabel: t('plan.replace') }));
     if (!isConfirmed) return undefined;
-    setInput({ text });
+    setInput(fileInput);
     return file.name;
   }
 

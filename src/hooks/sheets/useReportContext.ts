@@ -4,7 +4,7 @@ import { useDirectory, useMember } from '../directory/useDirectory';
 import { useCoordinateSettings } from '../measurement/useCoordinateSettings';
 import { useOpenSite } from '../site/useOpenSite';
 
-const GEOID_MODEL = 'ジオイド2024（JPGEO2024）';
+const GEOID_MODEL = 'JPGEO2024';
 
 /** The title block for a sheet of the selected section. */
 export function useReportContext(): ReportContext {

@@ -24,7 +24,7 @@ export const parcel: typeof japanese = {
   deleteMessage: 'Its corner points are kept.',
   fields: {
     lotNumber: 'Lot number (地番)',
-    landCategory: 'Land category (地目)',
+    landCategory: 'Land category',
     registeredArea: 'Registered area',
     registeredAreaHint: 'As in the register. The computed area is checked against it.',
     area: 'Area',
