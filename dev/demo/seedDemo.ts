@@ -5,6 +5,7 @@ import { buildBoundaryDemo } from './boundaryDemo';
 import { seedDemoMessages } from './chatDemo';
 import { buildConstructionDemo } from './constructionDemo';
 import { DEMO_MEMBERS, DEMO_ORGANIZATION, DEMO_SITES, type DemoSave } from './demoSites';
+import { buildParcelMapDemo } from './parcelMapDemo';
 import { buildProgressDemo } from './progressDemo';
 
 /** Does nothing when the demo organization exists. */
@@ -22,7 +23,12 @@ export async function seedDemo(): Promise<void> {
       sections: sections.map((section) => ({ ...section, roles })),
     })),
   });
-  const saves: DemoSave[] = [...buildBoundaryDemo(), ...buildConstructionDemo(), ...buildProgressDemo()];
+  const saves: DemoSave[] = [
+    ...buildBoundaryDemo(),
+    ...buildParcelMapDemo(),
+    ...buildConstructionDemo(),
+    ...buildProgressDemo(),
+  ];
   for (const { memberId, changes } of saves) await seedRecords(DEMO_ORGANIZATION.id, memberId, changes);
   await seedDemoMessages();
 }

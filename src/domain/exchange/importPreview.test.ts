@@ -89,6 +89,15 @@ describe('the proposed placement', () => {
   });
 });
 
+it('warns of Tokyo Datum when a file that states no datum lies about 400 m off', () => {
+  expect(previewSources([createSource(-35_370, -5_730, 20)]).diagnostics).toEqual([
+    { code: 'cad:possibleTokyoDatum' },
+  ]);
+  expect(previewSources([createSource(-35_370, -5_730, 20, { declaredDatum: 'jgd' })]).diagnostics).toEqual(
+    [],
+  );
+});
+
 it('reprojects another zone, and turns arcs with the grid', () => {
   const defineZone = (longitude: number) =>
     `+proj=tmerc +lat_0=36 +lon_0=${longitude} +k=0.9999 +ellps=GRS80`;

@@ -47,9 +47,13 @@ export interface ImportPreview {
   bounds: PlaneBounds;
   counts: EntityCounts;
   distanceWarning?: SiteDistanceWarning;
+  /** From `bounds` to the nearest position of the site. Absent without one, and for a coordinate set. */
+  siteGapMeters?: number;
   diagnostics: Diagnostic[];
 }
 
+/** Tokyo Datum's plane coordinates differ from JGD's by about 400 m, less the size of the drawing. */
+const TOKYO_DATUM_GAP_METERS = { min: 250, max: 600 };
 const PLAUSIBLE_EXTENT_METERS = { min: 1, max: 10_000 };
 
 function listDestinations(source: SourceDrawing, site: ImportSite): ImportDestination[] {
@@ -73,6 +77,18 @@ export function* resolveImportSettings(
   const layerCounts = yield* scaleProgress(countEntitiesByLayer(source.drawing.entities), 0.5, 1);
   const otherDrawingCount = sources.filter((other) => other !== source && !isSheet(other)).length;
   return { source, placement, destination, availableDestinations, otherDrawingCount, layerCounts };
+}
+
+function computeSiteGap(
+  { min_x, min_y, max_x, max_y }: PlaneBounds,
+  { positions }: ImportSite,
+): number | undefined {
+  if (positions.length === 0) return undefined;
+  return positions.reduce(
+    (gap, { x, y }) =>
+      Math.min(gap, Math.hypot(Math.max(min_x - x, 0, x - max_x), Math.max(min_y - y, 0, y - max_y))),
+    Infinity,
+  );
 }
 
 function listDiagnostics(
@@ -119,12 +135,19 @@ export function* buildImportPreview(
   const bounds = yield* scaleProgress(computeDrawingBounds(entities), 0.8, 0.9);
   if (!bounds) throw new AppError('cad:noLayers');
   if (!planeBoundsSchema.safeParse(bounds).success) throw new AppError('cad:coordinatesOutOfRange');
+  const diagnostics = listDiagnostics(settings, site, bounds);
+  const siteGapMeters = destination === 'coordinateSet' ? undefined : computeSiteGap(bounds, site);
+  const { min, max } = TOKYO_DATUM_GAP_METERS;
+  if (!source.declaredDatum && siteGapMeters !== undefined && siteGapMeters > min && siteGapMeters < max) {
+    diagnostics.unshift({ code: 'cad:possibleTokyoDatum' });
+  }
   return {
     drawing: { ...source.drawing, entities },
     bounds,
+    siteGapMeters,
     counts: yield* scaleProgress(countEntities(entities), 0.9, 1),
     distanceWarning:
       destination === 'coordinateSet' ? undefined : checkPlacement(samplePositions(entities), site),
-    diagnostics: listDiagnostics(settings, site, bounds),
+    diagnostics,
   };
 }

@@ -92,7 +92,8 @@ export const cad: typeof japanese & { counts: Record<string, string> } = {
     axes: 'Axes',
     standardAxes: 'As in the file',
     swappedAxes: 'X and Y swapped',
-    onSite: 'Read this way, the file lies within 2 km of the site’s points.',
+    onSite: 'The file overlaps the site’s existing points.',
+    nearSite: 'The nearest existing point is about {{distance, number}} m away.',
     swapProposed: 'X and Y are swapped, because the file misses the site otherwise. Check the orientation.',
   },
   destination: {
@@ -133,6 +134,7 @@ export const cad: typeof japanese & { counts: Record<string, string> } = {
     message:
       'The file is in zone {{sourceZone}} and this site is in zone {{zone}}. Its coordinates are converted to zone {{zone}}; positions on the ground stay the same.',
     confirm: 'Convert and import',
+    assumed: 'Zone {{zone}} (assumed)',
     converted: 'Zone {{sourceZone}} → {{zone}}',
   },
   distance: {
@@ -180,6 +182,7 @@ export const cad: typeof japanese & { counts: Record<string, string> } = {
       name: 'Replace',
       hint: 'Moves your own points, and the lines through them, to the file’s coordinates, and removes their observations. Undoing the import restores them.',
     },
+    notice: 'Point names already in use: {{total, number}}. “{{policy}}” applies unless you change it below.',
     identical: 'All of them have the same coordinates as the existing points.',
     differences: 'Differences from the existing points',
     distance: 'Distance mm',
@@ -282,6 +285,8 @@ export const cad: typeof japanese & { counts: Record<string, string> } = {
     sheetCoordinates:
       'This is the sheet, not a partial drawing (部分図). Its coordinates are positions on the paper.',
     otherDrawings: 'Other drawings in this file, which are not imported: {{count, number}}.',
+    possibleTokyoDatum:
+      'The file lies several hundred metres from the existing points. If it shows the same place, it may be in Tokyo Datum. Ask its author.',
     implausibleExtent: 'The drawing is {{extent}} m across. Check the unit.',
     jgdOnLocalSite:
       'The file is in JGD, but this site uses local coordinates. It can differ from measured points by up to a few metres.',

@@ -83,7 +83,8 @@ export const cad = {
     axes: '座標軸',
     standardAxes: 'そのまま',
     swappedAxes: 'X・Y を入れ替え',
-    onSite: 'この読み込み方で、現場の既存点から 2 km 以内に入ります。',
+    onSite: '現場の既存点と重なる範囲にあります。',
+    nearSite: '最も近い既存点まで約 {{distance, number}} m です。',
     swapProposed: 'そのままでは現場から外れるため、X と Y を入れ替えています。図の向きを確認してください。',
   },
   destination: {
@@ -117,13 +118,14 @@ export const cad = {
   },
   zone: {
     label: 'ファイルの系番号',
-    declared: 'ファイルには {{zone}} 系と記載されています。',
-    undeclared: 'ファイルに系番号の記載はありません。この現場は {{zone}} 系です。',
-    title: '{{sourceZone}} 系から {{zone}} 系に変換しますか？',
+    declared: 'ファイルには {{zone}}系と記載されています。',
+    undeclared: 'ファイルに系番号の記載はありません。この現場は {{zone}}系です。',
+    title: '{{sourceZone}}系から {{zone}}系に変換しますか？',
     message:
-      'ファイルは {{sourceZone}} 系、この現場は {{zone}} 系です。地上の位置はそのままで、座標値を {{zone}} 系に変換します。',
+      'ファイルは {{sourceZone}}系、この現場は {{zone}}系です。地上の位置はそのままで、座標値を {{zone}}系に変換します。',
     confirm: '変換して取り込む',
-    converted: '{{sourceZone}} 系 → {{zone}} 系',
+    assumed: '{{zone}}系とみなす',
+    converted: '{{sourceZone}}系 → {{zone}}系',
   },
   distance: {
     title: '現場から離れています',
@@ -166,11 +168,12 @@ export const cad = {
     title: '同じ点名が {{total, number}} 点あります',
     label: '同名の点の扱い',
     skip: { name: 'スキップ', hint: '既存の点を残し、ファイルの点は取り込みません。' },
-    rename: { name: '別名で追加', hint: '両方を残し、ファイルの点名に「_2」などを付けます。' },
+    rename: { name: '別名', hint: '両方を残し、ファイルの点名に「_2」などを付けます。' },
     replace: {
       name: '置き換え',
       hint: '自分の点をファイルの座標に動かします。その点を使う線も動き、観測記録は外れます。取り込みを取り消すと元に戻ります。',
     },
+    notice: '同じ点名が {{total, number}} 点あり、「{{policy}}」で取り込みます。下で変更できます。',
     identical: '座標はすべて既存の点と一致しています。',
     differences: '既存の点との差',
     distance: '水平差 mm',
@@ -211,7 +214,7 @@ export const cad = {
     losses: 'この形式では渡せないもの',
     noLosses: '点名・座標・標高をそのまま渡せます。',
     frame: '座標系',
-    jgdFrame: '世界測地系 平面直角 {{zone}} 系',
+    jgdFrame: '世界測地系 平面直角 {{zone}}系',
     localFrame: '任意座標系',
     localFrameNotice: 'この現場は任意座標です。ファイル名と内容に「任意座標系」と明記します。',
     size: 'サイズ',
@@ -266,6 +269,8 @@ export const cad = {
   diagnostics: {
     sheetCoordinates: '部分図ではなく用紙の図形です。座標は測量座標ではなく用紙上の位置です。',
     otherDrawings: 'このファイルのほかの図面・部分図は取り込みません：{{count, number}} 件',
+    possibleTokyoDatum:
+      '既存点から数百 m 離れています。同じ場所の図面なら、日本測地系（旧測地系）の可能性があります。作成元に確認してください。',
     implausibleExtent: '図の大きさが {{extent}} m になります。単位を確認してください。',
     jgdOnLocalSite: 'ファイルは世界測地系ですが、この現場は任意座標です。観測した点と最大で数 m ずれます。',
     arbitraryOnLocalSite:

@@ -59,13 +59,13 @@ export function DuplicatesCard({
           items={differing.slice(0, MAX_ROW_COUNT)}
           columns={[
             { title: t('columns.name'), width: 64, renderCell: ({ existing }) => existing.name },
-            { title: t('duplicates.distance'), width: 76, isNumeric: true, renderCell: computeDistanceMm },
-            { title: t('duplicates.height'), width: 68, isNumeric: true, renderCell: formatHeightDifference },
             {
               title: t('duplicates.owner'),
               width: 76,
               renderCell: ({ existing }) => getMemberName(existing.owner_id),
             },
+            { title: t('duplicates.distance'), width: 76, isNumeric: true, renderCell: computeDistanceMm },
+            { title: t('duplicates.height'), width: 68, isNumeric: true, renderCell: formatHeightDifference },
           ]}
         />
       )}

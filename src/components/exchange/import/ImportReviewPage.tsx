@@ -1,19 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Source } from '@/domain/exchange/readSource';
-import { formatMeters } from '@/domain/text/numbers';
 import { type CompletedImport, useConfirmImport } from '@/hooks/exchange/useConfirmImport';
 import { useImportReview } from '@/hooks/exchange/useImportReview';
 import { useOpenSite } from '@/hooks/site/useOpenSite';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
-import { Button, Card, Column, DetailRow, ErrorBanner, Page, SplitColumns, StatusChip } from '../../ui';
+import { Banner, Button, Card, Column, ErrorBanner, Page } from '../../ui';
 import { DiagnosticsBanner } from '../DiagnosticsBanner';
-import { DrawingPreview } from '../DrawingPreview';
-import { EntityCountList } from '../EntityCountList';
 import { LayerChecklist } from '../LayerChecklist';
+import { ScrollPanes } from '../ScrollPanes';
 import { TaskProgress } from '../TaskProgress';
 import { ColumnMappingCard } from './ColumnMappingCard';
 import { DuplicatesCard } from './DuplicatesCard';
+import { ImportSummaryCard } from './ImportSummaryCard';
 import { ImportWarnings } from './ImportWarnings';
 import { LotSelection } from './LotSelection';
 import { PlacementCard } from './PlacementCard';
@@ -36,50 +35,26 @@ export function ImportReviewPage({
   const { section } = useOpenSite();
   const isPhone = useLayoutSize() === 'phone';
   const review = useImportReview(source);
-  const { settings, preview, choices, updateChoices } = review;
+  const { settings, preview, choices, updateChoices, duplicates, policy } = review;
   const confirmation = useConfirmImport(fileName, review, onComplete);
 
+  const skipped = settings && <SkippedEntities skippedCounts={settings.source.skippedCounts} />;
   const summary = (
     <>
       <ErrorBanner error={review.error} />
       <ImportWarnings review={review} />
-      {settings && preview && (
-        <>
-          <Card
-            title={fileName}
-            actions={
-              <StatusChip
-                severity="info"
-                icon="description"
-                label={t(`formats.${settings.source.format}`)}
-                testID="import-format"
-              />
-            }
-          >
-            <DrawingPreview
-              drawing={preview.drawing}
-              bounds={preview.bounds}
-              sitePositions={settings.destination === 'coordinateSet' ? undefined : review.site.positions}
-            />
-            <EntityCountList counts={preview.counts} />
-            <Column gap="none" testID="import-bounds">
-              {(['x', 'y'] as const).map((axis) => (
-                <DetailRow
-                  key={axis}
-                  isNumeric
-                  label={t(`columns.${axis}`)}
-                  value={t('preview.range', {
-                    min: formatMeters(preview.bounds[`min_${axis}`]),
-                    max: formatMeters(preview.bounds[`max_${axis}`]),
-                  })}
-                />
-              ))}
-            </Column>
-          </Card>
-          <DiagnosticsBanner title={t('import.notes')} diagnostics={preview.diagnostics} />
-          <SkippedEntities skippedCounts={settings.source.skippedCounts} />
-        </>
+      {isPhone && duplicates.length > 0 && (
+        <Banner
+          severity="warning"
+          message={t('duplicates.notice', {
+            total: duplicates.length,
+            policy: t(`duplicates.${policy}.name`),
+          })}
+        />
       )}
+      <ImportSummaryCard fileName={fileName} review={review} />
+      {preview && <DiagnosticsBanner title={t('import.notes')} diagnostics={preview.diagnostics} />}
+      {!isPhone && skipped}
     </>
   );
   const controls = (
@@ -109,6 +84,7 @@ export function ImportReviewPage({
           />
         </Card>
       )}
+      {isPhone && skipped}
     </>
   );
 
@@ -117,6 +93,7 @@ export function ImportReviewPage({
       title={t('import.reviewTitle')}
       subtitle={section.name}
       width="wide"
+      isScrollable={isPhone}
       actions={
         <>
           {confirmation.error !== undefined && (
@@ -146,7 +123,7 @@ export function ImportReviewPage({
         </>
       }
     >
-      <SplitColumns left={summary} right={controls} />
+      <ScrollPanes left={summary} right={controls} />
     </Page>
   );
 }

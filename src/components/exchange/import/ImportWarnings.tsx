@@ -21,7 +21,7 @@ export function ImportWarnings({
   }
   if (!preview || destination === 'coordinateSet') return null;
 
-  const { distanceWarning } = preview;
+  const { distanceWarning, siteGapMeters } = preview;
   const zones = { sourceZone: placement.sourceZone, zone: site.zone };
   return (
     <>
@@ -34,8 +34,15 @@ export function ImportWarnings({
           })}
         />
       )}
-      {!distanceWarning && site.positions.length > 0 && (
-        <Banner severity="success" message={t('placement.onSite')} />
+      {!distanceWarning && siteGapMeters !== undefined && (
+        <Banner
+          severity="info"
+          message={
+            siteGapMeters < 1
+              ? t('placement.onSite')
+              : t('placement.nearSite', { distance: Math.round(siteGapMeters) })
+          }
+        />
       )}
       {placement.isAxisSwapped && choices.isAxisSwapped === undefined && (
         <Banner severity="warning" message={t('placement.swapProposed')} />
