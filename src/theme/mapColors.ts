@@ -30,9 +30,9 @@ export const mapColors = {
     heightRamp: ['#8FC7DE', '#A9DBC0', '#E4EBB0', '#F3CF94', '#DFA184'],
   }),
   dark: deriveMapColors(palettes.dark, {
-    background: '#0A1E29',
-    minorGrid: '#102834',
-    majorGrid: '#21404F',
+    background: '#04121A',
+    minorGrid: '#0B1F2A',
+    majorGrid: '#1B3745',
     pipe: '#7FAEFF',
     heightRamp: ['#17506E', '#1C6660', '#55703C', '#836631', '#8F4F38'],
   }),

@@ -65,3 +65,7 @@ export const MAP_LEVELS = [
   'overlay',
 ] as const;
 export type MapLevel = (typeof MAP_LEVELS)[number];
+
+/** What is written beside a survey point. */
+export const POINT_LABELS = ['name', 'height', 'none'] as const;
+export type PointLabel = (typeof POINT_LABELS)[number];

@@ -21,8 +21,6 @@ import { ToolRail } from './rails/ToolRail';
 import { useAvailableTools } from './useAvailableTools';
 import { useMapMeasurements } from './useMapMeasurements';
 
-const POINT_TABLE_WIDTH = 380;
-
 /** Arranges the regions of the Map tab. The canvas keeps its index in the tree, so a resize never reloads it. */
 export function MapWorkspace(): ReactElement {
   const styles = useStyles();
@@ -52,7 +50,7 @@ export function MapWorkspace(): ReactElement {
             </View>
             {!hasOwnRail && <ToolRail onHeightChange={setToolRailHeight} />}
           </View>
-          {layoutSize === 'tablet' && (
+          {layoutSize === 'tablet' && (hasPointTable || hasCard) && (
             <View style={styles.side}>
               <MapPointTable />
               {hasCard && <View style={styles.panelSpace} />}
@@ -89,7 +87,7 @@ const useStyles = createStylesHook((palette) => ({
     gap: spacing.sm,
     pointerEvents: 'box-none',
   },
-  table: { width: POINT_TABLE_WIDTH, borderRightWidth: 1, borderColor: palette.border },
+  table: { width: '27%', minWidth: 320, borderRightWidth: 1, borderColor: palette.border },
   side: { width: SIDE_PANEL_WIDTH, borderLeftWidth: 1, borderColor: palette.border },
   panelSpace: { height: TABLET_PANEL_HEIGHT },
 }));

@@ -1,9 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatMeters, formatSigned, toMillimeters } from '@/domain/text/numbers';
+import { buildCorrectionSketch } from '@/domain/tin/correctionSketch';
 import { useMemberName } from '@/hooks/directory/useDirectory';
 import type { CorrectionEditor } from '@/hooks/tin/useCorrectionEditor';
 import type { HeightControl } from '@/types/records/tinCorrection';
+import { PlanSketch } from '../sketch/PlanSketch';
 import { Banner, Button, Card, Column, ErrorBanner, IconButton, ListRow, Text } from '../ui';
 import { ControlDialog } from './ControlDialog';
 
@@ -75,6 +77,9 @@ export function ControlList({ editor }: { editor: CorrectionEditor }): ReactElem
           isDisabled={rows.length === 0}
           onPress={() => setDialog({})}
         />
+      )}
+      {!controlError && (
+        <PlanSketch label={t('controls.sketch')} sketch={buildCorrectionSketch(controls, rows)} />
       )}
       {dialog && (
         <ControlDialog control={dialog.control} onSubmit={saveControl} onClose={() => setDialog(undefined)} />

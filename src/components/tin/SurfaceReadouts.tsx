@@ -18,9 +18,14 @@ function SurfaceReadout({ feature, points }: ResolvedFeature): ReactElement | nu
   const { t } = useTranslation('tin');
   const { selectFeature } = useMapSelection();
   const corrections = useSectionRecords('tin_corrections');
-  const compareWithSurface = useMemo(() => createSurfaceComparer(points, corrections), [points, corrections]);
   const position = useLivePosition();
-  const exactDifference = position && hasHeight(position) ? compareWithSurface(position) : undefined;
+  const hasLiveHeight = position !== undefined && hasHeight(position);
+  // Indexing a large TIN is wasted work in the office, where there is no live height.
+  const compareWithSurface = useMemo(
+    () => (hasLiveHeight ? createSurfaceComparer(points, corrections) : undefined),
+    [hasLiveHeight, points, corrections],
+  );
+  const exactDifference = hasLiveHeight ? compareWithSurface?.(position) : undefined;
   if (exactDifference === undefined) return null;
   const difference = roundToMillimeter(exactDifference);
   return (

@@ -1,7 +1,8 @@
-import type { MapMarker, MapMesh, MapShape } from '@/types/mapContent';
+import type { MapMarker, MapMesh, MapShape, PointLabel } from '@/types/mapContent';
 import type { SurveyPoint } from '@/types/records/surveyPoint';
 import { computeEnclosedArea, type ResolvedFeature } from '../features/featureGeometry';
 import { formatArea } from '../features/featureText';
+import { formatMeters } from '../text/numbers';
 import { buildTinSurface } from '../tin/tinSurface';
 
 /** An unchanged record keeps its map item, so a layer's diff compares identities instead of contents. */
@@ -15,13 +16,12 @@ function memoizeByIdentity<Source extends object, Item>(
   };
 }
 
-export const getPointMarker = memoizeByIdentity(({ id, x, y, kind, name }: SurveyPoint): MapMarker => ({
-  id,
-  x,
-  y,
-  symbol: kind,
-  label: name,
-}));
+export function createMarkerBuilder(pointLabel: PointLabel): (point: SurveyPoint) => MapMarker {
+  return memoizeByIdentity(({ id, x, y, h, kind, name }: SurveyPoint) => {
+    const label = pointLabel === 'height' ? formatMeters(h) : name;
+    return { id, x, y, symbol: kind, label: pointLabel === 'none' ? undefined : label };
+  });
+}
 
 export const getFeatureShape = memoizeByIdentity(({ feature, points }: ResolvedFeature): MapShape => {
   const { id, type, name, lot, pipe_diameter_mm } = feature;

@@ -1,6 +1,7 @@
 import type { NamedPosition, PlanePosition } from '@/types/primitives';
 import { MAX_VERTEX_COUNT } from '@/types/records/feature';
 import { AppError } from '../AppError';
+import { packVertices } from '../cad/vertices';
 import { toMillimeters } from '../text/numbers';
 import { isCollinear, type Sample, triangulatePositions } from './triangulation';
 
@@ -21,7 +22,7 @@ export function hasHeight<Point extends SurfacePoint>(point: Point): point is Po
 export function buildTinSurface(points: readonly SurfacePoint[]): TinSurface {
   const surfacePoints = points.filter(hasHeight);
   return {
-    vertices: surfacePoints.flatMap(({ x, y, h }) => [x, y, h]),
+    vertices: packVertices(surfacePoints),
     faces: triangulatePositions(surfacePoints),
   };
 }

@@ -3,7 +3,8 @@ import type { map as japanese } from '../ja/map';
 export const map: typeof japanese = {
   title: 'Map',
   tools: 'Tools',
-  toolScreens: 'Compute and exchange',
+  toolGroups: { drawing: 'Draw', points: 'Points', screens: 'Adjust and exchange' },
+  pointLabels: { title: 'Point labels', name: 'Name', height: 'Height', none: 'None' },
   fitContent: 'Show everything',
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',

@@ -32,6 +32,7 @@ export const tin: typeof japanese = {
     heights: 'Known\u00a0{{known}}  Measured\u00a0{{measured}}',
     add: 'Add control point',
     remove: 'Remove {{name}}',
+    sketch: 'The triangles and the points outside them',
     measuredPoint: 'Measured point',
     knownHeight: 'Known height',
     knownPoint: 'Or take the height of a stored point',

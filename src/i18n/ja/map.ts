@@ -1,7 +1,8 @@
 export const map = {
   title: '地図',
   tools: 'ツール',
-  toolScreens: '計算・入出力',
+  toolGroups: { drawing: '作図', points: '測点・計算', screens: '復元・補正・入出力' },
+  pointLabels: { title: '測点のラベル', name: '点名', height: '標高', none: 'なし' },
   fitContent: '全体を表示',
   zoomIn: '拡大',
   zoomOut: '縮小',

@@ -30,6 +30,7 @@ export const tin = {
     heights: '成果\u00a0{{known}}  観測\u00a0{{measured}}',
     add: '既知点を追加',
     remove: '{{name}} を外す',
+    sketch: '補正の三角形と、その外にある点',
     measuredPoint: '観測した点',
     knownHeight: '成果の標高',
     knownPoint: '登録済みの点の標高を使う',

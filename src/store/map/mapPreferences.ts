@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { type FeatureDraft, featureDraftSchema } from '@/types/featureDraft';
+import { POINT_LABELS, type PointLabel } from '@/types/mapContent';
 import { type Basemap, BASEMAPS } from '@/types/mapProtocol';
 import type { Preference } from '../preferences/preferences';
 
@@ -32,4 +33,10 @@ export const featureDraftPreference: Preference<FeatureDraft | undefined> = {
   key: 'featureDraft',
   schema: featureDraftSchema,
   defaultValue: undefined,
+};
+
+export const pointLabelPreference: Preference<PointLabel> = {
+  key: 'pointLabel',
+  schema: z.enum(POINT_LABELS),
+  defaultValue: 'name',
 };

@@ -136,7 +136,7 @@ export class CameraController {
 
   private centerOn({ x, y }: PlanePosition, requestedScale?: number, isAnimated: boolean = false): void {
     const viewport = this.camera.getViewport();
-    const pixelsPerMeter = requestedScale ?? viewport.pixelsPerMeter;
+    const pixelsPerMeter = this.camera.clampScale(requestedScale ?? viewport.pixelsPerMeter);
     const offsetMeters = (viewport.height / 2 - this.getClearArea().top) / pixelsPerMeter;
     this.camera.setView({ center: { x: x - offsetMeters, y }, pixelsPerMeter }, isAnimated);
   }

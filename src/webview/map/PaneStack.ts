@@ -35,7 +35,7 @@ export class PaneStack {
           if (index === 0 && hasGrid) drawGrid(context, viewport, colors);
           scene.drawLevels(levels, { context, viewport, colors, isDark, labels });
           labels.drawLabels(context, colors.halo);
-          if (index === 0 && hasGrid) drawGridLabels(context, viewport, colors, insets);
+          if (levels.includes('points') && hasGrid) drawGridLabels(context, viewport, colors, insets, labels);
         }),
     );
   }

@@ -58,6 +58,12 @@ export class PlaneCamera {
     });
   }
 
+  /** The scale nearest to `pixelsPerMeter` that the zoom range allows. */
+  clampScale(pixelsPerMeter: number): number {
+    const baseScale = getPixelsPerMeterAtZoomZero(this.map.getCenter());
+    return baseScale * 2 ** this.clampZoom(Math.log2(pixelsPerMeter / baseScale));
+  }
+
   isMoving(): boolean {
     return this.map.isMoving();
   }

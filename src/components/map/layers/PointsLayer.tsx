@@ -1,13 +1,15 @@
 import { type ReactElement, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getPointMarker } from '@/domain/map/surveyContent';
+import { createMarkerBuilder } from '@/domain/map/surveyContent';
 import { useLayerSettings } from '@/hooks/map/useLayerSettings';
 import { useMapEvent } from '@/hooks/map/useMapEvent';
 import { useMapHost } from '@/hooks/map/useMapHost';
 import { useMapSelection } from '@/hooks/map/useMapSelection';
 import { useMapShortcuts } from '@/hooks/map/useMapShortcuts';
 import { useSectionRecords } from '@/hooks/records/useRecords';
+import { usePreference } from '@/hooks/usePreference';
 import { POINTS_LAYER_ID } from '@/services/map/PressRouter';
+import { pointLabelPreference } from '@/store/map/mapPreferences';
 import { MapLayer } from '../MapLayer';
 
 /** The section's points, selectable by a press, a box or the keyboard. */
@@ -17,9 +19,11 @@ export function PointsLayer(): ReactElement {
   const points = useSectionRecords('points');
   const [{ isHidden }] = useLayerSettings(POINTS_LAYER_ID);
   const { pointIds, isBoxSelecting, selectPoints, togglePoint } = useMapSelection();
+  const [pointLabel] = usePreference(pointLabelPreference);
+  const buildMarker = useMemo(() => createMarkerBuilder(pointLabel), [pointLabel]);
   const content = useMemo(
-    () => ({ kind: 'markers', markers: points.map(getPointMarker) }) as const,
-    [points],
+    () => ({ kind: 'markers', markers: points.map(buildMarker) }) as const,
+    [points, buildMarker],
   );
 
   useEffect(() => channel.setState({ type: 'setBoxSelecting', isBoxSelecting }), [channel, isBoxSelecting]);

@@ -4,19 +4,44 @@ import { SectionList, View } from 'react-native';
 import { ListedLayersContext } from '@/hooks/map/useMapHost';
 import { usePreference } from '@/hooks/usePreference';
 import { useServices } from '@/hooks/useServices';
-import { basemapPreference } from '@/store/map/mapPreferences';
+import { basemapPreference, pointLabelPreference } from '@/store/map/mapPreferences';
 import { CONTROL_HEIGHT, FLOATING_SHADOW, radii, spacing } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/usePalette';
+import { POINT_LABELS } from '@/types/mapContent';
 import { BASEMAPS } from '@/types/mapProtocol';
-import { ChoiceChips, Text } from '../../ui';
+import { ChoiceChips, Column, Text } from '../../ui';
 import { CadLayerRow, LayerRow } from './LayerRows';
+
+function DisplayOptions(): ReactElement {
+  const { t } = useTranslation('map');
+  const styles = useStyles();
+  const { mapboxAccessToken } = useServices();
+  const [pointLabel, setPointLabel] = usePreference(pointLabelPreference);
+  const [basemap, setBasemap] = usePreference(basemapPreference);
+  return (
+    <Column style={styles.options}>
+      <ChoiceChips
+        label={t('pointLabels.title')}
+        options={POINT_LABELS.map((value) => ({ value, label: t(`pointLabels.${value}`) }))}
+        value={pointLabel}
+        onChange={setPointLabel}
+      />
+      {mapboxAccessToken ? (
+        <ChoiceChips
+          label={t('basemap.title')}
+          options={BASEMAPS.map((value) => ({ value, label: t(`basemap.${value}`) }))}
+          value={basemap}
+          onChange={setBasemap}
+        />
+      ) : null}
+    </Column>
+  );
+}
 
 export function LayerPanel(): ReactElement {
   const { t } = useTranslation('map');
   const styles = useStyles();
-  const { mapboxAccessToken } = useServices();
   const layers = useContext(ListedLayersContext);
-  const [basemap, setBasemap] = usePreference(basemapPreference);
   const [expandedId, setExpandedId] = useState<string>();
   const sections = layers.map((layer) => ({
     key: layer.id,
@@ -49,18 +74,7 @@ export function LayerPanel(): ReactElement {
           />
         )}
         renderItem={({ item, section }) => <CadLayerRow layerId={section.layer.id} name={item.name} />}
-        ListFooterComponent={
-          mapboxAccessToken ? (
-            <View style={styles.basemap}>
-              <ChoiceChips
-                label={t('basemap.title')}
-                options={BASEMAPS.map((value) => ({ value, label: t(`basemap.${value}`) }))}
-                value={basemap}
-                onChange={setBasemap}
-              />
-            </View>
-          ) : null
-        }
+        ListFooterComponent={<DisplayOptions />}
       />
     </View>
   );
@@ -73,7 +87,7 @@ const useStyles = createStylesHook((palette) => ({
     top: spacing.sm,
     left: CONTROL_HEIGHT + 2 * spacing.sm,
     width: 288,
-    maxHeight: '85%',
+    maxHeight: '95%',
     borderWidth: 1,
     borderRadius: radii.control,
     borderColor: palette.border,
@@ -81,5 +95,5 @@ const useStyles = createStylesHook((palette) => ({
     boxShadow: FLOATING_SHADOW,
   },
   content: { padding: spacing.md },
-  basemap: { marginTop: spacing.sm, paddingTop: spacing.md, borderTopWidth: 1, borderColor: palette.border },
+  options: { marginTop: spacing.sm, paddingTop: spacing.md, borderTopWidth: 1, borderColor: palette.border },
 }));

@@ -57,10 +57,10 @@ export function LayerRail({ isCompact }: { isCompact: boolean }): ReactElement {
             onPress={toggleBoxSelecting}
           />
         )}
-        {layoutSize === 'desktop' && (
+        {layoutSize !== 'phone' && (
           <IconButton
             isFloating
-            icon={hasPointTable ? 'menu-open' : 'table-rows'}
+            icon="list-alt"
             label={t(hasPointTable ? 'hideTable' : 'showTable')}
             onPress={() => setHasPointTable(!hasPointTable)}
           />

@@ -7,10 +7,11 @@ import { useMapTool } from '@/hooks/map/useMapTool';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useOpenSite } from '@/hooks/site/useOpenSite';
 import { type MessageKey, translateKey } from '@/i18n/messages';
-import { radii, spacing } from '@/theme/metrics';
+import { CONTROL_HEIGHT, radii, spacing } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/usePalette';
+import { FEATURE_TYPES } from '@/types/records/feature';
 import { useModuleEntries } from '../../modules/AppModule';
-import { Dialog, Icon, type IconName, Section, Text, Touchable } from '../../ui';
+import { Column, Dialog, Icon, type IconName, Text, Touchable } from '../../ui';
 import { useAvailableTools } from '../useAvailableTools';
 
 interface ToolTile {
@@ -20,29 +21,45 @@ interface ToolTile {
   onPress: () => void;
 }
 
-function TileGrid({ tiles, onClose }: { tiles: ToolTile[]; onClose: () => void }): ReactElement {
+function isDrawingTool({ id }: ToolTile): boolean {
+  return FEATURE_TYPES.some((type) => type === id);
+}
+
+interface TileGroupProps {
+  title: string;
+  tiles: ToolTile[];
+  onClose: () => void;
+}
+
+function TileGroup({ title, tiles, onClose }: TileGroupProps): ReactElement | null {
   const { i18n } = useTranslation();
   const styles = useStyles();
+  if (tiles.length === 0) return null;
   return (
-    <View style={styles.grid}>
-      {tiles.map(({ id, icon, labelKey, onPress }) => (
-        <View key={id} style={styles.cell}>
-          <Touchable
-            testID={`map-tool-${id}`}
-            style={styles.tile}
-            onPress={() => {
-              onClose();
-              onPress();
-            }}
-          >
-            <Icon name={icon} color="accent" />
-            <Text variant="secondary" style={styles.label}>
-              {translateKey(i18n, labelKey)}
-            </Text>
-          </Touchable>
-        </View>
-      ))}
-    </View>
+    <Column gap="xs">
+      <Text role="heading" aria-level={3} variant="label" color="mutedText">
+        {title}
+      </Text>
+      <View style={styles.grid}>
+        {tiles.map(({ id, icon, labelKey, onPress }) => (
+          <View key={id} style={styles.cell}>
+            <Touchable
+              testID={`map-tool-${id}`}
+              style={styles.tile}
+              onPress={() => {
+                onClose();
+                onPress();
+              }}
+            >
+              <Icon name={icon} color="accent" />
+              <Text variant="secondary" style={styles.label}>
+                {translateKey(i18n, labelKey)}
+              </Text>
+            </Touchable>
+          </View>
+        ))}
+      </View>
+    </Column>
   );
 }
 
@@ -71,12 +88,13 @@ export function ToolMenu({ onClose }: { onClose: () => void }): ReactElement {
     }));
   return (
     <Dialog title={t('tools')} onClose={onClose} testID="map-tool-menu">
-      <TileGrid tiles={toolTiles} onClose={onClose} />
-      {screenTiles.length > 0 && (
-        <Section title={t('toolScreens')}>
-          <TileGrid tiles={screenTiles} onClose={onClose} />
-        </Section>
-      )}
+      <TileGroup title={t('toolGroups.drawing')} tiles={toolTiles.filter(isDrawingTool)} onClose={onClose} />
+      <TileGroup
+        title={t('toolGroups.points')}
+        tiles={toolTiles.filter((tile) => !isDrawingTool(tile))}
+        onClose={onClose}
+      />
+      <TileGroup title={t('toolGroups.screens')} tiles={screenTiles} onClose={onClose} />
     </Dialog>
   );
 }
@@ -86,7 +104,7 @@ const useStyles = createStylesHook((palette) => ({
   cell: { width: '50%', padding: spacing.xs },
   tile: {
     flexGrow: 1,
-    minHeight: 52,
+    minHeight: CONTROL_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
@@ -97,5 +115,5 @@ const useStyles = createStylesHook((palette) => ({
     borderColor: palette.border,
     backgroundColor: palette.surface,
   },
-  label: { flex: 1 },
+  label: { flex: 1, lineHeight: 18 },
 }));

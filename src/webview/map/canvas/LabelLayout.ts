@@ -78,7 +78,7 @@ export class LabelLayout {
     this.grid = new OccupancyGrid(viewport, CELL_SIZE);
   }
 
-  /** A later label takes precedence over an earlier one. */
+  /** A later label takes precedence over an earlier one, and a centred one, which cannot move, over the others. */
   addLabel(label: Label): void {
     this.labels.push(label);
   }
@@ -87,11 +87,16 @@ export class LabelLayout {
     this.grid.claimBox({ left, top, width: 2 * radius - 1, height: 2 * radius - 1 });
   }
 
+  isBoxFree(box: ScreenBox): boolean {
+    return this.grid.isBoxFree(box) && (this.lowerLayout?.isBoxFree(box) ?? true);
+  }
+
   drawLabels(context: CanvasRenderingContext2D, haloColor: string): void {
     context.textAlign = 'center';
     context.textBaseline = 'middle';
     context.strokeStyle = haloColor;
-    for (const label of this.labels.reverse()) {
+    const isMovable = (label: Label): number => Number(label.symbolRadius !== undefined);
+    for (const label of this.labels.reverse().sort((left, right) => isMovable(left) - isMovable(right))) {
       const lines: string[] = [];
       let width = 0;
       for (const line of label.text.split('\n')) {
@@ -118,15 +123,13 @@ export class LabelLayout {
   }
 
   private claimBox(candidates: ScreenBox[]): ScreenBox | undefined {
-    const isFree = (box: ScreenBox): boolean => this.grid.isBoxFree(box);
     const isUnobstructed = (box: ScreenBox): boolean =>
       box.left > box.width / 2 &&
       box.left + box.width / 2 <
         this.viewport.width - (box.top < this.insets.toolRailHeight ? TOOL_RAIL_WIDTH : 0) &&
-      (this.lowerLayout?.grid.isBoxFree(box) ?? true);
+      this.isBoxFree(box);
     const box =
-      candidates.find((candidate) => isFree(candidate) && isUnobstructed(candidate)) ??
-      candidates.find(isFree);
+      candidates.find(isUnobstructed) ?? candidates.find((candidate) => this.grid.isBoxFree(candidate));
     if (box) this.grid.claimBox(box);
     return box;
   }

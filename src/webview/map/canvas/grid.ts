@@ -1,11 +1,11 @@
 import { formatFixed } from '@/domain/text/numbers';
 import type { MapColors, MapInsets } from '@/types/mapProtocol';
 import type { Viewport } from '../Viewport';
-import { drawHaloText, FONT_FAMILY } from './LabelLayout';
+import { drawHaloText, FONT_FAMILY, type LabelLayout } from './LabelLayout';
 
 const MAX_MAJOR_SPACING = 200;
 /** Labels of eastings keep this far from the sides, where the rails are. */
-const RAIL_CLEARANCE = 88;
+const RAIL_CLEARANCE = 108;
 
 function listMultiples(step: number, min: number, max: number): number[] {
   const first = Math.ceil(min / step);
@@ -33,12 +33,13 @@ export function drawGrid(context: CanvasRenderingContext2D, viewport: Viewport, 
   drawGridLines(context, viewport, step, colors.majorGrid);
 }
 
-/** Eastings along the top edge and northings along the right edge. */
+/** Eastings along the top edge and northings along the right edge, where `labels` leaves room. */
 export function drawGridLabels(
   context: CanvasRenderingContext2D,
   viewport: Viewport,
   colors: MapColors,
   insets: MapInsets,
+  labels: LabelLayout,
 ): void {
   const step = viewport.getRoundLength(MAX_MAJOR_SPACING);
   const formatValue = (meters: number): string => formatFixed(meters, step < 1 ? 1 : 0);
@@ -52,11 +53,15 @@ export function drawGridLabels(
   context.strokeStyle = colors.background;
   context.textBaseline = 'middle';
   context.textAlign = 'center';
-  for (const y of listMultiples(step, northWest.y, southEast.y)) {
-    drawHaloText(context, `Y ${formatValue(y)}`, { left: viewport.toLeft(y), top: 12 });
+  function drawLabel(text: string, top: number, getLeft: (width: number) => number): void {
+    const { width } = context.measureText(text);
+    const box = { left: getLeft(width), top, width, height: 14 };
+    if (labels.isBoxFree(box)) drawHaloText(context, text, box);
   }
-  context.textAlign = 'right';
+  for (const y of listMultiples(step, northWest.y, southEast.y)) {
+    drawLabel(`Y ${formatValue(y)}`, 12, () => viewport.toLeft(y));
+  }
   for (const x of listMultiples(step, southEast.x, northWest.x)) {
-    drawHaloText(context, `X ${formatValue(x)}`, { left: viewport.width - 6, top: viewport.toTop(x) - 8 });
+    drawLabel(`X ${formatValue(x)}`, viewport.toTop(x) - 8, (width) => viewport.width - 6 - width / 2);
   }
 }

@@ -1,19 +1,7 @@
 import type { Vertices } from '@/domain/cad/drawing';
-import type { PlanePosition } from '@/types/primitives';
 import type { ScreenPoint, Viewport } from '../Viewport';
 
 const CLIP_MARGIN = 16;
-
-export function toVertices(positions: readonly PlanePosition[]): Vertices {
-  return positions.flatMap(({ x, y }) => [x, y, NaN]);
-}
-
-export function toPositions(vertices: Vertices): PlanePosition[] {
-  return Array.from({ length: vertices.length / 3 }, (_, index) => ({
-    x: vertices[index * 3],
-    y: vertices[index * 3 + 1],
-  }));
-}
 
 /** The part of a segment within `margin` pixels of the viewport (Liang–Barsky), or undefined for none. */
 export function clipSegment(

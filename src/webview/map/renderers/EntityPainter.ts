@@ -6,12 +6,13 @@ import type {
   TextEntity,
   Vertices,
 } from '@/domain/cad/drawing';
+import { unpackVertices } from '@/domain/cad/vertices';
 import { isEntityClosed, tessellateEntity } from '@/domain/cad/tessellation';
 import { RADIANS_PER_DEGREE } from '@/domain/geometry/plane';
 import { findLabelPosition } from '@/domain/geometry/ring';
 import { FONT_FAMILY, type Label } from '../canvas/LabelLayout';
 import { OccupancyGrid } from '../canvas/OccupancyGrid';
-import { toPositions, traceLine } from '../canvas/paths';
+import { traceLine } from '../canvas/paths';
 import { getLegibleColor } from './colorMath';
 import { getAnchorFractions, getFaceVertices, LINE_SPACING } from './entityGeometry';
 import type { RenderFrame } from './LayerRenderer';
@@ -117,7 +118,7 @@ export class EntityPainter {
     this.addLabel({
       text: name,
       maxWidth: size * 0.8,
-      ...this.frame.viewport.toScreen(findLabelPosition(toPositions(vertices))),
+      ...this.frame.viewport.toScreen(findLabelPosition(unpackVertices(vertices))),
     });
   }
 

@@ -11,7 +11,7 @@ import { computeVertexBounds, IndexedItems } from './SpatialIndex';
 /** With more triangles in view, each is a few pixels wide and gets one colour. */
 const MAX_GRADIENT_COUNT = 2_000;
 const GRADIENT_STOPS = [0, 0.25, 0.5, 0.75, 1];
-const EDGE_OPACITY = 0.16;
+const EDGE_OPACITY = 0.22;
 
 /** `level` is the height as a fraction of the mesh's height range. */
 type MeshVertex = PlanePosition & { level: number };

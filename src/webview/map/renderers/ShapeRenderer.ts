@@ -1,10 +1,11 @@
 import type { Vertices } from '@/domain/cad/drawing';
+import { packVertices } from '@/domain/cad/vertices';
 import { tessellateEntity } from '@/domain/cad/tessellation';
 import { computeDistance } from '@/domain/geometry/plane';
 import { isPointInRing } from '@/domain/geometry/ring';
 import type { MapShape } from '@/types/mapContent';
 import type { PlaneBounds, PlanePosition } from '@/types/primitives';
-import { clipSegment, toVertices, traceLine, tracePolygon } from '../canvas/paths';
+import { clipSegment, traceLine, tracePolygon } from '../canvas/paths';
 import {
   computeDistanceToLine,
   getSquareBounds,
@@ -25,7 +26,7 @@ const ARROWHEAD = new Path2D(`M1 0L${-ARROWHEAD_LENGTH} -9l4 9l-4 9z`);
 
 function getOutline(shape: MapShape): Vertices {
   if (shape.type !== 'circle')
-    return toVertices(shape.type === 'arrow' ? [shape.from, shape.to] : shape.positions);
+    return packVertices(shape.type === 'arrow' ? [shape.from, shape.to] : shape.positions);
   const { center, radius } = shape;
   return tessellateEntity({
     type: 'arc',

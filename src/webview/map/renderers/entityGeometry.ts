@@ -1,10 +1,10 @@
 import type { DrawingEntity, SurfaceEntity, TextEntity, Vertices } from '@/domain/cad/drawing';
+import { unpackVertices } from '@/domain/cad/vertices';
 import { isEntityClosed, tessellateEntity } from '@/domain/cad/tessellation';
 import { RADIANS_PER_DEGREE } from '@/domain/geometry/plane';
 import { isPointInRing } from '@/domain/geometry/ring';
 import { getSnapVertices } from '@/domain/map/drawingVertices';
 import type { PlaneBounds, PlanePosition } from '@/types/primitives';
-import { toPositions } from '../canvas/paths';
 import { computeDistanceToLine, getSquareBounds, HIT_RANKS, type HitCandidate } from './hitTesting';
 import { computeVertexBounds } from './SpatialIndex';
 
@@ -77,7 +77,7 @@ export function getFaceVertices({ vertices, faces }: SurfaceEntity, faceOffset: 
 /** Undefined for an entity that is not a parcel. */
 function isInParcel(position: PlanePosition, entity: DrawingEntity): boolean | undefined {
   if (entity.type !== 'polyline' || entity.role !== 'parcel' || !entity.isClosed) return undefined;
-  const isInRing = (ring: Vertices): boolean => isPointInRing(position, toPositions(ring));
+  const isInRing = (ring: Vertices): boolean => isPointInRing(position, unpackVertices(ring));
   return isInRing(tessellateEntity(entity)) && !entity.holes?.some(isInRing);
 }
 

@@ -1,5 +1,6 @@
 import { computeBounds, computeDistance } from '@/domain/geometry/plane';
 import { findLabelPosition, listRingSides, type Side } from '@/domain/geometry/ring';
+import { computeSignedDoubleArea } from '@/domain/parcel/area';
 import { formatMeters } from '@/domain/text/numbers';
 import type { MapShape } from '@/types/mapContent';
 import type { Label } from '../canvas/LabelLayout';
@@ -12,11 +13,15 @@ const SIDE_LABEL_OFFSET = 13;
 /** Room for the symbols at both ends of a side. */
 const SIDE_END_CLEARANCE = 16;
 
-/** Along the visible part of `side`, above it and never upside down. Empty when the side is out of view. */
+/**
+ * Along the visible part of `side` and never upside down; empty when the side is out of view. The label is above the
+ * side, or outside its ring when `winding` is 1 for a clockwise ring or -1 for a counterclockwise one.
+ */
 function placeAlongSide(
   text: string,
   [from, to]: Side,
   viewport: Viewport,
+  winding: number = 0,
 ): (ShapeLabel & { maxWidth: number })[] {
   const segment = clipSegment(viewport.toScreen(from), viewport.toScreen(to), viewport, 0);
   if (!segment) return [];
@@ -24,14 +29,11 @@ function placeAlongSide(
   const angle = Math.atan((end.top - start.top) / (end.left - start.left)) || 0;
   const { left, top } = interpolatePoint(start, end, 0.5);
   const maxWidth = Math.hypot(end.left - start.left, end.top - start.top) - SIDE_END_CLEARANCE;
+  const isUpsideDown =
+    (end.left - start.left) * Math.cos(angle) + (end.top - start.top) * Math.sin(angle) < 0;
+  const offset = SIDE_LABEL_OFFSET * ((isUpsideDown ? -winding : winding) || 1);
   return [
-    {
-      text,
-      angle,
-      maxWidth,
-      left: left + SIDE_LABEL_OFFSET * Math.sin(angle),
-      top: top - SIDE_LABEL_OFFSET * Math.cos(angle),
-    },
+    { text, angle, maxWidth, left: left + offset * Math.sin(angle), top: top - offset * Math.cos(angle) },
   ];
 }
 
@@ -49,8 +51,9 @@ export function listShapeLabels(shape: MapShape, viewport: Viewport): ShapeLabel
   const { type, positions, hasSideLengths } = shape;
   if (positions.length === 0 || (!text && !hasSideLengths)) return [];
   const sides = listRingSides(positions).slice(0, type === 'polygon' ? undefined : -1);
+  const winding = type === 'polygon' && hasSideLengths ? Math.sign(computeSignedDoubleArea(positions)) : 0;
   const labels: ShapeLabel[] = hasSideLengths
-    ? sides.flatMap((side) => placeAlongSide(formatMeters(computeDistance(...side)), side, viewport))
+    ? sides.flatMap((side) => placeAlongSide(formatMeters(computeDistance(...side)), side, viewport, winding))
     : [];
   if (!text) return labels;
   if (type === 'polygon') {

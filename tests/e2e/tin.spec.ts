@@ -1,0 +1,101 @@
+import { checkScreen, expect, getButton, getVisibleText, test } from './support/fixtures';
+import { countMapPixels, expectMapColor, mapColors, pressMapAt, startMapTool } from './support/map';
+import { seedMap } from './support/mapSeed';
+import { expectStoredPoint, fillFields, selectOption, setAntennaHeight } from './support/measurement';
+import { connectSimulator } from './support/simulator';
+
+test('a TIN refuses collinear points, is shaded by height and gives the height above it', async ({
+  organization,
+  openApp,
+}) => {
+  // The plane H = 20 + 0.1 X.
+  const points = {
+    G1: { x: 0, y: 0, h: 20 },
+    G2: { x: 10, y: 0, h: 21 },
+    G3: { x: 20, y: 0, h: 22 },
+    G4: { x: 20, y: 20, h: 22 },
+    G5: { x: 0, y: 20, h: 20 },
+    N1: { x: 10, y: 12 },
+  };
+  const [lowColor, , , , highColor] = mapColors.light.heightRamp;
+  await seedMap(organization, points);
+  const page = await openApp('editor');
+  await expectMapColor(page, mapColors.light.ink, points.G4);
+  await startMapTool(page, 'Build a TIN');
+  for (const position of [points.G1, points.G2, points.N1, points.G3]) await pressMapAt(page, position);
+  await expect(page.getByTestId('tin-panel')).toContainText(/all on one line.*no height: 1/);
+  await expect(getButton(page, 'Save TIN')).toBeDisabled();
+
+  await getButton(page, 'Select all').click();
+  await expect(page.getByTestId('tin-panel')).toContainText('Points: 5 · Triangles: 3');
+  await getButton(page, 'Show everything').click();
+  await checkScreen(page, 'tin-tool');
+  await getButton(page, 'Save TIN').click();
+  await expect(page.getByTestId('feature-panel')).toContainText(/TIN 1.*H 20\.000.*H 22\.000/);
+  await getButton(page, 'Close').click();
+  await expectMapColor(page, lowColor, { x: 0.5, y: 10 }, 2);
+  await expectMapColor(page, highColor, { x: 19.5, y: 10 }, 2);
+
+  await setAntennaHeight(page);
+  const simulator = await connectSimulator(page, { position: { x: 5, y: 8, h: 20.75 }, timeScale: 2 });
+  await expect(page.getByTestId('surface-readout')).toContainText('Above TIN 1+0.250 m');
+  await simulator.moveTo({ x: 15, y: 8, h: 20.75 });
+  await expect(page.getByTestId('surface-readout')).toContainText('Below TIN 1-0.750 m');
+  await checkScreen(page, 'tin-readout');
+  await simulator.moveTo({ x: 21, y: 8, h: 20.75 });
+  await expect(page.getByTestId('surface-readout')).toHaveCount(0);
+
+  await getButton(page, 'Layers').click();
+  for (const percent of [80, 60, 40]) {
+    await getButton(page, 'Make TIN fainter').click();
+    await expect(page.getByTestId('layer-panel')).toContainText(`${percent}%`);
+  }
+  await checkScreen(page, 'map-layers');
+  await getButton(page, 'Layers').click();
+  expect(await countMapPixels(page, lowColor, { x: 0.5, y: 10 }, 2)).toBe(0);
+});
+
+test('a TIN correction changes the heights inside its triangles and is reverted', async ({
+  organization,
+  openApp,
+}) => {
+  const fix = 'fix' as const;
+  const points = {
+    B1: { x: 0, y: 0, h: 10, fix },
+    B2: { x: 100, y: 0, h: 11, fix },
+    B3: { x: 0, y: 100, h: 12, fix },
+    Inside: { x: 50, y: 10, h: 20, fix },
+    Outside: { x: 70, y: 70, h: 30, fix },
+  };
+  await seedMap(organization, points);
+  const page = await openApp('editor');
+  await startMapTool(page, 'TIN correction');
+  await expect(getButton(page, 'Add control point')).toBeEnabled();
+  await checkScreen(page, 'tin-correction-empty');
+  // The offsets lie on the plane 10 mm + 0.2 mm/m × X − 0.4 mm/m × Y.
+  for (const [name, knownHeight] of Object.entries({ B1: '10.010', B2: '11.030', B3: '11.970' })) {
+    await expect(getButton(page, 'Apply')).toBeDisabled();
+    await getButton(page, 'Add control point').click();
+    await selectOption(page, 'Measured point', name);
+    await fillFields(page, { 'Known height': knownHeight });
+    if (name === 'B1') await checkScreen(page, 'tin-control');
+    await getButton(page, 'Save').click();
+  }
+  await expect(page.getByRole('row', { name: /Inside/ })).toHaveText('Inside20.000+1620.016');
+  await expect(page.getByRole('row', { name: /Outside/ })).toContainText('Uncorrected');
+  await getButton(page, 'Apply').click();
+  await expectStoredPoint(organization, 'Inside', { h: 20.016, tin_correction: { offset: 0.016 } });
+  await expectStoredPoint(organization, 'Outside', { h: 30 });
+  await checkScreen(page, 'tin-correction');
+
+  await getButton(page, 'Back').click();
+  await pressMapAt(page, points.Outside);
+  await expect(getVisibleText(page, /Uncorrected: this point is outside/)).toBeVisible();
+  await pressMapAt(page, points.Inside);
+  await expect(page.getByTestId('point-h')).toHaveText('20.016');
+
+  await startMapTool(page, 'TIN correction');
+  await getButton(page, 'Revert').click();
+  await expect(getVisibleText(page, 'Not applied yet: 4')).toBeVisible();
+  await expectStoredPoint(organization, 'Inside', { h: 20 });
+});
