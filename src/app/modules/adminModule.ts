@@ -1,3 +1,4 @@
+import { ExpiredSignInNotice } from '@/components/auth/ExpiredSignInNotice';
 import type { AppModule } from '@/components/modules/AppModule';
 import { MemberScreen } from '../screens/MemberScreen';
 import { MembersScreen } from '../screens/MembersScreen';
@@ -10,6 +11,7 @@ declare module '@/hooks/navigation/routeParams' {
 }
 
 export const adminModule: AppModule = {
+  memberProviders: [ExpiredSignInNotice],
   rootScreens: [
     { name: 'SiteEditor', path: 'admin/site/:siteId?', component: SiteEditorScreen },
     { name: 'Members', path: 'admin/members', component: MembersScreen },

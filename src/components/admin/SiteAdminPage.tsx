@@ -46,7 +46,11 @@ export function SiteAdminPage({ siteId }: { siteId: string }): ReactElement {
       subtitle={site.name}
       width="wide"
       actions={
-        <Button icon="map" label={t('site.open')} onPress={() => navigation.popTo('Site', { siteId })} />
+        <Button
+          icon="map"
+          label={t('site.open')}
+          onPress={() => navigation.popTo('Site', { siteId, screen: 'SiteHome', pop: true })}
+        />
       }
     >
       <SplitColumns

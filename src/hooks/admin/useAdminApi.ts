@@ -8,8 +8,8 @@ import { useObservable } from '../useObservable';
 import { useServices } from '../useServices';
 
 export function useAdminApi(): AdminApi {
-  const services = useServices();
-  return useMemo(() => createAdminApi(services), [services]);
+  const { firebase } = useServices();
+  return useMemo(() => createAdminApi(firebase), [firebase]);
 }
 
 export function useIsOffline(): boolean {

@@ -6,7 +6,7 @@ import { useServices } from '../useServices';
 
 type SignInState =
   | { step: 'email' | 'requesting'; attempt?: undefined; error?: unknown }
-  | { step: 'page_open' | 'page_closed' | 'exchanging'; attempt: SignInAttempt; error?: unknown };
+  | { step: 'code' | 'exchanging'; attempt: SignInAttempt; error?: unknown };
 
 interface SignInFlow {
   /** The address that a code was sent to; undefined before that. */
@@ -32,17 +32,12 @@ export function useSignIn(): SignInFlow {
   }
 
   async function openCodePage(attempt: SignInAttempt): Promise<void> {
-    const markPageClosed = (error?: unknown): void =>
-      setState((current) =>
-        current.attempt === attempt ? { step: 'page_closed', attempt, error } : current,
-      );
-    setState({ step: 'page_open', attempt });
+    setState({ step: 'code', attempt });
     try {
       const authorizationCode = await signIn.promptForCode(attempt);
-      if (authorizationCode === undefined) markPageClosed();
-      else await exchangeCode(attempt, authorizationCode);
+      if (authorizationCode !== undefined) await exchangeCode(attempt, authorizationCode);
     } catch (error) {
-      markPageClosed(error);
+      setState((current) => (current.attempt === attempt ? { step: 'code', attempt, error } : current));
     }
   }
 
@@ -62,7 +57,8 @@ export function useSignIn(): SignInFlow {
       }
     },
     showCodePage() {
-      if (state.step !== 'page_closed') return signIn.popup?.focus();
+      if (state.step !== 'code') return;
+      if (signIn.popup?.isOpen()) return signIn.popup.focus();
       signIn.popup?.open();
       void openCodePage(state.attempt);
     },

@@ -1,7 +1,6 @@
-import { AppError } from '@/domain/AppError';
 import type { DirectoryCommand, DirectoryCommandResult, InvitationRequest, SiteUsage } from '@/types/admin';
-import type { CoreServices } from '../coreServices';
 import { callFunction } from '../firebase/callFunction';
+import type { FirebaseConnection } from '../firebase/firebaseConnection';
 
 /** The admin's Cloud Functions. Their requests are never queued. */
 export interface AdminApi {
@@ -10,15 +9,10 @@ export interface AdminApi {
   getSiteUsage(siteId: string): Promise<SiteUsage>;
 }
 
-export function createAdminApi({ firebase, network }: CoreServices): AdminApi {
-  async function callAdminFunction<Output>(functionName: string, input: object): Promise<Output> {
-    if (!network.isConnected()) throw new AppError('common:offline');
-    return callFunction<Output>(firebase, functionName, input);
-  }
-
+export function createAdminApi(firebase: FirebaseConnection): AdminApi {
   return {
-    changeDirectory: (command) => callAdminFunction('changeDirectory', command),
-    sendInvitation: (request) => callAdminFunction('sendInvitation', request),
-    getSiteUsage: (siteId) => callAdminFunction('getSiteUsage', { site_id: siteId }),
+    changeDirectory: (command) => callFunction(firebase, 'changeDirectory', command),
+    sendInvitation: (request) => callFunction(firebase, 'sendInvitation', request),
+    getSiteUsage: (siteId) => callFunction(firebase, 'getSiteUsage', { site_id: siteId }),
   };
 }

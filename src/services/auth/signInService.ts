@@ -30,18 +30,15 @@ export interface SignInService {
   completeSignIn(attempt: SignInAttempt, authorizationCode: string): Promise<void>;
 }
 
-export function createSignInService(
-  { firebase, network }: CoreServices,
-  session: SessionService,
-): SignInService {
+export function createSignInService({ firebase }: CoreServices, session: SessionService): SignInService {
   const popup = createSignInWindow();
+  let previousPrompt: Promise<unknown> | undefined;
 
   async function callSignInFunction<Output>(functionName: string, input: object): Promise<Output> {
-    if (!network.isConnected()) throw new AppError('auth:offline');
     try {
       return await callFunction<Output>(firebase, functionName, input);
     } catch (cause) {
-      // A link without a route to the backend, such as a captive portal.
+      // The request decides, because the link state is wrong behind a captive portal or some VPNs.
       const isUnreachable = cause instanceof AppError && cause.code === 'auth:serverUnreachable';
       throw isUnreachable ? new AppError('auth:offline', {}, { cause }) : cause;
     }
@@ -63,16 +60,18 @@ export function createSignInService(
       return { email, pageUrl: page_url, request };
     },
     async promptForCode({ request, pageUrl }) {
-      const result = await request
-        .promptAsync(
-          {},
-          { url: pageUrl, windowName: popup?.name, preferEphemeralSession: true, showInRecents: true },
-        )
-        .catch((cause: { code?: string }) => {
-          throw cause.code === 'ERR_WEB_BROWSER_BLOCKED'
-            ? new AppError('auth:popupBlocked', {}, { cause })
-            : cause;
-        });
+      // expo-auth-session allows one prompt at a time, and takes up to a second to notice a closed pop-up.
+      if (popup) await previousPrompt;
+      const prompt = request.promptAsync(
+        {},
+        { url: pageUrl, windowName: popup?.name, preferEphemeralSession: true, showInRecents: true },
+      );
+      previousPrompt = prompt.catch(() => undefined);
+      const result = await prompt.catch((cause: { code?: string }) => {
+        throw cause.code === 'ERR_WEB_BROWSER_BLOCKED'
+          ? new AppError('auth:popupBlocked', {}, { cause })
+          : cause;
+      });
       if (result.type === 'error') throw new AppError('auth:invalidGrant', {}, { cause: result.error });
       return result.type === 'success' ? result.params.code : undefined;
     },

@@ -3,6 +3,7 @@ export interface SignInWindow {
   name: string;
   /** Call this from the user's tap: a browser blocks a pop-up that opens seconds later. */
   open(waitingMessage?: string): void;
+  isOpen(): boolean;
   focus(): void;
   close(): void;
 }

@@ -17,10 +17,12 @@ export function createSignInWindow(): SignInWindow {
   // Unique, because a pop-up left from before a reload shows another origin and cannot be written to.
   const name = `kuimori-sign-in-${Date.now()}`;
   let popup: Window | null = null;
+  const isOpen = (): boolean => popup?.closed === false;
   return {
     name,
+    isOpen,
     open(waitingMessage = '') {
-      if (popup && !popup.closed) return;
+      if (isOpen()) return;
       popup = window.open('', name, buildWindowFeatures());
       if (!popup) return;
       popup.document.title = waitingMessage;
