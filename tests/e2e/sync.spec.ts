@@ -158,7 +158,7 @@ test('a conflict names the record and both values, and can be reversed', async (
   await getButton(page, 'Close').click();
   await expect(page.getByTestId('conflict-notice')).toContainText(/K1.*Leaning.*Replaced/);
   await checkScreen(page, 'sync-conflict');
-  await getButton(page, 'Restore overwritten values').click();
+  await getButton(page, 'Undo overwrite').click();
   await expectStoredPoint(organization, 'K1', { note: 'Leaning' });
   await expect(page.getByTestId('conflict-notice')).toBeHidden();
 });
@@ -206,7 +206,7 @@ test('unsent work outlasts sign-out, revocation and removal, and cached records 
   await checkScreen(page, 'sync-removed');
   const [download] = await Promise.all([
     page.waitForEvent('download'),
-    getButton(page, 'Export points as CSV').click(),
+    getButton(page, 'Points CSV').click(),
   ]);
   expect(await readFile(await download.path(), 'utf8')).toContain('Unsent,12.345,-6.789,,manual,9,jgd');
   await getButton(page, 'Discard').click();

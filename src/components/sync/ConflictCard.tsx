@@ -17,6 +17,7 @@ export function ConflictCard({ conflict }: { conflict: ConflictNotice }): ReactE
   const restore = useAsyncAction(() => replica.restoreOverwritten(conflict));
   const dismiss = useAsyncAction(() => replica.dismissConflicts([conflict]));
   const { change, remote, winner } = conflict;
+  const isRestorable = winner === 'remote' || !remote.is_truncated;
   const overwritten =
     winner === 'local' ? { ...change, op: 'update' as const, payload: remote.fields } : change;
 
@@ -50,10 +51,10 @@ export function ConflictCard({ conflict }: { conflict: ConflictNotice }): ReactE
           variant="secondary"
           label={t('conflict.restore')}
           isBusy={restore.isBusy}
-          isDisabled={winner === 'local' && remote.is_truncated}
+          isDisabled={!isRestorable}
           onPress={restore.run}
         />
-        <ExportChangesButtons changes={[overwritten]} />
+        {isRestorable && <ExportChangesButtons changes={[overwritten]} />}
       </Row>
     </Card>
   );

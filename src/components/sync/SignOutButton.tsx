@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useMember } from '@/hooks/directory/useDirectory';
 import { useMemberSession } from '@/hooks/sync/useMemberSession';
 import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
@@ -10,6 +11,7 @@ import { Button } from '../ui';
 export function SignOutButton(): ReactElement {
   const { t } = useTranslation('sync');
   const { signOutMember } = useServices();
+  const isRemoved = useMember().removed_at !== null;
   const session = useMemberSession();
   const { requestConfirmation, showError } = useNotifications();
   const { pendingChanges, refusals, outboxEntries } = useSyncStatus();
@@ -28,7 +30,9 @@ export function SignOutButton(): ReactElement {
       .join(', ');
     const isConfirmed = await requestConfirmation({
       title: t('signOut.title'),
-      message: summary ? t('signOut.unsentMessage', { summary }) : t('signOut.message'),
+      message: summary
+        ? t(isRemoved ? 'signOut.removedMessage' : 'signOut.unsentMessage', { summary })
+        : t('signOut.message'),
       confirmLabel: t('signOut.action'),
     });
     if (isConfirmed) await signOutMember(session).catch(showError);

@@ -67,6 +67,7 @@ export function useChangeText(): ChangeText {
         return [{ label: t(`kinds.${change.table}`), local: t('conflict.deleted'), remote: remoteName }];
       }
       const rows = listFieldDifferences(change.payload, remote.fields)
+        .filter(({ key }) => !remote.is_truncated || key in remote.fields)
         .filter(({ key }) => i18n.exists(`sync:fields.${key}`))
         .map(({ key, ...values }) => ({
           label: translateKey(i18n, `sync:fields.${key}` as MessageKey),

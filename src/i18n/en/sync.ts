@@ -21,8 +21,8 @@ export const sync: typeof japanese = {
     failed: 'Something could not be synced. Your changes are still on this device.',
   },
   syncNow: 'Sync now',
-  exportPoints: 'Export points as CSV',
-  exportAll: 'Export everything',
+  exportPoints: 'Points CSV',
+  exportAll: 'All data',
   exportItem: 'Export',
   moreChanges: 'and {{count}} more',
   change: '{{operation}}: {{record}}',
@@ -45,11 +45,11 @@ export const sync: typeof japanese = {
     field: 'Field',
     local: 'This device',
     remote: 'Other device',
-    kept: '{{side}} (kept)',
+    kept: '{{side}}\n(kept)',
     deleted: 'Deleted',
     version: 'As of {{time}}',
     itemCount: 'Count: {{count}}',
-    restore: 'Restore overwritten values',
+    restore: 'Undo overwrite',
     dismiss: 'Dismiss',
     dismissAll: 'Dismiss all',
     dismissAllTitle: 'Dismiss all {{count}} notices?',
@@ -115,6 +115,8 @@ export const sync: typeof japanese = {
     message: 'Signing in again needs a connection.',
     unsentMessage:
       'You have unsent work ({{summary}}). It stays on this device and can be sent when you next sign in. Nobody else can see it.',
+    removedMessage:
+      'You have unsent work ({{summary}}) that you cannot open again after signing out. Export it first if you need it.',
     unsentCount: '{{kind}}: {{count}}',
   },
   transfer: {
@@ -149,8 +151,9 @@ export const sync: typeof japanese = {
     chunkMissing: 'This file’s data was deleted. Import the file again.',
     chunkNotDownloaded: 'This data is not on the device yet. Open the site once with a connection.',
     zoneMismatch:
-      'These coordinates were saved in zone {{statedZone}}, but the site is now in zone {{siteZone}}.',
-    frameMismatch: 'The site changed between public and local coordinates after this was saved.',
+      'These coordinates were saved in zone {{statedZone}}, but the site is now in zone {{siteZone}}. Export them, convert them and enter them again.',
+    frameMismatch:
+      'The site changed between public and local coordinates after this was saved. Export it, check the coordinates and enter them again.',
     frameChangeIncomplete:
       'Point “{{pointName}}”, measured on another device, was not recomputed. Discard this change, then change the frame again.',
     serverFailure:

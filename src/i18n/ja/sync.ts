@@ -19,8 +19,8 @@ export const sync = {
     failed: '同期できなかったものがあります。変更の内容はこの端末に残っています。',
   },
   syncNow: '今すぐ同期',
-  exportPoints: '測点をCSV出力',
-  exportAll: '全内容を出力',
+  exportPoints: '測点CSV',
+  exportAll: '全データ',
   exportItem: '出力',
   moreChanges: 'ほか {{count}}件',
   change: '{{record}}を{{operation}}',
@@ -42,11 +42,11 @@ export const sync = {
     field: '項目',
     local: 'この端末',
     remote: '別の端末',
-    kept: '{{side}}（採用）',
+    kept: '{{side}}\n（採用）',
     deleted: '削除',
     version: '{{time}} の内容',
     itemCount: '{{count}}件',
-    restore: '上書きされた値に戻す',
+    restore: '上書きを戻す',
     dismiss: '確認した',
     dismissAll: 'すべて確認済みにする',
     dismissAllTitle: '{{count}}件をすべて確認済みにしますか？',
@@ -112,6 +112,8 @@ export const sync = {
     message: 'もう一度サインインするには通信が必要です。',
     unsentMessage:
       '未送信の内容があります（{{summary}}）。この端末に残り、次にあなたがサインインしたときに送信できます。ほかの人には表示されません。',
+    removedMessage:
+      '未送信の内容があります（{{summary}}）。サインアウトすると二度と開けません。必要なら先に出力してください。',
     unsentCount: '{{kind}} {{count}}件',
   },
   transfer: {
@@ -145,8 +147,10 @@ export const sync = {
     vertexMissing: '図形「{{featureName}}」の構成点が、削除されたか別の工区にあります。',
     chunkMissing: 'このファイルのデータは削除されています。もう一度読み込んでください。',
     chunkNotDownloaded: 'このデータはまだ端末にありません。通信できる場所で一度現場を開いてください。',
-    zoneMismatch: '{{statedZone}}系で保存した座標ですが、現場は{{siteZone}}系に変更されています。',
-    frameMismatch: '保存後に、現場の座標の基準（公共座標・任意座標）が変更されています。',
+    zoneMismatch:
+      '{{statedZone}}系で保存した座標ですが、現場は{{siteZone}}系に変更されています。内容を出力し、座標を変換してから登録し直してください。',
+    frameMismatch:
+      '保存後に、現場の座標の基準（公共座標・任意座標）が変更されています。内容を出力し、座標を確かめてから登録し直してください。',
     frameChangeIncomplete:
       '別の端末で観測した測点「{{pointName}}」が再計算されていません。この変更を破棄して、座標の基準をもう一度変更してください。',
     serverFailure:

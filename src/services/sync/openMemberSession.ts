@@ -45,10 +45,12 @@ function followDirectory(
     const directory = session.directory.getValue();
     const { roles } = directory;
     const isRemoved = isMemberRemoved(directory);
-    await session.replica.purgeRevokedScopes();
-    if (isRemoved) await session.replica.purgeAllScopes();
-    await new DirectoryCache(storage, roles.id).writeDirectory(directory);
-    await outboxes.purgeCaches(roles.id, isRemoved ? undefined : roles);
+    await Promise.all([
+      new DirectoryCache(storage, roles.id).writeDirectory(directory),
+      session.replica.purgeRevokedScopes(),
+      isRemoved && session.replica.purgeAllScopes(),
+      outboxes.purgeCaches(roles.id, isRemoved ? undefined : roles),
+    ]);
   }, signal);
   const updateDirectory = (): void => {
     const previous = session.directory.getValue();

@@ -21,7 +21,7 @@ export interface Outbox {
   discardItem(memberId: string, itemId: string): Promise<void>;
   /** The item's content, for a member who can no longer send it. */
   exportItem(memberId: string, itemId: string): Promise<OutputFile>;
-  /** Removes cached data that `roles` does not grant, except unsent items. A removed member has no `roles`. */
+  /** Removes cached data that `roles` does not grant, except unsent items. Undefined after sign-out or removal. */
   purgeCache(memberId: string, roles: MemberRoles | undefined): Promise<void>;
 }
 

@@ -1,4 +1,4 @@
-import { collection, doc, type Firestore, onSnapshot } from 'firebase/firestore';
+import { collection, doc, type DocumentSnapshot, type Firestore, onSnapshot } from 'firebase/firestore';
 import { getScopePath, getSiteScope } from '@/domain/records/scopes';
 import type { Directory, MemberRoles, WorkSection } from '@/types/directory';
 import { keepSubscribed } from './RetryLoop';
@@ -60,6 +60,7 @@ export function watchDirectory(
 ): void {
   const sources = new Map<string, { controller: AbortController; documents?: unknown[] }>();
   let roles: MemberRoles | undefined;
+  let rolesController = new AbortController();
 
   function publishDirectory(): void {
     if (!roles) return observer.onDirectory(undefined);
@@ -90,28 +91,46 @@ export function watchDirectory(
         sources.set(path, { controller, documents });
         publishDirectory();
       };
-      keepSubscribed((onError) => watchPath(firestore, path, handleDocuments, onError), controller.signal);
+      keepSubscribed(
+        (onError) =>
+          watchPath(firestore, path, handleDocuments, () => {
+            onError();
+            // The commit that denied this listener also changed the roles, and that snapshot can be dropped.
+            watchRoles({ isRestart: true });
+          }),
+        controller.signal,
+      );
     }
   }
 
-  signal.addEventListener('abort', () => setWatchedPaths([]));
-  keepSubscribed(
-    (onError) =>
-      onSnapshot(
-        doc(firestore, 'member_roles', memberId),
-        LISTEN_OPTIONS,
-        (snapshot) => {
-          observer.onConnectionChange(!snapshot.metadata.fromCache);
-          if (snapshot.metadata.fromCache) return;
-          roles = snapshot.data() as MemberRoles | undefined;
-          setWatchedPaths(roles ? Object.values(listDirectoryPaths(roles)).flat() : []);
-          publishDirectory();
-        },
-        () => {
+  function watchRoles({ isRestart }: { isRestart: boolean }): void {
+    // A restarted listener can begin with a cached snapshot although the server is reachable.
+    let ignoresCachedSnapshot = isRestart;
+    const handleSnapshot = (snapshot: DocumentSnapshot): void => {
+      const { fromCache } = snapshot.metadata;
+      if (!fromCache || !ignoresCachedSnapshot) observer.onConnectionChange(!fromCache);
+      ignoresCachedSnapshot = false;
+      if (fromCache) return;
+      roles = snapshot.data() as MemberRoles | undefined;
+      setWatchedPaths(roles ? Object.values(listDirectoryPaths(roles)).flat() : []);
+      publishDirectory();
+    };
+    rolesController.abort();
+    rolesController = new AbortController();
+    keepSubscribed(
+      (onError) =>
+        onSnapshot(doc(firestore, 'member_roles', memberId), LISTEN_OPTIONS, handleSnapshot, () => {
           observer.onConnectionChange(false);
           onError();
-        },
-      ),
-    signal,
-  );
+        }),
+      rolesController.signal,
+    );
+  }
+
+  if (signal.aborted) return;
+  signal.addEventListener('abort', () => {
+    rolesController.abort();
+    setWatchedPaths([]);
+  });
+  watchRoles({ isRestart: false });
 }
