@@ -3,7 +3,7 @@ import { buildManualPointFields } from '@/domain/measurement/manualPoint';
 import { buildInsert } from '@/domain/records/recordChanges';
 import type { NamedPosition } from '@/types/primitives';
 import { buildEpoch, buildMeasuredPoint, OBSERVED_AT } from '../support/measurementFixtures';
-import { checkScreen, expect, getButton, getVisibleText, test } from './support/fixtures';
+import { checkScreen, expect, getButton, getVisibleText, openMenuEntry, test } from './support/fixtures';
 import { pressMapAt, startMapTool } from './support/map';
 import { expectStoredPoint, fillFields, selectOption } from './support/measurement';
 import type { MemberKey, TestOrganization } from './support/testOrganization';
@@ -45,6 +45,7 @@ test('finds, edits, duplicates and deletes points by their ownership', async ({ 
   await organization.seedRecords('colleague', [
     buildInsert('features', organization.sectionScope, {
       type: 'line',
+      name: 'East side',
       layer: '',
       vertex_ids: ['point-1', 'point-3'],
     }),
@@ -52,6 +53,9 @@ test('finds, edits, duplicates and deletes points by their ownership', async ({ 
   const page = await openApp('editor', 'points');
   await expect(getRows(page)).toHaveText([/K1/, /K2.*Float/, /K3/, /K10/]);
 
+  await getButton(page, 'Name, ascending').click();
+  await checkScreen(page, 'point-sort');
+  await getButton(page, 'X (north)').click();
   await page.getByRole('checkbox', { name: 'Select all' }).click();
   await checkScreen(page, 'points');
   await getButton(page, 'Correct antenna height').click();
@@ -125,6 +129,10 @@ test('a viewer sorts and selects in a long table on a PC', async ({ page, openAp
   await getButton(page, 'Show on map').click();
   await expect(page).toHaveURL(/\/map/);
   await expect(page.getByTestId('point-x')).toHaveText('-133233.000');
+
+  await openMenuEntry(page, 'CoordinateSettings');
+  await expect(page.getByRole('radio', { name: /Local/ })).toBeDisabled();
+  await expect(getButton(page, 'Import parameter file')).toBeHidden();
 });
 
 test('types a point, and constructs corners from other points', async ({ openApp, organization }) => {

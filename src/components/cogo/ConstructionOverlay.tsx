@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
+import { useMapHost } from '@/hooks/map/useMapHost';
 import type { MapMarker, MapShape } from '@/types/mapContent';
 import type { PlanePosition } from '@/types/primitives';
 import { MapLayer } from '../map/MapLayer';
@@ -14,6 +15,12 @@ export interface ConstructionOverlayProps {
 
 /** Marks a tool's input points, construction lines and result on the map. */
 export function ConstructionOverlay({ points, lines = [], result }: ConstructionOverlayProps): ReactElement {
+  const { channel } = useMapHost();
+  const { x, y } = result ?? {};
+  useEffect(() => {
+    if (x !== undefined && y !== undefined) channel.moveCamera({ type: 'reveal', position: { x, y } });
+  }, [channel, x, y]);
+
   const markers = [result, ...points].flatMap<MapMarker>((position, index) =>
     position
       ? {

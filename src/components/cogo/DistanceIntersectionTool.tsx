@@ -40,18 +40,18 @@ export function DistanceIntersectionTool(): ReactElement {
       constructPoint={constructPoint}
       getLines={(result) => [[first, result, second]]}
     >
-      <ChoiceChips
-        label={t('side')}
-        options={SIDES.map((value) => ({ value, label: t(`sides.${value}`) }))}
-        value={side}
-        onChange={setSide}
-      />
       {['A', 'B'].map((letter, index) => (
         <Row key={letter} align="flex-start">
           <PointSelectField isFlexible label={t('point', { letter })} {...getFieldProps(index)} />
           <NumberField isFlexible label={t('distance', { letter })} {...distances[index].fieldProps} />
         </Row>
       ))}
+      <ChoiceChips
+        label={t('side')}
+        options={SIDES.map((value) => ({ value, label: t(`sides.${value}`) }))}
+        value={side}
+        onChange={setSide}
+      />
     </ConstructionPanel>
   );
 }

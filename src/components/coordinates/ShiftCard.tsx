@@ -74,9 +74,9 @@ export function ShiftCard(): ReactElement {
           />
         </Column>
       )}
-      {canEditSite && <ShiftMeasurementForm />}
       <ErrorBanner error={removal.error} />
       {canEditSite && shift && <Button variant="danger" label={t('shift.remove')} onPress={removal.run} />}
+      {canEditSite && <ShiftMeasurementForm />}
     </Card>
   );
 }

@@ -31,7 +31,7 @@ export const measure: typeof japanese = {
     toleranceHint: 'The tolerances apply between two sets and to a check on a known point.',
     oneSetSummary: 'One set, epochs: {{epochCount}}',
     twoSetSummary: 'Two sets, epochs per set: {{epochCount}}',
-    toleranceSummary: 'Tolerance: {{horizontal}} mm in X and Y, {{vertical}} mm in height',
+    toleranceSummary: 'Limits: X, Y {{horizontal}} mm; H {{vertical}} mm',
   },
   observing: {
     title: 'Measuring {{name}}',

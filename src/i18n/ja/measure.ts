@@ -29,7 +29,7 @@ export const measure = {
     toleranceHint: '許容範囲は、セット間較差と既知点での点検に使います。',
     oneSetSummary: '{{epochCount}}エポック × 1セット',
     twoSetSummary: '{{epochCount}}エポック × 2セット',
-    toleranceSummary: '許容範囲：X・Y {{horizontal}} mm、標高 {{vertical}} mm',
+    toleranceSummary: '許容 X・Y {{horizontal}} mm、H {{vertical}} mm',
   },
   observing: {
     title: '{{name}} を観測中',
@@ -79,7 +79,7 @@ export const measure = {
       start: '2セット目を開始',
     },
     sets_differ: {
-      title: 'セット間較差が許容範囲外です',
+      title: 'セット間較差が過大です',
       message: 'ミス Fix の可能性があります。このまま平均値を保存すると、許容範囲外として記録されます。',
       confirm: 'このまま保存',
     },
@@ -101,7 +101,7 @@ export const measure = {
     title: '既知点で点検',
     action: '点検',
     knownPoint: '既知点',
-    hint: '既知点を選ぶか地図上でタップし、ポールを据えてください。観測値は点検の記録として保存されます。',
+    hint: '選んだ既知点にポールを据えてください。観測値は点検の記録として残ります。',
     start: '点検を開始',
     nameSuffix: '-点検',
     done: '完了',

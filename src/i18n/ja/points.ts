@@ -106,7 +106,7 @@ export const points = {
       bearing: '方向角',
       heightDifference: '高低差',
       slopeDistance: '斜距離',
-      hint: '平面直角座標上の値です。方向角は座標北から右回りです。',
+      hint: '平面直角座標上の値（方向角は座標北から右回り）',
     },
     offset: {
       title: 'オフセット点',
