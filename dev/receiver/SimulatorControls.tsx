@@ -59,7 +59,7 @@ export function SimulatorControls({ simulator }: { simulator: ReceiverSimulator 
         (state) => texts.bluetoothStates[state],
       )}
       <Row canWrap gap="md" style={styles.control}>
-        {(['hasGst', 'hasNoise', 'hasLowResolution'] as const).map((key) => (
+        {(['hasGst', 'hasFloatPeriods', 'hasNoise', 'hasLowResolution'] as const).map((key) => (
           <CheckboxRow
             key={key}
             label={texts[key]}

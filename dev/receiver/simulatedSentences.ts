@@ -11,6 +11,8 @@ const SIGMAS: Record<FixStatus, number[]> = {
   single: [1.6, 1.2, 3.5],
   none: [0, 0, 0],
 };
+const FLOAT_CYCLE_MS = 10_000;
+const FLOAT_DURATION_MS = 4000;
 const NOISE_PER_SIGMA = 0.5;
 const METERS_PER_DEGREE = 111_000;
 /** A receiver's built-in geoid is coarse, so this differs from JPGEO2024. */
@@ -94,10 +96,12 @@ function buildSatelliteBodies(hasFix: boolean, second: number): string[] {
 
 /** A GGA, and on a whole second also ZDA, GST, GSA and GSV. */
 export function buildSolutionBytes(
-  settings: SimulatorSettings,
+  baseSettings: SimulatorSettings,
   antenna: AntennaPosition,
   timestamp: number,
 ): Uint8Array {
+  const isFloatPeriod = baseSettings.hasFloatPeriods && timestamp % FLOAT_CYCLE_MS < FLOAT_DURATION_MS;
+  const settings: SimulatorSettings = isFloatPeriod ? { ...baseSettings, fix: 'float' } : baseSettings;
   const sentences = [buildGga(settings, antenna, timestamp)];
   if (timestamp % 1000 === 0) {
     const hasFix = settings.fix !== 'none';

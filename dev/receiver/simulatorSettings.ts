@@ -10,6 +10,8 @@ export type AntennaPosition = GeographicPosition & { ellipsoidalHeight: number }
 
 export interface SimulatorSettings {
   fix: FixStatus;
+  /** Replaces `fix` with Float for four seconds in ten, because the panel is out of reach during a measurement. */
+  hasFloatPeriods: boolean;
   correctionAgeSeconds: number;
   /** In Fix, GST gives σlat 0.008, σlon 0.006 and σalt 0.015. */
   hasGst: boolean;
@@ -30,6 +32,7 @@ export interface SimulatorSettings {
 
 export const DEFAULT_SIMULATOR_SETTINGS: SimulatorSettings = {
   fix: 'fix',
+  hasFloatPeriods: false,
   correctionAgeSeconds: 1.2,
   hasGst: true,
   hasNoise: true,
