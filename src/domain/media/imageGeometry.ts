@@ -8,6 +8,11 @@ export interface Rectangle extends Size {
   top: number;
 }
 
+/** An upright JPEG without the source's metadata. */
+export interface EncodedImage extends Size {
+  bytes: Uint8Array;
+}
+
 export function clampValue(value: number, minimum: number, maximum: number): number {
   return Math.min(maximum, Math.max(minimum, value));
 }

@@ -61,3 +61,8 @@ export function getFileExtension(path: string): string {
 export function getContentType(path: string): string {
   return IMAGE_TYPES.get(getFileExtension(path)) ?? 'application/octet-stream';
 }
+
+/** The prefix of every path in one section. */
+export function getSectionPrefix(orgId: string, siteId: string, sectionId: string): string {
+  return `${orgId}/${siteId}/${sectionId}/`;
+}

@@ -1,10 +1,7 @@
-import type { Rectangle, Size } from '@/domain/media/imageGeometry';
+import type { EncodedImage, Rectangle, Size } from '@/domain/media/imageGeometry';
 import type { PickedFile } from '../files/FileService';
 
-/** An upright JPEG without the source's metadata. */
-export interface EncodedImage extends Size {
-  bytes: Uint8Array;
-}
+export type { EncodedImage };
 
 export interface ResizedImage extends EncodedImage {
   /** Of the source, with its EXIF orientation applied. */
@@ -26,4 +23,6 @@ export interface ImageService {
   pickImages(options?: { allowMultiple?: boolean }): Promise<PickedFile[]>;
   resizeImage(bytes: Uint8Array, maxEdgePixels: number): Promise<ResizedImage>;
   editImage(bytes: Uint8Array, edits: PixelEdits): Promise<EncodedImage>;
+  /** In lower-case hexadecimal. */
+  computeSha256(bytes: Uint8Array): Promise<string>;
 }

@@ -1,4 +1,5 @@
 import type { AuthServices } from '../auth/authServices';
+import type { CameraDevice } from '../camera/CameraDevice';
 import type { CoreServices } from '../coreServices';
 import { createTabCoordinator } from '../storage/platformTabs';
 import type { SyncServices } from '../sync/syncServices';
@@ -11,11 +12,13 @@ import { createImageService } from './platformImages';
 
 export interface MediaDevices {
   mediaStore: MediaStore;
+  camera: CameraDevice;
 }
 
 export interface MediaServices {
   getMediaLibrary: (memberId: string) => MediaLibrary;
   images: ImageService;
+  camera: CameraDevice;
 }
 
 /** Keeps one member's request from being sent with no credentials, or with those of the next member. */
@@ -43,5 +46,5 @@ export function createMediaServices(
     return new MediaLibrary(memberId, { ...dependencies, mediaStore });
   });
   outboxes.register(outbox);
-  return { getMediaLibrary: outbox.getLibrary, images: createImageService() };
+  return { getMediaLibrary: outbox.getLibrary, images: createImageService(), camera: devices.camera };
 }

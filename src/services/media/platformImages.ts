@@ -1,3 +1,5 @@
+import { bytesToHex } from '@noble/hashes/utils.js';
+import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { launchImageLibraryAsync, UIImagePickerPreferredAssetRepresentationMode } from 'expo-image-picker';
 import type { ImageService } from './ImageService';
 import { manipulateImage } from './manipulateImage';
@@ -22,6 +24,7 @@ export function createImageService(): ImageService {
         readBytes: () => consumeTemporaryUri(uri),
       }));
     },
+    computeSha256: async (bytes) => bytesToHex(new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes as BufferSource))),
     resizeImage,
     editImage: (bytes, { crop, rotation }) =>
       manipulateImage(bytes, EDIT_QUALITY, (context) => {

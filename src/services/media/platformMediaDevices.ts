@@ -1,3 +1,4 @@
+import { platformCamera } from '../camera/platformCamera';
 import { callFunction } from '../firebase/callFunction';
 import type { FirebaseConnection } from '../firebase/firebaseConnection';
 import type { MediaDevices } from './mediaServices';
@@ -6,6 +7,7 @@ import { createPresignedMediaStore } from './presignedMediaStore';
 
 export function createPlatformMediaDevices(firebase: FirebaseConnection): MediaDevices {
   return {
+    camera: platformCamera,
     mediaStore: createPresignedMediaStore((name, input) => callFunction(firebase, name, input), sendUpload),
   };
 }

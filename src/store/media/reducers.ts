@@ -1,1 +1,3 @@
-export const mediaReducers = {};
+import { photoFiltersSlice } from './photoFiltersSlice';
+
+export const mediaReducers = { photoFilters: photoFiltersSlice.reducer };

@@ -1,0 +1,31 @@
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import type { CameraPermission } from '@/services/camera/CameraDevice';
+import { useServices } from '../useServices';
+
+/** Asks for the camera and then for the location. Undefined until the user has answered for the camera. */
+export function useCameraPermission(): CameraPermission | undefined {
+  const { camera, location } = useServices();
+  const [permission, setPermission] = useState<CameraPermission>();
+
+  useEffect(() => {
+    void camera
+      .requestPermission()
+      .catch(() => 'denied' as const)
+      .then((answer) => {
+        setPermission(answer);
+        // Android shows one prompt at a time.
+        if (answer === 'granted' && location.permission.getValue() === 'undetermined') void location.requestPermission();
+      });
+  }, [camera, location]);
+
+  // The user may return from the system's settings with the permission granted.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', async () => {
+      if ((await camera.getPermission().catch(() => undefined)) === 'granted') setPermission('granted');
+    });
+    return () => subscription.remove();
+  }, [camera]);
+
+  return permission;
+}
