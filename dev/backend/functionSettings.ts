@@ -1,12 +1,16 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { REGION } from '@/types/region';
+import { FILE_SERVER_URL } from '../media/fileServerAddress';
 import { BACKEND_HOST, PORTS, PROJECT_ID } from './addresses';
 
 /** Of `npm run dev` and of the end-to-end tests. */
 const WEB_APP_PORTS = [8081, 8090];
 
 const VARIABLES = {
+  MEDIA_BUCKET_URL: FILE_SERVER_URL,
+  MEDIA_REGION: 'local',
+  MEDIA_ACCESS_KEY_ID: 'kuimori',
   SMTP_HOST: BACKEND_HOST,
   SMTP_PORT: PORTS.smtp,
   SMTP_USER: 'kuimori',
@@ -16,7 +20,7 @@ const VARIABLES = {
 };
 
 /** List every secret of the functions here: the emulator asks Secret Manager for a missing one. */
-const SECRETS = { SMTP_PASSWORD: 'inbox' };
+const SECRETS = { SMTP_PASSWORD: 'inbox', MEDIA_SECRET_ACCESS_KEY: 'files' };
 
 function formatDotenv(values: Record<string, string | number>): string {
   const lines = Object.entries(values).map(([name, value]) => `${name}=${value}\n`);

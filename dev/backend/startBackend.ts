@@ -1,6 +1,7 @@
 import { execSync } from 'node:child_process';
 import { constants } from 'node:os';
 import path from 'node:path';
+import { startFileServer } from '../media/fileServer';
 import { INBOX_URL } from './addresses';
 import { PROJECT_DIRECTORY, spawnEmulators } from './emulatorProcess';
 import { writeFunctionSettings } from './functionSettings';
@@ -24,8 +25,8 @@ function isBackendRunning(): Promise<boolean> {
 }
 
 /**
- * Starts the Firebase emulators and the mail inbox, which also stop when this process ends. A backend that is
- * already running is reused and left running.
+ * Starts the Firebase emulators, the file server and the mail inbox, which also stop when this process ends. A
+ * backend that is already running is reused and left running.
  */
 export async function startBackend({ dataDirectory }: BackendOptions = {}): Promise<Backend> {
   execSync('npm run -s build:functions', { cwd: PROJECT_DIRECTORY, stdio: 'inherit' });
@@ -40,10 +41,12 @@ export async function startBackend({ dataDirectory }: BackendOptions = {}): Prom
 
   try {
     await emulators.waitUntilReady();
+    const fileServer = await startFileServer(dataDirectory && path.join(dataDirectory, '..', 'media'));
     const inbox = await startMailInbox();
     return {
       stop() {
         inbox.stop();
+        fileServer.stop();
         return emulators.stop();
       },
     };

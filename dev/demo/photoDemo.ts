@@ -20,16 +20,43 @@ interface PhotoSeries {
 }
 
 const SERIES: PhotoSeries[] = [
-  { site: DEMO_SITES.boundary, title: '既設境界標', processName: '現況測量', daysAgo: 1, isSubject: ({ name }) => /^K[246]$/.test(name) },
-  { site: DEMO_SITES.boundary, title: '官民境界標の調査', processName: '資料調査', daysAgo: 7, isSubject: ({ name }) => /^R[15]$/.test(name) },
-  { site: DEMO_SITES.development, title: '工事基準点', processName: '基準点測量', daysAgo: 7, isSubject: ({ kind }) => kind === 'control' },
+  {
+    site: DEMO_SITES.boundary,
+    title: '既設境界標',
+    processName: '現況測量',
+    daysAgo: 1,
+    isSubject: ({ name }) => /^K[246]$/.test(name),
+  },
+  {
+    site: DEMO_SITES.boundary,
+    title: '官民境界標の調査',
+    processName: '資料調査',
+    daysAgo: 7,
+    isSubject: ({ name }) => /^R[15]$/.test(name),
+  },
+  {
+    site: DEMO_SITES.development,
+    title: '工事基準点',
+    processName: '基準点測量',
+    daysAgo: 7,
+    isSubject: ({ kind }) => kind === 'control',
+  },
 ];
 
 /** The camera looks at the point from the site's centre. */
-function buildReading({ origin, plane_zone: zone }: DemoSite, point: SurveyPointFields, view: PhotoView, takenAt: number): ShutterReading {
+function buildReading(
+  { origin, plane_zone: zone }: DemoSite,
+  point: SurveyPointFields,
+  view: PhotoView,
+  takenAt: number,
+): ShutterReading {
   const direction = Math.atan2(point.y - origin.y, point.x - origin.x);
   const distance = CAMERA_DISTANCE_METERS[view];
-  const { x, y, h } = roundPosition({ x: point.x - distance * Math.cos(direction), y: point.y - distance * Math.sin(direction), h: point.h });
+  const { x, y, h } = roundPosition({
+    x: point.x - distance * Math.cos(direction),
+    y: point.y - distance * Math.sin(direction),
+    h: point.h,
+  });
   return {
     takenAt,
     heading: view === 'wide' ? Math.round((direction * 180) / Math.PI + 360) % 360 : undefined,
@@ -49,13 +76,20 @@ export async function seedDemoPhotoFiles(saves: DemoSave[]): Promise<DemoSave[]>
   const memberId = DEMO_MEMBERS.editor.id;
   const changes: RecordChange[] = [];
   for (const { site, title, processName, daysAgo, isSubject } of SERIES) {
-    const inserts = saves.flatMap((save) => save.changes).flatMap((change) => (change.op === 'insert' && change.scope.site_id === site.id ? change : []));
-    const process = inserts.find((insert) => insert.table === 'processes' && insert.fields.name === processName);
-    const points = inserts.flatMap((insert) => (insert.table === 'points' && isSubject(insert.fields) ? insert : []));
+    const inserts = saves
+      .flatMap((save) => save.changes)
+      .flatMap((change) => (change.op === 'insert' && change.scope.site_id === site.id ? change : []));
+    const process = inserts.find(
+      (insert) => insert.table === 'processes' && insert.fields.name === processName,
+    );
+    const points = inserts.flatMap((insert) =>
+      insert.table === 'points' && isSubject(insert.fields) ? insert : [],
+    );
     for (const { id, scope, fields: point } of points.slice(0, 3)) {
       for (const view of PHOTO_VIEWS) {
         // From 10:00 in Japan.
-        const takenAt = new Date().setUTCHours(1 - 24 * daysAgo, 0, 0, 0) + Math.round(changes.length * 6.7 * MINUTE_MS);
+        const takenAt =
+          new Date().setUTCHours(1 - 24 * daysAgo, 0, 0, 0) + Math.round(changes.length * 6.7 * MINUTE_MS);
         changes.push(
           await seedPhoto({
             orgId: DEMO_ORGANIZATION.id,

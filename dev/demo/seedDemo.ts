@@ -6,6 +6,7 @@ import { seedDemoMessages } from './chatDemo';
 import { buildConstructionDemo } from './constructionDemo';
 import { DEMO_MEMBERS, DEMO_ORGANIZATION, DEMO_SITES, type DemoSave } from './demoSites';
 import { buildParcelMapDemo } from './parcelMapDemo';
+import { seedDemoPhotoFiles } from './photoDemo';
 import { buildProgressDemo } from './progressDemo';
 
 /** Does nothing when the demo organization exists. */
@@ -29,6 +30,7 @@ export async function seedDemo(): Promise<void> {
     ...buildConstructionDemo(),
     ...buildProgressDemo(),
   ];
+  saves.push(...(await seedDemoPhotoFiles(saves)));
   for (const { memberId, changes } of saves) await seedRecords(DEMO_ORGANIZATION.id, memberId, changes);
   await seedDemoMessages();
 }

@@ -52,7 +52,10 @@ export class Raster implements Size {
   listRegularVertices([x, y]: Vertex, radius: number, sideCount: number, angle: number = 0): Vertex[] {
     return Array.from({ length: sideCount }, (_, index) => {
       const direction = angle + (2 * Math.PI * index) / sideCount;
-      return [x + radius * Math.cos(direction), y + (radius * Math.sin(direction) * this.width) / this.height];
+      return [
+        x + radius * Math.cos(direction),
+        y + (radius * Math.sin(direction) * this.width) / this.height,
+      ];
     });
   }
 
@@ -68,12 +71,16 @@ export class Raster implements Size {
       header.setInt32(2 + 4 * index, value, true),
     );
     for (let pixel = 0; pixel < width * height; pixel += 1) {
-      for (let channel = 0; channel < 3; channel += 1) bytes[headerBytes + pixel * 3 + channel] = data[pixel * 4 + 2 - channel];
+      for (let channel = 0; channel < 3; channel += 1)
+        bytes[headerBytes + pixel * 3 + channel] = data[pixel * 4 + 2 - channel];
     }
     return bytes;
   }
 }
 
 export function pairCoordinates(...coordinates: number[]): Vertex[] {
-  return Array.from({ length: coordinates.length / 2 }, (_, index) => [coordinates[2 * index], coordinates[2 * index + 1]]);
+  return Array.from({ length: coordinates.length / 2 }, (_, index) => [
+    coordinates[2 * index],
+    coordinates[2 * index + 1],
+  ]);
 }

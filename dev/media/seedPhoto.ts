@@ -20,7 +20,12 @@ interface PhotoSeed extends Pick<MediaAddress, 'orgId' | 'scope' | 'uploaderId'>
 }
 
 /** Stores the files of a drawn photo on the dev backend, and returns the change that inserts its record. */
-export async function seedPhoto({ scene, reading, fields: overrides, ...address }: PhotoSeed): Promise<RecordChange<'photos'> & { fields: PhotoFields }> {
+export async function seedPhoto({
+  scene,
+  reading,
+  fields: overrides,
+  ...address
+}: PhotoSeed): Promise<RecordChange<'photos'> & { fields: PhotoFields }> {
   const encodeScene = (size: Size): Uint8Array => encode(drawMarkerScene(scene, size), JPEG_QUALITY).data;
   const source = buildCapturedPhoto(addCameraExif(encodeScene(PICTURE_SIZE)), reading);
   const recordId = randomUUID();

@@ -8,7 +8,10 @@ import { resizeImage } from '@/services/media/resizeImage';
 import { addCameraExif } from './addCameraExif';
 import { drawMarkerScene } from './drawMarkerScene';
 
-async function renderPicture(seed: number, isLandscape: boolean): Promise<{ bytes: Uint8Array; uri: string }> {
+async function renderPicture(
+  seed: number,
+  isLandscape: boolean,
+): Promise<{ bytes: Uint8Array; uri: string }> {
   const size = isLandscape ? { width: 1280, height: 960 } : { width: 960, height: 1280 };
   const bitmap = drawMarkerScene({ view: seed % 2 ? 'wide' : 'close', seed }, size).encodeBitmap();
   const bytes = addCameraExif((await resizeImage(bitmap, Infinity)).bytes);
@@ -27,7 +30,9 @@ function Viewfinder({ ref, onReady }: ViewfinderProps): ReactElement {
       return (picture ?? (await loadPicture())).bytes;
     },
   }));
-  return <Image source={picture?.uri} accessibilityLabel="" onLoad={onReady} style={StyleSheet.absoluteFill} />;
+  return (
+    <Image source={picture?.uri} accessibilityLabel="" onLoad={onReady} style={StyleSheet.absoluteFill} />
+  );
 }
 
 /** Shows a drawn scene, and another after each picture. */

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { expect } from 'vitest';
 import type { AppError } from '@/domain/AppError';
+import { buildStoragePath } from '@/domain/media/storagePath';
 import { getScopePath } from '@/domain/records/scopes';
 import type { DirectoryCommand, DirectoryCommandType } from '@/types/admin';
 import { firestore } from '../../dev/backend/emulatorFirestore';
@@ -11,7 +12,9 @@ import {
   ACTORS,
   DELETED_SCOPE,
   SECTION_MANAGERS,
+  SECTION_READERS,
   SECTION_SCOPE,
+  SITE_READERS,
   test,
 } from './support/accessFixture';
 
@@ -59,6 +62,25 @@ const COMMAND_FIELDS: { [Type in DirectoryCommandType]: InputBuilder<Omit<Direct
     remove_member: (_, { getMemberId }) => ({ member_id: getMemberId('owner') }),
   };
 
+function buildMediaRow(functionName: string, kind: 'photos' | 'messages', allowed: Actor[]): CallableRow {
+  return {
+    functionName,
+    variant: kind,
+    allowed,
+    buildInput: (scope, { orgId, getMemberId }) => ({
+      size_bytes: 1,
+      path: buildStoragePath({
+        orgId,
+        scope: kind === 'photos' ? scope : { ...scope, section_id: null },
+        kind,
+        recordId: 'R1',
+        uploaderId: getMemberId('owner'),
+        fileName: 'image.jpg',
+      }),
+    }),
+  };
+}
+
 const ROWS: CallableRow[] = [
   ...Object.entries(COMMAND_FIELDS).map<CallableRow>(([type, buildFields]) => ({
     functionName: 'changeDirectory',
@@ -92,6 +114,11 @@ const ROWS: CallableRow[] = [
       return { ...scope, changeset_id: 'C1' };
     },
   },
+  buildMediaRow('signMediaUpload', 'photos', ['owner']),
+  buildMediaRow('signMediaUpload', 'messages', ['owner']),
+  buildMediaRow('signMediaDownload', 'photos', SECTION_READERS),
+  buildMediaRow('signMediaDownload', 'messages', SITE_READERS),
+  buildMediaRow('removeMediaFile', 'photos', ['owner']),
 ];
 
 /** Calls in the order of ACTORS, so that the admin's call, which may delete its target, is the last. */
@@ -111,7 +138,8 @@ test('has a row for every callable', () => {
     .filter((path) => path.endsWith('.ts'))
     .flatMap(
       (path) =>
-        readFileSync(`functions/src/${path}`, 'utf8').match(/\w+(?= = (?:defineCallable|onCall)\b)/g) ?? [],
+        readFileSync(`functions/src/${path}`, 'utf8').match(/\w+(?= = (?:define\w*Callable|onCall)\b)/g) ??
+        [],
     );
   expect(new Set(callableNames)).toEqual(
     new Set([...PUBLIC_FUNCTION_NAMES, ...ROWS.map((row) => row.functionName)]),

@@ -42,7 +42,10 @@ export class MediaAccess {
     if (await this.hasDocument(`${scopePath}/${kind}/${recordId}`)) {
       this.refuseAccess(`cannot remove ${path} while its record exists`);
     }
-    if (uploaderId !== this.roles.id && !(await this.hasDocument(`${scopePath}/tombstones/${kind}_${recordId}`))) {
+    if (
+      uploaderId !== this.roles.id &&
+      !(await this.hasDocument(`${scopePath}/tombstones/${kind}_${recordId}`))
+    ) {
       this.refuseAccess(`is not the uploader of ${path}`);
     }
     await this.objects.removeObject(buildStoragePath(address));

@@ -34,7 +34,10 @@ export class ObjectStore {
 
   async signUpload(key: string, sizeBytes: number): Promise<SignedUpload> {
     const headers = { 'Content-Type': getContentType(key), 'If-None-Match': '*' };
-    return { url: await this.signUrl('PUT', key, { ...headers, 'Content-Length': String(sizeBytes) }), headers };
+    return {
+      url: await this.signUrl('PUT', key, { ...headers, 'Content-Length': String(sizeBytes) }),
+      headers,
+    };
   }
 
   signDownload(key: string): Promise<string> {
@@ -51,7 +54,10 @@ export class ObjectStore {
 
   async removePrefix(prefix: string): Promise<void> {
     for (;;) {
-      const xml = await this.sendRequest('GET', `?list-type=2&max-keys=100&prefix=${encodeURIComponent(prefix)}`);
+      const xml = await this.sendRequest(
+        'GET',
+        `?list-type=2&max-keys=100&prefix=${encodeURIComponent(prefix)}`,
+      );
       // The app's keys contain no character that XML escapes.
       const keys = xml?.match(/(?<=<Key>)[\w./-]+(?=<\/Key>)/g);
       if (!keys) return;

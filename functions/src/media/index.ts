@@ -36,9 +36,13 @@ export const signMediaUpload = defineMediaCallable(
   (access, { path, size_bytes }) => access.signUpload(path, size_bytes),
 );
 
-export const signMediaDownload = defineMediaCallable(pathInputSchema, (access, { path }) => access.signDownload(path));
+export const signMediaDownload = defineMediaCallable(pathInputSchema, (access, { path }) =>
+  access.signDownload(path),
+);
 
-export const removeMediaFile = defineMediaCallable(pathInputSchema, (access, { path }) => access.removeFile(path));
+export const removeMediaFile = defineMediaCallable(pathInputSchema, (access, { path }) =>
+  access.removeFile(path),
+);
 
 export const purgeSectionMedia = onDocumentDeleted(
   {
@@ -47,5 +51,6 @@ export const purgeSectionMedia = onDocumentDeleted(
     retry: true,
     timeoutSeconds: 540,
   },
-  ({ params }) => openObjectStore().removePrefix(getSectionPrefix(params.orgId, params.siteId, params.sectionId)),
+  ({ params }) =>
+    openObjectStore().removePrefix(getSectionPrefix(params.orgId, params.siteId, params.sectionId)),
 );

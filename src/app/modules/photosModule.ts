@@ -16,7 +16,15 @@ declare module '@/hooks/navigation/routeParams' {
 }
 
 export const photosModule: AppModule = {
-  siteTabs: [{ name: 'Photos', path: 'photos', component: PhotosScreen, labelKey: 'photos:title', icon: 'photo-library' }],
+  siteTabs: [
+    {
+      name: 'Photos',
+      path: 'photos',
+      component: PhotosScreen,
+      labelKey: 'photos:title',
+      icon: 'photo-library',
+    },
+  ],
   siteScreens: [
     { name: 'Camera', path: 'camera', component: CameraScreen },
     { name: 'Photo', path: 'photos/:photoId', component: PhotoScreen },

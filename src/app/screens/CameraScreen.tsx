@@ -24,7 +24,11 @@ export function CameraScreen(): ReactElement {
   const canAddPhotos = useCanAddPhotos(scope);
   const shutterRef = useRef<Shutter>(null);
   const [isReady, setIsReady] = useState(false);
-  const [caption, setCaption] = useState<PhotoCaption>({ title: '', point_id: point?.id, view: point && 'close' });
+  const [caption, setCaption] = useState<PhotoCaption>({
+    title: '',
+    point_id: point?.id,
+    view: point && 'close',
+  });
   const { run, error, isBusy, photoIds } = useCapturePhoto(scope, caption);
   const capturePhoto = (): void => void run(shutterRef.current);
   const isLandscape = width > height;

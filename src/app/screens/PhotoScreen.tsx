@@ -41,8 +41,16 @@ export function PhotoScreen(): ReactElement {
         <>
           {canChange(photo) && (
             <>
-              <ToolbarAction icon="delete-outline" label={t('common:actions.delete')} onPress={() => deletePhotos([photo], navigation.goBack)} />
-              <ToolbarAction icon="crop-rotate" label={t('editor.title')} onPress={() => navigation.navigate('PhotoEditor', { photoId })} />
+              <ToolbarAction
+                icon="delete-outline"
+                label={t('common:actions.delete')}
+                onPress={() => deletePhotos([photo], navigation.goBack)}
+              />
+              <ToolbarAction
+                icon="crop-rotate"
+                label={t('editor.title')}
+                onPress={() => navigation.navigate('PhotoEditor', { photoId })}
+              />
             </>
           )}
           <ExportPhotosButton photos={[photo]} />

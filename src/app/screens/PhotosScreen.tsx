@@ -24,7 +24,11 @@ function NoPhotos(): ReactElement {
       <ClearFilterButton />
     </EmptyState>
   ) : (
-    <EmptyState icon="photo-camera" title={t('empty.title')} message={t(canEditSection ? 'empty.editor' : 'empty.viewer')} />
+    <EmptyState
+      icon="photo-camera"
+      title={t('empty.title')}
+      message={t(canEditSection ? 'empty.editor' : 'empty.viewer')}
+    />
   );
 }
 
@@ -54,17 +58,30 @@ export function PhotosScreen(): ReactElement {
       )}
       <View style={styles.content}>
         {selectedIds ? (
-          <SelectionToolbar photos={photos.filter(({ id }) => selectedIds.has(id))} onClose={() => setSelectedIds(undefined)} />
+          <SelectionToolbar
+            photos={photos.filter(({ id }) => selectedIds.has(id))}
+            onClose={() => setSelectedIds(undefined)}
+          />
         ) : (
           <BrowseToolbar photos={photos} onStartSelection={() => setSelectedIds(new Set())} />
         )}
         {photos.length === 0 ? (
           <NoPhotos />
         ) : (
-          <PhotoGrid key={JSON.stringify(filter)} photos={photos} selectedIds={selectedIds} onSelect={selectPhotos} />
+          <PhotoGrid
+            key={JSON.stringify(filter)}
+            photos={photos}
+            selectedIds={selectedIds}
+            onSelect={selectPhotos}
+          />
         )}
         {canEditSection && !selectedIds && (
-          <Button icon="photo-camera" label={t('camera.open')} style={styles.captureButton} onPress={() => navigation.navigate('Camera')} />
+          <Button
+            icon="photo-camera"
+            label={t('camera.open')}
+            style={styles.captureButton}
+            onPress={() => navigation.navigate('Camera')}
+          />
         )}
       </View>
     </View>
@@ -74,7 +91,19 @@ export function PhotosScreen(): ReactElement {
 const useStyles = createStylesHook((palette) => ({
   screen: { flex: 1, flexDirection: 'row', backgroundColor: palette.background },
   content: { flex: 1 },
-  filterPanel: { flexGrow: 0, width: 300, borderRightWidth: 1, borderColor: palette.border, backgroundColor: palette.surface },
+  filterPanel: {
+    flexGrow: 0,
+    width: 300,
+    borderRightWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.surface,
+  },
   filterFields: { gap: spacing.md, padding: spacing.lg },
-  captureButton: { position: 'absolute', right: spacing.lg, bottom: spacing.lg, minHeight: 56, boxShadow: FLOATING_SHADOW },
+  captureButton: {
+    position: 'absolute',
+    right: spacing.lg,
+    bottom: spacing.lg,
+    minHeight: 56,
+    boxShadow: FLOATING_SHADOW,
+  },
 }));

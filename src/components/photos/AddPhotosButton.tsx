@@ -31,7 +31,8 @@ export function AddPhotosButton(): ReactElement {
     setStep('progress');
     const report = await storePickedFiles(pickedFiles, destination, options);
     setStep(report.failures.length > 0 ? report : undefined);
-    if (report.failures.length === 0) showToast(t('add.done', { total: report.successCount, section: section.name }));
+    if (report.failures.length === 0)
+      showToast(t('add.done', { total: report.successCount, section: section.name }));
   });
   useFileDrop(batch.run);
 
@@ -49,7 +50,10 @@ export function AddPhotosButton(): ReactElement {
         onPress={() => (Platform.OS === 'web' ? pickPhotos('files') : setStep('source'))}
       />
       {step && (
-        <Dialog title={t('add.title')} onClose={step === 'progress' ? batch.cancel : () => setStep(undefined)}>
+        <Dialog
+          title={t('add.title')}
+          onClose={step === 'progress' ? batch.cancel : () => setStep(undefined)}
+        >
           {step === 'source' &&
             (['library', 'files'] as const).map((source) => (
               <ListRow
@@ -62,13 +66,19 @@ export function AddPhotosButton(): ReactElement {
             ))}
           {step === 'progress' && (
             <>
-              <TaskProgress label={t('add.progress', { section: section.name })} fraction={batch.progress ?? 0} />
+              <TaskProgress
+                label={t('add.progress', { section: section.name })}
+                fraction={batch.progress ?? 0}
+              />
               <Button variant="secondary" label={t('stop')} onPress={batch.cancel} />
             </>
           )}
           {typeof step === 'object' && (
             <>
-              <Banner severity="warning" message={t('add.partial', { total: step.successCount, failed: step.failures.length })} />
+              <Banner
+                severity="warning"
+                message={t('add.partial', { total: step.successCount, failed: step.failures.length })}
+              />
               <FailureList failures={step.failures} />
             </>
           )}

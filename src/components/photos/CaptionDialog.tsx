@@ -32,7 +32,9 @@ export function CaptionDialog({ caption, scope, onSubmit, onClose }: CaptionDial
   const values = useWatch({ control: form.control });
   const points = useRecords('points', scope);
   const pointOptions = useMemo(() => listRecordOptions(sortPoints(points), t('notSet')), [points, t]);
-  const processes = useProcesses().filter(({ section_id }) => section_id === null || section_id === scope.section_id);
+  const processes = useProcesses().filter(
+    ({ section_id }) => section_id === null || section_id === scope.section_id,
+  );
   const changeOptions = { shouldDirty: true };
   return (
     <FormDialog

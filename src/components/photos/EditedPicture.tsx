@@ -11,7 +11,11 @@ interface EditedPictureProps extends PropsWithChildren {
 }
 
 /** Crops and rotates its children, which fill the area of the unedited picture. */
-export function EditedPicture({ edits: { rotation, crop = FULL_CROP }, size, children }: EditedPictureProps): ReactElement {
+export function EditedPicture({
+  edits: { rotation, crop = FULL_CROP },
+  size,
+  children,
+}: EditedPictureProps): ReactElement {
   const cropSize = rotateSize(size, rotation);
   const cropOrigin = { left: (size.width - cropSize.width) / 2, top: (size.height - cropSize.height) / 2 };
   const width = cropSize.width / crop.width;

@@ -25,7 +25,9 @@ function ExportDialog({ photos, onClose }: ExportPhotosProps & { onClose: () => 
   // The default is what the screen shows, so that nobody hands over a cropped-out area by accident.
   const [variant, setVariant] = useState<PhotoVariant>(editedCount > 0 ? 'edited' : 'original');
   const [report, setReport] = useState<BatchReport>();
-  const output = useExportPhotos(photos, variant, (result) => (result.failures.length > 0 ? setReport(result) : onClose()));
+  const output = useExportPhotos(photos, variant, (result) =>
+    result.failures.length > 0 ? setReport(result) : onClose(),
+  );
   const dates = new Set([photos[photos.length - 1], photos[0]].map(({ taken_at }) => formatDate(taken_at)));
   const formats = photos.length === 1 ? (['jpeg', 'zip', 'ledger'] as const) : (['zip', 'ledger'] as const);
 
@@ -33,7 +35,10 @@ function ExportDialog({ photos, onClose }: ExportPhotosProps & { onClose: () => 
     if (report) {
       return (
         <>
-          <Banner severity="warning" message={t('export.partial', { total: report.successCount, failed: report.failures.length })} />
+          <Banner
+            severity="warning"
+            message={t('export.partial', { total: report.successCount, failed: report.failures.length })}
+          />
           <FailureList failures={report.failures} />
         </>
       );
@@ -87,7 +92,12 @@ export function ExportPhotosButton({ photos }: ExportPhotosProps): ReactElement 
   const isEmpty = photos.length === 0;
   return (
     <>
-      <ToolbarAction icon="ios-share" label={t('export.title')} isDisabled={isEmpty} onPress={() => setIsOpen(true)} />
+      <ToolbarAction
+        icon="ios-share"
+        label={t('export.title')}
+        isDisabled={isEmpty}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && !isEmpty && <ExportDialog photos={photos} onClose={() => setIsOpen(false)} />}
     </>
   );

@@ -10,7 +10,13 @@ export function FailureList({ failures }: { failures: FileFailure[] }): ReactEle
   return (
     <View>
       {failures.map(({ name, error }, index) => (
-        <ListRow key={index} icon="error-outline" iconColor="danger" title={name} description={translateError(i18n, error)} />
+        <ListRow
+          key={index}
+          icon="error-outline"
+          iconColor="danger"
+          title={name}
+          description={translateError(i18n, error)}
+        />
       ))}
     </View>
   );

@@ -31,7 +31,11 @@ function DetailRows({ details }: { details: Detail[] }): ReactElement {
   );
 }
 
-function formatQuantity(value: number | undefined, decimalCount: number, unit: string = ''): string | undefined {
+function formatQuantity(
+  value: number | undefined,
+  decimalCount: number,
+  unit: string = '',
+): string | undefined {
   return value === undefined ? undefined : formatFixed(value, decimalCount) + unit;
 }
 
@@ -39,7 +43,13 @@ function joinWords(...words: (string | number | undefined)[]): string {
   return words.filter(Boolean).join('\u2002');
 }
 
-function CaptionCard({ photo, sectionName, processName, pointName, photographerName }: PhotoDescription): ReactElement {
+function CaptionCard({
+  photo,
+  sectionName,
+  processName,
+  pointName,
+  photographerName,
+}: PhotoDescription): ReactElement {
   const { t } = useTranslation('photos');
   const canChange = useCanChange();
   const saveChanges = useSaveChanges();
@@ -47,7 +57,16 @@ function CaptionCard({ photo, sectionName, processName, pointName, photographerN
   return (
     <Card
       title={t('caption.title')}
-      actions={canChange(photo) && <IconButton icon="edit" color="accent" label={t('caption.edit')} onPress={() => setIsEditing(true)} />}
+      actions={
+        canChange(photo) && (
+          <IconButton
+            icon="edit"
+            color="accent"
+            label={t('caption.edit')}
+            onPress={() => setIsEditing(true)}
+          />
+        )
+      }
     >
       <DetailRows
         details={[
@@ -90,13 +109,26 @@ function LocationCard({ photo, position }: PhotoDescription): ReactElement {
     <Card
       title={t('location.title')}
       testID="photo-location"
-      actions={position && <IconButton icon="map" color="accent" label={t('location.showOnMap')} onPress={showOnMap} />}
+      actions={
+        position && (
+          <IconButton icon="map" color="accent" label={t('location.showOnMap')} onPress={showOnMap} />
+        )
+      }
     >
       {!location && <StatusChip severity="warning" icon="location-off" label={t('noLocation')} />}
-      {position && frame === 'local' && <StatusChip severity="warning" label={t('coordinates:frames.local')} />}
+      {position && frame === 'local' && (
+        <StatusChip severity="warning" label={t('coordinates:frames.local')} />
+      )}
       <DetailRows
         details={[
-          [t('location.source'), location && joinWords(t(`location.sources.${location.source}`), location.fix && t(`receiver:fix.${location.fix}`))],
+          [
+            t('location.source'),
+            location &&
+              joinWords(
+                t(`location.sources.${location.source}`),
+                location.fix && t(`receiver:fix.${location.fix}`),
+              ),
+          ],
           [t('location.sigmaH'), formatQuantity(location?.sigma_h, 3, ' m'), true],
           [t('location.sigmaV'), formatQuantity(location?.sigma_v, 3, ' m'), true],
           ['X', position && formatCoordinate(position, 'x'), true],
@@ -118,15 +150,33 @@ function LocationCard({ photo, position }: PhotoDescription): ReactElement {
 
 function FileCard({ photo }: { photo: Photo }): ReactElement {
   const { t } = useTranslation('photos');
-  const { Make, Model, Software, DateTimeOriginal, OffsetTimeOriginal, ExposureTime, FNumber, ISO, FocalLength } = photo.exif;
-  const exposureTime = ExposureTime && (ExposureTime < 0.5 ? `1/${Math.round(1 / ExposureTime)}` : formatFixed(ExposureTime, 1));
+  const {
+    Make,
+    Model,
+    Software,
+    DateTimeOriginal,
+    OffsetTimeOriginal,
+    ExposureTime,
+    FNumber,
+    ISO,
+    FocalLength,
+  } = photo.exif;
+  const exposureTime =
+    ExposureTime && (ExposureTime < 0.5 ? `1/${Math.round(1 / ExposureTime)}` : formatFixed(ExposureTime, 1));
   return (
     <Card title={t('file.title')} testID="photo-exif">
       <DetailRows
         details={[
           [t('file.camera'), Make && Model?.startsWith(Make) ? Model : joinWords(Make, Model)],
           [t('file.time'), joinWords(DateTimeOriginal, OffsetTimeOriginal)],
-          [t('file.exposure'), joinWords(exposureTime && `${exposureTime}\u00a0s`, FNumber && `f/${formatFixed(FNumber, 1)}`, ISO && `ISO\u00a0${ISO}`)],
+          [
+            t('file.exposure'),
+            joinWords(
+              exposureTime && `${exposureTime}\u00a0s`,
+              FNumber && `f/${formatFixed(FNumber, 1)}`,
+              ISO && `ISO\u00a0${ISO}`,
+            ),
+          ],
           [t('file.focalLength'), formatQuantity(FocalLength, 1, ' mm')],
           [t('file.software'), Software],
           [t('file.pixels'), `${photo.width} × ${photo.height}`],

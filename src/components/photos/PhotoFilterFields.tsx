@@ -1,6 +1,13 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { filterPhotos, getPeriodRange, groupByDay, type Period, PERIODS, type PhotoFilter } from '@/domain/photos/photoList';
+import {
+  filterPhotos,
+  getPeriodRange,
+  groupByDay,
+  type Period,
+  PERIODS,
+  type PhotoFilter,
+} from '@/domain/photos/photoList';
 import { usePhotoFilter } from '@/hooks/photos/usePhotoFilter';
 import { useProcesses } from '@/hooks/progress/useProcesses';
 import { useSiteRecords } from '@/hooks/records/useRecords';
@@ -37,13 +44,21 @@ export function PhotoFilterFields(): ReactElement {
   }
 
   /** The days that have photos, and the selected one. */
-  function listDayOptions(selectedDay: number | undefined, minimum = -Infinity, maximum = Infinity): ChoiceOption<number | undefined>[] {
+  function listDayOptions(
+    selectedDay: number | undefined,
+    minimum = -Infinity,
+    maximum = Infinity,
+  ): ChoiceOption<number | undefined>[] {
     const days = [...new Set([...countsByDay.keys(), selectedDay ?? NaN])]
       .filter((day) => day >= minimum && day <= maximum)
       .sort((left, right) => right - left);
     return [
       { value: undefined, label: t('notSet') },
-      ...days.map((day) => ({ value: day, label: formatDay(day), description: t('photoCount', { total: countsByDay.get(day) ?? 0 }) })),
+      ...days.map((day) => ({
+        value: day,
+        label: formatDay(day),
+        description: t('photoCount', { total: countsByDay.get(day) ?? 0 }),
+      })),
     ];
   }
 

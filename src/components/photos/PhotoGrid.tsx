@@ -59,7 +59,9 @@ export function PhotoGrid({ photos, selectedIds, onSelect }: PhotoGridProps): Re
     const isSelected = selectedIds?.has(photo.id);
     const handlePress = (): void =>
       selectedIds ? onSelect([photo], !isSelected) : navigation.navigate('Photo', { photoId: photo.id });
-    return <PhotoTile key={photo.id} photo={photo} size={tileSize} isSelected={isSelected} onPress={handlePress} />;
+    return (
+      <PhotoTile key={photo.id} photo={photo} size={tileSize} isSelected={isSelected} onPress={handlePress} />
+    );
   }
 
   return (

@@ -16,7 +16,9 @@ export function PhotoLayer(): ReactElement {
   const content = useMemo(() => {
     const markers = photos.flatMap((photo): MapMarker[] => {
       const position = getPhotoPosition(photo, system);
-      return position ? [{ id: photo.id, symbol: 'photo', x: position.x, y: position.y, bearing: position.bearing }] : [];
+      return position
+        ? [{ id: photo.id, symbol: 'photo', x: position.x, y: position.y, bearing: position.bearing }]
+        : [];
     });
     return { kind: 'markers', markers } as const;
   }, [photos, system]);
@@ -27,7 +29,9 @@ export function PhotoLayer(): ReactElement {
       panelEntry={{ label: t('title') }}
       // A close-up is taken at its marker, which must stay visible and selectable.
       level="features"
-      onPress={({ itemId, itemIds }) => itemId && navigation.navigate('Photo', { photoId: itemId, groupIds: itemIds.join() })}
+      onPress={({ itemId, itemIds }) =>
+        itemId && navigation.navigate('Photo', { photoId: itemId, groupIds: itemIds.join() })
+      }
     />
   );
 }

@@ -67,7 +67,8 @@ export function PhotoTile({ photo, size, onPress, isSelected }: PhotoTileProps):
   const marks = useTileMarks(photo);
   const point = useRecord('points', photo.point_id);
   const time = photo.is_time_unknown ? t('timeUnknown') : formatTime(photo.taken_at);
-  const caption = [point?.name, photo.view && t(`views.${photo.view}`), photo.title].filter(Boolean).join(' ') || time;
+  const caption =
+    [point?.name, photo.view && t(`views.${photo.view}`), photo.title].filter(Boolean).join(' ') || time;
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'checkbox'}

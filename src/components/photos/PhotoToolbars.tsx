@@ -11,7 +11,13 @@ import { ExportPhotosButton } from './ExportPhotosButton';
 import { PhotoFilterButton } from './PhotoFilterButton';
 import { ToolbarAction } from './ToolbarAction';
 
-export function BrowseToolbar({ photos, onStartSelection }: { photos: Photo[]; onStartSelection: () => void }): ReactElement {
+export function BrowseToolbar({
+  photos,
+  onStartSelection,
+}: {
+  photos: Photo[];
+  onStartSelection: () => void;
+}): ReactElement {
   const { t } = useTranslation('photos');
   const { canEditSection } = useOpenSite();
   const isDesktop = useLayoutSize() === 'desktop';
@@ -24,14 +30,25 @@ export function BrowseToolbar({ photos, onStartSelection }: { photos: Photo[]; o
           <PhotoFilterButton matchCount={photos.length} />
         )}
       </Row>
-      <ToolbarAction icon="checklist" label={t('selection.start')} isDisabled={photos.length === 0} onPress={onStartSelection} />
+      <ToolbarAction
+        icon="checklist"
+        label={t('selection.start')}
+        isDisabled={photos.length === 0}
+        onPress={onStartSelection}
+      />
       {canEditSection && <AddPhotosButton />}
       <ExportPhotosButton photos={photos} />
     </Toolbar>
   );
 }
 
-export function SelectionToolbar({ photos, onClose }: { photos: Photo[]; onClose: () => void }): ReactElement {
+export function SelectionToolbar({
+  photos,
+  onClose,
+}: {
+  photos: Photo[];
+  onClose: () => void;
+}): ReactElement {
   const { t } = useTranslation(['photos', 'common']);
   const { canEditSite } = useOpenSite();
   const deletePhotos = useDeletePhotos();

@@ -44,12 +44,26 @@ export function PhotoView({ photo, onPrevious, onNext }: PhotoViewProps): ReactE
       <Column gap="sm" style={styles.status}>
         {hasEdits(photo) && <StatusChip severity="info" icon="crop-rotate" label={t('variants.edited')} />}
         {error !== undefined && <Banner severity="warning" message={translateError(i18n, error)} />}
-        {!uri && error === undefined && <ActivityIndicator aria-label={t('common:loading')} color={brandColors.white} />}
+        {!uri && error === undefined && (
+          <ActivityIndicator aria-label={t('common:loading')} color={brandColors.white} />
+        )}
       </Column>
       {(onPrevious || onNext) && (
         <Row style={styles.steps}>
-          <IconButton isFloating icon="chevron-left" label={t('viewer.previous')} isDisabled={!onPrevious} onPress={() => onPrevious?.()} />
-          <IconButton isFloating icon="chevron-right" label={t('viewer.next')} isDisabled={!onNext} onPress={() => onNext?.()} />
+          <IconButton
+            isFloating
+            icon="chevron-left"
+            label={t('viewer.previous')}
+            isDisabled={!onPrevious}
+            onPress={() => onPrevious?.()}
+          />
+          <IconButton
+            isFloating
+            icon="chevron-right"
+            label={t('viewer.next')}
+            isDisabled={!onNext}
+            onPress={() => onNext?.()}
+          />
         </Row>
       )}
     </PictureStage>
@@ -57,6 +71,12 @@ export function PhotoView({ photo, onPrevious, onNext }: PhotoViewProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  status: { position: 'absolute', top: spacing.sm, left: spacing.sm, right: spacing.sm, pointerEvents: 'none' },
+  status: {
+    position: 'absolute',
+    top: spacing.sm,
+    left: spacing.sm,
+    right: spacing.sm,
+    pointerEvents: 'none',
+  },
   steps: { position: 'absolute', left: spacing.sm, bottom: spacing.sm },
 });

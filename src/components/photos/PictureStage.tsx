@@ -4,7 +4,10 @@ import { palettes } from '@/theme/colors';
 import { ToneContext } from '@/theme/usePalette';
 
 /** The dark area behind a picture, in both colour schemes. */
-export function PictureStage({ isCentered, ...props }: Omit<ViewProps, 'style'> & { isCentered?: boolean }): ReactElement {
+export function PictureStage({
+  isCentered,
+  ...props
+}: Omit<ViewProps, 'style'> & { isCentered?: boolean }): ReactElement {
   return (
     <ToneContext value="navy">
       <View {...props} style={[styles.stage, isCentered && styles.centered]} />

@@ -29,12 +29,22 @@ export function PointPhotos({ point }: { point: SurveyPoint }): ReactElement {
       ) : (
         <Row gap="xs" canWrap>
           {photos.map((photo) => (
-            <PhotoTile key={photo.id} photo={photo} size={TILE_SIZE} onPress={() => navigation.navigate('Photo', { photoId: photo.id, groupIds })} />
+            <PhotoTile
+              key={photo.id}
+              photo={photo}
+              size={TILE_SIZE}
+              onPress={() => navigation.navigate('Photo', { photoId: photo.id, groupIds })}
+            />
           ))}
         </Row>
       )}
       {canAddPhotos && (
-        <Button variant="secondary" icon="photo-camera" label={t('camera.openForPoint')} onPress={() => navigation.navigate('Camera', { pointId: point.id })} />
+        <Button
+          variant="secondary"
+          icon="photo-camera"
+          label={t('camera.openForPoint')}
+          onPress={() => navigation.navigate('Camera', { pointId: point.id })}
+        />
       )}
     </Section>
   );

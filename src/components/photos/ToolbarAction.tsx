@@ -11,5 +11,9 @@ interface ToolbarActionProps {
 
 /** Shows its label where there is room. */
 export function ToolbarAction(props: ToolbarActionProps): ReactElement {
-  return useLayoutSize() === 'phone' ? <IconButton {...props} color="accent" /> : <Button {...props} variant="text" />;
+  return useLayoutSize() === 'phone' ? (
+    <IconButton {...props} color="accent" />
+  ) : (
+    <Button {...props} variant="text" />
+  );
 }

@@ -5,5 +5,8 @@ export function listRecordOptions(
   records: readonly { id: string; name: string }[],
   emptyLabel: string,
 ): ChoiceOption<string | undefined>[] {
-  return [{ value: undefined, label: emptyLabel }, ...records.map(({ id, name }) => ({ value: id, label: name }))];
+  return [
+    { value: undefined, label: emptyLabel },
+    ...records.map(({ id, name }) => ({ value: id, label: name })),
+  ];
 }

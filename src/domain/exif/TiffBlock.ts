@@ -96,7 +96,9 @@ export class TiffBlock {
     const isRational = type === FIELD_TYPES.rational || type === FIELD_TYPES.signedRational;
     return Array.from({ length: byteCount / VALUE_BYTES[type] }, (_, index) => {
       const offset = valueOffset + index * VALUE_BYTES[type];
-      return this.readInteger(offset, getIntegerBytes(type)) / (isRational ? this.readInteger(offset + 4, 4) : 1);
+      return (
+        this.readInteger(offset, getIntegerBytes(type)) / (isRational ? this.readInteger(offset + 4, 4) : 1)
+      );
     });
   }
 
@@ -126,7 +128,9 @@ export class TiffBlock {
   /** Appends a directory of `fields` and the other entries of `base`, and returns its offset. */
   appendDirectory(fields: TiffField[], base: TiffDirectory = { offset: 0, entries: [] }): number {
     const entriesByTag = new Map<number, Uint8Array>([
-      ...base.entries.map(({ tag, entryOffset }) => [tag, this.bytes.slice(entryOffset, entryOffset + ENTRY_BYTES)] as const),
+      ...base.entries.map(
+        ({ tag, entryOffset }) => [tag, this.bytes.slice(entryOffset, entryOffset + ENTRY_BYTES)] as const,
+      ),
       ...fields.map((field) => [field.tag, this.encodeEntry(field)] as const),
     ]);
     const entries = [...entriesByTag].sort(([left], [right]) => left - right).map(([, entry]) => entry);
@@ -153,15 +157,25 @@ export class TiffBlock {
     const capacity = Math.floor((this.bytes.length - offset - 2) / ENTRY_BYTES);
     if (!Number.isInteger(offset) || offset < HEADER_BYTES || capacity < 0) return { offset: 0, entries: [] };
     const length = Math.min(capacity, this.readInteger(offset, 2));
-    return { offset, entries: Array.from({ length }, (_, index) => this.readEntry(offset + 2 + index * ENTRY_BYTES)) };
+    return {
+      offset,
+      entries: Array.from({ length }, (_, index) => this.readEntry(offset + 2 + index * ENTRY_BYTES)),
+    };
   }
 
   private readEntry(entryOffset: number): TiffEntry {
     const type = this.readInteger(entryOffset + 2, 2);
     const byteCount = (VALUE_BYTES[type] ?? 0) * this.readInteger(entryOffset + 4, 4);
-    const valueOffset = byteCount > INLINE_VALUE_BYTES ? this.readInteger(entryOffset + 8, 4) : entryOffset + 8;
+    const valueOffset =
+      byteCount > INLINE_VALUE_BYTES ? this.readInteger(entryOffset + 8, 4) : entryOffset + 8;
     const isInside = valueOffset + byteCount <= this.bytes.length;
-    return { tag: this.readInteger(entryOffset, 2), type, entryOffset, valueOffset, byteCount: isInside ? byteCount : 0 };
+    return {
+      tag: this.readInteger(entryOffset, 2),
+      type,
+      entryOffset,
+      valueOffset,
+      byteCount: isInside ? byteCount : 0,
+    };
   }
 
   /** Appends a value that does not fit in the entry. */
@@ -170,7 +184,10 @@ export class TiffBlock {
     const entry = new Uint8Array(ENTRY_BYTES);
     entry.set(this.encodeIntegers([tag, type], 2));
     entry.set(this.encodeIntegers([value.length / VALUE_BYTES[type]], 4), 4);
-    entry.set(value.length > INLINE_VALUE_BYTES ? this.encodeIntegers([this.appendBytes(value)], 4) : value, 8);
+    entry.set(
+      value.length > INLINE_VALUE_BYTES ? this.encodeIntegers([this.appendBytes(value)], 4) : value,
+      8,
+    );
     return entry;
   }
 

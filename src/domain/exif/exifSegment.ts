@@ -1,6 +1,12 @@
 import { strToU8 } from 'fflate';
 import { concatBytes } from '../bytes';
-import { eraseEmbeddedJpegs, hasIdentifier, type JpegSegment, MARKERS, MAX_PAYLOAD_BYTES } from './jpegSegments';
+import {
+  eraseEmbeddedJpegs,
+  hasIdentifier,
+  type JpegSegment,
+  MARKERS,
+  MAX_PAYLOAD_BYTES,
+} from './jpegSegments';
 import { TAGS } from './tags';
 import { TiffBlock } from './TiffBlock';
 
@@ -40,7 +46,10 @@ export function erasePreviews(tiff: TiffBlock): void {
     thumbnailDirectory,
   ];
   const isLast = directories.every(({ entries }) =>
-    entries.every(({ valueOffset, byteCount }) => byteCount === 0 || valueOffset + byteCount <= thumbnailOffset),
+    entries.every(
+      ({ valueOffset, byteCount }) => byteCount === 0 || valueOffset + byteCount <= thumbnailOffset,
+    ),
   );
-  if (isLast && !tiff.bytes.subarray(thumbnailOffset).some(Boolean)) tiff.bytes = tiff.bytes.subarray(0, thumbnailOffset);
+  if (isLast && !tiff.bytes.subarray(thumbnailOffset).some(Boolean))
+    tiff.bytes = tiff.bytes.subarray(0, thumbnailOffset);
 }

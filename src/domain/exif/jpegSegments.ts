@@ -2,7 +2,14 @@ import { AppError } from '../AppError';
 import { concatBytes } from '../bytes';
 
 // ITU-T T.81, annex B.
-export const MARKERS = { app0: 0xe0, app1: 0xe1, app2: 0xe2, app13: 0xed, app14: 0xee, comment: 0xfe } as const;
+export const MARKERS = {
+  app0: 0xe0,
+  app1: 0xe1,
+  app2: 0xe2,
+  app13: 0xed,
+  app14: 0xee,
+  comment: 0xfe,
+} as const;
 const MARKER_PREFIX = 0xff;
 const START_OF_IMAGE = 0xd8;
 const END_OF_IMAGE = 0xd9;
@@ -26,7 +33,11 @@ export interface JpegFile {
 }
 
 function hasJpegSignature(bytes: Uint8Array, offset: number): boolean {
-  return bytes[offset] === MARKER_PREFIX && bytes[offset + 1] === START_OF_IMAGE && bytes[offset + 2] === MARKER_PREFIX;
+  return (
+    bytes[offset] === MARKER_PREFIX &&
+    bytes[offset + 1] === START_OF_IMAGE &&
+    bytes[offset + 2] === MARKER_PREFIX
+  );
 }
 
 /** Decoders skip stray bytes between segments, which `isTolerant` also does. */
@@ -74,7 +85,11 @@ export function serializeJpeg({ segments, imageData }: JpegFile): Uint8Array {
 
 /** Overwrites with zeros each JPEG stream inside `bytes`: thumbnails, and the previews in a MakerNote. */
 export function eraseEmbeddedJpegs(bytes: Uint8Array): void {
-  for (let start = bytes.indexOf(MARKER_PREFIX); start >= 0; start = bytes.indexOf(MARKER_PREFIX, start + 1)) {
+  for (
+    let start = bytes.indexOf(MARKER_PREFIX);
+    start >= 0;
+    start = bytes.indexOf(MARKER_PREFIX, start + 1)
+  ) {
     const file = hasJpegSignature(bytes, start) && splitJpeg(bytes.subarray(start), false);
     if (!file) continue;
     let end = bytes.length - file.imageData.length;

@@ -56,7 +56,8 @@ function readPosition(tiff: TiffBlock, gps: TiffDirectory): GeographicPosition |
   const lon = readAngle(GPS_TAGS.Longitude, GPS_TAGS.LongitudeRef);
   // Status V marks a camera's last known position, and the Tokyo datum is 450 m from JGD2011.
   const isUsable =
-    tiff.readText(gps, GPS_TAGS.Status) !== 'V' && !/tokyo/i.test(tiff.readText(gps, GPS_TAGS.MapDatum) ?? '');
+    tiff.readText(gps, GPS_TAGS.Status) !== 'V' &&
+    !/tokyo/i.test(tiff.readText(gps, GPS_TAGS.MapDatum) ?? '');
   // Android's photo picker hides a position by replacing it with zeros.
   const isValid = Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && (lat !== 0 || lon !== 0);
   return isUsable && isValid ? { lat, lon } : undefined;

@@ -1,6 +1,12 @@
 import { strFromU8, strToU8 } from 'fflate';
 import type { EncodedImage, Size } from '../media/imageGeometry';
-import { buildExifSegment, countFreeBytes, erasePreviews, isExifSegment, parseExifSegment } from './exifSegment';
+import {
+  buildExifSegment,
+  countFreeBytes,
+  erasePreviews,
+  isExifSegment,
+  parseExifSegment,
+} from './exifSegment';
 import {
   eraseEmbeddedJpegs,
   hasIdentifier,
@@ -90,8 +96,14 @@ function isCodingSegment({ marker }: JpegSegment): boolean {
  * Gives the upright image `edited` the EXIF, XMP, IPTC and comments of `original`. Orientation and dimensions are
  * corrected, `thumbnail` replaces the EXIF thumbnail, and every other embedded picture is erased.
  */
-export function restoreMetadata(original: Uint8Array, edited: EncodedImage, thumbnail: EncodedImage): Uint8Array {
-  const metadata = parseJpeg(original).segments.flatMap((segment) => correctSegment(segment, edited, thumbnail) ?? []);
+export function restoreMetadata(
+  original: Uint8Array,
+  edited: EncodedImage,
+  thumbnail: EncodedImage,
+): Uint8Array {
+  const metadata = parseJpeg(original).segments.flatMap(
+    (segment) => correctSegment(segment, edited, thumbnail) ?? [],
+  );
   const { segments, imageData } = parseJpeg(edited.bytes);
   return serializeJpeg({ segments: [...metadata, ...segments.filter(isCodingSegment)], imageData });
 }

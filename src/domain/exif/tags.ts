@@ -1,6 +1,14 @@
 // CIPA DC-008 (Exif 2.32), section 4.6.
 
-export const FIELD_TYPES = { byte: 1, ascii: 2, short: 3, long: 4, rational: 5, undefined: 7, signedRational: 10 } as const;
+export const FIELD_TYPES = {
+  byte: 1,
+  ascii: 2,
+  short: 3,
+  long: 4,
+  rational: 5,
+  undefined: 7,
+  signedRational: 10,
+} as const;
 
 export const TAGS = {
   ImageWidth: 0x0100,

@@ -1,7 +1,13 @@
 import dayjs from 'dayjs';
 import { strToU8 } from 'fflate';
 import type { GeographicPosition } from '@/types/primitives';
-import { buildExifSegment, countFreeBytes, erasePreviews, isExifSegment, parseExifSegment } from './exifSegment';
+import {
+  buildExifSegment,
+  countFreeBytes,
+  erasePreviews,
+  isExifSegment,
+  parseExifSegment,
+} from './exifSegment';
 import { MARKERS, parseJpeg, serializeJpeg } from './jpegSegments';
 import { FIELD_TYPES, GPS_TAGS, TAGS } from './tags';
 import { buildTextField, findEntry, TiffBlock, type TiffField } from './TiffBlock';
@@ -26,13 +32,24 @@ function buildAngleField(tag: number, degrees: number): TiffField {
   const units = Math.round(Math.abs(degrees) * 3600 * UNITS_PER_ARCSECOND);
   const unitsPerMinute = 60 * UNITS_PER_ARCSECOND;
   const minutes = Math.floor(units / unitsPerMinute);
-  const integers = [Math.floor(minutes / 60), 1, minutes % 60, 1, units % unitsPerMinute, UNITS_PER_ARCSECOND];
+  const integers = [
+    Math.floor(minutes / 60),
+    1,
+    minutes % 60,
+    1,
+    units % unitsPerMinute,
+    UNITS_PER_ARCSECOND,
+  ];
   return { tag, type: FIELD_TYPES.rational, integers };
 }
 
 /** With three decimals. */
 function buildDecimalField(tag: number, ...values: number[]): TiffField {
-  return { tag, type: FIELD_TYPES.rational, integers: values.flatMap((value) => [Math.round(value * 1000), 1000]) };
+  return {
+    tag,
+    type: FIELD_TYPES.rational,
+    integers: values.flatMap((value) => [Math.round(value * 1000), 1000]),
+  };
 }
 
 function buildUntypedField(tag: number, text: string): TiffField {
@@ -60,7 +77,10 @@ function listGpsFields(gps: GpsTags): TiffField[] {
     );
   }
   if (heading !== undefined) {
-    fields.push(buildTextField(GPS_TAGS.ImgDirectionRef, 'T'), buildDecimalField(GPS_TAGS.ImgDirection, heading));
+    fields.push(
+      buildTextField(GPS_TAGS.ImgDirectionRef, 'T'),
+      buildDecimalField(GPS_TAGS.ImgDirection, heading),
+    );
   }
   if (horizontalErrorMeters !== undefined) {
     fields.push(buildDecimalField(GPS_TAGS.HPositioningError, horizontalErrorMeters));
@@ -75,7 +95,11 @@ function appendCaptureFields(tiff: TiffBlock, takenAt: number, gps: GpsTags | un
     buildTextField(TAGS.OffsetTimeOriginal, dayjs(takenAt).format('Z')),
     ...(findEntry(exif, TAGS.ExifVersion) ? [] : [buildUntypedField(TAGS.ExifVersion, '0232')]),
   ];
-  const buildPointer = (tag: number, offset: number): TiffField => ({ tag, type: FIELD_TYPES.long, integers: [offset] });
+  const buildPointer = (tag: number, offset: number): TiffField => ({
+    tag,
+    type: FIELD_TYPES.long,
+    integers: [offset],
+  });
   tiff.setRootFields([
     buildPointer(TAGS.ExifIFDPointer, tiff.appendDirectory(exifFields, exif)),
     ...(gps ? [buildPointer(TAGS.GPSInfoIFDPointer, tiff.appendDirectory(listGpsFields(gps)))] : []),

@@ -27,7 +27,11 @@ export interface Surroundings {
 }
 
 /** The linked point, then the nearest others. */
-function selectPoints({ points }: Surroundings, position: PlanePosition, pointId: string | undefined): NamedPosition[] {
+function selectPoints(
+  { points }: Surroundings,
+  position: PlanePosition,
+  pointId: string | undefined,
+): NamedPosition[] {
   const selected = points.filter(({ id }) => id === pointId);
   while (selected.length < NEARBY_POINT_COUNT) {
     let nearest;
@@ -53,7 +57,12 @@ export function renderLocationSketch(
   hasArbitraryAxes: boolean,
 ): string {
   const points: Sketch['points'] = [
-    ...selectPoints(surroundings, position, pointId).map(({ name, x, y }) => ({ name, x, y, isHollow: true })),
+    ...selectPoints(surroundings, position, pointId).map(({ name, x, y }) => ({
+      name,
+      x,
+      y,
+      isHollow: true,
+    })),
     { name: '', x: position.x, y: position.y, tone: 'danger' },
   ];
   const [north, east] = (['x', 'y'] as const).map((axis) => {
@@ -77,13 +86,18 @@ export function renderLocationSketch(
     Math.min(from.x, to.x) < VIEWPORT.width &&
     Math.min(from.y, to.y) < VIEWPORT.height;
   const lines = surroundings.polylines
-    .flatMap((vertices) => vertices.slice(1).map((vertex, index) => [toPixel(vertices[index]), toPixel(vertex)]))
+    .flatMap((vertices) =>
+      vertices.slice(1).map((vertex, index) => [toPixel(vertices[index]), toPixel(vertex)]),
+    )
     .filter(isInView)
     .map((side) => drawPath(side, LINE_COLOR, { strokeWidth: 1 }));
 
   const camera = toPixel(position);
   const radians = ((position.bearing ?? 0) * Math.PI) / 180;
-  const tip = { x: camera.x + ARROW_PIXELS * Math.sin(radians), y: camera.y - ARROW_PIXELS * Math.cos(radians) };
+  const tip = {
+    x: camera.x + ARROW_PIXELS * Math.sin(radians),
+    y: camera.y - ARROW_PIXELS * Math.cos(radians),
+  };
   const arrow = position.bearing === undefined ? [] : drawArrow(camera, tip, VIEWPORT.colors.danger);
   const symbols = layoutSketch({ outlines: [], points, hasArbitraryAxes }, { ...VIEWPORT, pixelsPerMeter });
   const svg = formatSvg([...lines, ...arrow, ...symbols], VIEWPORT);

@@ -32,14 +32,19 @@ export function rotateSize({ width, height }: Size, rotation: Rotation): Size {
 export function rotateCrop(crop: Rectangle, rotation: Rotation): Rectangle {
   if (rotation === 0) return crop;
   const { left, top, width, height } = crop;
-  return rotateCrop({ left: 1 - top - height, top: left, width: height, height: width }, addRotation(rotation, -90));
+  return rotateCrop(
+    { left: 1 - top - height, top: left, width: height, height: width },
+    addRotation(rotation, -90),
+  );
 }
 
 /** The stored form of `displayedCrop`, which was drawn on the rotated picture. */
 export function buildEdits(rotation: Rotation, displayedCrop: Rectangle): PhotoEdits {
   const crop = rotateCrop(displayedCrop, addRotation(0, -rotation));
   if (Math.min(crop.width, crop.height) > 1 - FRACTION_TOLERANCE) return { rotation, crop: undefined };
-  const [left, top, width, height] = [crop.left, crop.top, crop.width, crop.height].map((value) => clampValue(value, 0, 1));
+  const [left, top, width, height] = [crop.left, crop.top, crop.width, crop.height].map((value) =>
+    clampValue(value, 0, 1),
+  );
   return { rotation, crop: { left, top, width, height } };
 }
 
@@ -84,7 +89,12 @@ export function resizeCrop(
     width = Math.min((width + height * ratio) / 2, maxWidth, maxHeight * ratio);
     height = width / ratio;
   }
-  return { left: signX > 0 ? anchorX : anchorX - width, top: signY > 0 ? anchorY : anchorY - height, width, height };
+  return {
+    left: signX > 0 ? anchorX : anchorX - width,
+    top: signY > 0 ? anchorY : anchorY - height,
+    width,
+    height,
+  };
 }
 
 /** Keeps the centre and, as far as the picture allows, the area, so that changing between ratios does not shrink it. */

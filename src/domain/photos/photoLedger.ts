@@ -1,5 +1,10 @@
 import { fromByteArray } from 'base64-js';
-import { renderFieldTable, renderReportPage, type ReportContext, type ReportField } from '../reports/reportPage';
+import {
+  renderFieldTable,
+  renderReportPage,
+  type ReportContext,
+  type ReportField,
+} from '../reports/reportPage';
 import { escapeMarkup } from '../text/markup';
 import { formatMeters } from '../text/numbers';
 import { renderLocationSketch, type Surroundings } from './locationSketch';
@@ -61,7 +66,11 @@ function formatPosition(position: PhotoPosition | undefined): string {
   );
 }
 
-function renderEntry(entry: LedgerEntry, index: number, { variant, context, surroundings }: LedgerOptions): string {
+function renderEntry(
+  entry: LedgerEntry,
+  index: number,
+  { variant, context, surroundings }: LedgerOptions,
+): string {
   const { photo, position, jpeg, sectionName, processName, pointName, photographerName } = entry;
   const sigma = photo.location?.sigma_h;
   const fields: ReportField[] = [
@@ -69,11 +78,21 @@ function renderEntry(entry: LedgerEntry, index: number, { variant, context, surr
     ['工区・工程', joinParts([sectionName, processName], '／')],
     ['測点', joinParts([pointName, photo.view && VIEW_LABELS[photo.view]], '\u2002')],
     ['撮影位置', formatPosition(position)],
-    ['測位', joinParts([formatPositionSource(photo), sigma !== undefined && `水平精度 ${formatMeters(sigma)} m`], '\u2002')],
+    [
+      '測位',
+      joinParts(
+        [formatPositionSource(photo), sigma !== undefined && `水平精度 ${formatMeters(sigma)} m`],
+        '\u2002',
+      ),
+    ],
     ['備考', joinParts([formatEdits(photo, variant), photographerName], '／')],
   ];
-  const picture = jpeg ? `<img alt="" src="data:image/jpeg;base64,${fromByteArray(jpeg)}">` : '写真を取得できませんでした';
-  const sketch = position ? renderLocationSketch(position, photo.point_id, surroundings, context.isLocalFrame) : '位置図なし';
+  const picture = jpeg
+    ? `<img alt="" src="data:image/jpeg;base64,${fromByteArray(jpeg)}">`
+    : '写真を取得できませんでした';
+  const sketch = position
+    ? renderLocationSketch(position, photo.point_id, surroundings, context.isLocalFrame)
+    : '位置図なし';
   return `<article><div class="picture">${picture}</div><div class="caption">
 <h2 class="${photo.title.length > 36 ? 'long' : ''}">No.${index + 1}&ensp;${escapeMarkup(photo.title)}</h2>
 ${renderFieldTable(fields.map((field) => [field]))}<div class="sketch">${sketch}</div></div></article>`;

@@ -30,7 +30,13 @@ export function getPeriodRange(period: Period, now: number): DayRange {
   return { firstDay: first.valueOf(), lastDay: last.valueOf() };
 }
 
-export function countActiveFilters({ sectionId, processId, firstDay, lastDay, hasNoLocation }: PhotoFilter): number {
+export function countActiveFilters({
+  sectionId,
+  processId,
+  firstDay,
+  lastDay,
+  hasNoLocation,
+}: PhotoFilter): number {
   return [sectionId, processId, firstDay ?? lastDay, hasNoLocation].filter(Boolean).length;
 }
 

@@ -9,7 +9,10 @@ const MAX_PHONE_POSITION_AGE_MS = 5_000;
 /** A new photo: the bytes to store, and the fields that follow from its origin. */
 export interface PhotoSource {
   bytes: Uint8Array;
-  fields: Pick<PhotoFields, 'taken_at' | 'is_time_unknown' | 'lat' | 'lon' | 'location' | 'heading' | 'exif' | 'file_name'>;
+  fields: Pick<
+    PhotoFields,
+    'taken_at' | 'is_time_unknown' | 'lat' | 'lon' | 'location' | 'heading' | 'exif' | 'file_name'
+  >;
 }
 
 type LocatedSolution = GnssEpoch & Required<Pick<GnssEpoch, 'position'>> & { status: PhotoLocation['fix'] };
@@ -38,7 +41,10 @@ export function selectSolution(
   return isLocated(phone) && Math.abs(now - phone.timestamp) <= MAX_PHONE_POSITION_AGE_MS ? phone : undefined;
 }
 
-function buildGpsTags(solution: LocatedSolution, { plane, antennaAltitude, heading }: ShutterReading): GpsTags {
+function buildGpsTags(
+  solution: LocatedSolution,
+  { plane, antennaAltitude, heading }: ShutterReading,
+): GpsTags {
   const altitude = plane?.h ?? antennaAltitude;
   const method = solution.source === 'receiver' ? `GNSS receiver (${solution.status})` : 'Device location';
   const altitudeNote = `; altitude of the ${plane?.h === undefined ? 'antenna' : 'ground'}`;
@@ -63,7 +69,10 @@ export function buildCapturedPhoto(cameraJpeg: Uint8Array, reading: ShutterReadi
     sigma_v: solution.accuracy?.sigmaV,
     plane,
   };
-  return { bytes, fields: { taken_at: takenAt, ...solution?.position, location, heading, exif: readExif(bytes).summary } };
+  return {
+    bytes,
+    fields: { taken_at: takenAt, ...solution?.position, location, heading, exif: readExif(bytes).summary },
+  };
 }
 
 /** Keeps the file's bytes, time and position. Throws AppError unless it is a complete JPEG file. */

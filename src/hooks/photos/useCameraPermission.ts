@@ -15,7 +15,8 @@ export function useCameraPermission(): CameraPermission | undefined {
       .then((answer) => {
         setPermission(answer);
         // Android shows one prompt at a time.
-        if (answer === 'granted' && location.permission.getValue() === 'undetermined') void location.requestPermission();
+        if (answer === 'granted' && location.permission.getValue() === 'undetermined')
+          void location.requestPermission();
       });
   }, [camera, location]);
 

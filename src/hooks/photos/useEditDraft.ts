@@ -54,7 +54,11 @@ export function useEditDraft(photo: Photo): EditDraft {
     setCrop: (crop) => setState({ ...state, crop }),
     selectAspect(aspect) {
       const ratio = getCropRatio(aspect);
-      setState({ ...state, aspect, crop: ratio === undefined ? state.crop : applyCropRatio(state.crop, ratio) });
+      setState({
+        ...state,
+        aspect,
+        crop: ratio === undefined ? state.crop : applyCropRatio(state.crop, ratio),
+      });
     },
     resetEdits: () => setState({ rotation: 0, crop: FULL_CROP, aspect: 'free' }),
   };

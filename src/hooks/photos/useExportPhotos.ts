@@ -3,7 +3,12 @@ import type { PhotoVariant } from '@/domain/photos/photoDescription';
 import { renderPhotoLedger } from '@/domain/photos/photoLedger';
 import { sortOldestFirst } from '@/domain/photos/photoList';
 import { streamZip } from '@/domain/zip/streamZip';
-import { exportPhoto, getPhotoFileName, readLedgerEntries, readPhotoEntries } from '@/services/photos/photoExport';
+import {
+  exportPhoto,
+  getPhotoFileName,
+  readLedgerEntries,
+  readPhotoEntries,
+} from '@/services/photos/photoExport';
 import type { BatchReport, FileFailure } from '@/services/photos/storePhotos';
 import type { Photo } from '@/types/records/photo';
 import { type CancellableAction, useCancellableAction } from '../exchange/useCancellableAction';
@@ -25,7 +30,9 @@ function useSurroundingsGetter(): () => Surroundings {
     polylines: features
       .filter(({ type }) => type !== 'tin')
       .map(({ type, vertex_ids }) =>
-        (type === 'polygon' ? [...vertex_ids, vertex_ids[0]] : vertex_ids).flatMap((id) => findPoint(id) ?? []),
+        (type === 'polygon' ? [...vertex_ids, vertex_ids[0]] : vertex_ids).flatMap(
+          (id) => findPoint(id) ?? [],
+        ),
       ),
   });
 }
@@ -45,10 +52,19 @@ export function useExportPhotos(
   return useCancellableAction(async (taskOptions, format: ExportFormat) => {
     const descriptions = sortOldestFirst(photos).map(describePhoto);
     const failures: FileFailure[] = [];
-    const options = { ...taskOptions, library, images, variant, onFailure: (failure: FileFailure) => failures.push(failure) };
+    const options = {
+      ...taskOptions,
+      library,
+      images,
+      variant,
+      onFailure: (failure: FileFailure) => failures.push(failure),
+    };
     if (format === 'jpeg') {
       const content = await exportPhoto(photos[0], options);
-      const name = getPhotoFileName(descriptions[0]).replace(/\.jpg$/, variant === 'edited' ? '_編集済み$&' : '$&');
+      const name = getPhotoFileName(descriptions[0]).replace(
+        /\.jpg$/,
+        variant === 'edited' ? '_編集済み$&' : '$&',
+      );
       await files.shareFile({ name, mimeType: 'image/jpeg', content });
     } else if (format === 'zip') {
       const name = `写真_${context.siteName}_${variant === 'original' ? '原本' : '編集済み'}.zip`;

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
+import { DEFAULT_COORDINATE_SETTINGS } from '@/domain/measurement/reduction';
 import { parseStoragePath } from '@/domain/media/storagePath';
 import type { PhotoDescription } from '@/domain/photos/photoDescription';
 import { getPhotoPosition } from '@/domain/photos/photoPosition';
-import { getFrame } from '@/domain/records/coordinateSystem';
 import type { Photo } from '@/types/records/photo';
 import type { CoordinateSystem } from '@/types/sync';
 import { useMemberName } from '../directory/useDirectory';
@@ -11,7 +11,7 @@ import { useOpenSite } from '../site/useOpenSite';
 
 export function useCoordinateSystem(): CoordinateSystem {
   const { id, plane_zone: zone } = useOpenSite().site;
-  const frame = getFrame(useRecord('coordinate_settings', id));
+  const { frame } = useRecord('coordinate_settings', id) ?? DEFAULT_COORDINATE_SETTINGS;
   return useMemo(() => ({ zone, frame }), [zone, frame]);
 }
 

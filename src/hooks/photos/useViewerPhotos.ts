@@ -7,5 +7,8 @@ import { useFilteredPhotos } from './usePhotoFilter';
 export function useViewerPhotos(groupIds: string | undefined): Photo[] {
   const gridPhotos = useFilteredPhotos();
   const findPhoto = useRecordLookup('photos');
-  return useMemo(() => groupIds?.split(',').flatMap((id) => findPhoto(id) ?? []) ?? gridPhotos, [groupIds, findPhoto, gridPhotos]);
+  return useMemo(
+    () => groupIds?.split(',').flatMap((id) => findPhoto(id) ?? []) ?? gridPhotos,
+    [groupIds, findPhoto, gridPhotos],
+  );
 }

@@ -27,7 +27,14 @@ function Viewfinder({ ref, onReady, onUnavailable }: ViewfinderProps): ReactElem
       }
     },
   }));
-  return <CameraView ref={cameraRef} style={StyleSheet.absoluteFill} onCameraReady={onReady} onMountError={onUnavailable} />;
+  return (
+    <CameraView
+      ref={cameraRef}
+      style={StyleSheet.absoluteFill}
+      onCameraReady={onReady}
+      onMountError={onUnavailable}
+    />
+  );
 }
 
 export const platformCamera: CameraDevice = {

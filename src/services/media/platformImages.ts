@@ -24,7 +24,8 @@ export function createImageService(): ImageService {
         readBytes: () => consumeTemporaryUri(uri),
       }));
     },
-    computeSha256: async (bytes) => bytesToHex(new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes as BufferSource))),
+    computeSha256: async (bytes) =>
+      bytesToHex(new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes as BufferSource))),
     resizeImage,
     editImage: (bytes, { crop, rotation }) =>
       manipulateImage(bytes, EDIT_QUALITY, (context) => {

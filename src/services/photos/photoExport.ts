@@ -21,7 +21,12 @@ const EXIF_THUMBNAIL_EDGE_PIXELS = 160;
 const MAX_FILE_TITLE_LENGTH = 40;
 
 /** Failures of one photo. Any other failure, such as a lost connection, ends the export. */
-const SKIPPED_ERROR_CODES = ['media:notUploaded', 'media:refused', 'media:unreadableImage', 'photos:checksumMismatch'];
+const SKIPPED_ERROR_CODES = [
+  'media:notUploaded',
+  'media:refused',
+  'media:unreadableImage',
+  'photos:checksumMismatch',
+];
 
 export interface ExportOptions extends PhotoTools, TaskOptions {
   variant: PhotoVariant;
@@ -31,7 +36,9 @@ export interface ExportOptions extends PhotoTools, TaskOptions {
 
 export function getPhotoFileName({ photo, pointName }: PhotoDescription): string {
   const time = photo.is_time_unknown ? '日時不明' : dayjs(photo.taken_at).format('YYYYMMDD_HHmmss');
-  const title = Array.from(photo.title || (pointName ?? '')).slice(0, MAX_FILE_TITLE_LENGTH).join('');
+  const title = Array.from(photo.title || (pointName ?? ''))
+    .slice(0, MAX_FILE_TITLE_LENGTH)
+    .join('');
   return sanitizeFileName(`${time}${title && `_${title}`}.jpg`);
 }
 
@@ -41,7 +48,11 @@ async function readOriginal(photo: Photo, { library, images, signal }: ExportOpt
   return bytes;
 }
 
-function applyEdits(image: EncodedImage, { rotation, crop }: PhotoEdits, { images }: PhotoTools): Promise<EncodedImage> {
+function applyEdits(
+  image: EncodedImage,
+  { rotation, crop }: PhotoEdits,
+  { images }: PhotoTools,
+): Promise<EncodedImage> {
   return images.editImage(image.bytes, { rotation, crop: crop && convertCropToPixels(crop, image) });
 }
 
@@ -50,7 +61,11 @@ export async function exportPhoto(photo: Photo, options: ExportOptions): Promise
   const bytes = await readOriginal(photo, options);
   if (options.variant === 'original' || !hasEdits(photo)) return bytes;
   const edited = await applyEdits({ bytes, width: photo.width, height: photo.height }, photo, options);
-  return restoreMetadata(bytes, edited, await options.images.resizeImage(edited.bytes, EXIF_THUMBNAIL_EDGE_PIXELS));
+  return restoreMetadata(
+    bytes,
+    edited,
+    await options.images.resizeImage(edited.bytes, EXIF_THUMBNAIL_EDGE_PIXELS),
+  );
 }
 
 async function renderLedgerPicture(photo: Photo, options: ExportOptions): Promise<Uint8Array> {
@@ -97,7 +112,10 @@ export async function* readPhotoEntries(
   yield { name: PHOTO_INDEX_FILE_NAME, bytes, isCompressed: true };
 }
 
-export async function readLedgerEntries(descriptions: readonly PhotoDescription[], options: ExportOptions): Promise<LedgerEntry[]> {
+export async function readLedgerEntries(
+  descriptions: readonly PhotoDescription[],
+  options: ExportOptions,
+): Promise<LedgerEntry[]> {
   if (descriptions.length > MAX_LEDGER_PHOTO_COUNT) {
     throw new AppError('photos:ledgerTooLarge', { limit: MAX_LEDGER_PHOTO_COUNT });
   }

@@ -45,7 +45,14 @@ export async function storePhoto(
     ...caption,
     ...sourceFields,
     ...thumbnail.sourceSize,
-    storage_path: buildStoragePath({ orgId, scope, kind: 'photos', recordId, uploaderId, fileName: ORIGINAL_FILE_NAME }),
+    storage_path: buildStoragePath({
+      orgId,
+      scope,
+      kind: 'photos',
+      recordId,
+      uploaderId,
+      fileName: ORIGINAL_FILE_NAME,
+    }),
     sha256,
     size_bytes: bytes.length,
     rotation: 0,
@@ -72,7 +79,11 @@ export async function storePickedFiles(
     onProgress?.(index / files.length);
     try {
       assertFileSize('photos', file.sizeBytes);
-      await storePhoto(buildAddedPhoto(await file.readBytes(), file.name, Date.now()), { title: '' }, destination);
+      await storePhoto(
+        buildAddedPhoto(await file.readBytes(), file.name, Date.now()),
+        { title: '' },
+        destination,
+      );
       report.successCount += 1;
     } catch (error) {
       report.failures.push({ name: file.name, error });

@@ -20,7 +20,13 @@ function PositionSourceChip(): ReactElement {
   const source = usePositionSource();
   const isDenied = useObservable(useServices().location.permission) === 'denied';
   if (source) return <StatusChip severity="info" icon="my-location" label={t(`camera.sources.${source}`)} />;
-  return <StatusChip severity="warning" icon="location-off" label={t(isDenied ? 'camera.sources.denied' : 'camera.sources.none')} />;
+  return (
+    <StatusChip
+      severity="warning"
+      icon="location-off"
+      label={t(isDenied ? 'camera.sources.denied' : 'camera.sources.none')}
+    />
+  );
 }
 
 interface CameraPreviewProps {
@@ -49,7 +55,11 @@ export function CameraPreview({ shutterRef, onReadyChange }: CameraPreviewProps)
   if (isUnavailable) {
     return (
       <EmptyState icon="no-photography" title={t('camera.unavailable')} message={t('camera.unavailableHint')}>
-        <Button variant="secondary" label={t('common:actions.retry')} onPress={() => setIsUnavailable(false)} />
+        <Button
+          variant="secondary"
+          label={t('common:actions.retry')}
+          onPress={() => setIsUnavailable(false)}
+        />
       </EmptyState>
     );
   }
@@ -59,7 +69,13 @@ export function CameraPreview({ shutterRef, onReadyChange }: CameraPreviewProps)
     <PictureStage onLayout={handleLayout} isCentered>
       {frame && (
         <View style={fitSize(sensor, frame)} testID="viewfinder">
-          {isFocused && <Viewfinder ref={shutterRef} onReady={() => onReadyChange(true)} onUnavailable={() => setIsUnavailable(true)} />}
+          {isFocused && (
+            <Viewfinder
+              ref={shutterRef}
+              onReady={() => onReadyChange(true)}
+              onUnavailable={() => setIsUnavailable(true)}
+            />
+          )}
           <View style={styles.source}>
             <PositionSourceChip />
           </View>

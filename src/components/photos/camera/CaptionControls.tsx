@@ -18,7 +18,9 @@ export function CaptionControls({ caption, scope, onChange }: CaptionControlsPro
   const [isEditing, setIsEditing] = useState(false);
   const point = useRecord('points', caption.point_id);
   const process = useRecord('processes', caption.process_id);
-  const [title = t('caption.prompt'), ...details] = [point?.name, caption.title, process?.name].filter(Boolean);
+  const [title = t('caption.prompt'), ...details] = [point?.name, caption.title, process?.name].filter(
+    Boolean,
+  );
   return (
     <>
       <ListRow
@@ -39,7 +41,14 @@ export function CaptionControls({ caption, scope, onChange }: CaptionControlsPro
           )
         }
       />
-      {isEditing && <CaptionDialog caption={caption} scope={scope} onSubmit={onChange} onClose={() => setIsEditing(false)} />}
+      {isEditing && (
+        <CaptionDialog
+          caption={caption}
+          scope={scope}
+          onSubmit={onChange}
+          onClose={() => setIsEditing(false)}
+        />
+      )}
     </>
   );
 }

@@ -27,7 +27,10 @@ export function ShutterRow({ photoIds, isReady, isBusy, onCapture }: ShutterRowP
       <Row isFlexible role="status">
         {latestPhoto && (
           <>
-            <Touchable aria-label={t('camera.latest')} onPress={() => navigation.navigate('Photo', { photoId: latestPhoto.id })}>
+            <Touchable
+              aria-label={t('camera.latest')}
+              onPress={() => navigation.navigate('Photo', { photoId: latestPhoto.id })}
+            >
               <PhotoThumbnail photo={latestPhoto} size={THUMBNAIL_SIZE} />
             </Touchable>
             <Text variant="caption" color="mutedText" style={styles.count}>
@@ -36,8 +39,15 @@ export function ShutterRow({ photoIds, isReady, isBusy, onCapture }: ShutterRowP
           </>
         )}
       </Row>
-      <Touchable aria-label={t('camera.shutter')} disabled={!isReady || isBusy} onPress={() => onCapture()} style={styles.ring}>
-        <View style={styles.disc}>{isBusy && <ActivityIndicator aria-hidden color={brandColors.navy} />}</View>
+      <Touchable
+        aria-label={t('camera.shutter')}
+        disabled={!isReady || isBusy}
+        onPress={() => onCapture()}
+        style={styles.ring}
+      >
+        <View style={styles.disc}>
+          {isBusy && <ActivityIndicator aria-hidden color={brandColors.navy} />}
+        </View>
       </Touchable>
       <Row isFlexible justify="flex-end">
         <Button variant="text" label={t('camera.done')} onPress={navigation.goBack} />
@@ -56,5 +66,10 @@ const styles = StyleSheet.create({
     borderRadius: SHUTTER_SIZE / 2,
     borderColor: brandColors.white,
   },
-  disc: { flex: 1, justifyContent: 'center', borderRadius: SHUTTER_SIZE / 2, backgroundColor: brandColors.white },
+  disc: {
+    flex: 1,
+    justifyContent: 'center',
+    borderRadius: SHUTTER_SIZE / 2,
+    backgroundColor: brandColors.white,
+  },
 });

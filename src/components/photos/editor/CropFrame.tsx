@@ -35,7 +35,8 @@ interface DragAreaProps extends PropsWithChildren, Pick<CropFrameProps, 'size' |
 function DragArea({ size, crop, onDrag, ...viewProps }: DragAreaProps): ReactElement {
   const [start, setStart] = useState<{ crop: Rectangle; x: number; y: number }>();
   const handleMove = ({ absoluteX, absoluteY }: { absoluteX: number; absoluteY: number }): void =>
-    start && onDrag(start.crop, { x: (absoluteX - start.x) / size.width, y: (absoluteY - start.y) / size.height });
+    start &&
+    onDrag(start.crop, { x: (absoluteX - start.x) / size.width, y: (absoluteY - start.y) / size.height });
   const gesture = Gesture.Pan()
     .runOnJS(true)
     .minDistance(0)
@@ -82,7 +83,10 @@ export function CropFrame({ size, crop, ratio, onChange }: CropFrameProps): Reac
           size={size}
           crop={crop}
           onDrag={(startCrop, delta) => onChange(resizeCrop(startCrop, corner, delta, ratio))}
-          style={[styles.handle, { left: corner.signX < 0 ? left : left + width, top: corner.signY < 0 ? top : top + height }]}
+          style={[
+            styles.handle,
+            { left: corner.signX < 0 ? left : left + width, top: corner.signY < 0 ? top : top + height },
+          ]}
           testID={`crop-handle-${name}`}
         >
           <View style={styles.knob} />
@@ -96,8 +100,22 @@ const styles = StyleSheet.create({
   shade: { position: 'absolute', backgroundColor: brandColors.scrim },
   outline: { position: 'absolute', borderWidth: 2, borderColor: brandColors.white, cursor: 'pointer' },
   guide: { position: 'absolute', borderColor: brandColors.white, opacity: 0.5 },
-  verticalGuide: { top: 0, bottom: 0, left: '33.3%', right: '33.3%', borderLeftWidth: 1, borderRightWidth: 1 },
-  horizontalGuide: { left: 0, right: 0, top: '33.3%', bottom: '33.3%', borderTopWidth: 1, borderBottomWidth: 1 },
+  verticalGuide: {
+    top: 0,
+    bottom: 0,
+    left: '33.3%',
+    right: '33.3%',
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+  },
+  horizontalGuide: {
+    left: 0,
+    right: 0,
+    top: '33.3%',
+    bottom: '33.3%',
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
+  },
   handle: {
     position: 'absolute',
     width: HANDLE_SIZE,
@@ -107,5 +125,12 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     cursor: 'pointer',
   },
-  knob: { width: 22, height: 22, borderRadius: 11, borderWidth: 3, borderColor: brandColors.white, backgroundColor: brandColors.marker },
+  knob: {
+    width: 22,
+    height: 22,
+    borderRadius: 11,
+    borderWidth: 3,
+    borderColor: brandColors.white,
+    backgroundColor: brandColors.marker,
+  },
 });

@@ -36,7 +36,12 @@ export function PhotoEditor({ photo }: { photo: Photo }): ReactElement {
     disableGuard();
     navigation.goBack();
   });
-  const size = frame && fitSize(draft.rotatedSize, { width: frame.width - 2 * CROP_MARGIN, height: frame.height - 2 * CROP_MARGIN });
+  const size =
+    frame &&
+    fitSize(draft.rotatedSize, {
+      width: frame.width - 2 * CROP_MARGIN,
+      height: frame.height - 2 * CROP_MARGIN,
+    });
   return (
     <Page
       title={t('editor.title')}
@@ -46,8 +51,20 @@ export function PhotoEditor({ photo }: { photo: Photo }): ReactElement {
       isScrollable={false}
       actions={
         <>
-          <MainButton variant="secondary" icon="restore" label={t('editor.reset')} isDisabled={!hasEdits(edits)} onPress={draft.resetEdits} />
-          <MainButton icon="check" label={t('common:actions.save')} isDisabled={!draft.isChanged} isBusy={save.isBusy} onPress={save.run} />
+          <MainButton
+            variant="secondary"
+            icon="restore"
+            label={t('editor.reset')}
+            isDisabled={!hasEdits(edits)}
+            onPress={draft.resetEdits}
+          />
+          <MainButton
+            icon="check"
+            label={t('common:actions.save')}
+            isDisabled={!draft.isChanged}
+            isBusy={save.isBusy}
+            onPress={save.run}
+          />
         </>
       }
     >
@@ -66,8 +83,18 @@ export function PhotoEditor({ photo }: { photo: Photo }): ReactElement {
         <ErrorBanner error={save.error ?? (thumbnail.uri ? undefined : original.error)} />
         <Row justify="center" gap="lg" canWrap>
           <Row>
-            <IconButton isFloating icon="rotate-left" label={t('editor.rotateLeft')} onPress={() => draft.rotateBy(270)} />
-            <IconButton isFloating icon="rotate-right" label={t('editor.rotateRight')} onPress={() => draft.rotateBy(90)} />
+            <IconButton
+              isFloating
+              icon="rotate-left"
+              label={t('editor.rotateLeft')}
+              onPress={() => draft.rotateBy(270)}
+            />
+            <IconButton
+              isFloating
+              icon="rotate-right"
+              label={t('editor.rotateRight')}
+              onPress={() => draft.rotateBy(90)}
+            />
           </Row>
           <ChoiceChips
             isLabelHidden
