@@ -138,6 +138,8 @@ test('an offline edit that loses to a later one is reported with both values', a
   await expect(office.getByTestId('sync-indicator').last()).toHaveAccessibleName(/Synced/);
   await page.context().setOffline(false);
   await expect(getCell(page, 'Staking, Section A')).toHaveAccessibleName(/80%/);
+  await expect(page.getByTestId('toast')).toContainText('Staking');
+  await getButton(page, 'Close').click();
   await page.getByTestId('sync-indicator').last().click();
   for (const text of [/Staking/, /^35%?$/, /^80%?$/]) await expect(getVisibleText(page, text)).toBeVisible();
 });

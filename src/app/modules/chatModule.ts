@@ -1,7 +1,14 @@
 import { ChatProvider } from '@/components/chat/ChatProvider';
 import { ChatTabBadge, SiteUnreadBadge } from '@/components/chat/UnreadBadge';
 import type { AppModule } from '@/components/modules/AppModule';
+import { ChatImageScreen } from '../screens/ChatImageScreen';
 import { ChatScreen } from '../screens/ChatScreen';
+
+declare module '@/hooks/navigation/routeParams' {
+  interface SiteRouteParams {
+    ChatImage: { storagePath: string };
+  }
+}
 
 export const chatModule: AppModule = {
   siteTabs: [
@@ -14,6 +21,7 @@ export const chatModule: AppModule = {
       badge: ChatTabBadge,
     },
   ],
+  siteScreens: [{ name: 'ChatImage', path: 'chat-image/:storagePath', component: ChatImageScreen }],
   memberProviders: [ChatProvider],
   siteListBadges: [SiteUnreadBadge],
 };

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, Text } from '@/components/ui';
-import { ToneContext } from '@/theme/usePalette';
+import { Button, Column, EmptyState, Text } from '@/components/ui';
+import { usePalette } from '@/theme/usePalette';
 
 interface RecoveryScreenProps {
   errorMessage: string;
@@ -10,14 +10,15 @@ interface RecoveryScreenProps {
 
 export function RecoveryScreen({ errorMessage, onRecover }: RecoveryScreenProps): ReactElement {
   const { t } = useTranslation();
+  const { background } = usePalette();
   return (
-    <ToneContext value="navy">
+    <Column isFlexible style={{ backgroundColor: background }}>
       <EmptyState icon="error-outline" title={t('recovery.title')} message={t('recovery.message')}>
         <Button label={t('recovery.action')} onPress={onRecover} />
         <Text selectable variant="caption" color="mutedText" numberOfLines={4}>
           {errorMessage}
         </Text>
       </EmptyState>
-    </ToneContext>
+    </Column>
   );
 }

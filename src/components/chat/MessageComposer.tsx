@@ -7,6 +7,7 @@ import { spacing, textVariants } from '@/theme/metrics';
 import { createStylesHook, usePalette } from '@/theme/usePalette';
 import { Column, ErrorBanner, IconButton, ListRow, Row } from '../ui';
 import { useInputStyles } from '../ui/Field';
+import { AttachmentPreview } from './AttachmentPreview';
 import { CHAT_COLUMN_STYLE } from './chatLayout';
 
 const MAX_VISIBLE_LINE_COUNT = 5;
@@ -23,7 +24,8 @@ export function MessageComposer(): ReactElement {
   const styles = useStyles();
   const inputStyles = useInputStyles();
   const palette = usePalette();
-  const { text, setText, mentionableMembers, canSend, submission } = useMessageDraft();
+  const { text, setText, jpeg, imagePicker, removeImage, mentionableMembers, canSend, submission } =
+    useMessageDraft();
   const inputRef = useRef<TextInput>(null);
   // Counted from the end, so that it stays valid during an IME composition, which sends no selection event.
   const [cursorOffset, setCursorOffset] = useState(0);
@@ -38,7 +40,8 @@ export function MessageComposer(): ReactElement {
   return (
     <View style={styles.bar}>
       <Column gap="sm" style={styles.column}>
-        <ErrorBanner error={submission.error} />
+        <ErrorBanner error={submission.error ?? imagePicker.error} />
+        {jpeg && <AttachmentPreview jpeg={jpeg} onRemove={removeImage} />}
         {completions.length > 0 && (
           <ScrollView
             testID="mention-suggestions"
@@ -56,7 +59,13 @@ export function MessageComposer(): ReactElement {
             ))}
           </ScrollView>
         )}
-        <Row align="center">
+        <Row gap="xs">
+          <IconButton
+            icon="add-photo-alternate"
+            label={t('attachImage')}
+            isDisabled={imagePicker.isBusy}
+            onPress={imagePicker.run}
+          />
           <View style={[inputStyles.frame, styles.frame]}>
             <TextInput
               ref={inputRef}

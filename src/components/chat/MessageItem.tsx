@@ -10,6 +10,7 @@ import { createStylesHook } from '@/theme/usePalette';
 import type { Message, PendingMessage } from '@/types/message';
 import { Button, Column, Row, StatusChip, Text } from '../ui';
 import { CHAT_COLUMN_STYLE } from './chatLayout';
+import { MessageImage } from './MessageImage';
 
 function MessageBody({ message: { body, mention_ids } }: { message: Message }): ReactElement {
   const styles = useStyles();
@@ -86,6 +87,7 @@ export const MessageItem = memo(function MessageItem({
           message.mention_ids.includes(roles.id) && styles.mentioned,
         ]}
       >
+        {message.attachment_path !== undefined && <MessageImage path={message.attachment_path} />}
         {message.body !== '' && <MessageBody message={message} />}
       </Column>
       {isPending && message.is_refused && <RefusalActions message={message} />}

@@ -1,43 +1,46 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOpenSite } from '@/hooks/site/useOpenSite';
 import { radii, spacing } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/usePalette';
 import { Icon, OptionDialog, Text, Touchable } from '../ui';
 
-export function SectionSelector(): ReactElement {
+export function SectionSelector({ onPress }: { onPress: () => void }): ReactElement {
   const { t } = useTranslation('sites');
   const styles = useStyles();
-  const { section, sections, selectSection, canEditSection } = useOpenSite();
-  const [isOpen, setIsOpen] = useState(false);
+  const { section, canEditSection } = useOpenSite();
   return (
-    <>
-      <Touchable
-        testID="section-selector"
-        aria-label={`${t('section')}: ${section.name}`}
-        onPress={() => setIsOpen(true)}
-        style={styles.selector}
-      >
-        <Text variant="label" numberOfLines={1} style={styles.name}>
-          {section.name}
+    <Touchable
+      testID="section-selector"
+      aria-label={`${t('section')}: ${section.name}`}
+      onPress={onPress}
+      style={styles.selector}
+    >
+      <Text variant="label" numberOfLines={1} style={styles.name}>
+        {section.name}
+      </Text>
+      {!canEditSection && (
+        <Text variant="caption" color="mutedText">
+          {t('readOnly')}
         </Text>
-        {!canEditSection && (
-          <Text variant="caption" color="mutedText">
-            {t('readOnly')}
-          </Text>
-        )}
-        <Icon name="arrow-drop-down" />
-      </Touchable>
-      {isOpen && (
-        <OptionDialog
-          title={t('section')}
-          options={sections.map(({ id, name }) => ({ value: id, label: name }))}
-          value={section.id}
-          onSelect={selectSection}
-          onClose={() => setIsOpen(false)}
-        />
       )}
-    </>
+      <Icon name="arrow-drop-down" />
+    </Touchable>
+  );
+}
+
+export function SectionDialog({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation('sites');
+  const { section, sections, selectSection } = useOpenSite();
+  const options = sections.map(({ id, name }) => ({ value: id, label: name }));
+  return (
+    <OptionDialog
+      title={t('section')}
+      options={options}
+      value={section.id}
+      onSelect={selectSection}
+      onClose={onClose}
+    />
   );
 }
 

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type Edge, SafeAreaView } from 'react-native-safe-area-context';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
@@ -9,7 +9,7 @@ import { createStylesHook, ToneContext } from '@/theme/usePalette';
 import { ReceiverButton } from '../receiver/ReceiverButton';
 import { SyncIndicator } from '../sync/SyncIndicator';
 import { IconButton, Row, Text } from '../ui';
-import { SectionSelector } from './SectionSelector';
+import { SectionDialog, SectionSelector } from './SectionSelector';
 
 function HeaderBar({ edges, children }: PropsWithChildren<{ edges: Edge[] }>): ReactElement {
   const styles = useStyles();
@@ -29,7 +29,9 @@ export function SiteHeader(): ReactElement {
   const navigation = useAppNavigation();
   const { site } = useOpenSite();
   const isPhone = useLayoutSize() === 'phone';
+  const [isChoosingSection, setIsChoosingSection] = useState(false);
 
+  const sectionSelector = <SectionSelector onPress={() => setIsChoosingSection(true)} />;
   const backButton = (
     <IconButton
       testID="leave-site"
@@ -64,7 +66,7 @@ export function SiteHeader(): ReactElement {
             <Text variant="caption" color="mutedText" style={styles.zone}>
               {t('common:zone', { zone: site.plane_zone })}
             </Text>
-            {!isPhone && <SectionSelector />}
+            {!isPhone && sectionSelector}
           </Row>
           <SyncIndicator />
           {!isPhone && <ReceiverButton />}
@@ -74,13 +76,12 @@ export function SiteHeader(): ReactElement {
       {isPhone && (
         <HeaderBar edges={['left', 'right']}>
           {backButton}
-          <Row isFlexible>
-            <SectionSelector />
-          </Row>
+          <Row isFlexible>{sectionSelector}</Row>
           <ReceiverButton />
           {menuButton}
         </HeaderBar>
       )}
+      {isChoosingSection && <SectionDialog onClose={() => setIsChoosingSection(false)} />}
     </>
   );
 }

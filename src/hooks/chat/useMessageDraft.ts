@@ -1,13 +1,16 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 import { AppError } from '@/domain/AppError';
 import { findMentionIds } from '@/domain/chat/mentions';
 import { listScopeMembers } from '@/domain/records/scopeMembers';
+import type { MessageDraft } from '@/services/chat/ChatSession';
 import type { Preference } from '@/store/preferences/preferences';
 import type { Member } from '@/types/directory';
 import { MAX_MENTION_COUNT, MAX_MESSAGE_LENGTH } from '@/types/message';
 import { useDirectory } from '../directory/useDirectory';
+import { useMediaLibrary, useStoragePathBuilder } from '../media/useMediaLibrary';
+import { usePickChatImage } from '../media/usePickChatImage';
 import { useOpenSite } from '../site/useOpenSite';
 import { type AsyncAction, useAsyncAction } from '../useAsyncAction';
 import { usePreference } from '../usePreference';
@@ -18,6 +21,9 @@ const draftPreference: Preference<string> = { key: 'chat-draft', schema: z.strin
 interface MessageDraftState {
   text: string;
   setText: (text: string) => void;
+  jpeg: Uint8Array | undefined;
+  imagePicker: AsyncAction<[]>;
+  removeImage: () => void;
   /** The other members who can read the site. */
   mentionableMembers: Member[];
   canSend: boolean;
@@ -34,15 +40,31 @@ export function useMessageDraft(): MessageDraftState {
     () => listScopeMembers(directory, siteScope, 'viewer').filter(({ id }) => id !== directory.roles.id),
     [directory, siteScope],
   );
+  const library = useMediaLibrary();
+  const buildPath = useStoragePathBuilder();
+  const pickImage = usePickChatImage();
+  const [jpeg, setJpeg] = useState<Uint8Array>();
+  const imagePicker = useAsyncAction(async () => setJpeg((await pickImage())?.bytes ?? jpeg));
+  const removeImage = (): void => setJpeg(undefined);
   const body = text.trim();
+
+  function queueMessage(draft: MessageDraft): Promise<void> {
+    if (!jpeg) return chat.queueMessage(draft);
+    const path = buildPath({ scope: siteScope, kind: 'messages', recordId: draft.id, fileName: 'image.jpg' });
+    return library.saveWithFiles([{ path, bytes: jpeg }], 'image.jpg', () =>
+      chat.queueMessage({ ...draft, attachment_path: path }),
+    );
+  }
 
   const submission = useAsyncAction(async () => {
     if (body.length > MAX_MESSAGE_LENGTH) throw new AppError('chat:tooLong', { limit: MAX_MESSAGE_LENGTH });
     const mention_ids = findMentionIds(body, mentionableMembers);
     if (mention_ids.length > MAX_MENTION_COUNT)
       throw new AppError('chat:tooManyMentions', { limit: MAX_MENTION_COUNT });
-    await chat.queueMessage({ id: createUuid(), site_id: site.id, body, mention_ids });
+    await queueMessage({ id: createUuid(), site_id: site.id, body, mention_ids });
     setText('');
+    removeImage();
   });
-  return { text, setText, mentionableMembers, canSend: body !== '', submission };
+  const canSend = body !== '' || jpeg !== undefined;
+  return { text, setText, jpeg, imagePicker, removeImage, mentionableMembers, canSend, submission };
 }

@@ -29,6 +29,20 @@ export const sites: typeof japanese = {
   section: 'Section',
   readOnly: 'Read only',
   leaveSite: 'Site list',
+  export: {
+    title: 'Export whole site',
+    description: 'All records and files as a ZIP',
+    explanation:
+      'Saves the records of every section that you can see, with raw observations, drawings, progress and chat, in one ZIP of JSON and CSV files that other software can read.',
+    tables: { points: 'Points', features: 'Features', restoration_jobs: 'Restorations', photos: 'Photos' },
+    media: 'Photos and files',
+    mediaDescription: 'Include original photos, chat images, 3D models and background images',
+    action: 'Export ZIP',
+    unavailable: 'Connect and let the sync finish, so that the export misses no record.',
+    complete: 'The site was exported.',
+    missingFiles:
+      'The site was exported without the files that other devices have not uploaded yet ({{total}}). missing_files.json lists them.',
+  },
   menu: {
     title: 'Menu',
     groups: { survey: 'Survey', boundary: 'Boundaries', data: 'Data', site: 'Site and settings' },

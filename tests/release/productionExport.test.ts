@@ -1,0 +1,63 @@
+import { execFile } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { createServer } from 'node:http';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { promisify } from 'node:util';
+import { chromium } from '@playwright/test';
+import sirv from 'sirv';
+import { beforeAll, expect, it, onTestFinished } from 'vitest';
+import { findChromium } from '../e2e/support/chromium';
+
+const EXPORT_TIMEOUT_MS = 25 * 60_000;
+const outputDirectory = mkdtempSync(path.join(tmpdir(), 'kuimori-export-'));
+
+beforeAll(async () => {
+  const env = {
+    ...process.env,
+    NODE_ENV: 'production',
+    EXPO_NO_DOTENV: '1',
+    EXPO_PUBLIC_FIREBASE_API_KEY: 'key',
+  };
+  await promisify(execFile)('npm', ['run', 'build', '--', '--source-maps', '--output-dir', outputDirectory], {
+    env,
+  });
+  return () => rmSync(outputDirectory, { recursive: true });
+}, EXPORT_TIMEOUT_MS);
+
+it.each([
+  ['web', 'platformStores.web.ts'],
+  ['ios', 'bleTransport.ts'],
+  ['android', 'classicTransport.ts'],
+])('the %s bundle has its platform services and nothing from dev/', (platform, expectedFileName) => {
+  const directory = path.join(outputDirectory, '_expo/static/js', platform);
+  const readFiles = (extension) =>
+    readdirSync(directory)
+      .filter((name) => name.endsWith(extension))
+      .map((name) => readFileSync(path.join(directory, name), 'utf8'));
+  const sources = readFiles('.map')
+    .flatMap((text) => JSON.parse(text).sources)
+    .filter((source) => !source.includes('node_modules'));
+  expect(sources.map((source) => path.basename(source))).toContain(expectedFileName);
+  expect(sources.filter((source) => /(^|\/)(dev|tests|bench)\//.test(source))).toEqual([]);
+  expect(
+    readFiles('.js')
+      .join()
+      .match(/demo-kuimori|demo-admin|signInForTest/)?.[0],
+  ).toBeUndefined();
+});
+
+it('names each missing setting in place of the sign-in screen', async () => {
+  const server = createServer(sirv(outputDirectory)).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  const browser = await chromium.launch({ executablePath: findChromium() });
+  onTestFinished(() => browser.close().then(() => void server.close()));
+  const page = await browser.newPage();
+  await page.goto(`http://127.0.0.1:${server.address().port}/`);
+  await page.getByText('EXPO_PUBLIC_').first().waitFor();
+  expect((await page.innerText('body')).match(/EXPO_PUBLIC_\w+/g)).toEqual([
+    'EXPO_PUBLIC_FIREBASE_PROJECT_ID',
+    'EXPO_PUBLIC_FIREBASE_APP_ID',
+  ]);
+});
