@@ -10,7 +10,7 @@ const MIN_SEPARATION_METERS = 3;
 const LOST_CORNER_COUNT = 3;
 const MOVED_NAME = 'K0';
 
-export interface SimulationOptions {
+interface SimulationOptions {
   trialCount: number;
   /** Of one marker, in a random direction. */
   displacementMm?: number;
@@ -23,12 +23,12 @@ export interface SimulationOptions {
 }
 
 /** Fractions of the trials. */
-export interface DetectionRates {
+interface DetectionRates {
   onlyMoved: number;
   any: number;
 }
 
-export interface SimulationResult {
+interface SimulationResult {
   /** The moved-marker test. */
   named: DetectionRates;
   /** The baseline: each residual over the tolerance is flagged. */

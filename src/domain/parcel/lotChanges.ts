@@ -114,7 +114,7 @@ export function buildRestoredLotChanges({
 }
 
 /** A corner without an id is new. */
-export type PieceCorner = NamedPosition & { id?: string };
+type PieceCorner = NamedPosition & { id?: string };
 
 export interface NamedSubdivision {
   pieces: PieceCorner[][];

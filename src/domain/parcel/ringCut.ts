@@ -26,7 +26,7 @@ export interface CutVertex extends PlanePosition {
 /** A stretch of the cut line through the ring's interior, from one boundary vertex to the next. */
 export type Chord = Side<CutVertex>;
 
-export interface RingCut {
+interface RingCut {
   /** The ring with a vertex at each crossing of the line. */
   vertices: CutVertex[];
   chords: Chord[];

@@ -63,7 +63,7 @@ export function renderFieldTable(rows: ReportField[][], className: string = ''):
   return `<table class="ruled ${className}">${rowsHtml.join('')}</table>`;
 }
 
-export interface ReportPage {
+interface ReportPage {
   title: string;
   context: ReportContext;
   /** Boxed below the title block of every page. */

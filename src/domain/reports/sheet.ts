@@ -6,7 +6,7 @@ import type { ReportField } from './reportPage';
 export const SHEET_KINDS = ['coordinates', 'area', 'restoration', 'observations', 'staking'] as const;
 export type SheetKind = (typeof SHEET_KINDS)[number];
 
-export interface SheetColumn {
+interface SheetColumn {
   title: string;
   /** A `name` stays text in a spreadsheet even when it looks like a date or number. Default: number. */
   kind?: 'name' | 'text' | 'number';

@@ -1,8 +1,9 @@
 import { FIT_METHODS } from '@/types/records/restorationJob';
 import { computeDistance } from '../geometry/plane';
+import { computeVectorLength } from '../geometry/vector';
 import { applyTransform, computeRms, type Fit, fitTransform, type PositionPair } from './helmert';
 
-export type MarkerDiagnosis =
+type MarkerDiagnosis =
   /** No marker stands out: the pairs agree, or no minority of them explains why they do not. */
   | { kind: 'none' }
   /** `distance` is metres from where the other pairs place the marker. */
@@ -22,6 +23,8 @@ const AMBIGUITY_MARGIN = 0.5;
 
 /** Sets of excluded pairs that are extended by one more pair in the next round. */
 const BEAM_WIDTH = 4;
+/** Among more pairs than this, a moved marker has little leverage and so one of the largest residuals. */
+const MAX_CANDIDATE_COUNT = 8;
 
 interface Hypothesis {
   /** Ascending. */
@@ -32,12 +35,31 @@ interface Hypothesis {
   cost: number;
 }
 
+function listRemainingIndexes(pairs: readonly PositionPair[], excludedIndexes: number[]): number[] {
+  const excluded = new Set(excludedIndexes);
+  return [...pairs.keys()].filter((index) => !excluded.has(index));
+}
+
+/** `excludedIndexes` with one more pair, for each of the remaining pairs with the largest residuals. */
+function listExtensions(pairs: readonly PositionPair[], excludedIndexes: number[]): number[][] {
+  const indexes = listRemainingIndexes(pairs, excludedIndexes);
+  const { residuals } = fitTransform(
+    indexes.map((index) => pairs[index]),
+    'helmert',
+  );
+  return indexes
+    .map((index, rank) => ({ index, residual: computeVectorLength(residuals[rank]) }))
+    .sort((left, right) => right.residual - left.residual)
+    .slice(0, MAX_CANDIDATE_COUNT)
+    .map(({ index }) => [...excludedIndexes, index].sort((left, right) => left - right));
+}
+
 function evaluateExclusion(
   pairs: readonly PositionPair[],
   excludedIndexes: number[],
   tolerance: number,
 ): Hypothesis[] {
-  const remainingPairs = pairs.filter((_, index) => !excludedIndexes.includes(index));
+  const remainingPairs = listRemainingIndexes(pairs, excludedIndexes).map((index) => pairs[index]);
   return FIT_METHODS.flatMap((method) => {
     const fit = fitTransform(remainingPairs, method);
     // With little redundancy left, some subset fits by chance.
@@ -61,13 +83,7 @@ function searchHypotheses(pairs: readonly PositionPair[], tolerance: number): Hy
   for (let excludedCount = 1; 2 * excludedCount < pairs.length; excludedCount += 1) {
     if (MARKER_PENALTY * excludedCount > hypotheses[0].cost + MARKER_PENALTY) break;
     const parents = removeDuplicateSets(round.map(({ excludedIndexes }) => excludedIndexes));
-    const extensions = parents
-      .slice(0, BEAM_WIDTH)
-      .flatMap((parent) =>
-        [...pairs.keys()]
-          .filter((index) => !parent.includes(index))
-          .map((index) => [...parent, index].sort((left, right) => left - right)),
-      );
+    const extensions = parents.slice(0, BEAM_WIDTH).flatMap((parent) => listExtensions(pairs, parent));
     round = removeDuplicateSets(extensions)
       .flatMap((indexes) => evaluateExclusion(pairs, indexes, tolerance))
       .sort(compareCosts);

@@ -21,7 +21,7 @@ const DIRECTIONS = Array.from({ length: 360 }, (_, degrees) => ({
  * repeated: the fit absorbs part of the displacement as translation, rotation and, when free, scale. Exact for
  * `helmert`, and of first order in the rotation for `fixed_scale`.
  */
-export function predictResidual(
+function predictResidual(
   fit: Fit,
   index: number,
   movedIndex: number,

@@ -18,7 +18,7 @@ export function computeCentroidShift({ control_pairs }: RestorationSolution): Pl
 }
 
 /** Distances are metres, rounded to millimetres. */
-export interface DistanceComparison {
+interface DistanceComparison {
   from: FittedPair;
   to: FittedPair;
   recordedDistance: number;

@@ -164,6 +164,16 @@ describe('the diagnosis', () => {
     expect(listMovedMarkerNames(job)).toEqual(['K6', 'K7']);
   });
 
+  it('names ten moved markers among 200', () => {
+    const rows = Array.from({ length: 200 }, (_, index) => {
+      const [x, y] = [10 * (index % 15), 10 * Math.floor(index / 15)];
+      return [x, y, x + (index % 20 === 0 ? 0.1 : 0), y];
+    });
+    expect(listMovedMarkerNames(buildJob(rows))).toEqual(
+      Array.from({ length: 10 }, (_, index) => `K${20 * index + 1}`),
+    );
+  });
+
   it('says so when either of two markers could have moved', () => {
     const job = buildJob([
       [0, 0, 0, 0],

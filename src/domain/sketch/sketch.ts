@@ -2,7 +2,7 @@ import type { NamedPosition, PlanePosition } from '@/types/primitives';
 import type { Side } from '../geometry/ring';
 import type { PlaneVector } from '../geometry/vector';
 
-export type SketchTone = 'text' | 'mutedText' | 'accent' | 'danger';
+type SketchTone = 'text' | 'mutedText' | 'accent' | 'danger';
 
 /** A figure in plane coordinates, drawn north up both on screens and on sheets. */
 export interface Sketch {

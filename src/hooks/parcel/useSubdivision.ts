@@ -12,7 +12,7 @@ import { useSectionRecords } from '../records/useRecords';
 import { useSaveChanges } from '../records/useSaveChanges';
 
 /** Numbers are the text as typed. */
-export interface SubdivisionInput {
+interface SubdivisionInput {
   method: SubdivisionRule['method'];
   sideIndex: number;
   area: string;

@@ -13,7 +13,7 @@ import { type SectionLot, useLots } from '../parcel/useLots';
 import { useSectionRecords } from '../records/useRecords';
 
 /** One choice of what a sheet covers. */
-export interface SheetSubject {
+interface SheetSubject {
   /** The id of the lot or job, where the sheet covers one. */
   value: string;
   label: string;

@@ -69,7 +69,6 @@ const restoredPointSchema = planePositionSchema.extend({
   /** Of the circle that holds the true position with a probability of 95%. */
   radius_mm: z.number().nonnegative(),
 });
-export type RestoredPoint = z.infer<typeof restoredPointSchema>;
 
 /** The top-level summary is that of `method`. */
 const solutionSchema = fitSummarySchema.extend({
