@@ -40,7 +40,7 @@ export function isAveragingFinished({ phase }: Averaging): boolean {
   return phase === 'moved' || phase === 'complete';
 }
 
-export function isEpochAccepted(epoch: GnssEpoch, confirmedStatus: PositionedStatus | undefined): boolean {
+function isEpochAccepted(epoch: GnssEpoch, confirmedStatus: PositionedStatus | undefined): boolean {
   return confirmedStatus ? !isWorseStatus(epoch.status, confirmedStatus) : meetsAcceptanceRule(epoch);
 }
 
