@@ -43,7 +43,7 @@ export function MapWorkspace(): ReactElement {
         <View style={styles.row}>
           <View style={styles.map} onLayout={({ nativeEvent }) => setMapHeight(nativeEvent.layout.height)}>
             <MapCanvas insets={insets} />
-            {!activeTool && <EmptyMapHint />}
+            {!activeTool && (layoutSize === 'phone' || !hasPointTable) && <EmptyMapHint />}
             <View style={styles.notices}>
               <DraftReminders />
               <SurfaceReadouts />

@@ -44,7 +44,7 @@ export class MapPage {
     this.applyBasemap = createBasemapSwitch(map, (isVisible) => {
       this.hasGrid = !isVisible;
       document.body.toggleAttribute('data-has-basemap', isVisible);
-      this.invalidate('imagery');
+      this.invalidate();
     });
     this.listenToMap();
     listenToUserInput({

@@ -1,7 +1,6 @@
-import { formatMeters } from '@/domain/text/numbers';
+import { formatFixed } from '@/domain/text/numbers';
 import type { OwnPosition } from '@/types/mapProtocol';
-import type { PlanePosition } from '@/types/primitives';
-import type { Viewport } from './Viewport';
+import type { ScreenPoint, Viewport } from './Viewport';
 
 // These are DOM elements, so that updating them draws on no canvas.
 
@@ -36,8 +35,12 @@ export function showScaleBar(viewport: Viewport): void {
   getElement('legend').hidden = false;
 }
 
-export function showPointerPosition(position: PlanePosition | undefined): void {
+/** Shows only the decimals that a pixel resolves, so that the readout is not taken for a surveyed coordinate. */
+export function showPointerPosition(pointer: ScreenPoint | undefined, viewport: Viewport): void {
   const element = getElement('pointer-readout');
-  element.hidden = !position;
-  if (position) element.textContent = `X ${formatMeters(position.x)}   Y ${formatMeters(position.y)}`;
+  element.hidden = !pointer;
+  if (!pointer) return;
+  const { x, y } = viewport.toPlane(pointer);
+  const decimalCount = Math.max(0, Math.ceil(Math.log10(viewport.pixelsPerMeter)));
+  element.textContent = `X ${formatFixed(x, decimalCount)}   Y ${formatFixed(y, decimalCount)}`;
 }

@@ -81,7 +81,7 @@ function reportBoxSelections({ map, getViewport, isBoxSelecting }: InputContext)
 
 function trackPointer({ map, getViewport }: InputContext): void {
   let pointer: ScreenPoint | undefined;
-  const updateReadout = (): void => showPointerPosition(pointer && getViewport().toPlane(pointer));
+  const updateReadout = (): void => showPointerPosition(pointer, getViewport());
   for (const type of ['pointermove', 'pointerleave'] as const) {
     map.getCanvasContainer().addEventListener(type, (event) => {
       pointer = type === 'pointermove' && event.pointerType !== 'touch' ? toScreenPoint(event) : undefined;

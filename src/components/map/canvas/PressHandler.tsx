@@ -12,11 +12,11 @@ import { OptionDialog } from '../../ui';
 export function PressHandler({ isToolActive }: { isToolActive: boolean }): ReactElement | null {
   const { t } = useTranslation(['map', 'points']);
   const { pressRouter } = useMapHost();
-  const { pointIds: selectedIds, featureId, clearSelection } = useMapSelection();
+  const { pointIds: selectedIds, featureId, isBoxSelecting, clearSelection } = useMapSelection();
   const findPoint = useRecordLookup('points');
   const [ambiguousPress, setAmbiguousPress] = useState<{ event: PressEvent; pointIds: string[] }>();
 
-  const isPanelInUse = isToolActive || selectedIds.length > 0 || featureId !== undefined;
+  const isPanelInUse = isToolActive || isBoxSelecting || selectedIds.length > 0 || featureId !== undefined;
   useEffect(() => {
     if (isPanelInUse) pressRouter.deselectLayers();
   }, [pressRouter, isPanelInUse]);

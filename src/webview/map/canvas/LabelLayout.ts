@@ -6,6 +6,7 @@ export const FONT_FAMILY = 'system-ui, sans-serif';
 const LINE_HEIGHT = 16;
 const CELL_SIZE = 3;
 const TOOL_RAIL_WIDTH = 76;
+const LAYER_RAIL_SIZE = { width: 56, height: 264 };
 /** Horizontal and vertical direction from a symbol, in order of preference. */
 const SYMBOL_SIDES = [
   [1, -1],
@@ -69,7 +70,7 @@ export class LabelLayout {
   private readonly labels: Label[] = [];
   private readonly grid: OccupancyGrid;
 
-  /** Labels also avoid the tool rail and the labels of `lowerLayout` where they can. */
+  /** Labels also avoid the rails and the labels of `lowerLayout` where they can. */
   constructor(
     private readonly viewport: Viewport,
     private readonly insets: MapInsets,
@@ -124,7 +125,7 @@ export class LabelLayout {
 
   private claimBox(candidates: ScreenBox[]): ScreenBox | undefined {
     const isUnobstructed = (box: ScreenBox): boolean =>
-      box.left > box.width / 2 &&
+      box.left - box.width / 2 > (box.top < LAYER_RAIL_SIZE.height ? LAYER_RAIL_SIZE.width : 0) &&
       box.left + box.width / 2 <
         this.viewport.width - (box.top < this.insets.toolRailHeight ? TOOL_RAIL_WIDTH : 0) &&
       this.isBoxFree(box);
