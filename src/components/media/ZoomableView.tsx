@@ -1,8 +1,8 @@
-import { type PropsWithChildren, type ReactElement, useState } from 'react';
+import { type PropsWithChildren, type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
-import { MAX_ZOOM_SCALE, NO_ZOOM, panZoom, scaleZoom } from '@/domain/media/zoom';
+import { MAX_ZOOM_SCALE, NO_ZOOM, panZoom, scaleZoom, toContentPosition, type Zoom } from '@/domain/media/zoom';
 import { useMeasuredSize } from '@/hooks/media/useMeasuredSize';
 import { spacing } from '@/theme/metrics';
 import { IconButton, Row } from '../ui';
@@ -15,13 +15,18 @@ const MIN_SWIPE_DISTANCE = 60;
 interface ZoomableViewProps extends PropsWithChildren {
   /** A horizontal swipe while not zoomed: 1 for the next item, -1 for the previous one. */
   onSwipe?: (step: 1 | -1) => void;
+  /** A single tap, in the coordinates of the unzoomed content. */
+  onPress?: (position: { x: number; y: number }) => void;
+  /** Drawn above the content, unscaled. */
+  renderOverlay?: (zoom: Zoom) => ReactNode;
 }
 
 /** Fills its parent, and zooms its children by pinch, double tap, mouse wheel or buttons. */
-export function ZoomableView({ onSwipe, children }: ZoomableViewProps): ReactElement {
+export function ZoomableView({ onSwipe, onPress, renderOverlay, children }: ZoomableViewProps): ReactElement {
   const { t } = useTranslation('media');
   const [frame = { width: 0, height: 0 }, handleLayout] = useMeasuredSize();
-  const [{ scale, translateX, translateY }, setZoom] = useState(NO_ZOOM);
+  const [currentZoom, setZoom] = useState(NO_ZOOM);
+  const { scale, translateX, translateY } = currentZoom;
   const zoomBy = (factor: number, focus?: { x: number; y: number }): void =>
     setZoom((zoom) => scaleZoom(zoom, frame, factor, focus));
 
@@ -37,11 +42,12 @@ export function ZoomableView({ onSwipe, children }: ZoomableViewProps): ReactEle
         const isSwipe = isCompleted && scale === 1 && Math.abs(translationX) > MIN_SWIPE_DISTANCE;
         if (isSwipe) onSwipe?.(translationX < 0 ? 1 : -1);
       }),
-    Gesture.Tap()
+    Gesture.Exclusive(Gesture.Tap()
       .runOnJS(true)
       .numberOfTaps(2)
       .maxDistance(spacing.xl)
       .onStart(({ x, y }) => zoomBy(scale > 1 ? 0 : DOUBLE_TAP_ZOOM_FACTOR, { x, y })),
+ Gesture.Tap().runOnJS(true).maxDistance(spacing.sm).onStart((event) => onPress?.(toContentPosition(currentZoom, frame, event)))),
   );
 
   function handleWheel({ currentTarget, clientX, clientY, deltaY }: WheelEvent): void {
@@ -61,6 +67,7 @@ export function ZoomableView({ onSwipe, children }: ZoomableViewProps): ReactEle
           <View style={[styles.content, { transform: [{ translateX }, { translateY }, { scale }] }]}>
             {children}
           </View>
+          {renderOverlay?.(currentZoom)}
         </View>
       </GestureDetector>
       <Row style={styles.buttons}>

@@ -20,7 +20,7 @@ const formSchema = photoCaptionSchema.extend({
 
 interface CaptionDialogProps {
   caption: PhotoCaption;
-  /** The photo's section. */
+  /** Its points and processes are offered, with the site's common processes. */
   scope: RecordScope;
   onSubmit: (caption: PhotoCaption) => Promise<void> | void;
   onClose: () => void;
@@ -28,7 +28,7 @@ interface CaptionDialogProps {
 
 export function CaptionDialog({ caption, scope, onSubmit, onClose }: CaptionDialogProps): ReactElement {
   const { t } = useTranslation('photos');
-  const form = useSchemaForm(formSchema, photoCaptionSchema.parse(caption));
+  const form = useSchemaForm(formSchema, caption);
   const values = useWatch({ control: form.control });
   const points = useRecords('points', scope);
   const pointOptions = useMemo(() => listRecordOptions(sortPoints(points), t('notSet')), [points, t]);
@@ -46,7 +46,7 @@ export function CaptionDialog({ caption, scope, onSubmit, onClose }: CaptionDial
           title: input.title,
           process_id: input.process_id ?? undefined,
           point_id: input.point_id ?? undefined,
-          view: input.point_id ? (input.view ?? 'close') : undefined,
+          view: input.view ?? undefined,
         })
       }
     >
@@ -61,13 +61,16 @@ export function CaptionDialog({ caption, scope, onSubmit, onClose }: CaptionDial
         label={t('fields.point')}
         options={pointOptions}
         value={values.point_id ?? undefined}
-        onChange={(id) => form.setValue('point_id', id ?? null, changeOptions)}
+        onChange={(id) => {
+form.setValue('point_id', id ?? null, changeOptions);
+form.setValue('view', id ? (values.view ?? 'close') : null, changeOptions);
+}}
       />
       {values.point_id ? (
         <ChoiceChips
           label={t('fields.view')}
           options={PHOTO_VIEWS.map((value) => ({ value, label: t(`views.${value}`) }))}
-          value={values.view ?? 'close'}
+          value={values.view ?? undefined}
           onChange={(value) => form.setValue('view', value, changeOptions)}
         />
       ) : null}

@@ -1,22 +1,20 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BYTES_PER_MEGABYTE } from '@/domain/media/fileLimits';
 import { formatTakenAt, type PhotoDescription } from '@/domain/photos/photoDescription';
 import { listPhotoPaths } from '@/domain/photos/photoFiles';
 import { DEGREE_DECIMAL_COUNT } from '@/domain/photos/photoIndex';
 import { formatCoordinate } from '@/domain/photos/photoPosition';
-import { buildUpdate } from '@/domain/records/recordChanges';
 import { formatFixed } from '@/domain/text/numbers';
 import { useCanChange, useMember, useMemberName } from '@/hooks/directory/useDirectory';
 import { useMapCamera } from '@/hooks/map/useMapCamera';
 import { useShowSiteTab } from '@/hooks/navigation/useAppNavigation';
 import { useCoordinateSystem, usePhotoDescriber } from '@/hooks/photos/usePhotoDescriber';
-import { useSaveChanges } from '@/hooks/records/useSaveChanges';
 import { useOpenSite } from '@/hooks/site/useOpenSite';
 import type { Photo } from '@/types/records/photo';
 import { UploadNotice } from '../media/UploadNotice';
 import { Banner, Card, Column, DetailRow, IconButton, StatusChip, Text } from '../ui';
-import { CaptionDialog } from './CaptionDialog';
+import { EditCaptionButton } from './EditCaptionButton';
 
 type Detail = [label: string, value: string | undefined, isNumeric?: boolean];
 
@@ -52,19 +50,12 @@ function CaptionCard({
 }: PhotoDescription): ReactElement {
   const { t } = useTranslation('photos');
   const canChange = useCanChange();
-  const saveChanges = useSaveChanges();
-  const [isEditing, setIsEditing] = useState(false);
   return (
     <Card
       title={t('caption.title')}
       actions={
         canChange(photo) && (
-          <IconButton
-            icon="edit"
-            color="accent"
-            label={t('caption.edit')}
-            onPress={() => setIsEditing(true)}
-          />
+          <EditCaptionButton photos={[photo]} />
         )
       }
     >
@@ -78,14 +69,6 @@ function CaptionCard({
           [t('fields.photographer'), photographerName],
         ]}
       />
-      {isEditing && (
-        <CaptionDialog
-          caption={photo}
-          scope={photo}
-          onSubmit={(caption) => saveChanges([buildUpdate('photos', photo, caption)])}
-          onClose={() => setIsEditing(false)}
-        />
-      )}
     </Card>
   );
 }

@@ -8,6 +8,7 @@ import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { spacing, TOUCH_TARGET_SIZE } from '@/theme/metrics';
 import type { Photo } from '@/types/records/photo';
 import { Button, Row, Text } from '../ui';
+import { FilterSummary } from './FilterSummary';
 import { PhotoTile } from './PhotoTile';
 import { useDayFormatter } from './useDayFormatter';
 
@@ -73,6 +74,7 @@ export function PhotoGrid({ photos, selectedIds, onSelect }: PhotoGridProps): Re
           getItemType={({ type }) => type}
           // A new photo must appear at the top, not above the visible area.
           maintainVisibleContentPosition={{ disabled: true }}
+          ListHeaderComponent={FilterSummary}
           contentContainerStyle={styles.content}
           renderItem={({ item }) =>
             item.type === 'heading' ? (

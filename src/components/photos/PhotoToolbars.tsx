@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useCanChange } from '@/hooks/directory/useDirectory';
 import { useDeletePhotos } from '@/hooks/photos/useDeletePhotos';
 import { useOpenSite } from '@/hooks/site/useOpenSite';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
 import type { Photo } from '@/types/records/photo';
 import { Column, IconButton, Row, Text, Toolbar } from '../ui';
 import { AddPhotosButton } from './AddPhotosButton';
+import { EditCaptionButton } from './EditCaptionButton';
 import { ExportPhotosButton } from './ExportPhotosButton';
 import { PhotoFilterButton } from './PhotoFilterButton';
 import { ToolbarAction } from './ToolbarAction';
@@ -20,18 +20,13 @@ export function BrowseToolbar({
 }): ReactElement {
   const { t } = useTranslation('photos');
   const { canEditSection } = useOpenSite();
-  const isDesktop = useLayoutSize() === 'desktop';
   return (
     <Toolbar>
       <Row isFlexible>
-        {isDesktop ? (
-          <Text variant="heading">{t('totalCount', { total: photos.length })}</Text>
-        ) : (
-          <PhotoFilterButton matchCount={photos.length} />
-        )}
+        <PhotoFilterButton matchCount={photos.length} />
       </Row>
       <ToolbarAction
-        icon="checklist"
+        icon="check-circle-outline"
         label={t('selection.start')}
         isDisabled={photos.length === 0}
         onPress={onStartSelection}
@@ -52,23 +47,24 @@ export function SelectionToolbar({
   const { t } = useTranslation(['photos', 'common']);
   const { canEditSite } = useOpenSite();
   const deletePhotos = useDeletePhotos();
-  const canDelete = photos.every(useCanChange());
+  const canChangeAll = photos.every(useCanChange());
   return (
     <Toolbar>
       <IconButton icon="close" label={t('selection.end')} onPress={onClose} />
       <Column gap="none" isFlexible>
-        <Text variant="heading">{t('selection.count', { total: photos.length })}</Text>
-        {canEditSite && !canDelete && (
+        <Text variant="label">{t('selection.count', { total: photos.length })}</Text>
+        {canEditSite && !canChangeAll && (
           <Text variant="caption" color="mutedText">
             {t('selection.hasColleaguePhotos')}
           </Text>
         )}
       </Column>
+      {canEditSite && <EditCaptionButton photos={photos} isDisabled={photos.length === 0 || !canChangeAll} />}
       {canEditSite && (
         <ToolbarAction
           icon="delete-outline"
           label={t('common:actions.delete')}
-          isDisabled={photos.length === 0 || !canDelete}
+          isDisabled={photos.length === 0 || !canChangeAll}
           onPress={() => deletePhotos(photos, onClose)}
         />
       )}

@@ -3,10 +3,10 @@ import type { MediaKind } from './storagePath';
 
 export const BYTES_PER_MEGABYTE = 1024 * 1024;
 
-const MAX_FILE_MEGABYTES: Record<MediaKind, number> = {
+export const MAX_FILE_MEGABYTES: Record<MediaKind, number> = {
   photos: 50,
   messages: 10,
-  splat_models: 500,
+  splat_models: 100,
   backgrounds: 200,
 };
 

@@ -40,3 +40,11 @@ export function scaleZoom(
   const deltaY = (frame.height / 2 + zoom.translateY - focus.y) * growth;
   return panZoom({ ...zoom, scale }, frame, deltaX, deltaY);
 }
+
+/** Where the content under `position` lies when it is not zoomed. */
+export function toContentPosition({ scale, translateX, translateY }: Zoom, { width, height }: Size, position: { x: number; y: number }): { x: number; y: number } {
+  return {
+    x: width / 2 + (position.x - width / 2 - translateX) / scale,
+    y: height / 2 + (position.y - height / 2 - translateY) / scale,
+  };
+}

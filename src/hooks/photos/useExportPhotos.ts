@@ -1,5 +1,6 @@
 import type { Surroundings } from '@/domain/photos/locationSketch';
 import type { PhotoVariant } from '@/domain/photos/photoDescription';
+import { hasEdits } from '@/domain/photos/photoEdits';
 import { renderPhotoLedger } from '@/domain/photos/photoLedger';
 import { sortOldestFirst } from '@/domain/photos/photoList';
 import { streamZip } from '@/domain/zip/streamZip';
@@ -63,7 +64,7 @@ export function useExportPhotos(
       const content = await exportPhoto(photos[0], options);
       const name = getPhotoFileName(descriptions[0]).replace(
         /\.jpg$/,
-        variant === 'edited' ? '_編集済み$&' : '$&',
+        variant === 'edited' && hasEdits(photos[0]) ? '_編集済み$&' : '$&',
       );
       await files.shareFile({ name, mimeType: 'image/jpeg', content });
     } else if (format === 'zip') {

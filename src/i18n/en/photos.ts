@@ -53,7 +53,7 @@ export const photos: typeof japanese = {
     count: '{{total}} selected',
     selectDay: 'Select all',
     clearDay: 'Deselect',
-    hasColleaguePhotos: 'Some cannot be deleted by you',
+    hasColleaguePhotos: 'Some are read-only',
   },
   delete: {
     single: 'Delete this photo?',
@@ -136,7 +136,7 @@ export const photos: typeof japanese = {
     variant: 'Version',
     variantHints: {
       original: 'The pictures as they were taken. Use these for public clients, who forbid edited photos.',
-      edited: 'Applies rotation and crop, and keeps the EXIF.',
+      edited: 'Applies rotation and crop, and keeps the EXIF. Public clients require the original.',
     },
     formats: { jpeg: 'JPEG', zip: 'ZIP with CSV index', ledger: 'Photo ledger PDF' },
     formatHints: {

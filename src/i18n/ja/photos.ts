@@ -21,7 +21,7 @@ export const photos = {
   },
   empty: {
     title: '写真はまだありません',
-    editor: '撮影すると、位置と日時が自動で記録されます。手持ちの写真も追加できます。',
+    editor: '撮影すると、位置と日時が自動で記録されます。\n手持ちの写真も追加できます。',
     viewer: '現場で撮影された写真がここに表示されます。',
     noMatches: '条件に合う写真はありません',
     point: 'この測点の写真はまだありません。',
@@ -44,7 +44,7 @@ export const photos = {
     count: '{{total}}枚を選択中',
     selectDay: 'すべて選択',
     clearDay: '選択を解除',
-    hasColleaguePhotos: '削除できない写真を含みます',
+    hasColleaguePhotos: '変更できない写真あり',
   },
   delete: {
     single: 'この写真を削除しますか？',
@@ -77,7 +77,7 @@ export const photos = {
       denied: '位置情報なしで記録（許可なし）',
     },
     denied: 'カメラの使用が許可されていません',
-    deniedHint: '撮影するにはカメラを許可してください。手持ちの写真の追加は、このまま使えます。',
+    deniedHint: '撮影するにはカメラを許可してください。\n手持ちの写真の追加は、このまま使えます。',
     unavailable: 'カメラを起動できません',
     unavailableHint: 'カメラがないか、他のアプリが使用しています。',
     readOnly: 'この工区は閲覧のみのため、撮影できません',
@@ -122,7 +122,7 @@ export const photos = {
     variant: '書き出す画像',
     variantHints: {
       original: '撮影時のままの画像です。編集が認められない公共工事の納品には、こちらを使います。',
-      edited: '回転・トリミングを適用します。EXIF は引き継がれます。',
+      edited: '回転・トリミングを適用します。EXIF は引き継がれます。公共工事の納品には原本を選んでください。',
     },
     formats: { jpeg: 'JPEG', zip: 'ZIP（一覧 CSV 付き）', ledger: '写真台帳 PDF' },
     formatHints: {
