@@ -18,49 +18,57 @@ async function takePhoto(page: Page, savedCount: number) {
   await expect(getVisibleText(page, `${savedCount} saved`)).toBeVisible();
 }
 
-test('a photo taken offline uploads with its EXIF and the receiver’s position', { tag: '@acceptance-9' }, async ({ page, context, openApp, createDevice, organization }) => {
-  await openApp('editor', 'photos');
-  await expect(getVisibleText(page, 'No photos yet')).toBeVisible();
-  await checkScreen(page, 'photos-empty');
-  await connectSimulator(page, { position: ANTENNA, timeScale: 1 });
-  await context.setOffline(true);
-  await getButton(page, 'Take photo').click();
-  await expect(page.getByTestId('viewfinder')).toContainText(/Position from the receiver.*GST/s);
-  await takePhoto(page, 1);
-  await getButton(page, 'Done').click();
-  await expect(getTiles(page)).toHaveAccessibleName(/Waiting to upload/);
-  expect(await readServerPhotos(organization)).toEqual([]);
+test(
+  'a photo taken offline uploads with its EXIF and the receiver’s position',
+  { tag: '@acceptance-9' },
+  async ({ page, context, openApp, createDevice, organization }) => {
+    await openApp('editor', 'photos');
+    await expect(getVisibleText(page, 'No photos yet')).toBeVisible();
+    await checkScreen(page, 'photos-empty');
+    await connectSimulator(page, { position: ANTENNA, timeScale: 1 });
+    await context.setOffline(true);
+    await getButton(page, 'Take photo').click();
+    await expect(page.getByTestId('viewfinder')).toContainText(/Position from the receiver.*GST/s);
+    await takePhoto(page, 1);
+    await getButton(page, 'Done').click();
+    await expect(getTiles(page)).toHaveAccessibleName(/Waiting to upload/);
+    expect(await readServerPhotos(organization)).toEqual([]);
 
-  await context.setOffline(false);
-  await expect.poll(() => readServerPhotos(organization)).toHaveLength(1);
-  await expect(getTiles(page)).not.toHaveAccessibleName(/upload/);
-  const [photo] = await readServerPhotos(organization);
-  const file = (await readServerFile(photo.storage_path))!;
-  const tags = await exifr.parse(file, { makerNote: true });
-  expect(tags).toMatchObject({
-    Model: 'Simulated camera',
-    FNumber: 1.8,
-    OffsetTimeOriginal: '+09:00',
-    latitude: expect.closeTo(ANTENNA.lat, DEGREE_DIGITS),
-    longitude: expect.closeTo(ANTENNA.lon, DEGREE_DIGITS),
-    // The geoid at Tsukuba is about 40.2 m above the ellipsoid.
-    GPSAltitude: expect.closeTo(ANTENNA.ellipsoidalHeight - 40.2, 0),
-  });
-  expect(Buffer.from(tags.makerNote).toString()).toContain('Simulated maker note');
-  expect(photo).toMatchObject({
-    lat: expect.closeTo(ANTENNA.lat, DEGREE_DIGITS),
-    lon: expect.closeTo(ANTENNA.lon, DEGREE_DIGITS),
-    location: { source: 'receiver', fix: 'fix', plane: { zone: 9 } },
-    sha256: computeSha256(file),
-  });
+    await context.setOffline(false);
+    await expect.poll(() => readServerPhotos(organization)).toHaveLength(1);
+    await expect(getTiles(page)).not.toHaveAccessibleName(/upload/);
+    const [photo] = await readServerPhotos(organization);
+    const file = (await readServerFile(photo.storage_path))!;
+    const tags = await exifr.parse(file, { makerNote: true });
+    expect(tags).toMatchObject({
+      Model: 'Simulated camera',
+      FNumber: 1.8,
+      OffsetTimeOriginal: '+09:00',
+      latitude: expect.closeTo(ANTENNA.lat, DEGREE_DIGITS),
+      longitude: expect.closeTo(ANTENNA.lon, DEGREE_DIGITS),
+      // The geoid at Tsukuba is about 40.2 m above the ellipsoid.
+      GPSAltitude: expect.closeTo(ANTENNA.ellipsoidalHeight - 40.2, 0),
+    });
+    expect(Buffer.from(tags.makerNote).toString()).toContain('Simulated maker note');
+    expect(photo).toMatchObject({
+      lat: expect.closeTo(ANTENNA.lat, DEGREE_DIGITS),
+      lon: expect.closeTo(ANTENNA.lon, DEGREE_DIGITS),
+      location: { source: 'receiver', fix: 'fix', plane: { zone: 9 } },
+      sha256: computeSha256(file),
+    });
 
-  const office = await openApp('colleague', `photos/${photo.id}`, await createDevice());
-  await expect(getVisibleText(office, /Only Endo, who owns this photo/)).toBeVisible();
-  await expect(office.getByRole('button', { name: /Delete|Rotate and crop|Edit details/ })).toHaveCount(0);
-  expect(computeSha256(await downloadExport(office, 'Original', /^JPEG/))).toBe(photo.sha256);
-});
+    const office = await openApp('colleague', `photos/${photo.id}`, await createDevice());
+    await expect(getVisibleText(office, /Only Endo, who owns this photo/)).toBeVisible();
+    await expect(office.getByRole('button', { name: /Delete|Rotate and crop|Edit details/ })).toHaveCount(0);
+    expect(computeSha256(await downloadExport(office, 'Original', /^JPEG/))).toBe(photo.sha256);
+  },
+);
 
-test('a point’s photo survives a restart and a refusal, is cropped, and is deleted with its files', async ({ page, openApp, organization }) => {
+test('a point’s photo survives a restart and a refusal, is cropped, and is deleted with its files', async ({
+  page,
+  openApp,
+  organization,
+}) => {
   await organization.seedRecords('editor', [buildPointInsert('K1', organization.sectionScope)]);
   await page.route(`${FILE_SERVER_URL}/**`, (route) => route.abort());
   await openApp('editor', 'points/K1');
@@ -90,7 +98,10 @@ test('a point’s photo survives a restart and a refusal, is cropped, and is del
   await getButton(page, 'Rotate and crop').click();
   await getButton(page, 'Rotate right').click();
   const picture = (await page.getByTestId('crop-area').boundingBox())!;
-  const toPixel = (x: number, y: number) => ({ x: picture.x + x * picture.width, y: picture.y + y * picture.height });
+  const toPixel = (x: number, y: number) => ({
+    x: picture.x + x * picture.width,
+    y: picture.y + y * picture.height,
+  });
   await page.getByTestId('crop-handle-top-left').hover();
   await page.mouse.down();
   await page.mouse.move(toPixel(0.25, 0).x, toPixel(0, 0.2).y, { steps: 4 });
@@ -98,7 +109,10 @@ test('a point’s photo survives a restart and a refusal, is cropped, and is del
   const session = await page.context().newCDPSession(page);
   await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [toPixel(1, 1)] });
   for (const fraction of [0.95, 0.9, 0.85]) {
-    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [toPixel(fraction, fraction)] });
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchMove',
+      touchPoints: [toPixel(fraction, fraction)],
+    });
   }
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await checkScreen(page, 'photo-editor');
@@ -121,16 +135,25 @@ test('a point’s photo survives a restart and a refusal, is cropped, and is del
   await getButton(page, 'Edit details').click();
   await page.getByRole('textbox', { name: 'Title' }).fill('金属標');
   await getButton(page, 'Save').click();
-  await expect.poll(() => readServerPhotos(organization)).toMatchObject([{ title: '金属標', point_id: 'K1', view: 'wide' }]);
+  await expect
+    .poll(() => readServerPhotos(organization))
+    .toMatchObject([{ title: '金属標', point_id: 'K1', view: 'wide' }]);
 
   await getButton(page, 'Delete').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
   await expect(page.getByTestId('point-photos')).toContainText('This point has no photos yet.');
-  await expect.poll(() => Promise.all(listPhotoPaths(photo).map(readServerFile))).toEqual([undefined, undefined]);
+  await expect
+    .poll(() => Promise.all(listPhotoPaths(photo).map(readServerFile)))
+    .toEqual([undefined, undefined]);
   expect(await readServerPhotos(organization)).toEqual([]);
 });
 
-test('expo-camera follows the camera and location permissions', async ({ page, context, openApp, organization }) => {
+test('expo-camera follows the camera and location permissions', async ({
+  page,
+  context,
+  openApp,
+  organization,
+}) => {
   await page.addInitScript(() => {
     globalThis.hasPlatformCameraForTest = true;
     // The machine has no camera, so a canvas supplies the video once the permission is granted.

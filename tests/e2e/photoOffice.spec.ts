@@ -27,7 +27,16 @@ const rotateCells = (rows: number[][], degrees: number): number[][] =>
   degrees === 0 ? rows : rotateCells(mirrorCells(transposeCells(rows)), degrees - 90);
 
 /** By EXIF orientation: whether a viewer mirrors the stored picture, and by how much it then rotates it. */
-const DISPLAY_STEPS = [[false, 0], [true, 0], [false, 180], [true, 180], [true, 270], [false, 90], [true, 90], [false, 270]] as const;
+const DISPLAY_STEPS = [
+  [false, 0],
+  [true, 0],
+  [false, 180],
+  [true, 180],
+  [true, 270],
+  [false, 90],
+  [true, 90],
+  [false, 270],
+] as const;
 
 const CASES = DISPLAY_STEPS.flatMap(([isMirrored, degrees], index) =>
   ([0, 90, 180, 270] as const).map((rotation) => {
@@ -35,17 +44,27 @@ const CASES = DISPLAY_STEPS.flatMap(([isMirrored, degrees], index) =>
     const jpeg = addCameraExif(encodeCells(isMirrored ? mirrorCells(cells) : cells).bytes, index + 1);
     const name = `${index + 1}-${rotation}.jpg`;
     // The trailer keeps the files from being refused as duplicates.
-    return { name, rotation, bytes: Buffer.concat([jpeg, Buffer.from(name)]), expected: rotateCells(CROPPED_CELLS, rotation) };
+    return {
+      name,
+      rotation,
+      bytes: Buffer.concat([jpeg, Buffer.from(name)]),
+      expected: rotateCells(CROPPED_CELLS, rotation),
+    };
   }),
 );
 
 /** The colour in each cell, with each channel rounded to 0 or 255. The samples lie inside a tile's central square. */
-function sampleCells({ data, width, height }: { data: Uint8Array; width: number; height: number }, shape: number[][]) {
+function sampleCells(
+  { data, width, height }: { data: Uint8Array; width: number; height: number },
+  shape: number[][],
+) {
   const listFractions = (count: number) => (count === 2 ? [0.25, 0.75] : [0.2, 0.5, 0.8]);
   return listFractions(shape.length).map((y) =>
     listFractions(shape[0].length).map((x) => {
       const offset = 4 * (Math.floor(y * height) * width + Math.floor(x * width));
-      return data.subarray(offset, offset + 3).reduce((color, value) => (color << 8) | (value > 127 ? 255 : 0), 0);
+      return data
+        .subarray(offset, offset + 3)
+        .reduce((color, value) => (color << 8) | (value > 127 ? 255 : 0), 0);
     }),
   );
 }
@@ -57,7 +76,11 @@ async function cutElement(screenshot: PNG, element: Locator) {
   return part;
 }
 
-test('grid, viewer and export agree for 8 orientations and 4 rotations with a crop', async ({ page, openApp, organization }) => {
+test('grid, viewer and export agree for 8 orientations and 4 rotations with a crop', async ({
+  page,
+  openApp,
+  organization,
+}) => {
   await page.setViewportSize({ width: 1440, height: 1100 });
   await openApp('editor', 'photos');
   await addPhotoFiles(page, {
@@ -90,10 +113,15 @@ test('grid, viewer and export agree for 8 orientations and 4 rotations with a cr
   }).toPass({ timeout: 60_000 });
 
   const archive = unzipSync(await downloadExport(page, 'Edited', /^ZIP/));
-  const indexRows = Papa.parse<Record<string, string>>(strFromU8(archive['写真一覧.csv']), { header: true }).data;
+  const indexRows = Papa.parse<Record<string, string>>(strFromU8(archive['写真一覧.csv']), {
+    header: true,
+  }).data;
   for (const { name, expected } of CASES) {
     const picture = decode(archive[indexRows.find((row) => row.タイトル === name)!.ファイル名]);
-    expect([picture.width, picture.height]).toEqual([expected[0].length * CELL_PIXELS, expected.length * CELL_PIXELS]);
+    expect([picture.width, picture.height]).toEqual([
+      expected[0].length * CELL_PIXELS,
+      expected.length * CELL_PIXELS,
+    ]);
     expect(sampleCells(picture, expected), `export ${name}`).toEqual(expected);
   }
 
@@ -102,16 +130,27 @@ test('grid, viewer and export agree for 8 orientations and 4 rotations with a cr
   for (const [index, { name, expected }] of CASES.entries()) {
     if (index > 0) await page.getByLabel('Next photo').click();
     await expect(page.getByTestId('photo-picture')).toHaveAccessibleName(name);
-    const readCells = async () => sampleCells(PNG.sync.read(await page.getByTestId('photo-picture').screenshot()), expected);
+    const readCells = async () =>
+      sampleCells(PNG.sync.read(await page.getByTestId('photo-picture').screenshot()), expected);
     await expect.poll(readCells, `viewer ${name}`).toEqual(expected);
   }
   await getButton(page, 'Zoom in').click();
   expect((await page.getByTestId('photo-picture').boundingBox())!.width).toBeGreaterThan(390);
 });
 
-test('a manager prints last week’s ledger and opens a photo from its pin', async ({ page, context, openApp, organization }, testInfo) => {
+test('a manager prints last week’s ledger and opens a photo from its pin', async ({
+  page,
+  context,
+  openApp,
+  organization,
+}, testInfo) => {
   const { sectionScope, secondSectionScope } = organization;
-  const corners = [[0, 0], [15, 1], [16, 12], [-1, 13]].map(([x, y], index) => {
+  const corners = [
+    [0, 0],
+    [15, 1],
+    [16, 12],
+    [-1, 13],
+  ].map(([x, y], index) => {
     const insert = buildPointInsert(`K${index + 1}`, sectionScope);
     return { ...insert, fields: { ...insert.fields, x, y } };
   });
@@ -121,7 +160,13 @@ test('a manager prints last week’s ledger and opens a photo from its pin', asy
       const takenAt = Date.now() - daysAgo * 86_400_000 + index;
       const plane = { x: 4 + 2 * index, y: 3 * index + 2, h: 24.613, zone: 9, frame: 'jgd' } as const;
       const position = projectToGeographic(9, plane);
-      const solution = { source: 'receiver', status: 'fix', timestamp: takenAt, position, accuracy: { sigmaH: 0.01, basis: 'gst' } } as const;
+      const solution = {
+        source: 'receiver',
+        status: 'fix',
+        timestamp: takenAt,
+        position,
+        accuracy: { sigmaH: 0.01, basis: 'gst' },
+      } as const;
       const view = index % 2 ? 'wide' : 'close';
       return seedPhoto({
         orgId: organization.id,
@@ -129,11 +174,20 @@ test('a manager prints last week’s ledger and opens a photo from its pin', asy
         scope: index === 3 ? secondSectionScope : sectionScope,
         scene: { view, seed: index },
         reading: index === 3 ? { takenAt } : { takenAt, plane, solution, heading: (200 + 100 * index) % 360 },
-        fields: { title: index === 1 ? '<b>東側の擁壁と境界標の位置関係'.repeat(5) : '既設境界標', point_id: vertex_ids[index], view, rotation: index === 2 ? 90 : 0 },
+        fields: {
+          title: index === 1 ? '<b>東側の擁壁と境界標の位置関係'.repeat(5) : '既設境界標',
+          point_id: vertex_ids[index],
+          view,
+          rotation: index === 2 ? 90 : 0,
+        },
       });
     }),
   );
-  await organization.seedRecords('editor', [...corners, buildInsert('features', sectionScope, { name: '12-3', type: 'polygon', vertex_ids, layer: '' }), ...photos]);
+  await organization.seedRecords('editor', [
+    ...corners,
+    buildInsert('features', sectionScope, { name: '12-3', type: 'polygon', vertex_ids, layer: '' }),
+    ...photos,
+  ]);
 
   await openApp('manager', 'photos');
   await expect(getTiles(page).locator('img')).toHaveCount(6);

@@ -8,13 +8,25 @@ import { readTestData, readTestTable } from './testData';
 
 const EDITED = encodeCells([[0xff0000], [0x00ff00]]);
 const THUMBNAIL = encodeCells([[0x0000ff]]);
-const GPS = { lat: 36.103774792, lon: 140.087855042, altitude: -1.234, timestamp: 1.8e12, isDifferential: true, processingMethod: 'GNSS receiver' };
+const GPS = {
+  lat: 36.103774792,
+  lon: 140.087855042,
+  altitude: -1.234,
+  timestamp: 1.8e12,
+  isDifferential: true,
+  processingMethod: 'GNSS receiver',
+};
 
 /** Every tag in the file by `group:name`, with unknown tags, binary values, the whole MakerNote and warnings. */
 function readWithExifTool(input: Uint8Array): Record<string, unknown> {
   const options = '-json -n -G1 -a -u -b -e -all -MakerNotes --System:all --File:all -'.split(' ');
   // ExifTool stops reading before the image data; `cat` drains the pipe.
-  return JSON.parse(execFileSync('sh', ['-c', 'exiftool "$@"; cat >/dev/null', 'sh', ...options], { input, encoding: 'utf8' }))[0];
+  return JSON.parse(
+    execFileSync('sh', ['-c', 'exiftool "$@"; cat >/dev/null', 'sh', ...options], {
+      input,
+      encoding: 'utf8',
+    }),
+  )[0];
 }
 
 function omitTags(tags: Record<string, unknown>, pattern: RegExp) {
@@ -34,8 +46,13 @@ describe.each(readTestTable('photos/MANIFEST.tsv').map(({ file }) => file))('%s'
       ThumbnailLength: THUMBNAIL.bytes.length,
       ThumbnailImage: `base64:${Buffer.from(THUMBNAIL.bytes).toString('base64')}`,
     };
-    const expected = Object.entries(originalTags).map(([name, value]) => [name, corrections[name.split(':')[1]] ?? value]);
-    expect(readWithExifTool(restoreMetadata(original, EDITED, THUMBNAIL))).toEqual(Object.fromEntries(expected));
+    const expected = Object.entries(originalTags).map(([name, value]) => [
+      name,
+      corrections[name.split(':')[1]] ?? value,
+    ]);
+    expect(readWithExifTool(restoreMetadata(original, EDITED, THUMBNAIL))).toEqual(
+      Object.fromEntries(expected),
+    );
   });
 
   test('a capture changes only the time and the position, which is within 1 mm', () => {

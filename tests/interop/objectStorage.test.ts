@@ -23,7 +23,13 @@ async function sendUpload({ url, headers, bytes }: SignedUpload & { bytes: Uint8
 }
 
 function createMember(id: string, role: Role, sectionId = 'a') {
-  const roles = { id, org_id: 'org', is_admin: false, format_version: 1, sites: { site: { role, sections: { [sectionId]: role } } } };
+  const roles = {
+    id,
+    org_id: 'org',
+    is_admin: false,
+    format_version: 1,
+    sites: { site: { role, sections: { [sectionId]: role } } },
+  };
   const access = new MediaAccess(roles, objects, async () => false);
   const callFunction = (name: string, { path, size_bytes }: { path: string; size_bytes: number }) =>
     ({
@@ -99,6 +105,7 @@ test('purging a section removes its files and no others', async () => {
 });
 
 test('the settings refuse a remote bucket without HTTPS', () => {
-  const parseUrl = (url: string) => objectStoreSettingsSchema.safeParse({ ...SEAWEED_SETTINGS, MEDIA_BUCKET_URL: url }).success;
+  const parseUrl = (url: string) =>
+    objectStoreSettingsSchema.safeParse({ ...SEAWEED_SETTINGS, MEDIA_BUCKET_URL: url }).success;
   expect(['http://s3.example.jp/media', 'https://s3.example.jp/media'].map(parseUrl)).toEqual([false, true]);
 });

@@ -20,7 +20,10 @@ test.each([
   const directory = await mkdtemp(path.join(tmpdir(), 'kuimori-zip-'));
   onTestFinished(() => rm(directory, { recursive: true }));
   const archivePath = path.join(directory, 'archive.zip');
-  const entries: ZipEntry[] = Array.from({ length: fillerCount }, (_entry, index) => ({ name: `${index}`, bytes }));
+  const entries: ZipEntry[] = Array.from({ length: fillerCount }, (_entry, index) => ({
+    name: `${index}`,
+    bytes,
+  }));
   const modifiedAt = new Date(2026, 4, 12, 9, 30, 14).getTime();
   entries.push({ name: '写真/一覧.csv', bytes: Buffer.from('境界標'), isCompressed: true, modifiedAt });
 

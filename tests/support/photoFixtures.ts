@@ -14,7 +14,9 @@ export function encodeCells(rows: number[][]) {
   const raster = new Raster(rows[0].length * CELL_PIXELS, rows.length * CELL_PIXELS);
   const [width, height] = [1 / rows[0].length, 1 / rows.length];
   rows.forEach((colors, row) =>
-    colors.forEach((color, column) => raster.fillRectangle([column * width, row * height], [width, height], color)),
+    colors.forEach((color, column) =>
+      raster.fillRectangle([column * width, row * height], [width, height], color),
+    ),
   );
   return { bytes: new Uint8Array(encode(raster, 90).data), width: raster.width, height: raster.height };
 }

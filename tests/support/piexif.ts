@@ -11,5 +11,11 @@ export const piexif: {
 } = createRequire(__filename)('piexifjs');
 
 export function insertWithPiexif(jpeg: Uint8Array, data: PiexifData) {
-  return Buffer.from(piexif.insert(piexif.dump(data), Buffer.from(jpeg.buffer, jpeg.byteOffset, jpeg.length).toString('latin1')), 'latin1');
+  return Buffer.from(
+    piexif.insert(
+      piexif.dump(data),
+      Buffer.from(jpeg.buffer, jpeg.byteOffset, jpeg.length).toString('latin1'),
+    ),
+    'latin1',
+  );
 }

@@ -2,7 +2,14 @@ import { type PropsWithChildren, type ReactElement, type ReactNode, useState } f
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
-import { MAX_ZOOM_SCALE, NO_ZOOM, panZoom, scaleZoom, toContentPosition, type Zoom } from '@/domain/media/zoom';
+import {
+  MAX_ZOOM_SCALE,
+  NO_ZOOM,
+  panZoom,
+  scaleZoom,
+  toContentPosition,
+  type Zoom,
+} from '@/domain/media/zoom';
 import { useMeasuredSize } from '@/hooks/media/useMeasuredSize';
 import { spacing } from '@/theme/metrics';
 import { IconButton, Row } from '../ui';
@@ -42,12 +49,17 @@ export function ZoomableView({ onSwipe, onPress, renderOverlay, children }: Zoom
         const isSwipe = isCompleted && scale === 1 && Math.abs(translationX) > MIN_SWIPE_DISTANCE;
         if (isSwipe) onSwipe?.(translationX < 0 ? 1 : -1);
       }),
-    Gesture.Exclusive(Gesture.Tap()
-      .runOnJS(true)
-      .numberOfTaps(2)
-      .maxDistance(spacing.xl)
-      .onStart(({ x, y }) => zoomBy(scale > 1 ? 0 : DOUBLE_TAP_ZOOM_FACTOR, { x, y })),
- Gesture.Tap().runOnJS(true).maxDistance(spacing.sm).onStart((event) => onPress?.(toContentPosition(currentZoom, frame, event)))),
+    Gesture.Exclusive(
+      Gesture.Tap()
+        .runOnJS(true)
+        .numberOfTaps(2)
+        .maxDistance(spacing.xl)
+        .onStart(({ x, y }) => zoomBy(scale > 1 ? 0 : DOUBLE_TAP_ZOOM_FACTOR, { x, y })),
+      Gesture.Tap()
+        .runOnJS(true)
+        .maxDistance(spacing.sm)
+        .onStart((event) => onPress?.(toContentPosition(currentZoom, frame, event))),
+    ),
   );
 
   function handleWheel({ currentTarget, clientX, clientY, deltaY }: WheelEvent): void {

@@ -62,9 +62,9 @@ export function CaptionDialog({ caption, scope, onSubmit, onClose }: CaptionDial
         options={pointOptions}
         value={values.point_id ?? undefined}
         onChange={(id) => {
-form.setValue('point_id', id ?? null, changeOptions);
-form.setValue('view', id ? (values.view ?? 'close') : null, changeOptions);
-}}
+          form.setValue('point_id', id ?? null, changeOptions);
+          form.setValue('view', id ? (values.view ?? 'close') : null, changeOptions);
+        }}
       />
       {values.point_id ? (
         <ChoiceChips

@@ -9,7 +9,13 @@ import { CaptionDialog } from './CaptionDialog';
 import { ToolbarAction } from './ToolbarAction';
 
 /** Sets the fields that the user changes on each of `photos`. */
-export function EditCaptionButton({ photos, isDisabled }: { photos: Photo[]; isDisabled?: boolean }): ReactElement {
+export function EditCaptionButton({
+  photos,
+  isDisabled,
+}: {
+  photos: Photo[];
+  isDisabled?: boolean;
+}): ReactElement {
   const { t } = useTranslation('photos');
   const { siteScope } = useOpenSite();
   const saveChanges = useSaveChanges();
@@ -17,12 +23,21 @@ export function EditCaptionButton({ photos, isDisabled }: { photos: Photo[]; isD
   const isOneSection = new Set(photos.map(({ section_id }) => section_id)).size === 1;
   return (
     <>
-      <ToolbarAction icon="edit" label={t('caption.edit')} isDisabled={isDisabled} onPress={() => setInitialCaption(getSharedCaption(photos))} />
+      <ToolbarAction
+        icon="edit"
+        label={t('caption.edit')}
+        isDisabled={isDisabled}
+        onPress={() => setInitialCaption(getSharedCaption(photos))}
+      />
       {initialCaption && (
         <CaptionDialog
           caption={initialCaption}
           scope={isOneSection ? photos[0] : siteScope}
-          onSubmit={(caption) => saveChanges(photos.map((photo) => buildUpdate('photos', photo, diffCaptions(initialCaption, caption))))}
+          onSubmit={(caption) =>
+            saveChanges(
+              photos.map((photo) => buildUpdate('photos', photo, diffCaptions(initialCaption, caption))),
+            )
+          }
           onClose={() => setInitialCaption(undefined)}
         />
       )}

@@ -14,9 +14,18 @@ export function FilterSummary(): ReactElement {
   const section = useOpenSite().sections.find(({ id }) => id === sectionId);
   const process = useRecord('processes', processId);
   const dates = new Set([firstDay, lastDay].map((day) => (day === undefined ? '' : formatDate(day))));
-  const parts = [section?.name ?? t('filter.allSections'), [...dates].join(' – '), process?.name, hasNoLocation && t('noLocation')];
+  const parts = [
+    section?.name ?? t('filter.allSections'),
+    [...dates].join(' – '),
+    process?.name,
+    hasNoLocation && t('noLocation'),
+  ];
   return (
-    <Text variant="secondary" color="mutedText" style={{ paddingHorizontal: spacing.md, paddingTop: spacing.md }}>
+    <Text
+      variant="secondary"
+      color="mutedText"
+      style={{ paddingHorizontal: spacing.md, paddingTop: spacing.md }}
+    >
       {parts.filter(Boolean).join(' · ')}
     </Text>
   );

@@ -51,14 +51,7 @@ function CaptionCard({
   const { t } = useTranslation('photos');
   const canChange = useCanChange();
   return (
-    <Card
-      title={t('caption.title')}
-      actions={
-        canChange(photo) && (
-          <EditCaptionButton photos={[photo]} />
-        )
-      }
-    >
+    <Card title={t('caption.title')} actions={canChange(photo) && <EditCaptionButton photos={[photo]} />}>
       <DetailRows
         details={[
           [t('fields.title'), photo.title],

@@ -29,12 +29,16 @@ export function PhotoFilterButton({ matchCount }: { matchCount: number }): React
   const closeDialog = (): void => setIsOpen(false);
   return (
     <>
-      {isDesktop ? <Text variant="heading">{t('totalCount', { total: matchCount })}</Text> : <Button
-        variant={activeCount > 0 ? 'primary' : 'text'}
-        icon="filter-list"
-        label={activeCount > 0 ? `${t('filter.title')} (${activeCount})` : t('filter.title')}
-        onPress={() => setIsOpen(true)}
-      />}
+      {isDesktop ? (
+        <Text variant="heading">{t('totalCount', { total: matchCount })}</Text>
+      ) : (
+        <Button
+          variant={activeCount > 0 ? 'primary' : 'text'}
+          icon="filter-list"
+          label={activeCount > 0 ? `${t('filter.title')} (${activeCount})` : t('filter.title')}
+          onPress={() => setIsOpen(true)}
+        />
+      )}
       {isOpen && (
         <Dialog
           title={t('filter.title')}

@@ -23,9 +23,17 @@ const TAKEN_AT = Date.UTC(2026, 4, 12, 0, 30, 15);
 const GPS = { lat: 36.1, lon: 140.1, timestamp: TAKEN_AT, isDifferential: true, processingMethod: 'GNSS' };
 const CAMERA_GPS = {
   [GPS_TAGS.LatitudeRef]: 'N',
-  [GPS_TAGS.Latitude]: [[36, 1], [30, 1], [36, 1]],
+  [GPS_TAGS.Latitude]: [
+    [36, 1],
+    [30, 1],
+    [36, 1],
+  ],
   [GPS_TAGS.LongitudeRef]: 'E',
-  [GPS_TAGS.Longitude]: [[140, 1], [15, 1], [0, 0]],
+  [GPS_TAGS.Longitude]: [
+    [140, 1],
+    [15, 1],
+    [0, 0],
+  ],
 };
 
 function buildCameraJpeg({ exif = {}, gps = {} } = {}) {
@@ -53,9 +61,12 @@ describe('readExif', () => {
     });
   });
 
-  test.each(['0000:00:00 00:00:00', '2025:02:30 10:00:00', '2025:02:03 25:00:00', '    :  :     :  :  '])('has no time for "%s"', (text) => {
-    expect(readExif(buildCameraJpeg({ exif: { [TAGS.DateTimeOriginal]: text } })).takenAt).toBeUndefined();
-  });
+  test.each(['0000:00:00 00:00:00', '2025:02:30 10:00:00', '2025:02:03 25:00:00', '    :  :     :  :  '])(
+    'has no time for "%s"',
+    (text) => {
+      expect(readExif(buildCameraJpeg({ exif: { [TAGS.DateTimeOriginal]: text } })).takenAt).toBeUndefined();
+    },
+  );
 
   test.each([
     ['a void measurement', { [GPS_TAGS.Status]: 'V' }],
@@ -76,12 +87,15 @@ describe('readExif', () => {
 
 describe('writeCaptureTags', () => {
   test('stores any position to the millimetre', async () => {
-    const buildRange = (limit: number) => fc.integer({ min: -limit * 1e6, max: limit * 1e6 }).map((value) => value / 1_000_003);
+    const buildRange = (limit: number) =>
+      fc.integer({ min: -limit * 1e6, max: limit * 1e6 }).map((value) => value / 1_000_003);
     await fc.assert(
       fc.asyncProperty(buildRange(90), buildRange(180), buildRange(2000), async (lat, lon, altitude) => {
         const tags = await exifr.parse(writeCaptureTags(PICTURE, TAKEN_AT, { ...GPS, lat, lon, altitude }));
         expect([tags.latitude, tags.longitude]).toEqual([expect.closeTo(lat, 9), expect.closeTo(lon, 9)]);
-        expect(Math.abs(tags.GPSAltitude * (tags.GPSAltitudeRef[0] ? -1 : 1) - altitude)).toBeLessThan(0.00051);
+        expect(Math.abs(tags.GPSAltitude * (tags.GPSAltitudeRef[0] ? -1 : 1) - altitude)).toBeLessThan(
+          0.00051,
+        );
       }),
       { seed: 7 },
     );
@@ -104,7 +118,8 @@ describe('writeCaptureTags', () => {
   });
 
   test('gives the thumbnail’s space to the position in a full segment', async () => {
-    const buildWithNote = (length: number) => buildCameraJpeg({ exif: { [TAGS.MakerNote]: 'n'.repeat(length) } });
+    const buildWithNote = (length: number) =>
+      buildCameraJpeg({ exif: { [TAGS.MakerNote]: 'n'.repeat(length) } });
     const { payload } = parseJpeg(buildWithNote(100)).segments.find(({ marker }) => marker === MARKERS.app1)!;
     const tagged = writeCaptureTags(buildWithNote(65_600 - payload.length), TAKEN_AT, GPS);
     expect(await exifr.parse(tagged)).toMatchObject({ Make: 'RICOH', latitude: 36.1 });

@@ -2,9 +2,12 @@ import { expect, test } from 'vitest';
 import { buildStoragePath, parseStoragePath } from './storagePath';
 import { NO_ZOOM, panZoom, scaleZoom, toContentPosition } from './zoom';
 
-test.each(['o/s/a/photos/r/m/original.jpg', 'o/s/_/messages/r/m/image.jpg'])('%s is a storage path', (path) => {
-  expect(buildStoragePath(parseStoragePath(path)!)).toBe(path);
-});
+test.each(['o/s/a/photos/r/m/original.jpg', 'o/s/_/messages/r/m/image.jpg'])(
+  '%s is a storage path',
+  (path) => {
+    expect(buildStoragePath(parseStoragePath(path)!)).toBe(path);
+  },
+);
 
 test.each([
   '',

@@ -42,7 +42,11 @@ export function scaleZoom(
 }
 
 /** Where the content under `position` lies when it is not zoomed. */
-export function toContentPosition({ scale, translateX, translateY }: Zoom, { width, height }: Size, position: { x: number; y: number }): { x: number; y: number } {
+export function toContentPosition(
+  { scale, translateX, translateY }: Zoom,
+  { width, height }: Size,
+  position: { x: number; y: number },
+): { x: number; y: number } {
   return {
     x: width / 2 + (position.x - width / 2 - translateX) / scale,
     y: height / 2 + (position.y - height / 2 - translateY) / scale,

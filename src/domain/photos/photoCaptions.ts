@@ -2,7 +2,10 @@ import { type PhotoCaption, photoCaptionSchema } from '@/types/records/photo';
 
 const CAPTION_KEYS = photoCaptionSchema.keyof().options;
 
-function pickFields(caption: PhotoCaption, isPicked: (key: keyof PhotoCaption) => boolean): Partial<PhotoCaption> {
+function pickFields(
+  caption: PhotoCaption,
+  isPicked: (key: keyof PhotoCaption) => boolean,
+): Partial<PhotoCaption> {
   return Object.fromEntries(CAPTION_KEYS.filter(isPicked).map((key) => [key, caption[key]]));
 }
 

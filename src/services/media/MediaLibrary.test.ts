@@ -28,7 +28,9 @@ async function createDevice() {
   const dependencies = {
     mediaStore: {
       put: vi.fn(async (path: string, bytes: Uint8Array) => void serverFiles.set(path, bytes)),
-      getUrl: vi.fn(async (path: string) => `data:;base64,${Buffer.from(serverFiles.get(path)!).toString('base64')}`),
+      getUrl: vi.fn(
+        async (path: string) => `data:;base64,${Buffer.from(serverFiles.get(path)!).toString('base64')}`,
+      ),
       remove: vi.fn(async (path: string) => void serverFiles.delete(path)),
     },
     storage: createMemoryStore(),
@@ -41,8 +43,10 @@ async function createDevice() {
     const outbox = new MediaOutbox((id) => new MediaLibrary(id, dependencies));
     const library = outbox.getLibrary(memberId);
     await library.queue.reloadState();
-    const sendAll = (canRemove = true) => library.queue.sendAll(() => canRemove, new AbortController().signal);
-    const savePhoto = (saveRecord = async () => {}) => library.saveWithFiles([ORIGINAL, THUMBNAIL], 'K1', saveRecord);
+    const sendAll = (canRemove = true) =>
+      library.queue.sendAll(() => canRemove, new AbortController().signal);
+    const savePhoto = (saveRecord = async () => {}) =>
+      library.saveWithFiles([ORIGINAL, THUMBNAIL], 'K1', saveRecord);
     return { outbox, library, sendAll, savePhoto };
   }
   return { ...dependencies, ...(await startApp()), serverFiles, startApp };
@@ -59,7 +63,9 @@ test('an unreachable upload stays queued across a restart, for its member only',
   expect([serverFiles.size, await colleague.library.readLocalBytes(ORIGINAL.path)]).toEqual([0, undefined]);
 
   const restarted = await startApp();
-  expect(restarted.outbox.getItems('owner')).toMatchObject([{ kind: 'photo', name: 'K1', siteId: 'site', error: undefined }]);
+  expect(restarted.outbox.getItems('owner')).toMatchObject([
+    { kind: 'photo', name: 'K1', siteId: 'site', error: undefined },
+  ]);
   await restarted.sendAll();
   expect([...serverFiles.keys()]).toEqual([THUMBNAIL.path, ORIGINAL.path]);
   expect(unsentFiles.files.size).toBe(0);
@@ -100,7 +106,8 @@ test('a full device saves no record, and a failed record leaves no file', async 
 });
 
 test('a removal during the upload is sent after the record’s deletion, also after a restart', async () => {
-  const { savePhoto, sendAll, library, mediaStore, serverFiles, cachedFiles, startApp } = await createDevice();
+  const { savePhoto, sendAll, library, mediaStore, serverFiles, cachedFiles, startApp } =
+    await createDevice();
   await savePhoto();
   mediaStore.put.mockImplementationOnce(async (path, bytes) => {
     await library.removeFiles([ORIGINAL.path, THUMBNAIL.path]);
@@ -120,18 +127,35 @@ test('a download is cached until its section is revoked, and unsent files outlas
     expect(await library.readBytes(path)).toEqual(Uint8Array.of(9));
   }
   expect(mediaStore.getUrl).toHaveBeenCalledTimes(2);
-  const roles: MemberRoles = { id: 'owner', org_id: 'org', format_version: 1, is_admin: false, sites: { site: { role: 'viewer', sections: { a: 'viewer' } } } };
+  const roles: MemberRoles = {
+    id: 'owner',
+    org_id: 'org',
+    format_version: 1,
+    is_admin: false,
+    sites: { site: { role: 'viewer', sections: { a: 'viewer' } } },
+  };
   await library.purgeCache(roles);
-  expect(await Promise.all(paths.map((path) => library.readLocalBytes(path)))).toEqual([Uint8Array.of(9), undefined]);
+  expect(await Promise.all(paths.map((path) => library.readLocalBytes(path)))).toEqual([
+    Uint8Array.of(9),
+    undefined,
+  ]);
   await savePhoto();
   await library.purgeCache(undefined);
-  expect([await library.readLocalBytes(paths[0]), await library.readLocalBytes(ORIGINAL.path)]).toEqual([undefined, ORIGINAL.bytes]);
+  expect([await library.readLocalBytes(paths[0]), await library.readLocalBytes(ORIGINAL.path)]).toEqual([
+    undefined,
+    ORIGINAL.bytes,
+  ]);
 });
 
 test('a full cache evicts the oldest original, and no thumbnail or background', async () => {
   const blobs = createMemoryBlobStore();
   const cache = new MediaCache(blobs, createMemberStore(createMemoryStore(), 'owner', 'cache'), 300_000);
-  const paths = [THUMBNAIL.path, 'org/site/_/backgrounds/B1/owner/a.jpg', ORIGINAL.path, `${ITEM_ID}/newest.jpg`];
+  const paths = [
+    THUMBNAIL.path,
+    'org/site/_/backgrounds/B1/owner/a.jpg',
+    ORIGINAL.path,
+    `${ITEM_ID}/newest.jpg`,
+  ];
   for (const [index, path] of paths.entries()) {
     vi.setSystemTime(index);
     await cache.addFile(path, new Uint8Array(index === 0 ? 20_000 : 200_000));

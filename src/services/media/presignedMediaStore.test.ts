@@ -3,20 +3,35 @@ import { AppError } from '@/domain/AppError';
 import type { SendUpload } from './httpTransfer';
 import { createPresignedMediaStore } from './presignedMediaStore';
 
-function putFile(sendUpload: SendUpload, callFunction = vi.fn().mockResolvedValue({ url: 'url', headers: {} })) {
+function putFile(
+  sendUpload: SendUpload,
+  callFunction = vi.fn().mockResolvedValue({ url: 'url', headers: {} }),
+) {
   return createPresignedMediaStore(callFunction, sendUpload)
     .put('path', Uint8Array.of(1))
-    .then(() => 'stored', (error: AppError) => error.code);
+    .then(
+      () => 'stored',
+      (error: AppError) => error.code,
+    );
 }
 
-test.each([[200, 'stored'], [412, 'stored'], [403, 'media:refused'], [413, 'media:refused'], [429, 'media:unreachable'], [503, 'media:unreachable']])(
-  'status %i of the storage is %s',
-  async (status, expected) => expect(await putFile(async () => status)).toBe(expected),
+test.each([
+  [200, 'stored'],
+  [412, 'stored'],
+  [403, 'media:refused'],
+  [413, 'media:refused'],
+  [429, 'media:unreachable'],
+  [503, 'media:unreachable'],
+])('status %i of the storage is %s', async (status, expected) =>
+  expect(await putFile(async () => status)).toBe(expected),
 );
 
-test.each([['auth:permissionDenied', 'media:refused'], ['auth:signInRequired', 'media:unreachable'], ['auth:serverUnreachable', 'media:unreachable']] as const)(
-  '%s of the function is %s',
-  async (code, expected) => expect(await putFile(vi.fn(), vi.fn().mockRejectedValue(new AppError(code)))).toBe(expected),
+test.each([
+  ['auth:permissionDenied', 'media:refused'],
+  ['auth:signInRequired', 'media:unreachable'],
+  ['auth:serverUnreachable', 'media:unreachable'],
+] as const)('%s of the function is %s', async (code, expected) =>
+  expect(await putFile(vi.fn(), vi.fn().mockRejectedValue(new AppError(code)))).toBe(expected),
 );
 
 test('an upload is aborted a minute after its last progress', async () => {

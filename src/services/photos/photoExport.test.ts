@@ -10,13 +10,27 @@ const BYTES = Uint8Array.of(1, 2, 3);
 
 function createExport(photoCount: number) {
   const readBytes = vi.fn(async () => BYTES);
-  const images = { computeSha256: async (bytes: Uint8Array) => computeSha256(bytes), editImage: vi.fn(), resizeImage: vi.fn() };
-  const options = { library: { readBytes, saveWithFiles: vi.fn() }, images, variant: 'original', onFailure: vi.fn() } as const;
+  const images = {
+    computeSha256: async (bytes: Uint8Array) => computeSha256(bytes),
+    editImage: vi.fn(),
+    resizeImage: vi.fn(),
+  };
+  const options = {
+    library: { readBytes, saveWithFiles: vi.fn() },
+    images,
+    variant: 'original',
+    onFailure: vi.fn(),
+  } as const;
   const descriptions = Array.from({ length: photoCount }, () => ({
     photo: buildPhoto({ title: '../境界', sha256: computeSha256(BYTES) }),
     photographerName: 'Endo',
   }));
-  return { readBytes, options, descriptions, parts: streamZip(readPhotoEntries(descriptions, { zone: 9, frame: 'jgd' }, options)) };
+  return {
+    readBytes,
+    options,
+    descriptions,
+    parts: streamZip(readPhotoEntries(descriptions, { zone: 9, frame: 'jgd' }, options)),
+  };
 }
 
 test('a photo is read only after the previous one has been written', async () => {
@@ -32,7 +46,10 @@ test('a missing or altered original is omitted, reported and marked in the index
   const archive = unzipSync(await buffer(parts));
   expect(Object.keys(archive)).toEqual(['0003_20260512_093000_.._境界.jpg', '写真一覧.csv']);
   expect(strFromU8(archive['写真一覧.csv']).match(/取得できませんでした/g)).toHaveLength(2);
-  expect(options.onFailure.mock.calls.map(([{ error }]) => error.code)).toEqual(['media:notUploaded', 'photos:checksumMismatch']);
+  expect(options.onFailure.mock.calls.map(([{ error }]) => error.code)).toEqual([
+    'media:notUploaded',
+    'photos:checksumMismatch',
+  ]);
 });
 
 test('a lost connection ends the export', async () => {

@@ -13,7 +13,10 @@ export function getTiles(page: Page) {
 
 /** Of the first section. */
 export async function readServerPhotos({ id, sectionScope }: TestOrganization) {
-  const { docs } = await firestore.collection(`${getScopePath(id, sectionScope)}/photos`).orderBy('taken_at').get();
+  const { docs } = await firestore
+    .collection(`${getScopePath(id, sectionScope)}/photos`)
+    .orderBy('taken_at')
+    .get();
   return docs.map((snapshot) => snapshot.data() as Photo);
 }
 
@@ -23,9 +26,16 @@ export async function readServerFile(path: string) {
 }
 
 export async function addPhotoFiles(page: Page, bytesByName: Record<string, Uint8Array>) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), getButton(page, 'Add photos').click()]);
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    getButton(page, 'Add photos').click(),
+  ]);
   await chooser.setFiles(
-    Object.entries(bytesByName).map(([name, bytes]) => ({ name, mimeType: 'image/jpeg', buffer: Buffer.from(bytes) })),
+    Object.entries(bytesByName).map(([name, bytes]) => ({
+      name,
+      mimeType: 'image/jpeg',
+      buffer: Buffer.from(bytes),
+    })),
   );
 }
 
