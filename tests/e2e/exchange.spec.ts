@@ -207,7 +207,7 @@ test('unreadable files are refused by cause, reading can be cancelled, and anoth
   await dropFile(page, 'huge.csv', '0123456789', 5_300_000);
   await expect(page.getByRole('alert')).toContainText('over 50 MB');
 
-  await dropFile(page, 'large.csv', 'K,1.5,2.5\n', 5_000_000);
+  await dropFile(page, 'large.csv', 'K,-35000.123,-6000.456,12.345\n', 1_700_000);
   await expect(page.getByTestId('import-progress')).toContainText(/[1-9]\d?%/);
   await expect(page.getByTestId('accuracy-badge').filter({ visible: true })).toBeVisible();
   await getButton(page, 'Cancel').click();

@@ -103,6 +103,13 @@ it.each(listSamples('sfc'))('gives the manifest’s values for $file', ({ file, 
   expect(countType('polyline')).toBe(line + polyline + spline - 1);
 });
 
+// The plan's markers are spot heights. Its control points are circles, some within 5 m of a marker.
+it('gives no marker of a TREND-ONE plan the label of a nearby contour or control point', () => {
+  const { entities } = previewFile(readBytes('sfc/trendone9_plan.sfc')).drawing;
+  expect(entities.filter((entity) => entity.type === 'point' && entity.name)).toEqual([]);
+  expect(entities).toContainEqual(expect.objectContaining({ type: 'text', text: '4-42' }));
+});
+
 it.each(listSamples('p21'))('reads $file as its SFC twin', ({ file, facts }) => {
   const roundValue = (_key: string, value: unknown) =>
     typeof value === 'number' ? Math.round(value * 1e5 + 0.01) : value;

@@ -11,8 +11,8 @@ const NEIGHBOR_COUNT = 4;
 const OFFSET_STEPS_PER_TEXT_HEIGHT = 120;
 /** An offset between label and point that occurs this often is the drawing's label style. */
 const MIN_STYLE_OCCURRENCES = 3;
-/** A spot height, a length or a coordinate, such as `12.34` or `H=12.3`. */
-const MEASUREMENT = /^(?:[A-Z]{1,3}\s*=\s*[+-]?[\d.]+|[+-]?\d+\.\d+)m?$/i;
+/** A spot height, a length or a coordinate, such as `12.34`, `(12.34)` or `H=12.3`. */
+const MEASUREMENT = /^\(?(?:[A-Z]{1,3}\s*=\s*[+-]?[\d.]+|[+-]?\d+\.\d+)m?\)?$/i;
 
 interface Candidate {
   label: TextEntity;
@@ -70,6 +70,20 @@ function isHeightOf({ text }: TextEntity, { h = NaN }: PointEntity): boolean {
   return Math.abs(value - h) <= 0.05 || Math.abs(value - h / 1000) <= 0.05;
 }
 
+/** The layers that label most points, or whose texts mostly lie beside one. Other layers annotate other things. */
+function findNameLayers(labels: TextEntity[], candidates: Candidate[], pointCount: number): Set<string> {
+  const counts = new Map<string, { labelCount: number; matchCount: number }>();
+  for (const { layer } of labels) {
+    if (!counts.has(layer)) counts.set(layer, { labelCount: 0, matchCount: 0 });
+    counts.get(layer)!.labelCount += 1;
+  }
+  for (const { label, isNearest } of candidates) if (isNearest) counts.get(label.layer)!.matchCount += 1;
+  const nameLayers = [...counts].filter(
+    ([, { labelCount, matchCount }]) => matchCount * 2 >= Math.min(labelCount, pointCount),
+  );
+  return new Set(nameLayers.map(([layer]) => layer));
+}
+
 function* rankCandidates(points: PointEntity[], labels: TextEntity[]): Task<Candidate[]> {
   const spatialIndex = new Flatbush(points.length);
   for (const { x, y } of points) spatialIndex.add(x, y);
@@ -100,7 +114,12 @@ function* rankCandidates(points: PointEntity[], labels: TextEntity[]): Task<Cand
   const minOccurrenceCount = Math.max(MIN_STYLE_OCCURRENCES, Math.min(labels.length, points.length) / 10);
   const getStyleWeight = ({ offset }: Candidate): number =>
     offset.occurrenceCount >= minOccurrenceCount ? offset.occurrenceCount : 0;
+  const nameLayers = findNameLayers(labels, candidates, points.length);
+  const isPlausibleName = ({ label, point }: Candidate): boolean =>
+    label.layer === point.layer || nameLayers.has(label.layer);
   return candidates
-    .filter((candidate) => candidate.isNearest || getStyleWeight(candidate) > 0)
+    .filter(
+      (candidate) => (candidate.isNearest && isPlausibleName(candidate)) || getStyleWeight(candidate) > 0,
+    )
     .sort((left, right) => getStyleWeight(right) - getStyleWeight(left) || left.distance - right.distance);
 }

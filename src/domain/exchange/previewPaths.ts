@@ -3,7 +3,7 @@ import type { DrawingEntity, Vertices } from '../cad/drawing';
 import { isEntityClosed, tessellateEntity } from '../cad/tessellation';
 import { sampleEvenly } from './sampleEvenly';
 
-export interface PreviewSize {
+interface PreviewSize {
   width: number;
   height: number;
 }

@@ -52,6 +52,11 @@ export function checkPlacement(
   return nearest;
 }
 
+/** The Ministry of Justice's files are never read with other axes or another zone than they state. */
+export function isAuthoritative({ format }: SourceDrawing): boolean {
+  return format === 'mojxml';
+}
+
 function isPlanExtent(extent: number, unit: LengthUnit): boolean {
   return extent === 0 || extent >= MIN_PLAN_EXTENT_METERS * (unit === 'mm' ? 1000 : 1);
 }
@@ -94,7 +99,8 @@ export function* proposePlacement(
         const isCandidate = fallback === undefined || isPlanExtent(extent, unit);
         fallback ??= placement;
         if (site.positions.length === 0) return fallback;
-        if (!isCandidate || !isInSiteFrame(source, site)) continue;
+        if (!isCandidate || !isInSiteFrame(source, site) || (isAxisSwapped && isAuthoritative(source)))
+          continue;
         const placedPositions = positions.flatMap(
           (position) => placePosition(position, placement, site.zone) ?? [],
         );
@@ -110,7 +116,7 @@ export function* proposePlacement(
  * Tokyo Datum differs from JGD by about 400 m, and 任意座標系 by any amount, so neither is placed on the map. The
  * exception is a local site's own export, which carries the label 任意座標系.
  */
-export function isInSiteFrame({ declaredDatum, format }: SourceDrawing, site: ImportSite): boolean {
-  if (declaredDatum === 'arbitrary') return site.isLocalFrame && format !== 'mojxml';
-  return declaredDatum !== 'tokyo';
+export function isInSiteFrame(source: SourceDrawing, site: ImportSite): boolean {
+  if (source.declaredDatum === 'arbitrary') return site.isLocalFrame && !isAuthoritative(source);
+  return source.declaredDatum !== 'tokyo';
 }

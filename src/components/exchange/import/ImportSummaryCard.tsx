@@ -18,6 +18,7 @@ export function ImportSummaryCard({
   const { source, placement, destination } = settings;
   const { drawing, bounds, counts } = preview;
   const zone = placement.sourceZone;
+  const siteZoneText = t(zone === source.declaredZone ? 'common:zone' : 'zone.assumed', { zone });
   return (
     <Card
       title={fileName}
@@ -33,7 +34,9 @@ export function ImportSummaryCard({
         {zone !== undefined && (
           <DetailRow
             label={t('export.frame')}
-            value={t(zone === source.declaredZone ? 'common:zone' : 'zone.assumed', { zone })}
+            value={
+              zone === site.zone ? siteZoneText : t('zone.converted', { sourceZone: zone, zone: site.zone })
+            }
           />
         )}
         {(['x', 'y'] as const).map((axis) => (

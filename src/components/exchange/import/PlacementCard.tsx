@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ImportSettings } from '@/domain/exchange/importPreview';
+import { isAuthoritative } from '@/domain/exchange/proposePlacement';
 import { isSheet, type SourceDrawing } from '@/domain/exchange/readSource';
 import { PLANE_ZONES } from '@/domain/geodesy/planeZones';
 import type { ImportReview } from '@/hooks/exchange/useImportReview';
@@ -51,7 +52,7 @@ export function PlacementCard({
           onChange={(unit) => updateChoices({ unit })}
         />
       )}
-      {source.format !== 'mojxml' && (
+      {!isAuthoritative(source) && (
         <ChoiceChips
           label={t('placement.axes')}
           options={[false, true].map((value) => ({
@@ -72,7 +73,7 @@ export function PlacementCard({
           }
           options={PLANE_ZONES.map(({ zone }) => ({ value: zone, label: t('common:zone', { zone }) }))}
           value={placement.sourceZone}
-          isDisabled={source.format === 'mojxml'}
+          isDisabled={isAuthoritative(source)}
           onChange={(sourceZone) => updateChoices({ sourceZone })}
         />
       )}

@@ -13,12 +13,12 @@ import {
   type TableRow,
 } from './delimitedTable';
 
-export interface CoordinateRow extends NamedPosition {
+interface CoordinateRow extends NamedPosition {
   note?: string;
   lineNumber: number;
 }
 
-export interface CoordinateTable extends DeclaredFrame {
+interface CoordinateTable extends DeclaredFrame {
   /** At least one, in metres. A row without a name is named `P` and its ordinal. Names can repeat. */
   points: CoordinateRow[];
   /** Names the rows below the first point that were not read, such as totals. */

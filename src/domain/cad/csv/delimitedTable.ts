@@ -2,6 +2,7 @@ import Papa from 'papaparse';
 import { AppError } from '../../AppError';
 import { runTaskSync, type Task } from '../../task';
 import { parseDecimal } from '../../text/numbers';
+import { checkDrawingSize } from '../limits';
 
 export interface TableRow {
   /** 1-based line of the text on which the row starts. */
@@ -24,6 +25,8 @@ const BLOCK_LENGTH = 32_000;
 const MAX_QUOTED_VALUE_LENGTH = 40;
 /** The formula by which a CSV file keeps a name such as 12-3 as text in Excel. */
 const TEXT_FORMULA = /^="([^"]*)"$/;
+/** Nearly every number of a large file, which then needs no normalization. */
+const PLAIN_DECIMAL = /^-?\d{1,15}(?:\.\d+)?$/;
 const NUMBER_LIKE = /^[-+−‐‑‒–—―ー△▲(]?\s*\.?\d[\d\s.,]*(?:e[+-]?\d+)?[-)]?$/i;
 
 /** True for a number in any notation, including those that `readNumberCell` refuses as ambiguous. */
@@ -40,7 +43,7 @@ export function abbreviateValue(value: string): string {
 export function readNumberCell(row: TableRow, columnIndex: number): number | undefined {
   const cell = row.cells[columnIndex];
   if (!cell) return undefined;
-  const value = parseDecimal(cell);
+  const value = PLAIN_DECIMAL.test(cell) ? Number(cell) : parseDecimal(cell);
   if (value !== undefined) return value;
   throw new AppError(isNumberLike(cell) ? 'tables:ambiguousNumber' : 'tables:invalidNumber', {
     line: row.lineNumber,
@@ -95,12 +98,15 @@ export function* scanDelimitedTable(source: string): Task<DelimitedTable> {
     const malformedRowIndex = errors.find(({ type }) => type === 'Quotes')?.row;
     data.forEach((rawCells, rowIndex) => {
       if (rowIndex === malformedRowIndex) throw new AppError('tables:unclosedQuote', { line: lineNumber });
-      const cells = rawCells.map((cell) => cell.trim().replace(TEXT_FORMULA, '$1'));
+      const cells = rawCells.map((cell) =>
+        (cell[0] === '=' ? cell.replace(TEXT_FORMULA, '$1') : cell).trim(),
+      );
       while (cells[cells.length - 1] === '') cells.pop();
       if (cells.length > 0) table.rows.push({ lineNumber, cells });
       table.columnCount = Math.max(table.columnCount, cells.length);
       lineNumber += rawCells.join('').split('\n').length;
     });
+    checkDrawingSize({ entityCount: table.rows.length, vertexCount: 0 });
     start = end + 1;
     yield end / text.length;
   }

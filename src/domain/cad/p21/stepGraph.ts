@@ -7,7 +7,7 @@ interface StepReference {
 }
 
 /** An enumeration keeps its dots (`.T.`). A typed value such as `PARAMETER_VALUE(1.0)` is a list. `$` and `*` are null. */
-export type StepValue = number | string | null | StepReference | StepValue[];
+type StepValue = number | string | null | StepReference | StepValue[];
 
 const INSTANCES_PER_STEP = 1_000;
 const MAX_PARSE_AMPLIFICATION = 10;

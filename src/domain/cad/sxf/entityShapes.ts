@@ -14,7 +14,7 @@ const CENTER_ANCHOR = 5;
 /** A reader takes an arc whose angles are equal as written for a whole circle. */
 const MIN_SWEEP_DEGREES = 1e-6;
 
-export interface ShapeContext {
+interface ShapeContext {
   /** Of point names and lot numbers, in metres. */
   labelHeight: number;
   losses: DiagnosticCounter;
