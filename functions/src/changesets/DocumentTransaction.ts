@@ -6,6 +6,8 @@ export type DocumentFilter = [fieldPath: string, operator: '==' | 'array-contain
 export interface DocumentTransaction {
   /** One value per path, in the same order; undefined for a missing document. */
   getDocuments(paths: string[], fieldMask?: string[]): Promise<(Fields | undefined)[]>;
+  /** Like `getDocuments`, and cheaper for documents that are missing and that this transaction then sets. */
+  getInsertTargets(paths: string[], fieldMask?: string[]): Promise<(Fields | undefined)[]>;
   queryDocuments(collectionPath: string, filter?: DocumentFilter): Promise<Fields[]>;
   setDocument(path: string, document: object): void;
   deleteDocument(path: string): void;

@@ -59,12 +59,18 @@ async function loadRecords(
       if (record) records.setRecord(table, record.id, record);
     }
   };
+  const insertPaths = new Set(
+    changes
+      .filter(({ op, base_revision }) => op === 'insert' && base_revision === 0)
+      .map(({ table, record_id }) => `${scopePath}/${table}/${record_id}`),
+  );
   for (const [table, ids] of listRequiredIds(changes)) {
     const paths = [...ids].map((id) => `${scopePath}/${table}/${id}`);
-    addRecords(
-      table,
-      await transaction.getDocuments(paths, table === 'chunks' ? CHUNK_FIELD_MASK : undefined),
-    );
+    const fieldMask = table === 'chunks' ? CHUNK_FIELD_MASK : undefined;
+    const newPaths = paths.filter((path) => insertPaths.has(path));
+    const otherPaths = paths.filter((path) => !insertPaths.has(path));
+    addRecords(table, await transaction.getInsertTargets(newPaths, fieldMask));
+    addRecords(table, await transaction.getDocuments(otherPaths, fieldMask));
   }
   const deletedPointIds = changes
     .filter(({ table, op }) => table === 'points' && op === 'delete')

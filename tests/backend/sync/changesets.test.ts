@@ -93,6 +93,16 @@ describe('applyChangeset', () => {
     expect(device.listRecords('points')).toHaveLength(pointCount);
   });
 
+  it('refuses an insert over the record of a colleague, also when a delete follows it', async () => {
+    await seedRecords(server.orgId, server.getMemberId('colleague'), [buildPointInsert('K1')]);
+    await device.saveChanges(buildPointInsert('K1', { x: 1 }));
+    await device.sendChanges();
+    await device.saveChanges(buildPointInsert('K1', { x: 2 }));
+    await device.syncChanges(buildDelete('points', device.getPoint('K1')));
+    expect(device.listRefusals().map(({ reason }) => reason.code)).toEqual(Array(3).fill('sync:notOwner'));
+    expect(device.getPoint('K1')).toMatchObject({ x: 100, owner_id: server.getMemberId('colleague') });
+  });
+
   it('writes a refusal for each kind of invalid changeset', async () => {
     const { changeset } = await buildPointChangeset();
     const replaceText = (text: string, replacement: string) => ({

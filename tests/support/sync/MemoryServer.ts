@@ -52,6 +52,7 @@ export class MemoryServer implements TestServer {
       const writes = new Map<string, object | undefined>();
       const transaction: DocumentTransaction = {
         getDocuments: async (paths) => paths.map((path) => this.getDocument(path)),
+        getInsertTargets: (paths) => transaction.getDocuments(paths),
         queryDocuments: async (path, filter) =>
           [...this.getCollection(path).values()].filter(
             (document) => !filter || matchesFilter(document, filter),
