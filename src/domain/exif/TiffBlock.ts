@@ -116,8 +116,13 @@ export class TiffBlock {
 
   /** Changes an existing integer tag. Does nothing if the directory lacks it. */
   patchInteger(directory: TiffDirectory, tag: number, value: number): void {
-    for (const { type, valueOffset, byteCount } of directory.entries.filter((entry) => entry.tag === tag)) {
-      if (byteCount > 0) this.writeInteger(valueOffset, getIntegerBytes(type), value);
+    for (const { type, entryOffset, valueOffset, byteCount } of directory.entries.filter(
+      (entry) => entry.tag === tag,
+    )) {
+      if (byteCount === 0) continue;
+      this.writeInteger(valueOffset, getIntegerBytes(type), value);
+      // Some editors write a dimension as two shorts.
+      if (byteCount <= INLINE_VALUE_BYTES) this.writeInteger(entryOffset + 4, 4, 1);
     }
   }
 

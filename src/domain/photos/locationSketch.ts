@@ -2,7 +2,7 @@ import type { NamedPosition, PlanePosition } from '@/types/primitives';
 import { computeDistance } from '../geometry/plane';
 import { layoutSketch } from '../sketch/layoutSketch';
 import type { Sketch, SketchViewport } from '../sketch/sketch';
-import { drawArrow, drawPath, formatSvg, type Pixel } from '../sketch/sketchElements';
+import { drawArrow, drawPath, drawText, formatSvg, type Pixel } from '../sketch/sketchElements';
 import type { PhotoPosition } from './photoPosition';
 
 const VIEWPORT: SketchViewport = {
@@ -100,7 +100,9 @@ export function renderLocationSketch(
   };
   const arrow = position.bearing === undefined ? [] : drawArrow(camera, tip, VIEWPORT.colors.danger);
   const symbols = layoutSketch({ outlines: [], points, hasArbitraryAxes }, { ...VIEWPORT, pixelsPerMeter });
-  const svg = formatSvg([...lines, ...arrow, ...symbols], VIEWPORT);
+  const legendCenter = { x: VIEWPORT.width - 28, y: VIEWPORT.height - 8 };
+  const legend = drawText('● 撮影位置', legendCenter, { fill: VIEWPORT.colors.danger, fontSize: 8 });
+  const svg = formatSvg([...lines, ...arrow, ...symbols, legend], VIEWPORT);
   // The view box lets the sketch shrink below a long caption.
   return `<svg viewBox="0 0 ${VIEWPORT.width} ${VIEWPORT.height}">${svg}</svg>`;
 }

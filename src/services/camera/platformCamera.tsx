@@ -30,6 +30,8 @@ function Viewfinder({ ref, onReady, onUnavailable }: ViewfinderProps): ReactElem
   return (
     <CameraView
       ref={cameraRef}
+      // iOS otherwise stores a landscape photo sideways when rotation is locked or the camera points down.
+      responsiveOrientationWhenOrientationLocked
       style={StyleSheet.absoluteFill}
       onCameraReady={onReady}
       onMountError={onUnavailable}
