@@ -1,0 +1,10 @@
+// Lets the web build open with no network. A new release takes over once every tab of the old one is closed, so no
+// tab mixes the files of two releases.
+import { createHandlerBoundToURL, precacheAndRoute, type PrecacheEntry } from 'workbox-precaching';
+import { NavigationRoute, registerRoute } from 'workbox-routing';
+
+/** Defined by scripts/buildServiceWorker.ts. */
+declare const PRECACHE_ENTRIES: PrecacheEntry[];
+
+precacheAndRoute(PRECACHE_ENTRIES);
+registerRoute(new NavigationRoute(createHandlerBoundToURL('/index.html')));
