@@ -6,7 +6,7 @@ import { useMessageDraft } from '@/hooks/chat/useMessageDraft';
 import { spacing, textVariants } from '@/theme/metrics';
 import { createStylesHook, usePalette } from '@/theme/usePalette';
 import { Column, ErrorBanner, IconButton, ListRow, Row } from '../ui';
-import { useInputStyles } from '../ui/Field';
+import { InputFrame, useInputStyles } from '../ui/Field';
 import { AttachmentPreview } from './AttachmentPreview';
 import { CHAT_COLUMN_STYLE } from './chatLayout';
 
@@ -66,7 +66,7 @@ export function MessageComposer(): ReactElement {
             isDisabled={imagePicker.isBusy}
             onPress={imagePicker.run}
           />
-          <View style={[inputStyles.frame, styles.frame]}>
+          <InputFrame style={styles.frame}>
             <TextInput
               ref={inputRef}
               aria-label={t('message')}
@@ -81,7 +81,7 @@ export function MessageComposer(): ReactElement {
               onKeyPress={(event) => canSend && isSendShortcut(event) && submission.run()}
               style={[inputStyles.input, styles.input]}
             />
-          </View>
+          </InputFrame>
           <IconButton
             icon="send"
             label={t('send')}

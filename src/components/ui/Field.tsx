@@ -1,4 +1,5 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { type PropsWithChildren, type ReactElement, useState } from 'react';
+import { View, type ViewStyle } from 'react-native';
 import { CONTROL_HEIGHT, radii, spacing } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/usePalette';
 import { Column } from './Stack';
@@ -38,6 +39,25 @@ export function Field({
   );
 }
 
+/** The border around a text input and its adornments. It shows the focus in place of the input. */
+export function InputFrame({
+  isInvalid,
+  style,
+  children,
+}: PropsWithChildren<{ isInvalid?: boolean; style?: ViewStyle }>): ReactElement {
+  const styles = useInputStyles();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View
+      onFocus={() => setIsFocused(true)}
+      onBlur={() => setIsFocused(false)}
+      style={[styles.frame, isFocused && styles.focused, isInvalid && styles.invalid, style]}
+    >
+      {children}
+    </View>
+  );
+}
+
 export const useInputStyles = createStylesHook((palette) => ({
   frame: {
     minHeight: CONTROL_HEIGHT,
@@ -48,13 +68,16 @@ export const useInputStyles = createStylesHook((palette) => ({
     borderRadius: radii.control,
     backgroundColor: palette.surface,
   },
-  invalid: { borderColor: palette.danger, borderWidth: 2 },
+  focused: { outlineStyle: 'solid', outlineWidth: 2, outlineOffset: -1, outlineColor: palette.accent },
+  invalid: { borderColor: palette.danger, outlineColor: palette.danger, borderWidth: 2 },
   input: {
     flex: 1,
     minWidth: 0,
     alignSelf: 'stretch',
     paddingHorizontal: spacing.md,
     borderRadius: radii.control,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     fontSize: 16,
     color: palette.text,
   },

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { TextInput } from 'react-native';
 import { spacing } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
-import { useInputStyles } from './Field';
+import { InputFrame, useInputStyles } from './Field';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
@@ -18,7 +18,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
   const palette = usePalette();
   const styles = useInputStyles();
   return (
-    <View style={[styles.frame, { paddingLeft: spacing.md }]}>
+    <InputFrame style={{ paddingLeft: spacing.md }}>
       <Icon name="search" color="mutedText" />
       <TextInput
         role="searchbox"
@@ -34,6 +34,6 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
       {value !== '' && (
         <IconButton icon="close" label={t('actions.clearSearch')} onPress={() => onChangeText('')} />
       )}
-    </View>
+    </InputFrame>
   );
 }

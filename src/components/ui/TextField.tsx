@@ -1,8 +1,8 @@
 import type { ReactElement, Ref } from 'react';
-import { Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { fontFamilies, spacing } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
-import { Field, type FieldProps, useInputStyles } from './Field';
+import { Field, type FieldProps, InputFrame, useInputStyles } from './Field';
 import { Text } from './Text';
 
 export interface TextFieldProps extends FieldProps, TextInputProps {
@@ -23,7 +23,7 @@ export function TextField({
   const inputStyles = useInputStyles();
   return (
     <Field label={label} hint={hint} errorMessage={errorMessage} isFlexible={isFlexible}>
-      <View style={[inputStyles.frame, errorMessage ? inputStyles.invalid : null]}>
+      <InputFrame isInvalid={Boolean(errorMessage)}>
         <TextInput
           aria-label={label}
           autoCapitalize="none"
@@ -36,7 +36,7 @@ export function TextField({
             {unit}
           </Text>
         ) : null}
-      </View>
+      </InputFrame>
     </Field>
   );
 }
