@@ -158,6 +158,39 @@ describe('epochs', () => {
     expect(epochs.map(({ accuracy }) => accuracy?.sigmaH)).toEqual([0.01, 0.5]);
   });
 
+  it.each([
+    ['a change of quality', (index: number) => ({ second: index, quality: index % 2 === 0 ? '5' : '4' })],
+    ['a gap', (index: number) => ({ second: 5 * index })],
+  ])('waits for the GST that follows %s', (_name, getFields) => {
+    const chunks = [0, 1, 2, 3]
+      .map(getFields)
+      .map((fields) => buildGga(fields) + buildGst(fields.second, '0.3,0.4,0.9'));
+    expect(decodeChunks(...chunks).epochs.map(({ accuracy }) => accuracy?.sigmaH)).toEqual([
+      0.5, 0.5, 0.5, 0.5,
+    ]);
+  });
+
+  it('matches a GST that precedes its GGA, or that comes later in the second', () => {
+    const listSigmas = (...chunks: string[]) =>
+      decodeChunks(...chunks).epochs.map(({ accuracy }) => accuracy?.sigmaH);
+    expect(listSigmas(buildGst(0, '0.3,0.4,0.9'), buildGga(), buildGst(1), buildGga({ second: 1 }))).toEqual([
+      0.5, 0.01,
+    ]);
+    expect(
+      listSigmas(
+        buildGga({ second: 0.4, quality: '5' }),
+        buildGst(0.4),
+        ...[1, 1.2, 1.4].map((second) => buildGga({ second })),
+        buildGst(1.4, '0.3,0.4,0.9'),
+      ),
+    ).toEqual([0.01, 0.5]);
+  });
+
+  it('counts a repeated block of sentences once, and an earlier recording again', () => {
+    const chunks = [100, 101, 100, 101, 102, 0].map((second) => buildGga({ second }));
+    expect(decodeChunks(...chunks).epochs).toHaveLength(4);
+  });
+
   it('takes the date from the stream and crosses UTC midnight, which is 09:00 in Japan', () => {
     const midnightSecond = 21 * 3600;
     const { epochs } = decodeChunks(

@@ -1,14 +1,7 @@
 import { evaluateFixQuality } from './fixQuality';
 import type { GnssEpoch } from './gnssEpoch';
 import { createNmeaFramer, type NmeaSentence } from './nmeaFramer';
-import {
-  type GgaSentence,
-  type GstSentence,
-  parseGga,
-  parseGst,
-  parseRmcTimestamp,
-  parseZdaTimestamp,
-} from './nmeaSentences';
+import { type GgaSentence, type GstSentence, parseGga, parseGst, parseTimestamp } from './nmeaSentences';
 import { createSatelliteTracker, type Satellite } from './satellites';
 
 interface NmeaDecoderOptions {
@@ -31,6 +24,10 @@ export interface NmeaDecoder {
 const DAY_MS = 86_400_000;
 /** Receivers send GST less often than GGA. */
 const GST_RETENTION_MS = 2000;
+/** An epoch waits for its GST unless this many epochs in a row had none. */
+const MAX_EPOCH_COUNT_WITHOUT_GST = 10;
+/** A GGA up to this much older than the latest one is a duplicate. An older one begins another recording. */
+const MAX_DUPLICATE_AGE_MS = 60_000;
 /** The standard limits GGA field 7 to this value, and u-blox obeys it. */
 const GGA_SATELLITE_LIMIT = 12;
 
@@ -40,9 +37,26 @@ function subtractTimesOfDay(leftMs: number, rightMs: number): number {
   return difference - Math.round(difference / DAY_MS) * DAY_MS;
 }
 
-function getUtcSecond({ timeOfDayMs }: GgaSentence): number {
-  // NaN equals nothing, so each GGA without a time is its own epoch.
-  return Math.floor((timeOfDayMs ?? NaN) / 1000);
+// Both functions return NaN for a missing sentence or time, and NaN fails every comparison.
+type TimedSentence = GgaSentence | GstSentence | undefined;
+
+function getUtcSecond(sentence: TimedSentence): number {
+  return Math.floor((sentence?.timeOfDayMs ?? NaN) / 1000);
+}
+
+function subtractSentenceTimes(left: TimedSentence, right: TimedSentence): number {
+  return subtractTimesOfDay(left?.timeOfDayMs ?? NaN, right?.timeOfDayMs ?? NaN);
+}
+
+/** `candidate` if it is recent enough for `gga` and nearer to it in time than `current`, or else `current`. */
+function selectGst(
+  gga: GgaSentence,
+  candidate?: GstSentence,
+  current?: GstSentence,
+): GstSentence | undefined {
+  const ageMs = Math.abs(subtractSentenceTimes(gga, candidate));
+  const isNearer = !current || ageMs < Math.abs(subtractSentenceTimes(gga, current));
+  return ageMs <= GST_RETENTION_MS && isNearer ? candidate : current;
 }
 
 /** Turns a receiver's byte stream into epochs. All times come from the stream, so a log replays exactly. */
@@ -55,19 +69,14 @@ export function createNmeaDecoder({
   let referenceTimestamp = initialTimestamp;
   let latestGga: GgaSentence | undefined;
   let latestGst: GstSentence | undefined;
-  let pendingGga: GgaSentence | undefined;
+  let pending: { gga: GgaSentence; gst?: GstSentence } | undefined;
+  let epochCountSinceGst = Infinity;
   /** The first epoch waits for its whole second, which reveals the date and whether GST is sent. */
   let isFirstEpoch = true;
 
-  function findGst({ timeOfDayMs }: GgaSentence): GstSentence | undefined {
-    if (timeOfDayMs === undefined || latestGst?.timeOfDayMs === undefined) return undefined;
-    const ageMs = Math.abs(subtractTimesOfDay(timeOfDayMs, latestGst.timeOfDayMs));
-    return ageMs <= GST_RETENTION_MS ? latestGst : undefined;
-  }
-
-  function buildEpoch(gga: GgaSentence): GnssEpoch {
+  function buildEpoch(gga: GgaSentence, gst: GstSentence | undefined): GnssEpoch {
     referenceTimestamp += subtractTimesOfDay(gga.timeOfDayMs ?? referenceTimestamp, referenceTimestamp);
-    const { status, accuracy } = evaluateFixQuality(gga, findGst(gga));
+    const { status, accuracy } = evaluateFixQuality(gga, gst);
     const hasFix = status !== 'none';
     return {
       source: 'receiver',
@@ -84,40 +93,47 @@ export function createNmeaDecoder({
   }
 
   function flush(): void {
-    if (!pendingGga) return;
-    const epoch = buildEpoch(pendingGga);
-    pendingGga = undefined;
+    if (!pending) return;
+    const epoch = buildEpoch(pending.gga, pending.gst);
+    pending = undefined;
     isFirstEpoch = false;
     onEpoch(epoch);
   }
 
+  /** The estimate for Fix meets the acceptance rule, so it must not replace a GST that is about to arrive. */
   function flushUnlessGstIsExpected(): void {
-    if (!pendingGga || isFirstEpoch) return;
-    const gst = findGst(pendingGga);
-    if (!gst || gst.timeOfDayMs === pendingGga.timeOfDayMs) flush();
+    if (!pending || isFirstEpoch) return;
+    const hasOwnGst = getUtcSecond(pending.gst) === getUtcSecond(pending.gga);
+    if (hasOwnGst || epochCountSinceGst > MAX_EPOCH_COUNT_WITHOUT_GST) flush();
   }
 
   function handleGga(gga: GgaSentence): void {
-    const isNewSecond = !latestGga || getUtcSecond(gga) !== getUtcSecond(latestGga);
+    const ageMs = subtractSentenceTimes(latestGga, gga);
+    if (ageMs > 0 && ageMs <= MAX_DUPLICATE_AGE_MS) return;
+    const isNewSecond = getUtcSecond(gga) !== getUtcSecond(latestGga);
     const hasQualityChanged = latestGga !== undefined && gga.quality !== latestGga.quality;
-    if (isNewSecond || hasQualityChanged || !isFirstEpoch) flush();
+    if (isNewSecond || hasQualityChanged) flush();
     // The σ of a Fix must not describe the Single solution that follows it.
     if (hasQualityChanged && latestGst?.timeOfDayMs !== gga.timeOfDayMs) latestGst = undefined;
     if (gga.satelliteCount === GGA_SATELLITE_LIMIT) {
       gga.satelliteCount = Math.max(GGA_SATELLITE_LIMIT, satelliteTracker.getUsedCount());
     }
     latestGga = gga;
+    const gst = selectGst(gga, latestGst);
     if (isNewSecond) {
-      pendingGga = gga;
+      pending = { gga, gst };
+      epochCountSinceGst += 1;
       satelliteTracker.advanceSecond();
     }
-    onSolution?.(buildEpoch(gga));
+    onSolution?.(buildEpoch(gga, gst));
     flushUnlessGstIsExpected();
   }
 
   function handleGst(gst: GstSentence): void {
     latestGst = gst;
-    if (latestGga && latestGga.timeOfDayMs === gst.timeOfDayMs) onSolution?.(buildEpoch(latestGga));
+    epochCountSinceGst = 0;
+    if (pending) pending.gst = selectGst(pending.gga, gst, pending.gst);
+    if (latestGga && subtractSentenceTimes(latestGga, gst) === 0) onSolution?.(buildEpoch(latestGga, gst));
     flushUnlessGstIsExpected();
   }
 
@@ -131,11 +147,8 @@ export function createNmeaDecoder({
         return satelliteTracker.addGsv(sentence);
       case 'GSA':
         return satelliteTracker.addGsa(sentence);
-      case 'RMC':
-        referenceTimestamp = parseRmcTimestamp(sentence) ?? referenceTimestamp;
-        return;
-      case 'ZDA':
-        referenceTimestamp = parseZdaTimestamp(sentence) ?? referenceTimestamp;
+      default:
+        referenceTimestamp = parseTimestamp(sentence) ?? referenceTimestamp;
     }
   }
 

@@ -93,8 +93,8 @@ function buildTimestamp(sentence: NmeaSentence, year = 0, month = 0, day = 0): n
   return isValidDate && timeOfDayMs !== undefined ? Date.UTC(year, month - 1, day) + timeOfDayMs : undefined;
 }
 
-/** UTC in milliseconds. Field 9 is ddmmyy; without status `A` it can be the firmware's default date. */
-export function parseRmcTimestamp(sentence: NmeaSentence): number | undefined {
+/** Field 9 is ddmmyy; without status `A` it can be the firmware's default date. */
+function parseRmcTimestamp(sentence: NmeaSentence): number | undefined {
   const date = sentence.getNumber(9);
   if (date === undefined || sentence.getCharacter(2) !== 'A') return undefined;
   return buildTimestamp(
@@ -105,7 +105,9 @@ export function parseRmcTimestamp(sentence: NmeaSentence): number | undefined {
   );
 }
 
-/** UTC in milliseconds. */
-export function parseZdaTimestamp(sentence: NmeaSentence): number | undefined {
+/** UTC in milliseconds, from the sentences that have a date: RMC and ZDA. */
+export function parseTimestamp(sentence: NmeaSentence): number | undefined {
+  if (sentence.type === 'RMC') return parseRmcTimestamp(sentence);
+  if (sentence.type !== 'ZDA') return undefined;
   return buildTimestamp(sentence, sentence.getNumber(4), sentence.getNumber(3), sentence.getNumber(2));
 }

@@ -1,8 +1,9 @@
 import { FIX_STATUSES, type FixStatus, type GnssEpoch } from '@/domain/gnss/gnssEpoch';
-import { toMillimeters } from '@/domain/text/numbers';
 import type { GeographicPosition } from '@/types/primitives';
 
 export const MAX_ACCEPTED_SIGMA_H_METERS = 0.05;
+/** Absorbs the binary error of √(σlat² + σlon²). */
+const SIGMA_EPSILON_METERS = 1e-9;
 
 export type PositionedStatus = Exclude<FixStatus, 'none'>;
 export type PositionedEpoch = GnssEpoch & { position: GeographicPosition; status: PositionedStatus };
@@ -11,9 +12,8 @@ export function hasPosition(epoch: GnssEpoch | undefined): epoch is PositionedEp
   return epoch?.position !== undefined && epoch.status !== 'none';
 }
 
-/** σ is compared as the badge shows it, to the millimetre. */
 export function isSigmaAccepted(sigmaH: number | undefined): boolean {
-  return sigmaH !== undefined && toMillimeters(sigmaH) <= toMillimeters(MAX_ACCEPTED_SIGMA_H_METERS);
+  return sigmaH !== undefined && sigmaH <= MAX_ACCEPTED_SIGMA_H_METERS + SIGMA_EPSILON_METERS;
 }
 
 /** Whether an epoch can be stored without confirmation. */

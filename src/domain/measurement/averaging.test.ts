@@ -13,7 +13,7 @@ function averageEpochs(epochs: (GnssEpoch | undefined)[], confirmedStatus?: Posi
 
 it.each([
   ['Fix at σ 0.050', buildEpoch({ sigmaH: Math.hypot(0.03, 0.04) }), 'counting'],
-  ['Fix at σ 0.051', buildEpoch({ sigmaH: 0.051 }), 'below_limit'],
+  ['Fix at σ 0.0502', buildEpoch({ sigmaH: Math.hypot(0.036, 0.035) }), 'below_limit'],
   ['Fix without σ', buildEpoch({ accuracy: undefined }), 'below_limit'],
   ['Float with a small σ', buildEpoch({ status: 'float', sigmaH: 0.014 }), 'below_limit'],
   ['the phone', buildEpoch({ source: 'phone' }), 'no_signal'],

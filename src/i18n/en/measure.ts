@@ -115,7 +115,11 @@ export const measure: typeof japanese = {
     resultMessage: 'Measured minus known',
   },
   difference: { within: 'Within tolerance', over: 'Over tolerance', limit: 'limit {{limit}} mm' },
+  undatedLog: 'The log has no date (RMC or ZDA). It is assumed to be from the period of {{name}}.',
   errors: {
+    noGga: 'The log has no GGA sentence with a valid checksum.',
+    noAcceptedEpoch:
+      'A point needs Fix with H 0.050 m or less and corrections up to 30 s old. The log’s best status is {{fix}} (H {{sigma}}, correction age {{age}} s).',
     tooFewEpochs:
       'The log has too few Fix epochs at one position with H 0.050 m or less: {{actual}} of {{expected}}',
   },

@@ -109,7 +109,11 @@ export const measure = {
     resultMessage: '観測値 − 成果値',
   },
   difference: { within: '許容範囲内', over: '許容範囲外', limit: '許容 {{limit}} mm' },
+  undatedLog: 'ログに日付（RMC・ZDA）がないため、{{name}} の適用期間内の観測とみなします。',
   errors: {
+    noGga: 'チェックサムの正しい GGA センテンスがログにありません。',
+    noAcceptedEpoch:
+      '保存には Fix、H 0.050 m 以下、補正遅延 30 秒以内が必要です。ログの最良の状態は {{fix}}（H {{sigma}}、補正遅延 {{age}} 秒）です。',
     tooFewEpochs: '同じ位置で Fix かつ H 0.050 m 以下のエポックが足りません（{{actual}} / {{expected}}）',
   },
 };
