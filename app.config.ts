@@ -1,5 +1,12 @@
 import type { ExpoConfig } from 'expo/config';
-import { AndroidConfig, type ConfigPlugin, withGradleProperties } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  CodeGenerator,
+  type ConfigPlugin,
+  withAndroidManifest,
+  withAppDelegate,
+  withGradleProperties,
+} from 'expo/config-plugins';
 import { ios as usageTexts } from './assets/locales/en.json';
 import { version } from './package.json';
 
@@ -16,6 +23,42 @@ const withLargeAsyncStorage: ConfigPlugin = (expoConfig) =>
       '2000',
     ),
   }));
+
+/**
+ * Without this flag a scan finds nothing unless precise location is granted. The option of the Bluetooth LE plugin
+ * that sets it also caps the location permissions at Android 11, and the phone's GPS needs them.
+ */
+const withLocationIndependentScan: ConfigPlugin = (expoConfig) =>
+  withAndroidManifest(expoConfig, (manifestConfig) => {
+    const { manifest } = manifestConfig.modResults;
+    const attributes = {
+      'android:name': 'android.permission.BLUETOOTH_SCAN',
+      'android:usesPermissionFlags': 'neverForLocation',
+    };
+    manifest['uses-permission'] = (manifest['uses-permission'] ?? [])
+      .filter(({ $ }) => $['android:name'] !== attributes['android:name'])
+      .concat({ $: attributes });
+    return manifestConfig;
+  });
+
+const BACKUP_EXCLUSION_SWIFT = `    var documentsUrl = FileManager.default.urls(for: .documentDirectory, in: .userDomainMask)[0]
+    var resourceValues = URLResourceValues()
+    resourceValues.isExcludedFromBackup = true
+    try? documentsUrl.setResourceValues(resourceValues)`;
+
+/** Unsent photos and models are in the documents directory, which iCloud backs up by default. */
+const withoutIcloudBackup: ConfigPlugin = (expoConfig) =>
+  withAppDelegate(expoConfig, (delegateConfig) => {
+    delegateConfig.modResults.contents = CodeGenerator.mergeContents({
+      tag: 'backup-exclusion',
+      src: delegateConfig.modResults.contents,
+      newSrc: BACKUP_EXCLUSION_SWIFT,
+      anchor: /return super\.application\(application, didFinishLaunchingWithOptions/,
+      offset: 0,
+      comment: '//',
+    }).contents;
+    return delegateConfig;
+  });
 
 const config: ExpoConfig = {
   name: 'Kuimori',
@@ -51,4 +94,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withLargeAsyncStorage(config);
+export default withLargeAsyncStorage(withLocationIndependentScan(withoutIcloudBackup(config)));

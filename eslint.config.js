@@ -31,6 +31,57 @@ const importZones = [
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'tests/**'];
 
+const MISSING_ON_PHONES = 'Hermes, React Native and Expo do not provide this.';
+
+const MISSING_GLOBALS = [
+  ['Atomics', 'FinalizationRegistry', 'Float16Array', 'Iterator', 'SharedArrayBuffer', 'WebAssembly'],
+  ['BroadcastChannel', 'CompressionStream', 'DecompressionStream', 'MessageChannel', 'Worker'],
+  ['createImageBitmap', 'document', 'DOMParser', 'indexedDB', 'localStorage', 'OffscreenCanvas'],
+  // These exist in part: a Blob cannot hold bytes, and `crypto` has only `getRandomValues`.
+  ['Blob', 'crypto', 'navigator', 'window'],
+].flat();
+
+const MISSING_STATIC_MEMBERS = {
+  AbortSignal: ['abort'],
+  Array: ['fromAsync'],
+  Intl: ['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'],
+  Map: ['groupBy'],
+  Object: ['groupBy'],
+  RegExp: ['escape'],
+  Uint8Array: ['fromBase64', 'fromHex'],
+};
+
+const MISSING_METHODS = ['throwIfAborted', 'toBase64', 'toHex', 'toSorted', 'transferToFixedLength'];
+
+const MISSING_SYNTAX_SELECTORS = [
+  'MemberExpression[property.name="reason"]:matches([object.name=/signal$/i], [object.property.name="signal"])',
+  'CallExpression[callee.property.name="addEventListener"] > ObjectExpression > Property[key.name="signal"]',
+  // Iterator helpers, such as `map.values().filter(…)`.
+  'MemberExpression[property.name!="next"] > CallExpression.object[arguments.length=0][callee.property.name=/^(keys|values|entries)$/]',
+  'MemberExpression[property.name!="next"] > CallExpression.object[callee.property.name="matchAll"]',
+  'NewExpression[callee.name="TextDecoder"][arguments.length>0][arguments.0.value!="utf-8"]',
+  'Literal[regex.flags=/v/]',
+];
+
+const phoneRuntimeRules = {
+  'no-restricted-globals': [
+    'error',
+    '__DEV__',
+    ...MISSING_GLOBALS.map((name) => ({ name, message: MISSING_ON_PHONES })),
+  ],
+  'no-restricted-properties': [
+    'error',
+    ...Object.entries(MISSING_STATIC_MEMBERS).flatMap(([object, properties]) =>
+      properties.map((property) => ({ object, property, message: MISSING_ON_PHONES })),
+    ),
+    ...MISSING_METHODS.map((property) => ({ property, message: MISSING_ON_PHONES })),
+  ],
+  'no-restricted-syntax': [
+    'error',
+    ...MISSING_SYNTAX_SELECTORS.map((selector) => ({ selector, message: MISSING_ON_PHONES })),
+  ],
+};
+
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'functions/lib', '**/*.generated.ts', 'test-results', 'dev/.state']),
   expoConfig,
@@ -59,6 +110,11 @@ module.exports = defineConfig([
   {
     files: ['src/**', 'index.ts'],
     rules: { 'no-restricted-globals': ['error', '__DEV__'], 'no-console': 'error' },
+  },
+  {
+    files: ['src/**', 'index.ts'],
+    ignores: [...TEST_FILES, '**/*.web.{ts,tsx}', 'src/webview/**'],
+    rules: phoneRuntimeRules,
   },
   {
     files: ['src/domain/**', 'src/types/**'],

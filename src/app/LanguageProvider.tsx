@@ -11,7 +11,7 @@ export function LanguageProvider({ children }: PropsWithChildren): ReactElement 
   useLayoutEffect(() => {
     void i18n.changeLanguage(language);
     // Without it a browser can draw kanji with Chinese glyph forms.
-    if (Platform.OS === 'web') document.documentElement.lang = language;
+    if (Platform.OS === 'web') globalThis.document.documentElement.lang = language;
   }, [i18n, language]);
 
   return <I18nextProvider i18n={i18n}>{children}</I18nextProvider>;

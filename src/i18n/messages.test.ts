@@ -13,7 +13,7 @@ function flattenMessages(messages: object, prefix = ''): [string, string][] {
 }
 
 function listPlaceholders(messages: object) {
-  const entries = flattenMessages(messages).filter(([key]) => !key.endsWith('_one'));
+  const entries = flattenMessages(messages);
   return Object.fromEntries(entries.map(([key, text]) => [key, [...new Set(text.match(/{{\w+/g))].sort()]));
 }
 

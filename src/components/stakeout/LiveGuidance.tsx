@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { meetsAcceptanceRule } from '@/domain/measurement/acceptance';
@@ -48,6 +49,8 @@ interface LiveGuidanceProps {
 
 /** Everything that follows the pole: the readout, the arrow on the map, the camera and the sound. Key it by its target. */
 export function LiveGuidance({ design, lineEnd, isSilent }: LiveGuidanceProps): ReactElement {
+  // Nobody touches the screen while walking to a stake, and a locked phone gives no guidance.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const { t } = useTranslation('stakeout');
   const position = useLivePosition();
   const hasFrameProblem = useHasFrameProblem();

@@ -1,11 +1,12 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { brandColors } from '@/theme/colors';
 import { radii, spacing } from '@/theme/metrics';
 import { createStylesHook, ToneContext } from '@/theme/usePalette';
 import { IconButton } from './IconButton';
+import { ModalWindow } from './ModalWindow';
 import { Row } from './Stack';
 import { Text } from './Text';
 
@@ -66,19 +67,12 @@ function DialogCard({
 /** The modal window and card of a dialog. `overlay` is drawn above the card, inside the same window. */
 export function DialogFrame({ overlay, ...props }: DialogProps & { overlay?: ReactNode }): ReactElement {
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={props.title}
-      onRequestClose={props.onClose}
-    >
+    <ModalWindow title={props.title} onClose={props.onClose}>
       <ToneContext value="content">
         <DialogCard {...props} />
         {overlay}
       </ToneContext>
-    </Modal>
+    </ModalWindow>
   );
 }
 

@@ -38,8 +38,11 @@ export function listTitleFields(context: ReportContext): ReportField[][] {
   ];
 }
 
+/** In the order of the CSS shorthand. */
+export const PAGE_MARGINS_MM = { top: 14, right: 12, bottom: 16, left: 18 };
+
 const PAGE_STYLES = `
-@page { size: A4 portrait; margin: 14mm 12mm 16mm 18mm;
+@page { size: A4 portrait; margin: ${Object.values(PAGE_MARGINS_MM).join('mm ')}mm;
   @bottom-center { content: counter(page) " / " counter(pages); font: 8pt sans-serif; } }
 * { box-sizing: border-box; -webkit-text-size-adjust: none; }
 body { margin: 0; color: #000; background: #fff; print-color-adjust: exact; -webkit-print-color-adjust: exact;

@@ -1,6 +1,6 @@
 import type { cad as japanese } from '../ja/cad';
 
-export const cad: typeof japanese & { counts: Record<string, string> } = {
+export const cad: typeof japanese = {
   total: '{{total, number}}',
   formats: {
     dxf: 'DXF',

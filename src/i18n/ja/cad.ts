@@ -12,12 +12,19 @@ export const cad = {
     csv: 'CSV',
   },
   unit: { label: '単位', m: 'メートル', mm: 'ミリメートル' },
+  // Hermes has no Intl.PluralRules, and i18next then selects `_one` in every language.
   counts: {
+    points_one: '点 {{count, number}}',
     points_other: '点 {{count, number}}',
+    lines_one: '線 {{count, number}}',
     lines_other: '線 {{count, number}}',
+    parcels_one: '画地 {{count, number}}',
     parcels_other: '画地 {{count, number}}',
+    arcs_one: '円・円弧 {{count, number}}',
     arcs_other: '円・円弧 {{count, number}}',
+    texts_one: '文字 {{count, number}}',
     texts_other: '文字 {{count, number}}',
+    surfaces_one: 'TIN {{count, number}}',
     surfaces_other: 'TIN {{count, number}}',
   },
   layers: {

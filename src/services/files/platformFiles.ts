@@ -1,19 +1,41 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
-import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { type FileService, type OutputFile, sanitizeFileName } from './FileService';
+import { printToPdf } from './printToPdf';
 
-const A4_SIZE_POINTS = { width: 595, height: 842 };
+const MAX_FILE_NAME_BYTES = 255;
+/** The end of a name holds its date and extension. */
+const RETAINED_SUFFIX_LENGTH = 20;
 
-async function shareFile({ name, mimeType, content }: OutputFile): Promise<void> {
-  const file = new File(Paths.cache, 'exports', sanitizeFileName(name));
-  file.create({ intermediates: true, overwrite: true });
+function shortenFileName(name: string): string {
+  const characters = [...name];
+  while (new TextEncoder().encode(characters.join('')).length > MAX_FILE_NAME_BYTES) {
+    characters.splice(-RETAINED_SUFFIX_LENGTH - 1, 1);
+  }
+  return characters.join('');
+}
+
+async function writeContent(file: File, content: OutputFile['content']): Promise<void> {
   const handle = file.open();
   try {
     for await (const part of content instanceof Uint8Array ? [content] : content) handle.writeBytes(part);
   } finally {
     handle.close();
+  }
+}
+
+async function shareFile({ name, mimeType, content }: OutputFile): Promise<void> {
+  // `File` does not escape `[`, `]` or `^` in a path segment, and Android's URI parser rejects them.
+  const encodedName = encodeURIComponent(shortenFileName(sanitizeFileName(name)));
+  const file = new File(`${Paths.join(Paths.cache, 'exports')}/${encodedName}`);
+  file.create({ intermediates: true, overwrite: true });
+  try {
+    await writeContent(file, content);
+  } catch (error) {
+    // A partial export that filled the disk would make every later save fail.
+    file.delete();
+    throw error;
   }
   await shareAsync(file.uri, { mimeType, dialogTitle: name });
 }
@@ -29,9 +51,7 @@ export function createFileService(): FileService {
     },
     shareFile,
     async printDocument({ title, html }) {
-      const pdfFile = new File((await printToFileAsync({ html, ...A4_SIZE_POINTS })).uri);
-      const content = await pdfFile.bytes();
-      pdfFile.delete();
+      const content = await printToPdf(html);
       await shareFile({ name: `${title}.pdf`, mimeType: 'application/pdf', content });
     },
   };

@@ -1,17 +1,48 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
+import { Platform } from 'react-native';
 import type { KeyValueStore, SecretStore } from './KeyValueStore';
+
+type Entry = [key: string, value: string];
+
+/** The time of one `multiGet` is quadratic in its key count, and the queue has one key per unsent change. */
+const MAX_KEYS_PER_READ = 250;
+
+async function getMany(keys: string[]): Promise<(string | undefined)[]> {
+  const values: (string | undefined)[] = [];
+  for (let offset = 0; offset < keys.length; offset += MAX_KEYS_PER_READ) {
+    const entries = await AsyncStorage.multiGet(keys.slice(offset, offset + MAX_KEYS_PER_READ));
+    values.push(...entries.map(([, value]) => value ?? undefined));
+  }
+  return values;
+}
+
+/** `multiSet` is a transaction on Android. On iOS it keeps the entries that fitted when the disk is full. */
+async function setManyWithRollback(entries: Entry[]): Promise<void> {
+  const keys = entries.map(([key]) => key);
+  const previousValues = await getMany(keys);
+  try {
+    await AsyncStorage.multiSet(entries);
+  } catch (error) {
+    const addedKeys = keys.filter((_, index) => previousValues[index] === undefined);
+    const replacedEntries = previousValues.flatMap<Entry>((value, index) =>
+      value === undefined ? [] : [[keys[index], value]],
+    );
+    await Promise.allSettled([
+      addedKeys.length > 0 && AsyncStorage.multiRemove(addedKeys),
+      replacedEntries.length > 0 && AsyncStorage.multiSet(replacedEntries),
+    ]);
+    throw error;
+  }
+}
 
 export function createKeyValueStore(): KeyValueStore {
   return {
     listKeys: async (prefix) => (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix)),
-    async getMany(keys) {
-      if (keys.length === 0) return [];
-      const valuesByKey = new Map(await AsyncStorage.multiGet(keys));
-      return keys.map((key) => valuesByKey.get(key) ?? undefined);
-    },
+    getMany,
     async setMany(entries) {
-      if (entries.length > 0) await AsyncStorage.multiSet(entries);
+      if (entries.length === 0) return;
+      await (Platform.OS === 'ios' ? setManyWithRollback(entries) : AsyncStorage.multiSet(entries));
     },
     async removeMany(keys) {
       if (keys.length > 0) await AsyncStorage.multiRemove(keys);

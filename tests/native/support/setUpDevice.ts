@@ -1,0 +1,3 @@
+import './hermesRuntime';
+import './nativeModules';
+import './offlineNetwork';
