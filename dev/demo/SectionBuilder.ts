@@ -15,6 +15,19 @@ export type AxisOffset = [along: number, right: number, up: number];
 
 const MINUTES_PER_POINT = 4;
 
+export function locateAxisOffset(
+  { origin }: DemoSite,
+  bearing: number,
+  [along, right, up]: AxisOffset,
+): DemoSite['origin'] {
+  const angle = bearing * RADIANS_PER_DEGREE;
+  return {
+    x: roundToMillimeter(origin.x + along * Math.cos(angle) - right * Math.sin(angle)),
+    y: roundToMillimeter(origin.y + along * Math.sin(angle) + right * Math.cos(angle)),
+    h: roundToMillimeter(origin.h + up),
+  };
+}
+
 /** Collects the records of one demo section, laid out along an axis with a bearing in degrees. */
 export class SectionBuilder {
   private readonly scope: RecordScope;
@@ -30,15 +43,8 @@ export class SectionBuilder {
   }
 
   /** Boundary points come from the design; the others are measured. */
-  addPoint(name: string, [along, right, up]: AxisOffset, kind: PointKind = 'measured'): SurveyPoint {
-    const { origin } = this.site;
-    const angle = this.bearing * RADIANS_PER_DEGREE;
-    const position = {
-      name,
-      x: roundToMillimeter(origin.x + along * Math.cos(angle) - right * Math.sin(angle)),
-      y: roundToMillimeter(origin.y + along * Math.sin(angle) + right * Math.cos(angle)),
-      h: roundToMillimeter(origin.h + up),
-    };
+  addPoint(name: string, offset: AxisOffset, kind: PointKind = 'measured'): SurveyPoint {
+    const position = { name, ...locateAxisOffset(this.site, this.bearing, offset) };
     const index = this.points.length;
     const fields =
       kind === 'boundary'

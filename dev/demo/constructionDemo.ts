@@ -2,8 +2,21 @@ import type { SurveyPoint } from '@/types/records/surveyPoint';
 import { DEMO_SITES, type DemoSave } from './demoSites';
 import { type AxisOffset, SectionBuilder } from './SectionBuilder';
 
-const DEVELOPMENT_BEARING = 9;
+export const DEVELOPMENT_BEARING = 9;
 const ROAD_BEARING = 14;
+export const LOT_STATIONS = [-27, -13.2, 0.3, 13.4, 28];
+export const POND_STATION = -70;
+/** Along and right, from the pond's centre. */
+export const POND_CREST = [
+  [-20, -8],
+  [-13, -14],
+  [14, -15],
+  [21, -8],
+  [20, 9],
+  [13, 15],
+  [-14, 13],
+  [-20, 7],
+];
 
 /** Ground shots near the nodes of a grid, as a crew that paces them takes them. */
 function addGroundPoints(
@@ -26,13 +39,12 @@ function addGroundPoints(
 /** Four lots on a new street with its sewer, and beside them ground that is still to be cut. */
 function buildHousingSection(): DemoSave {
   const section = new SectionBuilder(DEMO_SITES.development, 0, DEVELOPMENT_BEARING);
-  const stations = [-27, -13.2, 0.3, 13.4, 28];
   const [rear, front] = [-27, -11].map((right, side) =>
-    stations.map((along, index) =>
-      section.addPoint(`K${side * stations.length + index + 1}`, [along, right, -0.4], 'boundary'),
+    LOT_STATIONS.map((along, index) =>
+      section.addPoint(`K${side * LOT_STATIONS.length + index + 1}`, [along, right, -0.4], 'boundary'),
     ),
   );
-  for (let index = 1; index < stations.length; index += 1) {
+  for (let index = 1; index < LOT_STATIONS.length; index += 1) {
     section.addFeature({ type: 'polygon', name: `${index}号地`, layer: '区画' }, [
       rear[index - 1],
       rear[index],
@@ -78,17 +90,12 @@ function buildGroundSection(): DemoSave {
 function buildPondSection(): DemoSave {
   const section = new SectionBuilder(DEMO_SITES.development, 2, DEVELOPMENT_BEARING);
   const addRing = (prefix: string, scale: number, up: number): SurveyPoint[] =>
-    [
-      [-20, -8],
-      [-13, -14],
-      [14, -15],
-      [21, -8],
-      [20, 9],
-      [13, 15],
-      [-14, 13],
-      [-20, 7],
-    ].map(([along, right], index) =>
-      section.addPoint(`${prefix}${index + 1}`, [along * scale - 70, right * scale, up + along * 0.004]),
+    POND_CREST.map(([along, right], index) =>
+      section.addPoint(`${prefix}${index + 1}`, [
+        along * scale + POND_STATION,
+        right * scale,
+        up + along * 0.004,
+      ]),
     );
   const crest = addRing('法肩', 1, -1);
   const toe = addRing('法尻', 0.6, -4.2);

@@ -5,6 +5,7 @@ import { buildBoundaryDemo } from './boundaryDemo';
 import { seedDemoMessages } from './chatDemo';
 import { buildConstructionDemo } from './constructionDemo';
 import { DEMO_MEMBERS, DEMO_ORGANIZATION, DEMO_SITES, type DemoSave } from './demoSites';
+import { seedDemoDroneFiles } from './droneDemo';
 import { buildParcelMapDemo } from './parcelMapDemo';
 import { seedDemoPhotoFiles } from './photoDemo';
 import { buildProgressDemo } from './progressDemo';
@@ -29,6 +30,7 @@ export async function seedDemo(): Promise<void> {
     ...buildParcelMapDemo(),
     ...buildConstructionDemo(),
     ...buildProgressDemo(),
+    ...(await seedDemoDroneFiles()),
   ];
   saves.push(...(await seedDemoPhotoFiles(saves)));
   for (const { memberId, changes } of saves) await seedRecords(DEMO_ORGANIZATION.id, memberId, changes);

@@ -51,6 +51,44 @@ test('shows a Fix in green with its GST accuracy, in the lower right of every ta
   }
 });
 
+/** Runs in the browser. Names the controls that show any part inside the rectangle of `badge`. */
+function listOverlappingControls(badge: Element) {
+  const { left, top, right, bottom } = badge.getBoundingClientRect();
+  const names = new Set<string>();
+  for (let x = left + 1; x < right; x += 4) {
+    for (let y = top + 1; y < bottom; y += 4) {
+      for (const element of document.elementsFromPoint(x, y)) {
+        const control = element.closest(
+          'button, a, input, textarea, iframe, [role=button], [role=tab], [role=radio]',
+        );
+        if (control && !badge.contains(control) && !control.contains(badge))
+          names.add(control.ariaLabel ?? control.textContent);
+      }
+    }
+  }
+  return [...names];
+}
+
+test('shows the badge on all five tabs, where it overlaps no control', async ({ openApp }) => {
+  const page = await openApp('manager');
+  const badge = page.getByTestId('accuracy-badge');
+  await expect(page.getByRole('tab')).toHaveText([/Map/, /Progress/, /Chat/, /Photos/, /3D/]);
+  for (const viewport of [
+    { width: 320, height: 568 },
+    { width: 768, height: 1024 },
+    { width: 1440, height: 900 },
+  ]) {
+    await page.setViewportSize(viewport);
+    for (const name of ['Map', 'Progress', 'Chat', 'Photos', '3D']) {
+      await page.getByRole('tab', { name }).click();
+      await expect(page.getByRole('tab', { name, selected: true })).toBeVisible();
+      await expect(badge).toBeInViewport({ ratio: 1 });
+      await badge.click({ trial: true });
+      expect(await badge.evaluate(listOverlappingControls), `${name} at ${viewport.width} px`).toEqual([]);
+    }
+  }
+});
+
 test('flags delayed corrections, counts stale ones as Single and greys a silent receiver @acceptance-3', async ({
   openApp,
 }) => {

@@ -1,12 +1,24 @@
 import { z } from 'zod';
-import { idSchema, nameSchema, planeBoundsSchema, storagePathSchema } from '../primitives';
+import {
+  idSchema,
+  nameSchema,
+  planeBoundsSchema,
+  planePositionSchema,
+  storagePathSchema,
+} from '../primitives';
 import type { RecordEnvelope, TableDefinition } from './table';
 
 const backgroundFieldsSchema = z.object({
   name: nameSchema,
+  /** `basemap` is an overall site plan. */
   type: z.enum(['basemap', 'ortho', 'parcel']),
   storage_path: storagePathSchema.optional(),
   bounds: planeBoundsSchema,
+  /** The outer corners of the image at `storage_path`, clockwise from its upper left. */
+  corners: z
+    .tuple([planePositionSchema, planePositionSchema, planePositionSchema, planePositionSchema])
+    .readonly()
+    .optional(),
   chunk_ids: z.array(idSchema).optional(),
 });
 

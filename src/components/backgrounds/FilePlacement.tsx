@@ -1,0 +1,80 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { COORDINATE_SYSTEMS, type CoordinateSystem, TOKYO_EPSG_CODE } from '@/domain/backgrounds/epsgCodes';
+import { placeByGeoreference } from '@/domain/backgrounds/placement';
+import { captureAppError } from '@/domain/captureAppError';
+import { useOpenSite } from '@/hooks/site/useOpenSite';
+import { Banner, Button, DetailRow, ErrorBanner, SelectField } from '../ui';
+import { type BackgroundDraft, PlacementPage } from './PlacementPage';
+
+interface FilePlacementProps {
+  draft: BackgroundDraft;
+  onUseKnownPoints: () => void;
+}
+
+/** Places an image by its own georeference. The user states the coordinate system when the file does not. */
+export function FilePlacement({ draft, onUseKnownPoints }: FilePlacementProps): ReactElement {
+  const { t } = useTranslation('backgrounds');
+  const siteZone = useOpenSite().site.plane_zone;
+  const { image } = draft;
+  const [epsgCode, setEpsgCode] = useState(image.epsgCode);
+  const system = COORDINATE_SYSTEMS.find((candidate) => candidate.epsgCode === epsgCode);
+  const needsChoice = image.transform !== undefined && image.epsgCode === undefined;
+  const placement =
+    needsChoice && !system
+      ? undefined
+      : captureAppError(() => placeByGeoreference({ ...image, epsgCode }, siteZone));
+  const hasOtherDatum = placement?.value !== undefined && system?.datum !== 'JGD2011';
+
+  const formatSystem = ({ projection, datum, zone }: CoordinateSystem): string =>
+    t(`systems.${projection}`, { zone, datum: datum === 'JGD2011' ? 'JGD2011/2024' : datum });
+  const isSiteZone = ({ projection, zone }: CoordinateSystem): boolean =>
+    projection === 'plane' && zone === siteZone;
+  const [siteOption, ...otherOptions] = COORDINATE_SYSTEMS.filter(({ datum }) => datum === 'JGD2011')
+    .sort((left, right) => Number(isSiteZone(right)) - Number(isSiteZone(left)))
+    .map((candidate) => ({ value: candidate.epsgCode, label: formatSystem(candidate) }));
+
+  return (
+    <PlacementPage draft={draft} corners={placement?.value}>
+      {needsChoice && (
+        <SelectField
+          label={t('place.system')}
+          hint={t('place.systemHint')}
+          options={[
+            { ...siteOption, description: t('systems.siteZone') },
+            { value: TOKYO_EPSG_CODE, label: t('systems.tokyo') },
+            ...otherOptions,
+          ]}
+          value={epsgCode}
+          onChange={setEpsgCode}
+        />
+      )}
+      {!needsChoice && system && system.datum !== 'Tokyo' && (
+        <DetailRow label={t('place.system')} value={formatSystem(system)} />
+      )}
+      {placement?.value && system && !isSiteZone(system) && (
+        <Banner severity="info" message={t('place.converted', { zone: siteZone })} />
+      )}
+      {hasOtherDatum && (
+        <Banner severity="warning" message={t('place.otherDatum', { datum: system?.datum })} />
+      )}
+      <ErrorBanner error={placement?.error} />
+      {(placement?.error || hasOtherDatum) && (
+        <Button
+          variant="secondary"
+          icon="ads-click"
+          label={t('place.useKnownPoints')}
+          onPress={onUseKnownPoints}
+        />
+      )}
+      {placement?.error && (
+        <Button
+          variant="secondary"
+          icon="folder-open"
+          label={t('place.chooseAgain')}
+          onPress={draft.discardImage}
+        />
+      )}
+    </PlacementPage>
+  );
+}

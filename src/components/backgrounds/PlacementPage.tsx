@@ -1,0 +1,170 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import type { ImageBackgroundType } from '@/domain/backgrounds/imageBackgrounds';
+import {
+  computeResolution,
+  type ImagePosition,
+  isInsideImage,
+  locateInImage,
+} from '@/domain/backgrounds/placement';
+import { computeCentroid, computeDistance } from '@/domain/geometry/plane';
+import { useSaveBackground } from '@/hooks/backgrounds/useSaveBackground';
+import { useShowBounds } from '@/hooks/backgrounds/useShowBounds';
+import { useDiscardGuard } from '@/hooks/forms/useDiscardGuard';
+import { useSiteRecords } from '@/hooks/records/useRecords';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { spacing } from '@/theme/metrics';
+import { createStylesHook } from '@/theme/usePalette';
+import type { DecodedImage } from '@/types/filePageProtocol';
+import type { RasterCorners } from '@/types/mapContent';
+import { MAX_NAME_LENGTH, type PlanePosition } from '@/types/primitives';
+import { MainButton } from '../records/MainButton';
+import { Banner, Column, DetailRow, ErrorBanner, Page, TextField } from '../ui';
+import { type PictureMark, PlacementPicture } from './PlacementPicture';
+
+export interface BackgroundDraft {
+  type: ImageBackgroundType;
+  image: DecodedImage;
+  name: string;
+  setName: (name: string) => void;
+  /** Returns to the choice of a file. */
+  discardImage: () => void;
+}
+
+interface PlacementPageProps extends PropsWithChildren {
+  draft: BackgroundDraft;
+  /** Undefined while input is missing or invalid. */
+  corners: RasterCorners | undefined;
+  /** Replaces the save button. */
+  nextStep?: { label: string; isDisabled: boolean; onPress: () => void };
+  knownPoints?: PictureMark[];
+  onPressPicture?: (position: ImagePosition) => void;
+}
+
+/** For an image that contains none of `points`. */
+function DistanceWarning({
+  corners,
+  points,
+}: {
+  corners: RasterCorners;
+  points: readonly PlanePosition[];
+}): ReactElement {
+  const { t } = useTranslation('backgrounds');
+  const center = computeCentroid(corners);
+  const meters = points.reduce(
+    (nearest, point) => Math.min(nearest, computeDistance(center, point)),
+    Infinity,
+  );
+  return <Banner severity="warning" message={t('place.noPointInside', { meters: Math.round(meters) })} />;
+}
+
+/** The image with the site's survey points on it, beside the inputs (`children`) that place it. */
+export function PlacementPage({
+  draft,
+  corners,
+  nextStep,
+  knownPoints = [],
+  onPressPicture,
+  children,
+}: PlacementPageProps): ReactElement {
+  const { t } = useTranslation(['backgrounds', 'common']);
+  const styles = useStyles();
+  const isWide = useLayoutSize() !== 'phone';
+  const points = useSiteRecords('points');
+  const saveBackground = useSaveBackground();
+  const showBounds = useShowBounds();
+  const disableGuard = useDiscardGuard(true);
+  const { type, image, name } = draft;
+  const hasName = name.trim() !== '';
+  const surveyPoints = corners
+    ? points.map((point) => ({ ...locateInImage(corners, point), label: point.name })).filter(isInsideImage)
+    : [];
+  const save = useAsyncAction(async () => {
+    const { bounds } = await saveBackground({
+      name: name.trim(),
+      type,
+      corners: corners!,
+      dataUri: image.dataUri,
+    });
+    disableGuard();
+    showBounds(bounds);
+  });
+
+  return (
+    <Page
+      title={t(`add.${type}.title`)}
+      width="full"
+      isScrollable={false}
+      actions={
+        <>
+          {save.error !== undefined && (
+            <View style={styles.saveError}>
+              <ErrorBanner error={save.error} />
+            </View>
+          )}
+          {nextStep ? (
+            <MainButton icon="arrow-forward" {...nextStep} />
+          ) : (
+            <MainButton
+              icon="check"
+              label={t('place.save')}
+              isDisabled={!corners || !hasName}
+              isBusy={save.isBusy}
+              onPress={save.run}
+            />
+          )}
+        </>
+      }
+    >
+      <View style={[styles.panes, isWide && styles.widePanes]}>
+        <PlacementPicture
+          image={image}
+          knownPoints={knownPoints}
+          surveyPoints={surveyPoints}
+          onPress={onPressPicture}
+        />
+        <View style={isWide ? styles.sideForm : styles.bottomForm}>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
+            {children}
+            {corners && points.length > 0 && surveyPoints.length === 0 && (
+              <DistanceWarning corners={corners} points={points} />
+            )}
+            {surveyPoints.length > 0 && <Banner severity="info" message={t('place.checkPoints')} />}
+            {corners && (
+              <Column gap="none">
+                <DetailRow
+                  isNumeric
+                  label={t('place.extent')}
+                  value={`${[1, 3].map((index) => computeDistance(corners[0], corners[index]).toFixed(1)).join(' × ')} m`}
+                />
+                <DetailRow
+                  isNumeric
+                  label={t('place.resolution')}
+                  value={`${(100 * computeResolution(corners, image.size)).toFixed(1)} cm`}
+                />
+              </Column>
+            )}
+            <TextField
+              label={t('place.name')}
+              value={name}
+              maxLength={MAX_NAME_LENGTH}
+              errorMessage={hasName ? undefined : t('common:validation.required')}
+              onChangeText={draft.setName}
+            />
+          </ScrollView>
+        </View>
+      </View>
+    </Page>
+  );
+}
+
+const useStyles = createStylesHook((palette) => ({
+  panes: { flex: 1 },
+  widePanes: { flexDirection: 'row' },
+  sideForm: { width: 380, borderLeftWidth: 1, borderColor: palette.border },
+  bottomForm: { flex: 1.3, borderTopWidth: 1, borderColor: palette.border },
+  fields: { gap: spacing.md, padding: spacing.lg },
+  saveError: { width: '100%' },
+}));
