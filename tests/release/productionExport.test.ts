@@ -26,27 +26,41 @@ beforeAll(async () => {
   return () => rmSync(outputDirectory, { recursive: true });
 }, EXPORT_TIMEOUT_MS);
 
+function readBundleFiles(platform: string, extension: string) {
+  const directory = path.join(outputDirectory, '_expo/static/js', platform);
+  return readdirSync(directory)
+    .filter((name) => name.endsWith(extension))
+    .map((name) => readFileSync(path.join(directory, name), 'utf8'));
+}
+
+const listSources = (platform: string): string[] =>
+  readBundleFiles(platform, '.map').flatMap((text) => JSON.parse(text).sources);
+
 it.each([
   ['web', 'platformStores.web.ts'],
   ['ios', 'bleTransport.ts'],
   ['android', 'classicTransport.ts'],
 ])('the %s bundle has its platform services and nothing from dev/', (platform, expectedFileName) => {
-  const directory = path.join(outputDirectory, '_expo/static/js', platform);
-  const readFiles = (extension) =>
-    readdirSync(directory)
-      .filter((name) => name.endsWith(extension))
-      .map((name) => readFileSync(path.join(directory, name), 'utf8'));
-  const sources = readFiles('.map')
-    .flatMap((text) => JSON.parse(text).sources)
-    .filter((source) => !source.includes('node_modules'));
+  const sources = listSources(platform).filter((source) => !source.includes('node_modules'));
   expect(sources.map((source) => path.basename(source))).toContain(expectedFileName);
   expect(sources.filter((source) => /(^|\/)(dev|tests|bench)\//.test(source))).toEqual([]);
   expect(
-    readFiles('.js')
+    readBundleFiles(platform, '.js')
       .join()
       .match(/demo-kuimori|demo-admin|signInForTest/)?.[0],
   ).toBeUndefined();
 });
+
+it.each(['ios', 'android'])(
+  'the %s bundle has one Firebase app registry and the React Native builds',
+  (platform) => {
+    const sources = listSources(platform);
+    // Auth and Firestore would otherwise register with different copies, and the app would fail at start.
+    expect(sources.filter((source) => source.includes('/@firebase/app/'))).toHaveLength(1);
+    expect(sources).toContainEqual(expect.stringContaining('/@firebase/auth/dist/rn/'));
+    expect(sources).toContainEqual(expect.stringContaining('/@firebase/firestore/dist/index.rn.js'));
+  },
+);
 
 it('names each missing setting in place of the sign-in screen', async () => {
   const server = createServer(sirv(outputDirectory)).listen(0, '127.0.0.1');

@@ -13,6 +13,7 @@ import { RenderErrorBoundary } from '../RenderErrorBoundary';
 import { SignInScreen } from '../screens/SignInScreen';
 import { SiteListScreen } from '../screens/SiteListScreen';
 import { SiteNavigator } from './SiteNavigator';
+import { STACK_SCREEN_OPTIONS } from './stackOptions';
 import { useLinking } from './useLinking';
 
 const Stack = createNativeStackNavigator<ParamList<RootRouteParams>>();
@@ -21,9 +22,10 @@ const SITE_LIST_STATE = { routes: [{ name: 'SiteList' }] };
 function MemberScreens({ memberId }: { memberId: string }): ReactElement {
   const screens = useModuleEntries('rootScreens');
   const renderNavigator = (): ReactElement => (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
       <Stack.Screen name="SiteList" component={SiteListScreen} />
-      <Stack.Screen name="Site" component={SiteNavigator} />
+      {/* A pan from the edge of the map must not close the site and its receiver link. */}
+      <Stack.Screen name="Site" component={SiteNavigator} options={{ gestureEnabled: false }} />
       {screens.map(({ name, component }) => (
         <Stack.Screen key={name} name={name} component={component} />
       ))}

@@ -13,6 +13,7 @@ import type { ParamList, SiteRouteParams, SiteTabName } from '@/hooks/navigation
 import { SiteNavigationContext, useRouteParams } from '@/hooks/navigation/useAppNavigation';
 import { useOpenSite } from '@/hooks/site/useOpenSite';
 import { translateKey } from '@/i18n/messages';
+import { STACK_SCREEN_OPTIONS } from './stackOptions';
 
 const Stack = createNativeStackNavigator<ParamList<SiteRouteParams>>();
 const Tabs = createBottomTabNavigator<Record<SiteTabName, undefined>>();
@@ -54,7 +55,7 @@ export function SiteNavigator(): ReactElement {
   return (
     <OpenSiteProvider key={siteId} siteId={siteId}>
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        screenOptions={STACK_SCREEN_OPTIONS}
         layout={({ navigation, children }) => (
           <SiteNavigationContext value={navigation}>
             <ModuleProviders kind="siteProviders">{children}</ModuleProviders>

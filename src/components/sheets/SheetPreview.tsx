@@ -21,6 +21,7 @@ export function SheetPreview({ sheet, context }: { sheet: Sheet; context: Report
         {width > 0 && (
           <EmbeddedPage
             key={html}
+            isDocument
             html={html}
             title={t('preview')}
             ref={null}

@@ -9,6 +9,7 @@ export function EmbeddedPage<Command, PageEvent>({
   title,
   onMessage,
   ref,
+  isDocument = false,
   testID,
 }: EmbeddedPageProps<Command, PageEvent>): ReactElement {
   const webViewRef = useRef<WebView<object>>(null);
@@ -39,8 +40,11 @@ export function EmbeddedPage<Command, PageEvent>({
       automaticallyAdjustContentInsets={false}
       bounces={false}
       overScrollMode="never"
-      scrollEnabled={false}
-      setBuiltInZoomControls={false}
+      scrollEnabled={isDocument}
+      nestedScrollEnabled={isDocument}
+      setBuiltInZoomControls={isDocument}
+      // Android otherwise scales the text, but not the layout, by the device's font scale.
+      textZoom={100}
       style={styles.page}
     />
   );

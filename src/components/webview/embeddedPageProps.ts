@@ -13,5 +13,7 @@ export interface EmbeddedPageProps<Command, PageEvent> {
   title: string;
   onMessage: (event: PageEvent) => void;
   ref: Ref<EmbeddedPageHandle<Command>>;
+  /** Lets the user scroll and zoom the page on a phone. A frame in a browser always scrolls. */
+  isDocument?: boolean;
   testID?: string;
 }

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { jest } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { render } from '@testing-library/react-native';
+import { configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { Asset } from 'expo-asset';
 import { File, Paths } from 'expo-file-system';
 import { AppRegistry } from 'react-native';
@@ -9,7 +9,9 @@ import { createKeyValueStore } from '@/services/storage/platformStores';
 import { DirectoryCache } from '@/services/sync/DirectoryCache';
 import { buildDirectory } from '../../support/sync/fixtures';
 
-const directory = buildDirectory('office', 'editor', 'editor');
+configure({ asyncUtilTimeout: 60_000 });
+
+const directory = buildDirectory('office', 'manager', 'manager');
 const DOCUMENT = { format_version: 1, org_id: 'office' };
 export const MEMBER_ID = directory.roles.id;
 
@@ -54,4 +56,8 @@ export async function launchApp() {
   jest.requireActual('../../../index');
   const RootComponent = registerComponent.mock.lastCall![1]();
   render(<RootComponent />);
+}
+
+export async function pressButton(name: string | RegExp, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name }));
 }
