@@ -41,9 +41,9 @@ it('prints one line per file, and stops with a message at an invalid one', () =>
       outlier_names: [],
       stakeout_points: [{ name: 'L', x: expect.closeTo(-34989.5295, 4), y: expect.closeTo(-7939.3998, 4) }],
     },
-    { validation_status: 'failed', outlier_names: ['C'] },
+    { validation_status: 'failed', outlier_names: ['C'], findings: { 0: { code: 'moved_marker' } } },
   ]);
-  expect(stderr).toContain('At least 2 control pairs are required');
+  expect(stderr).toContain('2.csv: At least 2 control pairs are required');
   expect(status).toBe(1);
 }, 60_000);
 

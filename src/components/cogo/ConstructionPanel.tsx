@@ -1,9 +1,12 @@
 import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MIN_RELIABLE_CROSSING_ANGLE } from '@/domain/cogo/constructions';
+import { getPointFitStatus } from '@/domain/parcel/lot';
+import { getWorstStatus } from '@/domain/restoration/findings';
 import { formatFixed, formatMeters, roundToMillimeter } from '@/domain/text/numbers';
 import { useMapTool } from '@/hooks/map/useMapTool';
 import { MAX_NOTE_LENGTH, type PlanePosition } from '@/types/primitives';
+import type { SurveyPoint } from '@/types/records/surveyPoint';
 import { MapToolPanel } from '../map/MapToolPanel';
 import { NewPointDialog } from '../points/NewPointDialog';
 import { Banner, Button, Column, ErrorBanner, Text } from '../ui';
@@ -15,8 +18,9 @@ export interface Construction extends PlanePosition {
   note: string;
 }
 
-interface ConstructionPanelProps extends PropsWithChildren, Pick<ConstructionOverlayProps, 'points'> {
+interface ConstructionPanelProps extends PropsWithChildren {
   title: string;
+  points: (SurveyPoint | undefined)[];
   /** Returns undefined while the input is incomplete, and throws AppError when it has no solution. */
   constructPoint: () => Construction | undefined;
   getLines: (result: PlanePosition | undefined) => ConstructionOverlayProps['lines'];
@@ -75,6 +79,10 @@ export function ConstructionPanel({
             x: roundToMillimeter(result.x),
             y: roundToMillimeter(result.y),
             note: result.note.slice(0, MAX_NOTE_LENGTH),
+          }}
+          derivation={{
+            is_computed: true,
+            fit_status: getWorstStatus(points.map((point) => point && getPointFitStatus(point))),
           }}
           onSaved={stopTool}
           onClose={() => setIsDialogOpen(false)}

@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { correctAntennaHeight, isReceiverPoint } from '@/domain/measurement/pointRevision';
-import { buildUpdate } from '@/domain/records/recordChanges';
 import { formatMeters } from '@/domain/text/numbers';
 import { useCanChange } from '@/hooks/directory/useDirectory';
 import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
 import { useAntennaHeight } from '@/hooks/measurement/useAntennaHeight';
 import { usePointOwnership } from '@/hooks/points/usePointOwnership';
+import { useRevisionChanges } from '@/hooks/points/useRevisionChanges';
 import { useSaveChanges } from '@/hooks/records/useSaveChanges';
 import { useNotifications } from '@/hooks/useNotifications';
 import type { SurveyPoint } from '@/types/records/surveyPoint';
@@ -23,6 +23,7 @@ function AntennaCorrectionDialog({
   const { t } = useTranslation('points');
   const { showToast } = useNotifications();
   const { ownPoints, ownNames, unchangedNotice } = usePointOwnership(points);
+  const buildChanges = useRevisionChanges();
   const saveChanges = useSaveChanges();
   const form = useSchemaForm(antennaHeightFormSchema, { antennaHeight: '' });
   const { setAntennaHeight } = useAntennaHeight();
@@ -31,9 +32,7 @@ function AntennaCorrectionDialog({
   const recordedHeights = new Set(targets.map(({ observation }) => formatMeters(observation.antenna_height)));
 
   async function correctPoints({ antennaHeight }: { antennaHeight: number }): Promise<void> {
-    await saveChanges(
-      targets.map((point) => buildUpdate('points', point, correctAntennaHeight(point, antennaHeight))),
-    );
+    await saveChanges(buildChanges(targets.map((point) => correctAntennaHeight(point, antennaHeight))));
     if (isForNextPoints) setAntennaHeight(antennaHeight);
     showToast(t('antennaCorrection.done', { total: targets.length }));
   }

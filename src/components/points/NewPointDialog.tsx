@@ -5,25 +5,34 @@ import { useMapCamera } from '@/hooks/map/useMapCamera';
 import { useMapTool } from '@/hooks/map/useMapTool';
 import { useNextPoint } from '@/hooks/measurement/useNextPoint';
 import { useAddPoint } from '@/hooks/points/useAddPoint';
+import type { SurveyPointFields } from '@/types/records/surveyPoint';
 import { PointFormDialog, type PointFormValues } from './PointFormDialog';
 
 interface NewPointDialogProps {
   /** Default: Add point manually. */
   title?: string;
   proposal?: Partial<PointFormValues>;
+  /** Of a computed point. */
+  derivation?: Pick<SurveyPointFields, 'is_computed' | 'fit_status'>;
   onSaved?: () => void;
   onClose: () => void;
 }
 
 /** Adds a typed or computed point to the selected section, and brings it into the map's view. */
-export function NewPointDialog({ title, proposal, onSaved, onClose }: NewPointDialogProps): ReactElement {
+export function NewPointDialog({
+  title,
+  proposal,
+  derivation,
+  onSaved,
+  onClose,
+}: NewPointDialogProps): ReactElement {
   const { t } = useTranslation('points');
   const [{ name }] = useNextPoint();
   const { centerOn } = useMapCamera();
   const addPoint = useAddPoint();
 
   async function savePoint(values: PointFormValues): Promise<void> {
-    await addPoint({ ...values, ...buildManualPointFields(values, values.kind, Date.now()) });
+    await addPoint({ ...values, ...buildManualPointFields(values, values.kind, Date.now()), ...derivation });
     centerOn(values);
     onSaved?.();
   }

@@ -4,9 +4,9 @@ import { alignPointWithSite } from '@/domain/measurement/frameConsistency';
 import { isBelowAcceptanceLimit } from '@/domain/measurement/pointQuality';
 import { isReceiverPoint } from '@/domain/measurement/pointRevision';
 import { getHeightDatumOffset, getMissingHeightReason } from '@/domain/measurement/reduction';
-import { buildUpdate } from '@/domain/records/recordChanges';
 import { useCanChange } from '@/hooks/directory/useDirectory';
 import { useReductionContext } from '@/hooks/measurement/useReductionContext';
+import { useRevisionChanges } from '@/hooks/points/useRevisionChanges';
 import { useSaveChanges } from '@/hooks/records/useSaveChanges';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import type { SurveyPoint } from '@/types/records/surveyPoint';
@@ -17,10 +17,9 @@ export function PointWarnings({ point }: { point: SurveyPoint }): ReactElement {
   const { t } = useTranslation(['points', 'coordinates']);
   const context = useReductionContext();
   const canChange = useCanChange();
+  const buildChanges = useRevisionChanges();
   const saveChanges = useSaveChanges();
-  const recomputation = useAsyncAction(() =>
-    saveChanges([buildUpdate('points', point, alignPointWithSite(point, context))]),
-  );
+  const recomputation = useAsyncAction(() => saveChanges(buildChanges([alignPointWithSite(point, context)])));
   const isOutdated =
     isReceiverPoint(point) &&
     point.reduction.height_datum_offset !== getHeightDatumOffset(point.observation, context.settings);

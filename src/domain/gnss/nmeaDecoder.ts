@@ -27,7 +27,7 @@ const GST_RETENTION_MS = 2000;
 /** An epoch waits for its GST unless this many epochs in a row had none. */
 const MAX_EPOCH_COUNT_WITHOUT_GST = 10;
 /** A GGA up to this much older than the latest one is a duplicate. An older one begins another recording. */
-const MAX_DUPLICATE_AGE_MS = 60_000;
+const MAX_DUPLICATE_AGE_MS = 10_000;
 /** The standard limits GGA field 7 to this value, and u-blox obeys it. */
 const GGA_SATELLITE_LIMIT = 12;
 

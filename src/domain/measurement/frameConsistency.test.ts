@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { buildPoint } from '../../../tests/support/boundaryRecords';
 import {
   buildContext,
   buildEpoch,
@@ -7,7 +8,12 @@ import {
   OBSERVED_AT,
   REFERENCE_SETUP,
 } from '../../../tests/support/measurementFixtures';
-import { alignPointWithSite, blocksFrameChange, reconcilePointFrame } from './frameConsistency';
+import {
+  alignPointWithSite,
+  blocksFrameChange,
+  listFrameBoundNames,
+  reconcilePointFrame,
+} from './frameConsistency';
 
 const localPoint = buildMeasuredPoint(
   [buildEpoch()],
@@ -56,4 +62,18 @@ it('blocks a frame change that would leave a point behind', () => {
   expect(blocksFrameChange(localPoint, 'jgd', 'owner')).toBe(false);
   expect(blocksFrameChange(localPoint, 'jgd', 'colleague')).toBe(true);
   expect(blocksFrameChange(buildMeasuredPoint(), 'local', 'owner')).toBe(true);
+});
+
+it('lists the results that would not move with the measured points', () => {
+  const typedPoint = buildPoint('T1', 0, 0, { fix: 'manual' });
+  const computedPoint = buildPoint('B1', 5, 0, { fix: 'manual', is_computed: true });
+  const stake = { ...localPoint, name: 'B1S', design: computedPoint };
+  const jobs = [{ name: 'Plan' }];
+  expect(listFrameBoundNames([localPoint, typedPoint, computedPoint, stake], jobs)).toEqual([
+    'Plan',
+    'B1',
+    'B1S',
+  ]);
+  expect(listFrameBoundNames([localPoint, typedPoint], [])).toEqual([]);
+  expect(listFrameBoundNames([typedPoint, computedPoint], jobs)).toEqual([]);
 });

@@ -71,3 +71,16 @@ export function blocksFrameChange(point: SurveyPoint, frame: CoordinateFrame, au
   if (!isReceiverPoint(point) || point.reduction.frame === frame) return false;
   return point.owner_id !== authorId || point.observation.coordinate_epoch === 'reference';
 }
+
+/**
+ * The names of the results that a change of frame would separate from the measured points: restorations, computed
+ * points and the designs of stakes have no observation to be recomputed from.
+ */
+export function listFrameBoundNames(
+  points: readonly SurveyPointFields[],
+  jobs: readonly { name: string }[],
+): string[] {
+  if (!points.some(isReceiverPoint)) return [];
+  const derivedPoints = points.filter((point) => point.is_computed || point.design);
+  return [...jobs, ...derivedPoints].map(({ name }) => name);
+}

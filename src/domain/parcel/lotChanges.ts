@@ -32,7 +32,7 @@ function buildCornerInsert(
   now: number,
 ): RecordChange {
   const fields = buildManualPointFields({ name: corner.name, ...roundPosition(corner) }, 'boundary', now);
-  return buildInsert('points', scope, { ...fields, fit_status: fitStatus });
+  return buildInsert('points', scope, { ...fields, is_computed: true, fit_status: fitStatus });
 }
 
 export function buildLotInsert(

@@ -97,7 +97,7 @@ export function buildObservationSheet(points: readonly SurveyPoint[], labels: Po
       {
         type: 'notes',
         lines: [
-          '単位は m。セット間較差は第2セット − 第1セット、採用値は両セットの平均。衛星数と HDOP は観測中の最も悪い値。',
+          '単位は m。セット間較差は第2セット − 第1セット、採用値は両セットの平均。TIN補正は採用値と1セットのみの標高に含み、各セットには含まない。衛星数と HDOP は観測中の最も悪い値。',
         ],
       },
     ],

@@ -16,7 +16,7 @@ export function buildCoordinateSheet(points: readonly SurveyPoint[], labels: Poi
       ...[point.x, point.y, point.h].map(formatMeters),
       labels.kinds[point.kind],
       point.marker_type ? labels.markerTypes[point.marker_type] : '',
-      point.fit_status ? '計算' : labels.fixes[point.fix],
+      point.is_computed ? '計算' : labels.fixes[point.fix],
       [formatFitRemark(getPointFitStatus(point)), point.note].filter(Boolean).join(' '),
     ]);
   return {

@@ -24,7 +24,7 @@ const METHOD_LABELS: Record<FitMethod, string> = { helmert: 'ヘルマート変�
 
 const STATUS_WARNINGS: Record<FitStatus, string | undefined> = {
   passed: undefined,
-  unverified: '判定：未検証　準拠点の数または配置が足りず、境界標の移動を検出できない。復元座標は参考値。',
+  unverified: '判定：未検証　この準拠点では変換の正しさを確認できない（所見を参照）。復元座標は参考値。',
   failed: '判定：不合格　準拠点が図面と整合しない。この復元座標で境界標を設置しないこと。',
 };
 
@@ -39,6 +39,7 @@ function describeFinding({ code, names, distance_mm = 0 }: Finding): string {
     two_pairs: '準拠点が 2 点のため、境界標の移動を点検できない。',
     weak_geometry: `${nameList} が許容値の 5 倍動いても、残差が許容値を超えない配置である。`,
     collinear_pairs: '準拠点が一直線上にあり、図面の反転（X・Y の入れ替わり）を検出できない。',
+    excessive_scale: '縮尺の差が測量誤差の範囲を超える。図面の単位または準拠点の対応が誤っている疑いがある。',
     scale_or_marker: `図面の縮尺誤差と ${nameList} の移動とを区別できない。`,
     uniform_scale: '図面に一様な縮尺誤差がある。',
     extrapolated: `${nameList} は準拠点から遠く、誤差半径が大きい。`,

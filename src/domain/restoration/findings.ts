@@ -2,13 +2,26 @@ import type { NamedPosition, PlanePosition } from '@/types/primitives';
 import { type ControlPair, type Finding, MIN_PAIR_COUNT } from '@/types/records/restorationJob';
 import { FIT_STATUSES, type FitStatus } from '@/types/records/surveyPoint';
 import { computeCentroid, computeDistance } from '../geometry/plane';
-import { applyTransform, computeRms, exceedsTolerance, type Fit, fitTransform } from './helmert';
+import {
+  applyTransform,
+  computeRms,
+  computeScalePpm,
+  exceedsTolerance,
+  type Fit,
+  fitTransform,
+} from './helmert';
 import { diagnoseMarkers } from './movedMarkers';
 import { DETECTABLE_DISPLACEMENT_FACTOR, findUncheckedMarkers } from './sensitivity';
 
 // In this module `pairs` are the included pairs, and `tolerance` is in metres.
 
 const CLUSTER_DIAMETER_METERS = 1;
+
+/**
+ * The distance tolerance of class 甲2 on a 10 m side. A larger scale error is no survey error: the plan has another
+ * unit, or the measured figure is only similar to it, as offset markers around a lot are.
+ */
+const MAX_SCALE_ERROR_PPM = 7_000;
 
 /** Swapping X and Y must reduce the RMS by this factor to be reported. */
 const SWAPPED_RMS_RATIO = 5;
@@ -25,6 +38,7 @@ export const FINDING_STATUSES: Record<Finding['code'], FitStatus> = {
   two_pairs: 'unverified',
   weak_geometry: 'unverified',
   collinear_pairs: 'unverified',
+  excessive_scale: 'unverified',
   scale_or_marker: 'passed',
   uniform_scale: 'passed',
   extrapolated: 'passed',
@@ -69,6 +83,17 @@ function isClustered(positions: PlanePosition[]): boolean {
   );
 }
 
+/** Moving a marker of `suspectIndexes` would explain the pairs as well as their scale error does. */
+function inspectScale(pairs: ControlPair[], suspectIndexes: number[]): Finding[] {
+  const finding = buildFinding(
+    suspectIndexes.length === 0 ? 'uniform_scale' : 'scale_or_marker',
+    pairs,
+    suspectIndexes,
+  );
+  const scalePpm = computeScalePpm(fitTransform(pairs, 'helmert').transform);
+  return Math.abs(scalePpm) > MAX_SCALE_ERROR_PPM ? [finding, buildFinding('excessive_scale')] : [finding];
+}
+
 /** What is wrong with the markers or the plan, whichever method is chosen. */
 export function inspectMarkers(pairs: ControlPair[], tolerance: number): Finding[] {
   if (hasSwappedAxes(pairs, tolerance)) return [buildFinding('swapped_axes')];
@@ -84,9 +109,7 @@ export function inspectMarkers(pairs: ControlPair[], tolerance: number): Finding
     case 'ambiguous':
       return [buildFinding('ambiguous_marker', pairs, diagnosis.indexes)];
     case 'scale':
-      return diagnosis.indexes.length === 0
-        ? [buildFinding('uniform_scale')]
-        : [buildFinding('scale_or_marker', pairs, diagnosis.indexes)];
+      return inspectScale(pairs, diagnosis.indexes);
   }
 }
 

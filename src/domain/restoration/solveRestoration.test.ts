@@ -193,6 +193,17 @@ describe('the diagnosis', () => {
     });
   });
 
+  it.each([
+    ['1% off', 1.01],
+    ['in 間', 20 / 11],
+    ['in millimetres', 0.001],
+    ['paired with markers set back by 0.3 m', 19.4 / 20],
+  ])('does not pass a plan that is %s, although its residuals are zero', (_name, scale) => {
+    const job = buildJob(SQUARE.map(([x, y]) => [x / scale, y / scale, x, y]));
+    expect(job.findings.map(({ code }) => code)).toEqual(['uniform_scale', 'excessive_scale']);
+    expect(job.validation_status).toBe('unverified');
+  });
+
   it('detects swapped X and Y', () => {
     const job = buildJob([
       [0, 0, 0, 0],

@@ -1,10 +1,15 @@
 import { AppError } from '@/domain/AppError';
-import { alignPointWithSite, blocksFrameChange } from '@/domain/measurement/frameConsistency';
+import {
+  alignPointWithSite,
+  blocksFrameChange,
+  listFrameBoundNames,
+} from '@/domain/measurement/frameConsistency';
 import { buildInsert, buildUpdate } from '@/domain/records/recordChanges';
 import type { CoordinateSettingsFields } from '@/types/records/coordinateSettings';
 import { useCanChange, useMember } from '../directory/useDirectory';
+import { useRevisionChanges } from '../points/useRevisionChanges';
 import { useSitePointsGetter } from '../points/useSitePointsGetter';
-import { useRecordsGetter } from '../records/useRecords';
+import { useRecordsGetter, useSiteRecords } from '../records/useRecords';
 import { useSaveChanges } from '../records/useSaveChanges';
 import { useOpenSite } from '../site/useOpenSite';
 import { useReductionContext } from './useReductionContext';
@@ -22,6 +27,8 @@ export function useCoordinateSettings(): CoordinateSettingsAccess {
   const canChange = useCanChange();
   const getRecords = useRecordsGetter();
   const getSitePoints = useSitePointsGetter();
+  const jobs = useSiteRecords('restoration_jobs');
+  const buildChanges = useRevisionChanges();
   const saveChanges = useSaveChanges();
 
   async function saveSettings(patch: Partial<CoordinateSettingsFields>): Promise<void> {
@@ -33,15 +40,19 @@ export function useCoordinateSettings(): CoordinateSettingsAccess {
     if (isFrameChange && points.some((point) => blocksFrameChange(point, settings.frame, member.id))) {
       throw new AppError('coordinates:frameInUse');
     }
-    const pointUpdates = points.filter(canChange).flatMap((point) => {
+    const boundNames = isFrameChange ? listFrameBoundNames(points, jobs) : [];
+    if (boundNames.length > 0) {
+      throw new AppError('coordinates:frameHasResults', { name: boundNames[0], total: boundNames.length });
+    }
+    const revisedPoints = points.filter(canChange).flatMap((point) => {
       const alignedPoint = alignPointWithSite(point, { ...context, settings });
-      return alignedPoint === point ? [] : buildUpdate('points', point, alignedPoint);
+      return alignedPoint === point ? [] : alignedPoint;
     });
     await saveChanges([
       record
         ? buildUpdate('coordinate_settings', record, patch)
         : buildInsert('coordinate_settings', siteScope, settings, site.id),
-      ...pointUpdates,
+      ...buildChanges(revisedPoints),
     ]);
   }
 

@@ -12,7 +12,7 @@ export const coordinates: typeof japanese = {
     hints: {
       jgd: 'A current-epoch source such as CLAS needs a parameter file or a shift. Network RTK in the national datum needs neither.',
       local:
-        'Current-epoch positions are stored uncorrected, up to 2.6 m from official coordinates. Every export and sheet says so.',
+        'Current-epoch positions are stored uncorrected, up to 2.6 m from official coordinates, so do not stake out from those. Every export and sheet says so.',
     },
     confirmTitle: 'Change this site’s frame?',
     confirmMessage:
@@ -80,6 +80,8 @@ export const coordinates: typeof japanese = {
       '{{name}} was measured in another frame than the site now uses. Give the site a shift from a known point, or restore its frame, then retry.',
     frameInUse:
       'The frame cannot change, because the site has points measured by a colleague or with a national-datum source. A manager can transfer colleagues’ points to you.',
+    frameHasResults:
+      'The frame cannot change, because restorations, computed points and stakes would not move with the measured points ({{total}} in all, such as {{name}}). Keep the frame, or delete them and compute them again afterwards.',
     shiftTooLarge:
       'The pole is {{distance}} m from {{name}}, more than crustal movement explains. Check the point, its coordinates and the antenna height.',
     shiftNotNeeded: 'This correction source already gives the national datum, so it needs no shift.',

@@ -79,6 +79,7 @@ export const parcel: typeof japanese = {
     targetOutOfRange: 'The area must be more than 0 and less than {{area}} m².',
     targetTooPrecise:
       'This land category cannot be registered with that fraction. Enter an area such as {{area}} m².',
-    targetUnreachable: 'No line parallel to this side gives that area. Choose another side.',
+    targetUnreachable:
+      'No line parallel to this side gives that area, because the lot is concave. Choose another side.',
   },
 };

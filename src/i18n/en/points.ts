@@ -92,7 +92,8 @@ export const points: typeof japanese = {
     title: 'Correct antenna height',
     label: 'Correct height',
     submit: 'Recompute',
-    message: 'Heights are recomputed from the raw observations; X and Y stay the same. Points: {{names}}',
+    message:
+      'Heights are recomputed from the raw observations, along with any TIN correction based on them; X and Y stay the same. Points: {{names}}',
     forNextPoints: 'Also use it for the next points',
     recorded: 'Recorded: {{heights}} m',
     done: 'Points recomputed: {{total}}',

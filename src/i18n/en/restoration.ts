@@ -47,7 +47,8 @@ export const restoration: typeof japanese = {
   statuses: { passed: 'Passed', unverified: 'Unverified', failed: 'Failed' },
   verdicts: {
     passed: 'All residuals are within {{tolerance}} mm, and this layout would reveal a moved marker.',
-    unverified: 'A moved marker could go unnoticed. Add a control pair far from the others.',
+    unverified:
+      'An error could go unnoticed. Check the findings, and add a control pair far from the others.',
     failed: 'The control pairs disagree with the plan. Do not stake from this fit.',
   },
   findings: {
@@ -61,6 +62,8 @@ export const restoration: typeof japanese = {
     two_pairs: 'Two pairs cannot show whether either has moved.',
     weak_geometry: 'This layout cannot detect a movement of {{names}}.',
     collinear_pairs: 'The pairs lie on one line, so swapped X and Y cannot be detected.',
+    excessive_scale:
+      'That is more than survey error explains. Check the plan’s unit (間, 尺, mm) and that no pair is an offset marker.',
     scale_or_marker: 'A scale error of the plan ({{ppm}} ppm) cannot be told from a movement of {{names}}.',
     uniform_scale: 'The whole plan has a scale error of {{ppm}} ppm. No single marker is at fault.',
     extrapolated: 'Far from the control pairs, and so less certain: {{names}}',

@@ -74,6 +74,7 @@ export const parcel = {
     sliver: '幅が 1 mm に満たない部分ができます。線を少しずらしてください。',
     targetOutOfRange: '面積は 0 より大きく、{{area}} m² より小さくしてください。',
     targetTooPrecise: 'この地目では登記できない端数です。{{area}} m² のように入力してください。',
-    targetUnreachable: 'この辺に平行な線では、その面積になりません。別の辺を選んでください。',
+    targetUnreachable:
+      '筆に凹部があるため、この辺に平行な線ではその面積になりません。別の辺を選んでください。',
   },
 };

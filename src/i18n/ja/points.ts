@@ -90,7 +90,8 @@ export const points = {
     title: 'アンテナ高を修正',
     label: '正しいアンテナ高',
     submit: '再計算',
-    message: '観測値から標高を再計算します。X・Y は変わりません。対象：{{names}}',
+    message:
+      '観測値から標高を再計算し、これらの点に基づく TIN 補正もかけ直します。X・Y は変わりません。対象：{{names}}',
     forNextPoints: '以降の観測にもこの高さを使う',
     recorded: '現在の記録：{{heights}} m',
     done: '{{total}} 点を再計算しました',

@@ -45,7 +45,7 @@ export const restoration = {
   statuses: { passed: '合格', unverified: '未検証', failed: '不合格' },
   verdicts: {
     passed: '残差はすべて {{tolerance}} mm 以内で、境界標の移動を検出できる配置です。',
-    unverified: '境界標が動いていても検出できません。離れた位置の準拠点を追加してください。',
+    unverified: '誤りがあっても検出できません。所見を確認し、離れた位置の準拠点を追加してください。',
     failed: '準拠点が図面と合いません。このまま杭を打たないでください。',
   },
   findings: {
@@ -58,6 +58,8 @@ export const restoration = {
     two_pairs: '準拠点が 2 点では、どちらかが動いていても分かりません。',
     weak_geometry: 'この配置では {{names}} の移動を検出できません。',
     collinear_pairs: '準拠点が一直線上にあり、X と Y の入れ替わりを検出できません。',
+    excessive_scale:
+      '測量誤差としては大きすぎます。図面の単位（間・尺・mm）と、逃げ杭を準拠点にしていないかを確認してください。',
     scale_or_marker: '図面の縮尺誤差（{{ppm}} ppm）か、{{names}} の移動かを区別できません。',
     uniform_scale: '図面全体に {{ppm}} ppm の縮尺誤差があります。特定の境界標の移動ではありません。',
     extrapolated: '{{names}} は準拠点から遠く、誤差が大きくなります。',

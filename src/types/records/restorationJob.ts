@@ -51,6 +51,7 @@ const findingSchema = z.object({
     'two_pairs',
     'weak_geometry',
     'collinear_pairs',
+    'excessive_scale',
     'scale_or_marker',
     'uniform_scale',
     'extrapolated',

@@ -67,6 +67,8 @@ const surveyPointFieldsSchema = namedPositionSchema.extend({
   /** The known point that this measurement checks, copied as it was then. */
   checked_point: namedPositionSchema.extend(tolerancesSchema.shape).optional(),
   design: stakeDesignSchema.optional(),
+  /** The position comes from other points, by a construction, a restoration or a subdivision. */
+  is_computed: z.boolean().optional(),
   fit_status: z.enum(FIT_STATUSES).optional(),
   /** The TIN correction that `h` includes. */
   tin_correction: z.object({ correction_id: idSchema, offset: z.number() }).optional(),
