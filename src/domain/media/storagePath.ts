@@ -53,7 +53,7 @@ const IMAGE_TYPES = new Map([
   ['webp', 'image/webp'],
 ]);
 
-export function getFileExtension(path: string): string {
+function getFileExtension(path: string): string {
   return path.slice(path.lastIndexOf('.') + 1);
 }
 

@@ -95,11 +95,10 @@ export class MediaLibrary {
   }
 
   async openUri(path: string, options: TransferOptions = {}): Promise<LocalUri> {
-    return (
-      (await this.unsentFiles.openUri(path)) ??
-      (await this.cache.files.openUri(path)) ??
-      this.dependencies.openTemporaryUri(await this.downloadFile(path, options))
-    );
+    const localUri = (await this.unsentFiles.openUri(path)) ?? (await this.cache.files.openUri(path));
+    if (localUri) return localUri;
+    const bytes = await this.downloadFile(path, options);
+    return (await this.cache.files.openUri(path)) ?? this.dependencies.openTemporaryUri(bytes);
   }
 
   /** A removed or signed-out member has no `roles`. */
