@@ -62,7 +62,7 @@ export function PhotoScreen(): ReactElement {
           <PhotoView photo={photo} onPrevious={showPrevious} onNext={showNext} />
         </View>
         <View style={isLandscape ? styles.sidePanel : styles.flexible}>
-          <ScrollView tabIndex={0} contentContainerStyle={styles.details}>
+          <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0} contentContainerStyle={styles.details}>
             <PhotoDetails photo={photo} />
           </ScrollView>
         </View>

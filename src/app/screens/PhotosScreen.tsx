@@ -51,7 +51,11 @@ export function PhotosScreen(): ReactElement {
   return (
     <View style={styles.screen}>
       {isDesktop && (
-        <ScrollView style={styles.filterPanel} contentContainerStyle={styles.filterFields}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={styles.filterPanel}
+          contentContainerStyle={styles.filterFields}
+        >
           <PhotoFilterFields />
           <ClearFilterButton />
         </ScrollView>
