@@ -3,9 +3,9 @@ import { AppState } from 'react-native';
 import type { CameraPermission } from '@/services/camera/CameraDevice';
 import { useServices } from '../useServices';
 
-/** Asks for the camera and then for the location. Undefined until the user has answered for the camera. */
+/** Asks for the camera and, without a receiver, for the location. Undefined until the first answer. */
 export function useCameraPermission(): CameraPermission | undefined {
-  const { camera, location } = useServices();
+  const { camera, location, receiver } = useServices();
   const [permission, setPermission] = useState<CameraPermission>();
 
   useEffect(() => {
@@ -14,11 +14,11 @@ export function useCameraPermission(): CameraPermission | undefined {
       .catch(() => 'denied' as const)
       .then((answer) => {
         setPermission(answer);
+        const needsLocation = !receiver.getSolution() && location.permission.getValue() === 'undetermined';
         // Android shows one prompt at a time.
-        if (answer === 'granted' && location.permission.getValue() === 'undetermined')
-          void location.requestPermission();
+        if (answer === 'granted' && needsLocation) void location.requestPermission();
       });
-  }, [camera, location]);
+  }, [camera, location, receiver]);
 
   // The user may return from the system's settings with the permission granted.
   useEffect(() => {

@@ -13,6 +13,7 @@ import { useCoordinateSystem } from './usePhotoDescriber';
 const SOURCE_CHECK_INTERVAL_MS = 500;
 
 function readSolution({ receiver, location }: AppServices): ShutterReading['solution'] {
+  if (location.permission.getValue() === 'denied') return undefined;
   return selectSolution(receiver.getSolution(), location.getSolution(), Date.now());
 }
 

@@ -165,7 +165,7 @@ export const receiver: typeof japanese = {
     granted: 'Used without RTK when no receiver is connected.',
     undetermined: 'Allow location to see your position and tag photos when no receiver is connected.',
     denied:
-      'Location is not allowed. Without a receiver your position is not shown and photos get no location.',
+      'Location is not allowed. Photos get no location, and without a receiver your position is not shown.',
     allow: 'Allow',
   },
   errors: {
