@@ -110,6 +110,8 @@ export interface SequenceCounter {
   sequence_number: number;
   /** The latest revision in each table, so that a device queries only the tables that changed. */
   table_revisions: Partial<Record<TableName, number>>;
+  /** The time of the scope's first write. Revisions are comparable only between counters with one `created_at`. */
+  created_at: number;
   updated_at: number;
 }
 

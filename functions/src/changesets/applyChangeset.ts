@@ -1,9 +1,9 @@
 import { onDocumentCreated } from 'firebase-functions/firestore';
-import { commitChangeset } from './commitChangeset';
+import { CHANGESET_FUNCTION_OPTIONS, commitChangeset } from './commitChangeset';
 
 function defineTrigger(scopePattern: string): ReturnType<typeof onDocumentCreated<string>> {
   return onDocumentCreated<string>(
-    { document: `${scopePattern}/changesets/{changesetId}`, retry: true },
+    { ...CHANGESET_FUNCTION_OPTIONS, document: `${scopePattern}/changesets/{changesetId}`, retry: true },
     (event) => commitChangeset(event.document),
   );
 }

@@ -1,6 +1,7 @@
 import { AppError } from '@/domain/AppError';
 import { getRecordScope } from '@/domain/records/recordChanges';
 import { measureJsonBytes } from '@/domain/records/recordFields';
+import { groupBySave } from '@/domain/records/saveOrder';
 import { buildRefusal } from '@/domain/records/settleResults';
 import { FORMAT_VERSION } from '@/types/directory';
 import { type ChangeResult, type Changeset, changesetPayloadSchema, type SentChange } from '@/types/sync';
@@ -35,7 +36,7 @@ async function decideChangeset(
   transaction: DocumentTransaction,
   changesetId: string,
   changeset: StoredChangeset,
-  refusal: AppError | undefined,
+  failureCount: number,
 ): Promise<ChangesetOutcome> {
   const isSupported = changeset.format_version === FORMAT_VERSION;
   const changes = isSupported ? parsePayload(changeset) : undefined;
@@ -45,11 +46,13 @@ async function decideChangeset(
       : new AppError('sync:updateRequired');
     return { results: [buildRefusal({ id: changesetId }, error)], obsoleteChunkPaths: [] };
   }
-  if (refusal) return refuseSaves(changes, refusal);
+  const saves = groupBySave(changes);
+  const attemptedSaves = saves.slice(0, Math.floor(saves.length / 2 ** failureCount));
+  if (attemptedSaves.length === 0) return refuseSaves(saves[0], new AppError('sync:serverFailure'));
   return applyChanges(transaction, {
     author: { id: changeset.owner_id, org_id: changeset.org_id },
     scope: getRecordScope(changeset),
-    changes,
+    changes: attemptedSaves.flat(),
     sentAt: changeset.sent_at,
     receivedAt: changeset.received_at.toMillis(),
   });
@@ -57,19 +60,20 @@ async function decideChangeset(
 
 /**
  * Replaces the payload of the changeset at `path` with its results. Idempotent: a changeset that has results is
- * left as it is. With `refusal`, no change is applied.
+ * left as it is. Each of `failureCount` earlier failures halves the saves that are attempted, until the first one
+ * is refused. The device sends the saves without a result again, so only a save that fails alone is refused.
  */
 export async function processChangeset(
   transaction: DocumentTransaction,
   path: string,
-  refusal?: AppError,
+  failureCount: number = 0,
 ): Promise<ChangesetOutcome> {
   const [changeset] = (await transaction.getDocuments([path])) as [StoredChangeset?];
   if (!changeset || changeset.results !== undefined) {
     return { results: JSON.parse(changeset?.results ?? '[]'), obsoleteChunkPaths: [] };
   }
   const changesetId = path.slice(path.lastIndexOf('/') + 1);
-  const outcome = await decideChangeset(transaction, changesetId, changeset, refusal);
+  const outcome = await decideChangeset(transaction, changesetId, changeset, failureCount);
   const results = truncateRemoteVersions(outcome.results);
   const { payload, ...envelope } = changeset;
   transaction.setDocument(path, { ...envelope, results: JSON.stringify(results) });

@@ -19,6 +19,7 @@ export function advanceCounter(
       ...counter?.table_revisions,
       ...Object.fromEntries(writes.map(({ table, revision }) => [table, revision])),
     },
+    created_at: counter?.created_at ?? updatedAt,
     updated_at: updatedAt,
   };
 }

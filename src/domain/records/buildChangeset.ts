@@ -7,6 +7,7 @@ import {
   type PendingChange,
   type SentChange,
 } from '@/types/sync';
+import { AppError } from '../AppError';
 import { type Author, measureJsonBytes } from './recordFields';
 import { isStagedChange } from './saveOrder';
 import { getScopeKey, getTableDefinition } from './scopes';
@@ -42,9 +43,7 @@ function omitDeviceFields({
 function findSplitIndex(queue: readonly PendingChange[], limitIndex: number): number {
   const saveStartIndex = queue.findIndex(({ save_id }) => save_id === queue[limitIndex].save_id);
   if (saveStartIndex > 0) return saveStartIndex;
-  const visibleIndex = queue
-    .slice(0, limitIndex)
-    .findIndex((change) => !isStagedChange(change, change.payload));
+  const visibleIndex = queue.slice(0, limitIndex).findIndex((change) => !isStagedChange(change));
   return visibleIndex > 0 ? visibleIndex : limitIndex;
 }
 
@@ -57,15 +56,35 @@ function canShareChangeset(head: PendingChange, change: PendingChange): boolean 
   );
 }
 
-/** The longest prefix of `queue` that fits one changeset. It splits a save only if that save alone is too large. */
-export function selectBatch(queue: readonly PendingChange[]): PendingChange[] {
+/**
+ * The longest prefix of `queue` that fits `preferredBytes`. The visible changes of the first save may exceed that,
+ * and are split only if they exceed one changeset.
+ */
+export function selectBatch(
+  queue: readonly PendingChange[],
+  preferredBytes: number = MAX_CHANGESET_BYTES,
+): PendingChange[] {
+  const [head] = queue;
   let byteCount = 1;
   const limitIndex = queue.findIndex((change, index) => {
     byteCount += measureJsonBytes(omitDeviceFields(change)) + 1;
-    const isFull = byteCount > MAX_CHANGESET_BYTES || index === MAX_CHANGESET_CHANGE_COUNT;
-    return index > 0 && (isFull || !canShareChangeset(queue[0], change));
+    const isSeparable = change.save_id !== head.save_id || isStagedChange(head);
+    const isFull =
+      byteCount > (isSeparable ? preferredBytes : MAX_CHANGESET_BYTES) ||
+      index === MAX_CHANGESET_CHANGE_COUNT;
+    return index > 0 && (isFull || !canShareChangeset(head, change));
   });
   return queue.slice(0, limitIndex < 0 ? queue.length : findSplitIndex(queue, limitIndex));
+}
+
+/** Throws if `save` is an import whose edits of existing records do not fit the changeset of its import record. */
+export function assertImportIsAtomic(save: readonly PendingChange[]): void {
+  const lastChange = save.at(-1);
+  if (lastChange?.table !== 'imports' || lastChange.op !== 'insert') return;
+  const firstVisibleIndex = save.findIndex((change) => !isStagedChange(change));
+  const edits = save.slice(firstVisibleIndex, -1);
+  const limit = selectBatch([lastChange, ...edits]).length - 1;
+  if (edits.length > limit) throw new AppError('sync:tooManyReplacedPoints', { total: edits.length, limit });
 }
 
 export function buildChangeset(author: Author, batch: PendingChange[], now: ClockReading): Changeset {

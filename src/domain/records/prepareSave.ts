@@ -11,6 +11,7 @@ import {
   type SyncedRecord,
 } from '@/types/sync';
 import { AppError } from '../AppError';
+import { assertImportIsAtomic } from './buildChangeset';
 import { assertChangeAllowed } from './changeRules';
 import { getFrame, hasCoordinates, isFrameChange } from './coordinateSystem';
 import { RecordDraft } from './RecordDraft';
@@ -122,5 +123,6 @@ export function prepareSave(requests: SaveRequest[], context: SaveContext): Pend
     draft.setRecord(table, record_id, buildRecord(directory.roles, scope, change, version));
   }
   draftsByScope.forEach((draft) => draft.assertVerticesExist());
+  assertImportIsAtomic(changes);
   return changes;
 }

@@ -1,13 +1,10 @@
 import type { RecordChange } from '@/types/records/tables';
-import type { Fields, SentChange } from '@/types/sync';
+import type { SentChange } from '@/types/sync';
 import { getScopeKey } from './scopes';
 
 /** Whether other devices show nothing of the change until a later change of its save refers to it. */
-export function isStagedChange(
-  { table, op }: Pick<SentChange, 'table' | 'op'>,
-  fields: Fields | undefined,
-): boolean {
-  return op === 'insert' && (table === 'chunks' || fields?.import_id !== undefined);
+export function isStagedChange({ table, op, base_revision, payload }: SentChange): boolean {
+  return op === 'insert' && base_revision === 0 && (table === 'chunks' || payload?.import_id !== undefined);
 }
 
 /**

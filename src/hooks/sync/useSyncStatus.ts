@@ -35,7 +35,8 @@ export function useSyncStatus(): SyncStatus {
   const notices = useObservable(session.replica.notices);
   const connection = useObservable(session.connection);
   const errors = useObservable(session.errors);
-  const isStale = useObservable(session.staleScopes).length > 0;
+  const isPrefetching = useObservable(session.isPrefetching);
+  const isStale = useObservable(session.staleScopes).length > 0 || isPrefetching;
   const outboxEntries = useSyncExternalStore(outboxes.subscribe, () => outboxes.listEntries(memberId));
 
   return useMemo(() => {

@@ -15,7 +15,7 @@ export const sync: typeof japanese = {
   descriptions: {
     synced: 'Everything saved on this device has reached the cloud.',
     connecting: 'Connecting to the cloud. You can keep working.',
-    downloading: 'Downloading this site’s latest data. Let it finish before you leave coverage.',
+    downloading: 'Downloading the latest site data. Let it finish before you leave coverage.',
     pending: 'Your changes are saved on this device and are being sent in order.',
     offline: 'You can keep working. Changes are saved on this device and sent when the connection returns.',
     failed: 'Something could not be synced. Your changes are still on this device.',
@@ -146,6 +146,8 @@ export const sync: typeof japanese = {
     invalidRecord: 'One value cannot be saved ({{field}}).',
     recordDeleted: 'This was deleted on another device.',
     recordTooLarge: 'This is too large for one record. Split it and save again.',
+    tooManyReplacedPoints:
+      'Nothing was imported. This file would replace {{total, number}} points, and one import can replace {{limit, number}} of them. Choose Skip or Rename, or split the file.',
     pointInUse: 'Point “{{pointName}}” cannot be deleted because feature “{{featureName}}” uses it.',
     vertexMissing: 'A point of feature “{{featureName}}” was deleted or is in another section.',
     chunkMissing: 'This file’s data was deleted. Import the file again.',

@@ -41,6 +41,8 @@ export class ChatSession {
       signal,
     );
     keepSubscribed(() => messageOutbox.subscribe(sender.requestRun), signal);
+    const reloader = this.session.createLoop(() => messageOutbox.reloadMessages(this.member.id), signal);
+    keepSubscribed(() => messageOutbox.subscribeToOtherTabs(this.member.id, reloader.requestRun), signal);
     await messageOutbox.reloadMessages(this.member.id);
   }
 

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { createMemoryStore } from '../../../tests/support/memoryStore';
+import { createSingleTabCoordinator } from '../storage/TabCoordinator';
 import { MessageOutbox } from './MessageOutbox';
 
 const buildMessage = (index) => ({
@@ -23,13 +24,13 @@ it('delivers every message in order across failures, lost acknowledgements and r
         const storage = createMemoryStore();
         const savedIds = [];
         const deliveredIds = new Set();
-        let outbox = new MessageOutbox(storage);
+        let outbox = new MessageOutbox(storage, createSingleTabCoordinator());
         for (const [index, step] of [...steps, 'send'].entries()) {
           if (step === 'save') {
             await outbox.saveMessage(buildMessage(index));
             savedIds.push(buildMessage(index).id);
           } else if (step === 'restart') {
-            outbox = new MessageOutbox(storage);
+            outbox = new MessageOutbox(storage, createSingleTabCoordinator());
             await outbox.reloadMessages('member');
           } else {
             const sendMessage = async ({ id }) => {
@@ -49,7 +50,7 @@ it('delivers every message in order across failures, lost acknowledgements and r
 });
 
 it('keeps a refused message for its author alone, and sends the later ones', async () => {
-  const outbox = new MessageOutbox(createMemoryStore());
+  const outbox = new MessageOutbox(createMemoryStore(), createSingleTabCoordinator());
   await outbox.saveMessage(buildMessage(1));
   await outbox.saveMessage(buildMessage(2));
   await outbox.sendMessages('member', async ({ body }) => (body === 'text 1' ? 'refused' : 'sent'));
@@ -58,4 +59,15 @@ it('keeps a refused message for its author alone, and sends the later ones', asy
   await outbox.reloadMessages('colleague');
   expect(outbox.getItems('member')).toMatchObject([{ name: 'text 1', error: { code: 'chat:refused' } }]);
   expect(outbox.getItems('colleague')).toEqual([]);
+});
+
+it('sends each message once from two tabs, also one that a closed tab queued', async () => {
+  const [storage, tabs] = [createMemoryStore(), createSingleTabCoordinator()];
+  const [closedTab, ...openTabs] = [0, 1, 2].map(() => new MessageOutbox(storage, tabs));
+  await closedTab.saveMessage(buildMessage(1));
+  await Promise.all(openTabs.map((outbox) => outbox.reloadMessages('member')));
+  await closedTab.saveMessage(buildMessage(2));
+  const sendMessage = vi.fn().mockResolvedValue('sent');
+  await Promise.all(openTabs.map((outbox) => outbox.sendMessages('member', sendMessage)));
+  expect(sendMessage.mock.calls.map(([{ body }]) => body)).toEqual(['text 1', 'text 2']);
 });

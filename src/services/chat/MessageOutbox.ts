@@ -5,6 +5,7 @@ import type { PendingMessage } from '@/types/message';
 import type { OutputFile } from '../files/FileService';
 import { createEmitter } from '../observable';
 import type { KeyValueStore } from '../storage/KeyValueStore';
+import type { TabCoordinator } from '../storage/TabCoordinator';
 import type { Outbox, OutboxItem } from '../sync/outboxes';
 import type { ChatBackend } from './ChatBackend';
 import { createChatStores } from './chatStores';
@@ -12,13 +13,20 @@ import { createChatStores } from './chatStores';
 const NO_MESSAGES: readonly PendingMessage[] = [];
 const ITEM_NAME_LENGTH = 40;
 
+function getTopic(memberId: string): string {
+  return `messages/${memberId}`;
+}
+
 /** Each member's unsent messages, with one storage key per message. */
 export class MessageOutbox implements Outbox {
   private readonly changes = createEmitter();
   private readonly messagesByMember = new Map<string, readonly PendingMessage[]>();
   readonly subscribe = this.changes.subscribe;
 
-  constructor(private readonly storage: KeyValueStore) {}
+  constructor(
+    private readonly storage: KeyValueStore,
+    private readonly tabs: TabCoordinator,
+  ) {}
 
   /** In sending order. Empty until `reloadMessages` has run. */
   getMessages(memberId: string): readonly PendingMessage[] {
@@ -26,13 +34,15 @@ export class MessageOutbox implements Outbox {
   }
 
   async reloadMessages(memberId: string): Promise<void> {
-    const { outbox } = createChatStores(this.storage, memberId);
-    const messages = (await outbox.readEntries(await outbox.listKeys())).map(([, message]) => message);
-    this.messagesByMember.set(
-      memberId,
-      messages.sort((left, right) => left.created_at - right.created_at),
-    );
+    await this.tabs.runExclusive(getTopic(memberId), async () => {
+      this.messagesByMember.set(memberId, await this.readMessages(memberId));
+    });
     this.changes.emit();
+  }
+
+  /** Calls `listener` when another browser tab has changed the member's stored messages. */
+  subscribeToOtherTabs(memberId: string, listener: () => void): () => void {
+    return this.tabs.subscribe(getTopic(memberId), listener);
   }
 
   /** Resolves once the message is durable. */
@@ -42,18 +52,20 @@ export class MessageOutbox implements Outbox {
     } catch (cause) {
       throw new AppError('common:saveFailed', {}, { cause });
     }
-    await this.reloadMessages(message.author_id);
+    await this.publishChange(message.author_id);
   }
 
   /** Stops at the first failure, which keeps the order. A refused message waits for the user. */
-  async sendMessages(memberId: string, sendMessage: ChatBackend['sendMessage']): Promise<void> {
-    for (;;) {
-      const pending = this.getMessages(memberId).find(({ is_refused }) => !is_refused);
-      if (!pending) return;
-      const { is_refused, ...message } = pending;
-      if ((await sendMessage(message)) === 'sent') await this.discardItem(memberId, message.id);
-      else await this.saveMessage({ ...message, is_refused: true });
-    }
+  sendMessages(memberId: string, sendMessage: ChatBackend['sendMessage']): Promise<void> {
+    return this.tabs.runExclusive(`${getTopic(memberId)}/send`, async () => {
+      for (;;) {
+        const pending = (await this.readMessages(memberId)).find(({ is_refused }) => !is_refused);
+        if (!pending) return;
+        const { is_refused, ...message } = pending;
+        if ((await sendMessage(message)) === 'sent') await this.discardItem(memberId, message.id);
+        else await this.saveMessage({ ...message, is_refused: true });
+      }
+    });
   }
 
   getItems(memberId: string): OutboxItem[] {
@@ -74,7 +86,7 @@ export class MessageOutbox implements Outbox {
 
   async discardItem(memberId: string, messageId: string): Promise<void> {
     await createChatStores(this.storage, memberId).outbox.removeKeys([messageId]);
-    await this.reloadMessages(memberId);
+    await this.publishChange(memberId);
   }
 
   async exportItem(memberId: string, messageId: string): Promise<OutputFile> {
@@ -86,6 +98,17 @@ export class MessageOutbox implements Outbox {
     const { messages, unread } = createChatStores(this.storage, memberId);
     const isRevoked = (key: string): boolean => roles?.sites[key.split('/')[0]] === undefined;
     await Promise.all([messages, unread].map((store) => store.removeMatchingKeys(isRevoked)));
+  }
+
+  private async readMessages(memberId: string): Promise<PendingMessage[]> {
+    const { outbox } = createChatStores(this.storage, memberId);
+    const messages = (await outbox.readEntries(await outbox.listKeys())).map(([, message]) => message);
+    return messages.sort((left, right) => left.created_at - right.created_at);
+  }
+
+  private publishChange(memberId: string): Promise<void> {
+    this.tabs.broadcast(getTopic(memberId));
+    return this.reloadMessages(memberId);
   }
 
   private findMessage(memberId: string, messageId: string): PendingMessage | undefined {

@@ -1,4 +1,5 @@
 import type { CoreServices } from '../coreServices';
+import { createTabCoordinator } from '../storage/platformTabs';
 import type { SyncServices } from '../sync/syncServices';
 import { MessageOutbox } from './MessageOutbox';
 
@@ -7,7 +8,7 @@ export interface ChatServices {
 }
 
 export function createChatServices({ storage, outboxes }: CoreServices & SyncServices): ChatServices {
-  const messageOutbox = new MessageOutbox(storage);
+  const messageOutbox = new MessageOutbox(storage, createTabCoordinator());
   outboxes.register(messageOutbox);
   return { messageOutbox };
 }

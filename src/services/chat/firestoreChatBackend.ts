@@ -4,7 +4,6 @@ import {
   documentId,
   type DocumentReference,
   type DocumentSnapshot,
-  type FirestoreError,
   getDocsFromServer,
   limit,
   onSnapshot,
@@ -20,6 +19,7 @@ import {
 import { getScopePath, getSiteScope } from '@/domain/records/scopes';
 import { FORMAT_VERSION, type MemberRoles } from '@/types/directory';
 import type { Message } from '@/types/message';
+import { createDocumentOnce } from '../firebase/createDocumentOnce';
 import type { FirebaseConnection } from '../firebase/firebaseConnection';
 import type { ChatBackend } from './ChatBackend';
 
@@ -61,24 +61,9 @@ export function createFirestoreChatBackend(
 
   return {
     async sendMessage(message) {
-      const user = auth.currentUser;
-      const reference = doc(messages, message.id);
-      try {
-        await runTransaction(
-          firestore,
-          async (transaction) => {
-            if ((await transaction.get(reference)).exists()) return;
-            transaction.set(reference, { ...message, created_at: serverTimestamp() });
-          },
-          { maxAttempts: 1 },
-        );
-        return 'sent';
-      } catch (error) {
-        // A signed-out request is denied too, and is no refusal.
-        const wasSignedIn = user?.uid === memberId && auth.currentUser === user;
-        if (wasSignedIn && (error as FirestoreError).code === 'permission-denied') return 'refused';
-        throw error;
-      }
+      const data = { ...message, created_at: serverTimestamp() };
+      const previous = await createDocumentOnce(auth, memberId, doc(messages, message.id), data);
+      return previous === 'denied' ? 'refused' : 'sent';
     },
     async fetchMessages(count, cursor) {
       const start = cursor ? [startAfter(Timestamp.fromMillis(cursor.created_at), cursor.id)] : [];

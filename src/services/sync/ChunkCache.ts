@@ -44,9 +44,12 @@ export class ChunkCache {
     );
     await this.store.removeKeys([...unusedKeys]);
     for (const chunkId of missingIds) {
-      if (!signal.aborted) await this.readText(scope, chunkId);
-      const isStored = (await this.store.listKeys(getChunkKey(scope, chunkId))).length > 0;
-      if (!isStored && !signal.aborted) throw new AppError('sync:cacheWriteFailed');
+      const text = signal.aborted ? undefined : await this.downloadText(scope, chunkId);
+      // A chunk that the server lacks fails the reading of its own record only.
+      if (text === undefined || signal.aborted) continue;
+      await this.store.writeEntries([[getChunkKey(scope, chunkId), text]]).catch((cause: unknown) => {
+        throw new AppError('sync:cacheWriteFailed', {}, { cause });
+      });
     }
   }
 
@@ -61,14 +64,18 @@ export class ChunkCache {
       .flatMap((record) => getIdList(record, 'chunk_ids'));
   }
 
+  private downloadText(scope: RecordScope, chunkId: string): Promise<string | undefined> {
+    return this.backend.fetchChunk(scope, chunkId).catch((cause: unknown) => {
+      throw new AppError('sync:chunkNotDownloaded', {}, { cause });
+    });
+  }
+
   private async readText(scope: RecordScope, chunkId: string): Promise<string> {
     const unsentChunk = this.records.getRecord('chunks', scope, chunkId);
     if (unsentChunk) return unsentChunk.data as string;
     const [entry] = await this.store.readEntries([getChunkKey(scope, chunkId)]);
     if (entry) return entry[1];
-    const text = await this.backend.fetchChunk(scope, chunkId).catch((cause: unknown) => {
-      throw new AppError('sync:chunkNotDownloaded', {}, { cause });
-    });
+    const text = await this.downloadText(scope, chunkId);
     if (text === undefined) throw new AppError('sync:chunkMissing');
     await this.storeText(scope, chunkId, text);
     return text;

@@ -35,34 +35,42 @@ export function mergeDirectory(previous: Directory, next: Directory): Directory 
   }, previous);
 }
 
-const DIRECTORY_PARTS: (keyof Directory)[] = [
-  'organization',
-  'roles',
-  'members',
-  'sites',
-  'sections',
-  'sectionAccess',
-];
+/** Keeps a stored value under 1 MB. Android cannot read back one over 2 MB, which 7,000 grants exceed. */
+const MAX_PART_LENGTH = 300_000;
+const PART_KEYS_KEY = 'part_keys';
 
 /** The last known directory, from which the app opens without a connection. */
 export class DirectoryCache {
-  private readonly store: JsonStore<unknown>;
+  private readonly store: JsonStore<string | string[]>;
 
   constructor(storage: KeyValueStore, memberId: string) {
     this.store = createMemberStore(storage, memberId, 'directory');
   }
 
+  /** Undefined if it is missing or corrupt. */
   async readDirectory(): Promise<Directory | undefined> {
-    const entries = await this.store.readEntries(DIRECTORY_PARTS);
-    const isComplete = entries.length === DIRECTORY_PARTS.length;
-    return isComplete ? (Object.fromEntries(entries) as unknown as Directory) : undefined;
+    const values = new Map(await this.store.readEntries(await this.store.listKeys()));
+    const partKeys = (values.get(PART_KEYS_KEY) ?? []) as string[];
+    try {
+      return JSON.parse(partKeys.map((key) => values.get(key)).join('')) as Directory;
+    } catch {
+      return undefined;
+    }
   }
 
-  writeDirectory(directory: Directory): Promise<void> {
-    return this.store.writeEntries(Object.entries(directory));
+  async writeDirectory(directory: Directory): Promise<void> {
+    const json = JSON.stringify(directory);
+    const parts = new Map<string, string>();
+    for (let offset = 0; offset < json.length; offset += MAX_PART_LENGTH) {
+      parts.set(String(offset), json.slice(offset, offset + MAX_PART_LENGTH));
+    }
+    // One atomic write, which also empties the surplus parts of a longer directory.
+    const values = new Map<string, string | string[]>((await this.store.listKeys()).map((key) => [key, '']));
+    parts.forEach((text, key) => values.set(key, text));
+    await this.store.writeEntries([...values.set(PART_KEYS_KEY, [...parts.keys()])]);
   }
 
   removeDirectory(): Promise<void> {
-    return this.store.removeKeys(DIRECTORY_PARTS);
+    return this.store.removeMatchingKeys(() => true);
   }
 }

@@ -31,8 +31,11 @@ export class MemberSession {
   readonly connection = createObservable<'connecting' | 'online' | 'offline'>('connecting');
   /** The latest failure of each loop that is being retried. */
   readonly errors = createObservable<ReadonlyMap<object, unknown>>(new Map());
-  /** The scopes of the open site whose offline copy has not been brought up to date since it opened. */
+  /** The watched scopes that have not been brought up to date since their watch began. */
   readonly staleScopes = createObservable<readonly RecordScope[]>([]);
+  /** The number of watches that cover every table. */
+  readonly openSiteCount = createObservable(0);
+  readonly isPrefetching = createObservable(false);
   private readonly loops = new Set<RetryLoop>();
   private readonly watchedTables = new Set<TableAddress[]>();
 
@@ -74,9 +77,12 @@ export class MemberSession {
   /** Resolves once the tables can be shown, and keeps them current until `signal` aborts. */
   async watchScopes(scopes: readonly RecordScope[], { signal, tables }: WatchOptions): Promise<void> {
     const addresses = listTableAddresses(scopes).filter(({ table }) => tables?.includes(table) ?? true);
-    this.watchedTables.add(addresses);
-    signal.addEventListener('abort', () => this.watchedTables.delete(addresses));
-    await this.replica.retainTables([...this.watchedTables].flat());
+    if (!tables) {
+      const { getValue, setValue } = this.openSiteCount;
+      setValue(getValue() + 1);
+      signal.addEventListener('abort', () => setValue(getValue() - 1));
+    }
+    await this.retainTables(addresses, signal);
     if (signal.aborted) return;
     const firstPulls = scopes.map((scope) => {
       const scopeAddresses = addresses.filter((address) => getScopeKey(address.scope) === getScopeKey(scope));
@@ -86,6 +92,22 @@ export class MemberSession {
       (scope) => scope.section_id !== null && this.replica.scopeStatuses.areDownloaded([scope]),
     );
     if (!tables && !isCached) await this.waitForDownload(Promise.all(firstPulls));
+  }
+
+  /** Brings the offline copy of `scopes` up to their last known counters. Their tables stay loaded until `signal` aborts. */
+  async downloadScopes(scopes: readonly RecordScope[], signal: AbortSignal): Promise<void> {
+    const { replica, dependencies } = this;
+    const counters = scopes.map((scope) => replica.scopeStatuses.getStatus(scope).counter ?? undefined);
+    const context = { replica, backend: dependencies.backend, signal };
+    await this.retainTables(listTableAddresses(scopes), signal);
+    for (const [index, scope] of scopes.entries()) {
+      if (!signal.aborted) await pullChanges(listTableAddresses([scope]), counters[index], context);
+    }
+    await Promise.all(
+      scopes.map((scope, index) =>
+        replica.completeOfflineCopy(scope, counters[index]?.sequence_number ?? 0, signal),
+      ),
+    );
   }
 
   /** A loop whose failures show in `errors`. */
@@ -101,6 +123,12 @@ export class MemberSession {
       setError(undefined);
     });
     return loop;
+  }
+
+  private retainTables(addresses: TableAddress[], signal: AbortSignal): Promise<void> {
+    this.watchedTables.add(addresses);
+    signal.addEventListener('abort', () => this.watchedTables.delete(addresses));
+    return this.replica.retainTables([...this.watchedTables].flat());
   }
 
   /** Also resolves when the device is offline, and after FIRST_PULL_TIMEOUT_MS. */
@@ -138,23 +166,36 @@ export class MemberSession {
     return new Promise((resolve) => {
       signal.addEventListener('abort', () => resolve());
       let latest: { counter: SequenceCounter | undefined } | undefined;
-      const removeStaleScope = tables ? undefined : this.addStaleScope(scope, signal);
+      let needsReset = false;
+      let pulledSequenceNumber = 0;
+      const removeStaleScope = this.addStaleScope(scope, signal);
       const completeCopy = (): Promise<void> =>
-        replica.completeOfflineCopy(scope, signal).then(removeStaleScope);
+        replica.completeOfflineCopy(scope, pulledSequenceNumber, signal).then(removeStaleScope);
       let copyLoop: RetryLoop | undefined;
       const puller = this.createLoop(async () => {
         if (!latest) return;
-        await pullChanges(addresses, latest.counter, { replica, backend, signal });
+        if (needsReset) {
+          await replica.resetScope(scope);
+          handleCounter(latest.counter);
+          // Another watch of the scope may have pulled before this reset.
+          return this.runLoops();
+        }
+        const { counter } = latest;
+        await pullChanges(addresses, counter, { replica, backend, signal });
+        pulledSequenceNumber = counter?.sequence_number ?? 0;
         resolve();
         // With only some tables loaded, the chunks of the others would look unused and be evicted.
-        if (tables || signal.aborted) return;
+        if (tables || signal.aborted) return removeStaleScope();
         copyLoop ??= this.createLoop(completeCopy, signal);
         copyLoop.requestRun();
       }, signal);
       const handleCounter = (counter: SequenceCounter | undefined): void => {
+        const { scopeStatuses } = replica;
         latest = { counter };
+        needsReset = scopeStatuses.isCounterReset(scope, counter);
+        if (!needsReset)
+          scopeStatuses.updateStatus(scope, { counter: counter ?? null, updated_at: counter?.updated_at });
         puller.requestRun();
-        replica.scopeStatuses.updateStatus(scope, { updated_at: counter?.updated_at });
       };
       // A rejection means that the member signed out, which ends the session.
       waitForCredentials().then(

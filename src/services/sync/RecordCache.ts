@@ -115,6 +115,12 @@ export class RecordCache implements LocalRecords {
     await this.store.removeMatchingKeys((key) => isPurged(parseScopeKey(key)));
   }
 
+  /** Like `purgeScopes`, but a loaded table stays loaded, so that the next pull fills it. */
+  async resetScopes(isReset: (scope: RecordScope) => boolean): Promise<void> {
+    const addresses = [...this.loadedTables.values()];
+    await this.purgeScopes(isReset).finally(() => this.loadTables(addresses));
+  }
+
   private unloadTables(isUnloaded: (address: TableAddress) => boolean): void {
     for (const address of [...this.loadedTables.values()].filter(isUnloaded)) {
       this.getView(address).clearVersions();

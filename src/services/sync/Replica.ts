@@ -4,7 +4,7 @@ import { buildRestoreRequest, buildRetryRequest, buildStagedDeletes } from '@/do
 import { prepareSave, type SaveContext, type SaveRequest } from '@/domain/records/prepareSave';
 import { getScopeRole } from '@/domain/records/roles';
 import { groupBySave } from '@/domain/records/saveOrder';
-import { getSiteScope } from '@/domain/records/scopes';
+import { getScopeKey, getSiteScope } from '@/domain/records/scopes';
 import type { Segment } from '@/domain/records/segments';
 import { buildDenialResults, settleResults } from '@/domain/records/settleResults';
 import type { RecordScope } from '@/types/records/table';
@@ -35,6 +35,8 @@ export interface ReplicaDependencies {
 }
 
 const NEXT_QUEUE_INDEX_KEY = 'next_queue_index';
+/** The Firestore SDK aborts a commit after 15 s. A full changeset needs about 250 kbit/s, and this size 20 kbit/s. */
+const SLOW_CONNECTION_BATCH_BYTES = 32 * 1024;
 
 function getChangeKey({ queue_index }: PendingChange): string {
   return String(queue_index).padStart(12, '0');
@@ -55,6 +57,8 @@ export class Replica {
   private readonly counters: JsonStore<number>;
   /** Differs from the stored counter after a save in another tab. */
   private nextQueueIndex = 0;
+  /** Set from a timeout until the queue is empty. */
+  private preferredBatchBytes: number | undefined;
 
   constructor(private readonly dependencies: ReplicaDependencies) {
     const { storage, backend, getDirectory, createId } = dependencies;
@@ -138,14 +142,20 @@ export class Replica {
     const { tabs, backend, getDirectory, readClock } = this.dependencies;
     return tabs.runExclusive(`${this.topic}/send`, async () => {
       await this.reloadState();
-      const batch = selectBatch(this.queue.getValue());
+      const batch = selectBatch(this.queue.getValue(), this.preferredBatchBytes);
       if (batch.length === 0) return false;
       // The head's id was stored with the change, so every attempt, in any tab or run, uses one idempotency key.
       const [head] = batch;
       const changeset = buildChangeset(getDirectory().roles, batch, readClock());
-      const response = await backend.submitChangeset(head.id, changeset);
+      const response = await backend
+        .submitChangeset(head.id, changeset)
+        .catch((error: { code?: unknown }) => {
+          if (error.code === 'deadline-exceeded') this.preferredBatchBytes = SLOW_CONNECTION_BATCH_BYTES;
+          throw error;
+        });
       const results = response === 'denied' ? buildDenialResults(batch) : response;
       await this.runWrite(() => this.settleChangeset(head, results));
+      if (this.queue.getValue().length === 0) this.preferredBatchBytes = undefined;
       return true;
     });
   }
@@ -157,11 +167,24 @@ export class Replica {
     );
   }
 
-  /** Resolves once everything that was pulled for `scope`, and its chunks, is on disk. */
-  async completeOfflineCopy(scope: RecordScope, signal: AbortSignal): Promise<void> {
+  /** Call after a pull of every table up to `sequenceNumber`. Resolves once those and their chunks are on disk. */
+  async completeOfflineCopy(scope: RecordScope, sequenceNumber: number, signal: AbortSignal): Promise<void> {
+    const isCancelled = (): boolean => signal.aborted || this.isRevoked(scope);
     await this.runExclusive(() => this.records.flushSegments());
-    if (!signal.aborted) this.scopeStatuses.updateStatus(scope, { is_downloaded: true });
+    if (isCancelled()) return;
+    this.scopeStatuses.updateStatus(scope, { is_downloaded: true });
     await this.chunks.reconcileScope(scope, signal);
+    if (!isCancelled())
+      this.scopeStatuses.updateStatus(scope, { downloaded_sequence_number: sequenceNumber });
+  }
+
+  /** Empties the cache of `scope`. Its status goes last, so that an interrupted reset is detected again. */
+  resetScope(scope: RecordScope): Promise<void> {
+    const isReset = (candidate: RecordScope): boolean => getScopeKey(candidate) === getScopeKey(scope);
+    return this.runWrite(async () => {
+      await this.records.resetScopes(isReset);
+      for (const cache of [this.chunks, this.scopeStatuses]) await cache.purgeScopes(isReset);
+    });
   }
 
   /** Removes cached records that the member may no longer read. Pending and refused changes stay. */

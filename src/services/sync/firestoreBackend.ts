@@ -5,7 +5,6 @@ import {
   type DocumentData,
   type DocumentReference,
   enableNetwork,
-  type FirestoreError,
   getDocFromServer,
   getDocsFromServer,
   limit,
@@ -13,24 +12,20 @@ import {
   orderBy,
   query,
   type QueryConstraint,
-  runTransaction,
   serverTimestamp,
   where,
 } from 'firebase/firestore';
 import type { Author } from '@/domain/records/recordFields';
 import { getScopePath } from '@/domain/records/scopes';
 import type { RecordScope } from '@/types/records/table';
-import type { ChangeResult, Changeset, SequenceCounter, SyncedRecord } from '@/types/sync';
+import type { ChangeResult, SequenceCounter, SyncedRecord } from '@/types/sync';
 import { callFunction } from '../firebase/callFunction';
+import { createDocumentOnce } from '../firebase/createDocumentOnce';
 import type { FirebaseConnection } from '../firebase/firebaseConnection';
 import type { LiveSyncBackend } from './SyncBackend';
 
 /** A changeset without results after this long is taken as missed by its trigger. */
 const STALL_TIMEOUT_MS = 15_000;
-
-function isPermissionDenied(error: unknown): boolean {
-  return (error as Partial<FirestoreError>).code === 'permission-denied';
-}
 
 const CONNECTION_ERROR_CODES: unknown[] = [
   'unavailable',
@@ -43,19 +38,6 @@ const CONNECTION_ERROR_CODES: unknown[] = [
 /** Whether a request failed because the server could not be reached. */
 export function isConnectionError(error: unknown): boolean {
   return CONNECTION_ERROR_CODES.includes((error as { code?: unknown } | null)?.code);
-}
-
-/** Unlike `setDoc`, a transaction fails when offline instead of committing later. Resolves to stored results. */
-function createChangeset(reference: DocumentReference, changeset: Changeset): Promise<string | undefined> {
-  return runTransaction(
-    reference.firestore,
-    async (transaction) => {
-      const snapshot = await transaction.get(reference);
-      if (!snapshot.exists()) transaction.set(reference, { ...changeset, received_at: serverTimestamp() });
-      return snapshot.get('results');
-    },
-    { maxAttempts: 1 },
-  );
 }
 
 function waitForResults(reference: DocumentReference, reprocess: () => Promise<string>): Promise<string> {
@@ -93,27 +75,17 @@ export function createFirestoreBackend(firebase: FirebaseConnection, author: Aut
   return {
     async submitChangeset(changesetId, changeset) {
       const reference = getReference(changeset, `changesets/${changesetId}`);
-      const user = auth.currentUser;
-      if (user?.uid !== author.id) throw new Error(`Member ${author.id} is not signed in`);
-      let results: string | undefined;
-      try {
-        // A create is also denied when a delayed earlier attempt commits first; the second attempt then finds it.
-        results = await createChangeset(reference, changeset).catch((error: unknown) =>
-          isPermissionDenied(error) ? createChangeset(reference, changeset) : Promise.reject(error),
-        );
-      } catch (error) {
-        // A signed-out request is denied too, and is no refusal.
-        if (!isPermissionDenied(error) || auth.currentUser !== user) throw error;
-        return 'denied';
-      }
+      const data = { ...changeset, received_at: serverTimestamp() };
+      const previous = await createDocumentOnce(auth, author.id, reference, data);
+      if (previous === 'denied') return 'denied';
       const request = {
         site_id: changeset.site_id,
         section_id: changeset.section_id,
         changeset_id: changesetId,
       };
-      results ??= await waitForResults(reference, () =>
-        callFunction(firebase, 'reprocessChangeset', request),
-      );
+      const results: string =
+        previous.get('results') ??
+        (await waitForResults(reference, () => callFunction(firebase, 'reprocessChangeset', request)));
       return JSON.parse(results) as ChangeResult[];
     },
     fetchRecords: async (table, scope, afterRevision, pageSize) =>

@@ -10,6 +10,7 @@ import { buildRemovedDirectory, DirectoryCache, isMemberRemoved, mergeDirectory 
 import { createFirestoreBackend } from './firestoreBackend';
 import { MemberSession } from './MemberSession';
 import type { OutboxRegistry } from './outboxes';
+import { prefetchSites } from './prefetchSites';
 import { keepSubscribed } from './RetryLoop';
 import { type DirectoryObserver, watchDirectory } from './watchDirectory';
 
@@ -124,5 +125,6 @@ export async function openMemberSession(
   await session.startSending(signal);
   followDirectory(session, serverDirectory, services, signal);
   followConnection(session, isReachable, services, signal);
+  await prefetchSites(session, signal);
   return session;
 }

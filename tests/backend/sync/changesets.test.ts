@@ -126,6 +126,27 @@ describe('applyChangeset', () => {
     expect(await server.listDocuments(SECTION_SCOPE, 'points')).toEqual([]);
   });
 
+  it('refuses only the save that the server fails on, and applies it on a retry', async () => {
+    await device.syncChanges(buildPointInsert('Corrupt'));
+    const reference = firestore.doc(`${getScopePath(server.orgId, SECTION_SCOPE)}/points/Corrupt`);
+    // A stored `chunk_ids` that is no array makes the server throw a TypeError.
+    await reference.update({ chunk_ids: 1 });
+    const inserts = buildPointInserts(5);
+    const update = buildUpdate('points', device.getPoint('Corrupt'), { x: 1 });
+    for (const change of [...inserts.slice(0, 2), update, ...inserts.slice(2)])
+      await device.saveChanges(change);
+    await device.sendChanges();
+    expect(device.listRefusals()).toMatchObject([
+      { change: { record_id: 'Corrupt' }, reason: { code: 'sync:serverFailure' } },
+    ]);
+    expect(await server.listDocuments(SECTION_SCOPE, 'points')).toHaveLength(6);
+
+    await reference.update({ chunk_ids: [] });
+    await device.replica.retryRefusals(device.listRefusals());
+    await device.sendChanges();
+    expect((await reference.get()).get('x')).toBe(1);
+  });
+
   it('keeps the queue when its author is signed out', async () => {
     const client = await server.connectClient('editor');
     const backend = createFirestoreBackend(client, device.directory.roles);

@@ -1,6 +1,7 @@
 import { expect, it, vi } from 'vitest';
 import { encodePointChangesCsv } from '@/domain/records/exportChanges';
 import { buildDelete, buildInsert, buildUpdate } from '@/domain/records/recordChanges';
+import { DirectoryCache } from '@/services/sync/DirectoryCache';
 import { pullChanges } from '@/services/sync/pullChanges';
 import { createMemoryStore } from '../../support/memoryStore';
 import { buildDirectory, buildPointInsert, SECTION_SCOPE } from '../../support/sync/fixtures';
@@ -126,8 +127,46 @@ it('downloads the records of a corrupt cache value again', async () => {
 
 it('asks for an update instead of reading data of a later format version', async () => {
   const { phone } = await setUpDevices();
-  const counter = { format_version: 2, sequence_number: 1, table_revisions: { points: 1 }, updated_at: 0 };
+  const counter = {
+    format_version: 2,
+    sequence_number: 1,
+    table_revisions: { points: 1 },
+    created_at: 0,
+    updated_at: 0,
+  };
   await expect(pullChanges([], counter, { ...phone.options, replica: phone.replica })).rejects.toMatchObject({
     code: 'sync:updateRequired',
   });
+});
+
+it('drains the queue over a connection on which a full changeset times out, and splits no save', async () => {
+  const { server, phone } = await setUpDevices();
+  const { backend } = phone.options;
+  const { submitChangeset } = backend;
+  const submissions = vi
+    .spyOn(backend, 'submitChangeset')
+    .mockImplementation((id, changeset) =>
+      changeset.payload.length > 100_000
+        ? Promise.reject({ code: 'deadline-exceeded' })
+        : submitChangeset(id, changeset),
+    );
+  await phone.saveChanges(...Array.from({ length: 200 }, (_, index) => buildPointInsert(`P${index}`)));
+  for (let index = 0; index < 500; index += 1) await phone.saveChanges(buildPointInsert(`K${index}`));
+  await expect(phone.sendChanges()).rejects.toEqual({ code: 'deadline-exceeded' });
+  await phone.sendChanges();
+  expect(JSON.parse(submissions.mock.calls[1][1].payload)).toHaveLength(200);
+  expect(await server.listDocuments(SECTION_SCOPE, 'points')).toHaveLength(700);
+});
+
+it('stores a large directory in values under 1 MB, and keeps nothing of it after a smaller one', async () => {
+  const values = new Map<string, string>();
+  const cache = new DirectoryCache(createMemoryStore(values), 'member');
+  const smallDirectory = buildDirectory('org', 'editor', 'editor');
+  const sites = Array(10_000).fill({ ...smallDirectory.sites[0], name: '𠮷田'.repeat(33) });
+  await cache.writeDirectory({ ...smallDirectory, sites });
+  expect(Math.max(...[...values.values()].map((value) => Buffer.byteLength(value)))).toBeLessThan(1_000_000);
+  expect((await cache.readDirectory())?.sites).toEqual(sites);
+  await cache.writeDirectory(smallDirectory);
+  expect(await cache.readDirectory()).toEqual(smallDirectory);
+  expect([...values.values()].join()).not.toContain('田');
 });
