@@ -44,7 +44,7 @@ export function JobDetails({ job }: { job: RestorationJob }): ReactElement {
           onDeleted={() => navigation.popTo('Restoration')}
         />
       }
-      actions={<StartStakeoutButton entries={entries} />}
+      actions={<StartStakeoutButton entries={currentJob?.id === job.id ? entries : []} />}
     >
       {currentJob && currentJob.id !== job.id && (
         <Banner

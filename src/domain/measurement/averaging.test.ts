@@ -45,6 +45,17 @@ it.each([
   expect(averageEpochs([buildEpoch(), buildEpoch(offset)]).phase).toBe(expectedPhase);
 });
 
+it.each([
+  [5, 'moved'],
+  [10, 'counting'],
+])('judges an offset of 0.07 m without GST after %i epochs as %s', (epochCount, expectedPhase) => {
+  const accuracy = { sigmaH: 0.02, basis: 'estimate' } as const;
+  const epochs = [...Array(epochCount).fill(buildEpoch({ accuracy })), buildEpoch({ east: 0.07, accuracy })];
+  expect(epochs.reduce(addEpoch, startAveraging({ targetEpochCount: 60, source: 'receiver' })).phase).toBe(
+    expectedPhase,
+  );
+});
+
 it('catches a pole that was moved during a pause', () => {
   expect(averageEpochs([buildEpoch(), undefined, buildEpoch({ north: 0.3 }), buildEpoch()]).phase).toBe(
     'moved',

@@ -29,6 +29,8 @@ export interface Averaging {
 const MIN_MOVEMENT_LIMIT_METERS = 0.05;
 const MOVEMENT_LIMIT_SIGMAS = 5;
 const VERTICAL_LIMIT_FACTOR = 2;
+/** Within this many epochs those CLAS logs reach only 0.04 m and 0.09 m, which the minimum limit covers. */
+const SHORT_SET_EPOCH_COUNT = 10;
 
 export function startAveraging(
   options: Pick<Averaging, 'targetEpochCount' | 'source' | 'confirmedStatus'>,
@@ -44,8 +46,16 @@ function isEpochAccepted(epoch: GnssEpoch, confirmedStatus: PositionedStatus | u
   return confirmedStatus ? !isWorseStatus(epoch.status, confirmedStatus) : meetsAcceptanceRule(epoch);
 }
 
-function hasPoleMoved(mean: MeanPosition, epoch: PositionedEpoch, sigmaH: number): boolean {
-  const limit = Math.max(MIN_MOVEMENT_LIMIT_METERS, MOVEMENT_LIMIT_SIGMAS * sigmaH);
+function hasPoleMoved(
+  { mean, epochs, confirmedStatus }: Averaging,
+  epoch: PositionedEpoch,
+  sigmaH: number,
+): boolean {
+  if (!mean) return false;
+  const isEstimatedFix = !confirmedStatus && epoch.accuracy?.basis === 'estimate';
+  const noiseLimit =
+    isEstimatedFix && epochs.length < SHORT_SET_EPOCH_COUNT ? 0 : MOVEMENT_LIMIT_SIGMAS * sigmaH;
+  const limit = Math.max(MIN_MOVEMENT_LIMIT_METERS, noiseLimit);
   const { north, east, up = 0 } = computeOffset(mean, epoch);
   return Math.hypot(north, east) > limit || Math.abs(up) > VERTICAL_LIMIT_FACTOR * limit;
 }
@@ -56,8 +66,7 @@ export function addEpoch(averaging: Averaging, epoch: GnssEpoch | undefined): Av
   if (!hasPosition(epoch) || epoch.source !== averaging.source) return { ...averaging, phase: 'no_signal' };
   if (!isEpochAccepted(epoch, averaging.confirmedStatus)) return { ...averaging, phase: 'below_limit' };
   const worstSigmaH = Math.max(averaging.worstSigmaH, epoch.accuracy?.sigmaH ?? Infinity);
-  if (averaging.mean && hasPoleMoved(averaging.mean, epoch, worstSigmaH))
-    return { ...averaging, phase: 'moved' };
+  if (hasPoleMoved(averaging, epoch, worstSigmaH)) return { ...averaging, phase: 'moved' };
   const epochs = [...averaging.epochs, epoch];
   return {
     ...averaging,

@@ -75,6 +75,14 @@ export function listCurrentJobs(jobs: readonly RestorationJob[]): RestorationJob
   return [...new Map(ascendingJobs.map((job) => [job.coordinate_set_id, job])).values()];
 }
 
+/** Whether `design` is a corner of a job that was superseded or deleted. */
+export function isObsoleteDesign(
+  { restoration_job_id }: StakeDesign,
+  currentJobs: readonly RestorationJob[],
+): boolean {
+  return restoration_job_id !== undefined && !currentJobs.some(({ id }) => id === restoration_job_id);
+}
+
 /** The pairs whose measured point was moved or deleted after the job was saved. */
 export function listOutdatedPairs(
   job: RestorationSolution,

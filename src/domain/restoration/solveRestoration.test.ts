@@ -5,7 +5,14 @@ import { buildJob, buildPoint } from '../../../tests/support/boundaryRecords';
 import { simulateRestorations } from '../../../tests/support/restorationSimulation';
 import { computeVectorLength } from '../geometry/vector';
 import { computeRotationDegrees, computeScale } from './helmert';
-import { compareDistances, listMovedMarkerNames, listOutdatedPairs } from './solution';
+import {
+  compareDistances,
+  isObsoleteDesign,
+  listCurrentJobs,
+  listJobDesigns,
+  listMovedMarkerNames,
+  listOutdatedPairs,
+} from './solution';
 
 const SQUARE = [
   [0, 0],
@@ -246,6 +253,18 @@ it('lists the pairs of a job whose point was moved or deleted since', () => {
     points.find((point) => point.id === id),
   );
   expect(pairs.map((pair) => pair.recorded_id)).toEqual(['K2', 'K4']);
+});
+
+it('makes the corners of a job obsolete when it is superseded or deleted', () => {
+  const job = buildJob([...toExactPairs(SQUARE), [10, 30]]);
+  const [design] = listJobDesigns(job);
+  const jobLists = [[job], [job, { ...job, id: 'later', created_at: 1 }], []];
+  expect(jobLists.map((jobs) => isObsoleteDesign(design, listCurrentJobs(jobs)))).toEqual([
+    false,
+    true,
+    true,
+  ]);
+  expect(isObsoleteDesign({ name: 'P1', x: 0, y: 0 }, [])).toBe(false);
 });
 
 describe('a seeded simulation of 5 pairs in a 30 m square with 7 mm noise', () => {

@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { buildInsert, getRecordScope } from '@/domain/records/recordChanges';
-import { STAKEOUT_TOOL_ID } from '@/store/stakeout/stakeoutSlice';
 import type { CoordinateSet } from '@/types/records/coordinateSet';
 import type { RestorationSolution } from '@/types/records/restorationJob';
-import { useMapTool } from '../map/useMapTool';
 import { useSaveChanges } from '../records/useSaveChanges';
 import { useNotifications } from '../useNotifications';
 import { useCurrentJobs } from './useCurrentJobs';
@@ -14,7 +12,6 @@ export function useSaveJob(
 ): (solution: RestorationSolution) => Promise<string | undefined> {
   const { t } = useTranslation(['restoration', 'common']);
   const { requestConfirmation } = useNotifications();
-  const { activeToolId, stopTool } = useMapTool();
   const saveChanges = useSaveChanges();
   const previousJob = useCurrentJobs().find(({ coordinate_set_id }) => coordinate_set_id === plan.id);
 
@@ -33,8 +30,6 @@ export function useSaveJob(
     const fields = { ...solution, name: plan.name, coordinate_set_id: plan.id, created_at };
     const change = buildInsert('restoration_jobs', getRecordScope(plan), fields);
     await saveChanges([change]);
-    // A running stakeout would still guide to the superseded corners.
-    if (activeToolId === STAKEOUT_TOOL_ID) stopTool();
     return change.id;
   };
 }
