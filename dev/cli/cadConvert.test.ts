@@ -98,7 +98,7 @@ describe('cad:convert', () => {
   afterAll(() => rmSync(directory, { recursive: true }));
 
   function runConvert(content: string, outputName: string, ...options: string[]) {
-    const [inputPath, outputPath] = ['input', outputName].map((name) => path.join(directory, name));
+    const [inputPath, outputPath] = ['input.csv', outputName].map((name) => path.join(directory, name));
     writeFileSync(inputPath, content);
     const args = ['--import', 'tsx', 'dev/cli/cadConvert.ts', inputPath, outputPath, ...options];
     return { outputPath, ...spawnSync(process.execPath, args, { encoding: 'utf8' }) };
@@ -121,6 +121,11 @@ describe('cad:convert', () => {
     expect(new TextDecoder('shift_jis').decode(readFileSync(outputPath))).toContain(
       '9系,\r\nA00,\r\nA01,1,K1,-35000.123,-6000.456,,',
     );
+  });
+
+  it('refuses to overwrite INPUT', () => {
+    const { status, outputPath } = runConvert('K1,1.5,2.5', 'input.csv');
+    expect([status, readFileSync(outputPath, 'utf8')]).toEqual([1, 'K1,1.5,2.5']);
   });
 
   it('exits 1 with the app’s message and writes nothing for Tokyo Datum', () => {

@@ -37,6 +37,8 @@ runCommand(() => {
     (name) => EXPORT_FORMATS[name].extension === extension.toLowerCase(),
   );
   if (!options || !format || positionals.length !== 2) throw new Error(USAGE);
+  if (path.resolve(inputPath) === path.resolve(outputPath))
+    throw new Error(`OUTPUT would overwrite INPUT: ${inputPath}`);
 
   checkFileSize(statSync(inputPath).size);
   const file = previewFile(new Uint8Array(readFileSync(inputPath)), options);

@@ -19,6 +19,9 @@ test('a mention shows a badge of 1 and is highlighted, and reading clears every 
   await firestore.doc(`orgs/${organization.id}/members/${memberId}`).update({ display_name: 'B' });
   const sender = await openApp('editor', 'chat');
   await expect(getVisibleText(sender, 'No messages yet')).toBeVisible();
+  await getComposer(sender).fill('@mor');
+  await getComposer(sender).press('Tab');
+  await expect(getComposer(sender)).toHaveValue('@Mori ');
   await sendMessage(sender, '@B check pole');
 
   const phone = await openApp('viewer', '/', await createDevice());
@@ -64,6 +67,8 @@ test('history is paged and cached, and an offline message is sent once', async (
   await expect(page.getByText('Report 10.')).toBeHidden();
   await getButton(page, 'Show earlier messages').click();
   await expect(getButton(page, 'Show earlier messages')).toBeHidden();
+  await expect(page.getByText('Report 11.')).toBeInViewport();
+  await expect(page.getByText('Report 5.')).not.toBeInViewport();
   await scrollUpTo(page.getByText('Report 1.'));
 
   const isBackendUrl = (url) => url.port !== '8090';

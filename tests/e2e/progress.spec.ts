@@ -113,11 +113,30 @@ test('a manager sets up processes, updates and assigns a cell, and sees the site
   await checkScreen(page, 'progress-cell');
   await getButton(page, 'Save').click();
   await expect(getCell(page, 'Staking, Section A')).toHaveAccessibleName(/On hold 50% Endo/);
+  await expect(getCell(page, 'Staking, Section A')).toContainText('Waiting for the neighbour');
   await checkScreen(page, 'progress');
 
   await page.getByTestId('leave-site').click();
   // (100 + 50) / 5 cells
   await expect(page.getByTestId('site-item')).toContainText(/30%.*1 on hold/);
+});
+
+test('saving a note keeps the percentage that a colleague set while the form was open', async ({
+  organization,
+  openApp,
+}) => {
+  await seedProcess(organization);
+  const page = await openApp('manager', 'progress');
+  await getCell(page, 'Staking, Section A').click();
+  await page.getByRole('textbox', { name: 'Note' }).fill('Bring stakes');
+  const { sectionScope } = organization;
+  const fields = { process_id: 'process', status: 'in_progress', percent: 60, note: '' } as const;
+  await organization.seedRecords('editor', [
+    buildInsert('progress_cells', sectionScope, fields, `${sectionScope.section_id}_process`),
+  ]);
+  await expect(page.getByRole('dialog')).toContainText('Last changed by Endo');
+  await getButton(page, 'Save').click();
+  await expect(getCell(page, 'Staking, Section A')).toContainText(/60%.*Bring stakes/);
 });
 
 test('an offline edit that loses to a later one is reported with both values', async ({

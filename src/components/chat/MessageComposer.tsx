@@ -18,6 +18,12 @@ function isSendShortcut({ nativeEvent }: TextInputKeyPressEvent): boolean {
   return key === 'Enter' && Boolean(ctrlKey || metaKey) && !isComposing;
 }
 
+/** Only a browser reports `isComposing`, and only there can the key's own effect be prevented. */
+function isCompletionKey({ nativeEvent }: TextInputKeyPressEvent): boolean {
+  const { key, isComposing } = nativeEvent as Partial<KeyboardEvent>;
+  return (key === 'Enter' || key === 'Tab') && isComposing === false;
+}
+
 /** The text changes only when the user types or picks a suggestion, which leaves an IME composition intact. */
 export function MessageComposer(): ReactElement {
   const { t } = useTranslation('chat');
@@ -35,6 +41,15 @@ export function MessageComposer(): ReactElement {
   function completeMention(completedText: string): void {
     setText(completedText);
     inputRef.current?.focus();
+  }
+
+  function handleKeyPress(event: TextInputKeyPressEvent): void {
+    if (isSendShortcut(event)) {
+      if (canSend) submission.run();
+    } else if (completions.length === 1 && isCompletionKey(event)) {
+      event.preventDefault();
+      completeMention(completions[0].text);
+    }
   }
 
   return (
@@ -78,7 +93,7 @@ export function MessageComposer(): ReactElement {
               onSelectionChange={({ nativeEvent }) =>
                 setCursorOffset(Math.max(0, text.length - nativeEvent.selection.end))
               }
-              onKeyPress={(event) => canSend && isSendShortcut(event) && submission.run()}
+              onKeyPress={handleKeyPress}
               style={[inputStyles.input, styles.input]}
             />
           </InputFrame>

@@ -42,11 +42,16 @@ export function CellDialog({
       {t('lastChange', { name: getMemberName(cell.updated_by), time: formatDateTime(cell.updated_at) })}
     </Text>
   );
-  const saveCell = (patch: CellProgress): Promise<void> =>
+  const saveCell = (patch: Partial<CellProgress>): Promise<void> =>
     saveChanges([
       cell
         ? buildUpdate('progress_cells', cell, patch)
-        : buildInsert('progress_cells', scope, { ...patch, process_id: process.id }, cellId),
+        : buildInsert(
+            'progress_cells',
+            scope,
+            { ...INITIAL_PROGRESS, ...patch, process_id: process.id },
+            cellId,
+          ),
     ]);
 
   if (hasMinimumRole(role, 'editor')) {

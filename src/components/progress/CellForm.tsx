@@ -1,8 +1,13 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { type CellProgress, deriveStatus, getImpliedPercent } from '@/domain/progress/progressStatus';
+import {
+  type CellProgress,
+  deriveStatus,
+  diffProgress,
+  getImpliedPercent,
+} from '@/domain/progress/progressStatus';
 import { parseDecimal } from '@/domain/text/numbers';
 import { createNumberInputSchema } from '@/hooks/forms/inputSchemas';
 import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
@@ -25,8 +30,8 @@ interface CellFormProps extends PropsWithChildren {
   progress: CellProgress;
   /** Absent when the member cannot assign the cell. */
   assignableMembers: Member[] | undefined;
-  /** Has the `assignee_id` key only when the user changed it. */
-  onSubmit: (progress: CellProgress) => Promise<void>;
+  /** Receives only what the user changed, since a colleague can change the rest while the form is open. */
+  onSubmit: (patch: Partial<CellProgress>) => Promise<void>;
   onClose: () => void;
 }
 
@@ -39,6 +44,7 @@ export function CellForm({
   children,
 }: CellFormProps): ReactElement {
   const { t } = useTranslation('progress');
+  const [initialProgress] = useState(progress);
   const form = useSchemaForm(cellFormSchema, {
     status: progress.status,
     percent: String(progress.percent),
@@ -66,11 +72,7 @@ export function CellForm({
       title={title}
       form={form}
       onSubmit={({ assigneeId, ...values }) =>
-        onSubmit(
-          assigneeId !== form.formState.defaultValues?.assigneeId
-            ? { ...values, assignee_id: assigneeId ?? undefined }
-            : values,
-        )
+        onSubmit(diffProgress(initialProgress, { ...values, assignee_id: assigneeId ?? undefined }))
       }
       onClose={onClose}
     >

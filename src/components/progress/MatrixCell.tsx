@@ -46,15 +46,20 @@ export const MatrixCell = memo(function MatrixCell({
           {statusLabel}
         </Text>
       </Row>
-      <Row gap="xs">
-        <Text variant="numeric" style={styles.flexible}>
-          {percent}%
+      <Row gap="sm">
+        <Text variant="numeric">{percent}%</Text>
+        <Text variant="caption" color="mutedText" numberOfLines={1} style={styles.flexible}>
+          {note}
         </Text>
-        {note !== '' && <Icon name="notes" size={16} color="mutedText" />}
       </Row>
-      <Text variant="caption" color="mutedText" numberOfLines={1}>
-        {assigneeName}
-      </Text>
+      {assigneeName !== undefined && (
+        <Row gap="xs">
+          <Icon name="person" size={14} color="mutedText" />
+          <Text variant="caption" numberOfLines={1} style={styles.flexible}>
+            {assigneeName}
+          </Text>
+        </Row>
+      )}
       <View style={[styles.bar, { width: `${percent}%`, backgroundColor: palette[content] }]} />
     </Touchable>
   );

@@ -40,7 +40,7 @@ function useGridMetrics(): GridMetrics {
     rowHeaderWidth: isPhone ? 108 : 220,
     columnHeaderHeight: 48 * scale,
     minColumnWidth: 124 * scale,
-    maxColumnWidth: 320,
+    maxColumnWidth: 420,
     rowHeight: 78 * scale,
   };
 }

@@ -9,7 +9,7 @@ import { OnHoldChip, SiteProgress } from './SiteProgress';
 export function SiteCard({ summary, onPress }: { summary: SiteSummary; onPress: () => void }): ReactElement {
   const { t } = useTranslation(['sites', 'common']);
   const styles = useCardStyles();
-  const { site, percent, onHoldCount, lastActivityAt } = summary;
+  const { site, percent, isCurrent, onHoldCount, lastActivityAt } = summary;
   return (
     <Touchable testID="site-item" onPress={onPress} style={styles.card}>
       <Row>
@@ -26,7 +26,7 @@ export function SiteCard({ summary, onPress }: { summary: SiteSummary; onPress: 
       </Row>
       <Row gap="md">
         <Column isFlexible>
-          <SiteProgress percent={percent} />
+          <SiteProgress percent={percent} isCurrent={isCurrent} />
         </Column>
         <OnHoldChip onHoldCount={onHoldCount} />
       </Row>

@@ -2,12 +2,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, ProgressBar, Row, StatusChip, Text } from '../ui';
 
-export function SiteProgress({ percent }: { percent: number | undefined }): ReactElement {
+interface SiteProgressProps {
+  percent: number | undefined;
+  /** False while the site's processes have not been pulled. */
+  isCurrent?: boolean;
+}
+
+export function SiteProgress({ percent, isCurrent = true }: SiteProgressProps): ReactElement {
   const { t } = useTranslation('sites');
   if (percent === undefined) {
     return (
       <Text variant="secondary" color="mutedText">
-        {t('noProcesses')}
+        {t(isCurrent ? 'noProcesses' : 'progressPending')}
       </Text>
     );
   }

@@ -13,6 +13,8 @@ import { OnHoldChip, SiteProgress } from './SiteProgress';
 interface SiteColumn {
   key: 'name' | 'zone' | 'progress' | 'onHold' | 'lastActivity';
   flex: number;
+  /** The first press puts the site that needs attention on top. Default 1, ascending. */
+  initialDirection?: number;
   compare: (left: SiteSummary, right: SiteSummary) => number;
 }
 
@@ -20,7 +22,12 @@ const COLUMNS: SiteColumn[] = [
   { key: 'name', flex: 8, compare: (left, right) => compareNames(left.site.name, right.site.name) },
   { key: 'zone', flex: 2.4, compare: (left, right) => left.site.plane_zone - right.site.plane_zone },
   { key: 'progress', flex: 5, compare: (left, right) => (left.percent ?? 101) - (right.percent ?? 101) },
-  { key: 'onHold', flex: 4, compare: (left, right) => left.onHoldCount - right.onHoldCount },
+  {
+    key: 'onHold',
+    flex: 4,
+    initialDirection: -1,
+    compare: (left, right) => left.onHoldCount - right.onHoldCount,
+  },
   {
     key: 'lastActivity',
     flex: 4.5,
@@ -31,7 +38,7 @@ const COLUMNS: SiteColumn[] = [
 function SiteTableRow({ summary, onPress }: { summary: SiteSummary; onPress: () => void }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { site, percent, onHoldCount, lastActivityAt } = summary;
+  const { site, percent, isCurrent, onHoldCount, lastActivityAt } = summary;
   const cells: Record<SiteColumn['key'], ReactNode> = {
     name: (
       <Row>
@@ -42,7 +49,7 @@ function SiteTableRow({ summary, onPress }: { summary: SiteSummary; onPress: () 
       </Row>
     ),
     zone: <Text variant="secondary">{t('zone', { zone: site.plane_zone })}</Text>,
-    progress: <SiteProgress percent={percent} />,
+    progress: <SiteProgress percent={percent} isCurrent={isCurrent} />,
     onHold: <OnHoldChip onHoldCount={onHoldCount} />,
     lastActivity: (
       <Text variant="secondary">{lastActivityAt === undefined ? '—' : formatDateTime(lastActivityAt)}</Text>
@@ -78,7 +85,12 @@ export function SiteTable({ summaries, onOpenSite }: SiteTableProps): ReactEleme
           <Touchable
             key={column.key}
             aria-label={t('sortBy', { column: t(`columns.${column.key}`) })}
-            onPress={() => setSort({ column, direction: column === sort.column ? -sort.direction : 1 })}
+            onPress={() =>
+              setSort({
+                column,
+                direction: column === sort.column ? -sort.direction : (column.initialDirection ?? 1),
+              })
+            }
             style={[styles.headerCell, { flex: column.flex }]}
           >
             <Text variant="label" color="mutedText">

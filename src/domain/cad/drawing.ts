@@ -101,6 +101,8 @@ export interface ReadResult {
   isUnitDeclared: boolean;
   /** The likely unit when none is reliably declared, such as DXF's $INSUNITS, often a template default. */
   unitHint?: 'm' | 'mm';
+  /** In the file's own numbers, including the labels that became point names. It indicates the unit. */
+  medianTextHeight?: number;
   declaredZone?: number;
   /** `arbitrary` is 任意座標系. */
   declaredDatum?: 'jgd' | 'tokyo' | 'arbitrary';

@@ -3,9 +3,14 @@ import type { ReadResult, WriteOptions } from './drawing';
 export type DeclaredFrame = Pick<ReadResult, 'declaredZone' | 'declaredDatum'>;
 
 const ROMAN_ZONES = 'I II III IV V VI VII VIII IX X XI XII XIII XIV XV XVI XVII XVIII XIX'.split(' ');
-const ZONE = /(?:平面直角|公共座標)(?:座標)?系?[\s(]*第?\s*(\d{1,2}|[IVX]{1,5})\s*系/;
+/** As Japanese titles, EPSG and Esri, and Civil 3D name a zone. */
+const ZONE_PATTERNS = [
+  /(?:平面直角|座標|測地系|(?:JGD|測地系|成果) ?20\d\d)系?[\s():・/]{0,8}第? ?(\d{1,2}|[IVX]{1,5}) ?系/,
+  /Japan[ _](?:Plane Rectangular CS|Zone)[ _](\d{1,2}|[IVX]{1,5})\b/,
+  /\bJGD(?:20\d\d|2K)-(\d\d)\b/,
+];
 /** 日本測地系 alone is the Tokyo Datum; followed by a year it is JGD. */
-const TOKYO_DATUM = /日本測地系(?!\s*20\d\d)|旧測地系|tokyo\s*datum/i;
+const TOKYO_DATUM = /日本測地系(?!\s*20\d\d)|旧測地系|tokyo\s*datum|tokyo \/ japan plane/i;
 const JGD = /JGD|世界測地系|測地(?:系|成果)\s*20\d\d/i;
 
 /** The comment by which a format without a coordinate system field states its frame; empty when that is unknown. */
@@ -21,7 +26,7 @@ export function formatFrameLabel({
 export function parseFrameLabel(label: string): DeclaredFrame {
   const text = label.normalize('NFKC');
   if (text.includes('任意座標')) return { declaredDatum: 'arbitrary' };
-  const zoneText = ZONE.exec(text)?.[1] ?? '';
+  const zoneText = ZONE_PATTERNS.map((pattern) => pattern.exec(text)?.[1]).find(Boolean) ?? '';
   const zone = Number(zoneText) || ROMAN_ZONES.indexOf(zoneText) + 1;
   const declaredZone = zone >= 1 && zone <= ROMAN_ZONES.length ? zone : undefined;
   if (TOKYO_DATUM.test(text)) return { declaredZone, declaredDatum: 'tokyo' };

@@ -6,31 +6,50 @@ import { visitInBatches } from './batches';
 import type { DrawingEntity, PointEntity, TextEntity } from './drawing';
 
 const MAX_DISTANCE_IN_TEXT_HEIGHTS = 3;
+/** Up to this distance a label counts only if nearly every point has one at the same offset. */
+const MAX_STYLED_DISTANCE_IN_TEXT_HEIGHTS = 10;
+const MIN_DISTANT_STYLE_SHARE = 0.9;
 const NEIGHBOR_COUNT = 4;
 /** Divisible by the usual fractions of a text height, so that common offsets avoid rounding boundaries. */
 const OFFSET_STEPS_PER_TEXT_HEIGHT = 120;
 /** An offset between label and point that occurs this often is the drawing's label style. */
 const MIN_STYLE_OCCURRENCES = 3;
-/** A spot height, a length or a coordinate, such as `12.34`, `(12.34)` or `H=12.3`. */
-const MEASUREMENT = /^\(?(?:[A-Z]{1,3}\s*=\s*[+-]?[\d.]+|[+-]?\d+\.\d+)m?\)?$/i;
+/** A spot height, a length, an area or a coordinate, such as `12.34`, `(12.34)` or `H=12.3`. */
+const MEASUREMENT = /^\(?(?:[A-Z]{1,3}\s*=\s*[+-]?[\d.]+|[+-]?\d+\.\d+)\s?(?:m2?)?\)?$/i;
 
-interface Candidate {
+export interface LabelMatch<Point> {
   label: TextEntity;
-  point: PointEntity;
+  point: Point;
+}
+
+interface Candidate<Point = PointEntity> extends LabelMatch<Point> {
+  isAdjacent: boolean;
   isNearest: boolean;
   distance: number;
   /** Shared by all candidates with the same offset from point to label. */
   offset: { occurrenceCount: number };
 }
 
-/**
- * Gives each unnamed point, in place, the text of the label beside it. Returns `entities` without those labels.
- * In a dense survey a label can be nearer to another point than to its own, so an offset that many labels share
- * ranks above distance.
- */
+/** A text that can be a name, alone or above the point's height or coordinates. */
+export function isNameLabel(entity: DrawingEntity): entity is TextEntity {
+  if (entity.type !== 'text' || entity.height <= 0) return false;
+  const [name, ...values] = entity.text.split('\n');
+  return name.length <= MAX_NAME_LENGTH && !isMeasurement(name) && values.every(isMeasurement);
+}
+
+function isMeasurement(text: string): boolean {
+  return MEASUREMENT.test(text.normalize('NFKC').trim());
+}
+
+/** Adds `label` to `consumedLabels` unless it says more than the name. */
+export function namePoint(point: PointEntity, label: TextEntity, consumedLabels: Set<DrawingEntity>): void {
+  [point.name] = label.text.split('\n');
+  if (point.name === label.text) consumedLabels.add(label);
+}
+
+/** Gives each unnamed point, in place, the text of the label beside it. Returns `entities` without those labels. */
 export function* namePointsByLabels(entities: DrawingEntity[]): Task<DrawingEntity[]> {
   const points: PointEntity[] = [];
-  const labels: TextEntity[] = [];
   const remaining: DrawingEntity[] = [];
   const classifyEntity = (entity: DrawingEntity, index: number): void => {
     if (entity.type === 'point' && entity.name === undefined) points.push(entity);
@@ -41,20 +60,35 @@ export function* namePointsByLabels(entities: DrawingEntity[]): Task<DrawingEnti
         points.pop();
         return;
       }
-      if (entity.height > 0 && !MEASUREMENT.test(entity.text)) labels.push(entity);
     }
     remaining.push(entity);
   };
   yield* scaleProgress(visitInBatches(entities, classifyEntity), 0, 0.2);
-  if (points.length === 0 || labels.length === 0) return remaining;
+  if (points.length === 0) return remaining;
 
-  const usedLabels = new Set<DrawingEntity>();
-  for (const { label, point } of yield* scaleProgress(rankCandidates(points, labels), 0.2, 1)) {
-    if (point.name !== undefined || usedLabels.has(label)) continue;
-    point.name = label.text;
-    usedLabels.add(label);
+  const consumedLabels = new Set<DrawingEntity>();
+  const matches = yield* scaleProgress(matchLabels(points, remaining.filter(isNameLabel)), 0.2, 1);
+  for (const { point, label } of matches) namePoint(point, label, consumedLabels);
+  return remaining.filter((entity) => entity.type !== 'text' || !consumedLabels.has(entity));
+}
+
+/**
+ * Pairs points and labels one to one, in the order of `points`. In a dense survey a label can be nearer to another
+ * point than to its own, so an offset that many labels share ranks above distance.
+ */
+export function* matchLabels<Point extends PointEntity>(
+  points: Point[],
+  labels: TextEntity[],
+): Task<LabelMatch<Point>[]> {
+  if (points.length === 0 || labels.length === 0) return [];
+  const matchesByPoint = new Map<Point, LabelMatch<Point>>();
+  const matchedLabels = new Set<TextEntity>();
+  for (const candidate of yield* rankCandidates(points, labels)) {
+    if (matchesByPoint.has(candidate.point) || matchedLabels.has(candidate.label)) continue;
+    matchesByPoint.set(candidate.point, candidate);
+    matchedLabels.add(candidate.label);
   }
-  return remaining.filter((entity) => entity.type !== 'text' || !usedLabels.has(entity));
+  return points.flatMap((point) => matchesByPoint.get(point) ?? []);
 }
 
 /** File order identifies such a label, even among coincident points. */
@@ -84,15 +118,18 @@ function findNameLayers(labels: TextEntity[], candidates: Candidate[], pointCoun
   return new Set(nameLayers.map(([layer]) => layer));
 }
 
-function* rankCandidates(points: PointEntity[], labels: TextEntity[]): Task<Candidate[]> {
+function* rankCandidates<Point extends PointEntity>(
+  points: Point[],
+  labels: TextEntity[],
+): Task<Candidate<Point>[]> {
   const spatialIndex = new Flatbush(points.length);
   for (const { x, y } of points) spatialIndex.add(x, y);
   spatialIndex.finish();
 
   const offsets = new Map<number, Candidate['offset']>();
-  const candidates: Candidate[] = [];
+  const candidates: Candidate<Point>[] = [];
   yield* visitInBatches(labels, (label) => {
-    const maxDistance = label.height * MAX_DISTANCE_IN_TEXT_HEIGHTS;
+    const maxDistance = label.height * MAX_STYLED_DISTANCE_IN_TEXT_HEIGHTS;
     const step = label.height / OFFSET_STEPS_PER_TEXT_HEIGHT;
     spatialIndex.neighbors(label.x, label.y, NEIGHBOR_COUNT, maxDistance).forEach((pointIndex, rank) => {
       const point = points[pointIndex];
@@ -100,20 +137,17 @@ function* rankCandidates(points: PointEntity[], labels: TextEntity[]): Task<Cand
       const offset = offsets.get(key) ?? { occurrenceCount: 0 };
       offsets.set(key, offset);
       offset.occurrenceCount += 1;
-      candidates.push({
-        label,
-        point,
-        offset,
-        isNearest: rank === 0,
-        distance: computeDistance(label, point),
-      });
+      const distance = computeDistance(label, point);
+      const isAdjacent = distance <= label.height * MAX_DISTANCE_IN_TEXT_HEIGHTS;
+      candidates.push({ label, point, offset, distance, isAdjacent, isNearest: isAdjacent && rank === 0 });
     });
   });
 
   // Among many hand-placed labels some offsets coincide by chance, so a style also needs a share of the labels.
   const minOccurrenceCount = Math.max(MIN_STYLE_OCCURRENCES, Math.min(labels.length, points.length) / 10);
-  const getStyleWeight = ({ offset }: Candidate): number =>
-    offset.occurrenceCount >= minOccurrenceCount ? offset.occurrenceCount : 0;
+  const minDistantCount = Math.max(minOccurrenceCount, points.length * MIN_DISTANT_STYLE_SHARE);
+  const getStyleWeight = ({ offset: { occurrenceCount }, isAdjacent }: Candidate): number =>
+    occurrenceCount >= (isAdjacent ? minOccurrenceCount : minDistantCount) ? occurrenceCount : 0;
   const nameLayers = findNameLayers(labels, candidates, points.length);
   const isPlausibleName = ({ label, point }: Candidate): boolean =>
     label.layer === point.layer || nameLayers.has(label.layer);

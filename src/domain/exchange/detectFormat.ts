@@ -29,7 +29,7 @@ function detectTextFormat(head: string): ImportFormat | undefined {
   }
   if (/^<[?!\w地]/.test(head)) return XML_FORMATS.get(XML_ROOT.exec(head.replace(XML_COMMENT, ''))?.[1]);
   if (/^(0|999)\s/.test(head) && /0[ \t]*[\r\n]+[ \t]*SECTION\s/.test(head)) return 'dxf';
-  return /^[ "]{0,8}(A00"?[ ,"]*$|G00"?, ?"?\d\d"?,)/m.test(head) ? 'sima' : 'csv';
+  return /^[ "]{0,8}([AD](00|99)"?[ ,"\t]*$|G00"?, ?"?\d\d"?,)/m.test(head) ? 'sima' : 'csv';
 }
 
 /**

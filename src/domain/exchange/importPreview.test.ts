@@ -75,8 +75,16 @@ describe('the proposed placement', () => {
     ['mm', createSource(-35e6, -6e6, 20_000)],
     ['m', createSource(-35_000, -6_000, 3_000, { unitHint: 'mm' })],
     ['mm', createSource(0, 0, 30_000, { unitHint: 'mm' })],
+    ['mm', createSource(0, 0, 6_000, { unitHint: 'm', medianTextHeight: 250 })],
+    ['m', createSource(0, 0, 30_000, { medianTextHeight: 25 })],
   ])('is %s on a site without points', (unit, source) => {
     expect(previewSources([source], EMPTY_SITE).placement.unit).toBe(unit);
+  });
+
+  it('stays in metres when only a stray entity at the origin makes the drawing large', () => {
+    const source = createSource(-35_000, -6_000, 20, { unitHint: 'mm' });
+    source.drawing.entities.push({ type: 'point', layer: '0', x: 0, y: 0 });
+    expect(previewSources([source], EMPTY_SITE).placement.unit).toBe('m');
   });
 
   it('yields to the user’s choice', () => {
@@ -87,6 +95,13 @@ describe('the proposed placement', () => {
       'coordinatesOutOfRange',
     );
   });
+});
+
+it.each([
+  [35.68, 139.76],
+  [139.76, 35.68],
+])('refuses degrees of latitude and longitude: %d, %d', (x, y) => {
+  expect(() => previewSources([createSource(x, y, 0.001)], EMPTY_SITE)).toThrow('geographicCoordinates');
 });
 
 it('warns of Tokyo Datum when a file that states no datum lies about 400 m off', () => {

@@ -56,6 +56,14 @@ export interface ImportPreview {
 const TOKYO_DATUM_GAP_METERS = { min: 250, max: 600 };
 const PLAUSIBLE_EXTENT_METERS = { min: 1, max: 10_000 };
 
+/** Japan lies within 20° to 46° north and 122° to 154° east, and no plan is smaller than 1 m. */
+function areBoundsInDegrees(bounds: PlaneBounds): boolean {
+  const latitude = Math.min(bounds.min_x, bounds.min_y);
+  const longitude = Math.max(bounds.min_x, bounds.min_y);
+  const extent = computeExtent(bounds);
+  return extent > 0 && extent < 1 && latitude > 20 && latitude < 46 && longitude > 122 && longitude < 154;
+}
+
 function listDestinations(source: SourceDrawing, site: ImportSite): ImportDestination[] {
   if (!isInSiteFrame(source, site)) return ['coordinateSet'];
   return isParcelMap(source.format) ? ['parcelBackground', 'coordinateSet'] : ['section', 'coordinateSet'];
@@ -135,6 +143,7 @@ export function* buildImportPreview(
   const bounds = yield* scaleProgress(computeDrawingBounds(entities), 0.8, 0.9);
   if (!bounds) throw new AppError('cad:noLayers');
   if (!planeBoundsSchema.safeParse(bounds).success) throw new AppError('cad:coordinatesOutOfRange');
+  if (!source.declaredDatum && areBoundsInDegrees(bounds)) throw new AppError('cad:geographicCoordinates');
   const diagnostics = listDiagnostics(settings, site, bounds);
   const siteGapMeters = destination === 'coordinateSet' ? undefined : computeSiteGap(bounds, site);
   const { min, max } = TOKYO_DATUM_GAP_METERS;

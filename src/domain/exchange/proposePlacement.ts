@@ -1,8 +1,9 @@
 import type { PlanePosition } from '@/types/primitives';
 import type { DrawingEntity } from '../cad/drawing';
 import { computeExtent } from '../cad/drawingBounds';
+import { computeMedian } from '../cad/median';
 import { getVertex } from '../cad/vertices';
-import { computeBounds } from '../geometry/plane';
+import { computeBounds, computeDistance } from '../geometry/plane';
 import { checkSiteDistance, type SiteDistanceWarning } from '../measurement/siteDistance';
 import type { Task } from '../task';
 import { MAX_PLANE_COORDINATE_METERS, type Placement, placePosition } from './placeDrawing';
@@ -26,6 +27,10 @@ const SAMPLE_COUNT = 200;
 const MIN_PLAN_EXTENT_METERS = 2;
 /** 10 m or 10 km: a stated unit of millimetres is believed from this extent, since templates state it by default. */
 const MIN_HINTED_MILLIMETER_EXTENT = 10_000;
+/** 2.5 mm lettering at 1:40 in millimetres. In metres it would be that of a map at 1:40,000. */
+const MIN_MILLIMETER_TEXT_HEIGHT = 100;
+/** In median distances from the drawing's centre. */
+const OUTLIER_DISTANCE_FACTOR = 20;
 
 export function samplePositions(entities: readonly DrawingEntity[]): PlanePosition[] {
   return sampleEvenly(entities, SAMPLE_COUNT).flatMap<PlanePosition>((entity) =>
@@ -61,9 +66,20 @@ function isPlanExtent(extent: number, unit: LengthUnit): boolean {
   return extent === 0 || extent >= MIN_PLAN_EXTENT_METERS * (unit === 'mm' ? 1000 : 1);
 }
 
+/** The extent without outliers, such as a title block or a stray entity at the origin. */
+function computeCoreExtent(positions: PlanePosition[]): number {
+  const center = {
+    x: computeMedian(positions.map(({ x }) => x)),
+    y: computeMedian(positions.map(({ y }) => y)),
+  };
+  const distances = positions.map((position) => computeDistance(position, center));
+  const maxDistance = OUTLIER_DISTANCE_FACTOR * computeMedian(distances);
+  return computeExtent(computeBounds(positions.filter((_, index) => distances[index] <= maxDistance))!);
+}
+
 /** The likelier unit first. */
 function rankUnits(
-  { isUnitDeclared, unitHint }: SourceDrawing,
+  { isUnitDeclared, unitHint, medianTextHeight = 0 }: SourceDrawing,
   positions: PlanePosition[],
   extent: number,
 ): LengthUnit[] {
@@ -72,7 +88,9 @@ function rankUnits(
   const isMillimeter =
     remoteCount * 2 > positions.length
       ? isPlanExtent(extent, 'mm') || unitHint === 'mm'
-      : unitHint === 'mm' && extent >= MIN_HINTED_MILLIMETER_EXTENT;
+      : (medianTextHeight >= MIN_MILLIMETER_TEXT_HEIGHT &&
+          isPlanExtent(computeCoreExtent(positions), 'mm')) ||
+        (unitHint === 'mm' && computeCoreExtent(positions) >= MIN_HINTED_MILLIMETER_EXTENT);
   return isMillimeter ? ['mm', 'm'] : ['m', 'mm'];
 }
 

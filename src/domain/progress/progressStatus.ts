@@ -15,3 +15,13 @@ export function deriveStatus(status: ProgressStatus, percent: number): ProgressS
   if (status === 'on_hold' || getImpliedPercent(status) === percent) return status;
   return percent === 100 ? 'done' : 'in_progress';
 }
+
+/** The fields of `next` that differ from `previous`. Status and percent constrain each other, so they stay a pair. */
+export function diffProgress(previous: CellProgress, next: CellProgress): Partial<CellProgress> {
+  const { status, percent, note, assignee_id } = next;
+  return {
+    ...((status !== previous.status || percent !== previous.percent) && { status, percent }),
+    ...(note !== previous.note && { note }),
+    ...(assignee_id !== previous.assignee_id && { assignee_id }),
+  };
+}

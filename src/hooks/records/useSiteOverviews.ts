@@ -15,6 +15,8 @@ export interface SiteOverview {
   progressCells: readonly ProgressCell[];
   /** The latest write to any record that the member may see. */
   lastActivityAt: number | undefined;
+  /** False until the server has been read, so empty lists may only be missing from the cache. */
+  isCurrent: boolean;
 }
 
 const OVERVIEW_TABLES = ['processes', 'progress_cells'] as const;
@@ -26,7 +28,8 @@ export function useSiteOverviews(): ReadonlyMap<string, SiteOverview> {
   const { roles } = useDirectory();
   const scopeStatuses = useObservable(session.replica.scopeStatuses);
   const scopes = useMemo(() => Object.keys(roles.sites).flatMap((id) => listSiteScopes(roles, id)), [roles]);
-  useAsyncValue(
+  const staleScopes = useObservable(session.staleScopes);
+  const { isLoading } = useAsyncValue(
     useCallback(
       (signal) => session.watchScopes(scopes, { signal, tables: OVERVIEW_TABLES }),
       [session, scopes],
@@ -34,6 +37,7 @@ export function useSiteOverviews(): ReadonlyMap<string, SiteOverview> {
   );
 
   const buildOverviews = useMemo(() => {
+    const staleSiteIds = new Set(staleScopes.map(({ site_id }) => site_id));
     function buildOverview(siteId: string): SiteOverview {
       const siteScopes = listSiteScopes(roles, siteId);
       const writeTimes = siteScopes.flatMap(
@@ -43,12 +47,13 @@ export function useSiteOverviews(): ReadonlyMap<string, SiteOverview> {
         processes: siteScopes.flatMap((scope) => listVisibleRecords(records, 'processes', scope)),
         progressCells: siteScopes.flatMap((scope) => listVisibleRecords(records, 'progress_cells', scope)),
         lastActivityAt: writeTimes.length > 0 ? Math.max(...writeTimes) : undefined,
+        isCurrent: !isLoading && !staleSiteIds.has(siteId),
       };
     }
     return lruMemoize(
       (..._lists: unknown[]) => new Map(Object.keys(roles.sites).map((id) => [id, buildOverview(id)])),
     );
-  }, [records, roles, scopeStatuses]);
+  }, [records, roles, scopeStatuses, staleScopes, isLoading]);
 
   return useSyncExternalStore(records.subscribe, () =>
     buildOverviews(

@@ -8,6 +8,7 @@ import { useSiteOverviews } from '../records/useSiteOverviews';
 export interface SiteSummary extends ProgressSummary {
   site: Site;
   lastActivityAt?: number;
+  isCurrent: boolean;
 }
 
 /** The member's sites by name, each summarized over the sections that the member may see. */
@@ -19,9 +20,19 @@ export function useSiteSummaries(): SiteSummary[] {
       [...sites]
         .sort((left, right) => compareNames(left.name, right.name))
         .map((site) => {
-          const { processes = [], progressCells = [], lastActivityAt } = overviews.get(site.id) ?? {};
+          const {
+            processes = [],
+            progressCells = [],
+            lastActivityAt,
+            isCurrent = false,
+          } = overviews.get(site.id) ?? {};
           const sectionIds = sections.filter(({ site_id }) => site_id === site.id).map(({ id }) => id);
-          return { site, lastActivityAt, ...summarizeProgress(sectionIds, processes, progressCells) };
+          return {
+            site,
+            lastActivityAt,
+            isCurrent,
+            ...summarizeProgress(sectionIds, processes, progressCells),
+          };
         }),
     [sites, sections, overviews],
   );

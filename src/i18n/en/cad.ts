@@ -180,7 +180,7 @@ export const cad: typeof japanese = {
     rename: { name: 'Rename', hint: 'Keeps both, and adds a suffix such as “_2” to the file’s names.' },
     replace: {
       name: 'Replace',
-      hint: 'Moves your own points, and the lines through them, to the file’s coordinates, and removes their observations. Undoing the import restores them.',
+      hint: 'Moves your own points, and the lines through them, to the file’s coordinates, and removes their observations. Undoing the import restores them. One import can replace about 800 points.',
     },
     notice: 'Point names already in use: {{total, number}}. “{{policy}}” applies unless you change it below.',
     identical: 'All of them have the same coordinates as the existing points.',
@@ -272,6 +272,8 @@ export const cad: typeof japanese = {
     noLayers: 'Select at least one layer.',
     coordinatesOutOfRange:
       'A coordinate or height is out of range. Check the unit and zone, or deselect the layer of a stray entity.',
+    geographicCoordinates:
+      'The coordinates are latitudes and longitudes. Export them again as plane rectangular coordinates (X, Y).',
     tokyoDatum:
       'The file is in Tokyo Datum, which cannot be written as JGD. Convert it with GSI’s TKY2JGD first.',
     coordinateSetTooLarge:

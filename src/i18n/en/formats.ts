@@ -35,6 +35,8 @@ export const formats: typeof japanese = {
     paperSpaceSkipped: 'Paper space entities left out: {{count, number}}.',
     invisibleSkipped: 'Invisible entities or faces left out: {{count, number}}.',
     curvesApproximated: 'Splines, ellipses or spirals approximated by straight segments: {{count, number}}.',
+    symbolsReadAsPoints:
+      'Circles or symbols with a point name beside them, read as points: {{count, number}}.',
     missingBlock:
       'Undefined blocks or external references left out: {{count, number}}, such as “{{name}}”. Bind external references in your CAD.',
     inchUnitIgnored:

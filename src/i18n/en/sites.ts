@@ -18,6 +18,7 @@ export const sites: typeof japanese = {
     lastActivity: 'Last activity',
   },
   sortBy: 'Sort by {{column}}',
+  progressPending: 'Progress not received yet',
   noProcesses: 'No processes',
   onHold: '{{total}} on hold',
   lastActivity: 'Last activity {{time}}',

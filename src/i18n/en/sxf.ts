@@ -11,6 +11,7 @@ export const sxf: typeof japanese = {
     heightsOmitted: 'Entities exported without heights, since SXF is 2D: {{count, number}}.',
     flattenedSurfaces: 'TINs exported as triangle outlines without heights: {{count, number}}.',
     mergedLayers: 'Layers beyond the limit of {{limit}}, merged into the last: {{count, number}}.',
+    apostrophesChanged: 'Names or texts whose apostrophe after a backslash becomes “’”: {{count, number}}.',
     lostColors: 'Entities exported in white, beyond the limit of {{limit}} colours: {{count, number}}.',
   },
 };

@@ -34,6 +34,7 @@ export const formats = {
     paperSpaceSkipped: 'レイアウト（ペーパー空間）の図形 {{count, number}} 個を除きました。',
     invisibleSkipped: '非表示の図形・面 {{count, number}} 個を除きました。',
     curvesApproximated: 'スプライン・楕円・緩和曲線 {{count, number}} 本を折れ線で近似しました。',
+    symbolsReadAsPoints: '点名が添えられた円や記号 {{count, number}} 個を、その中心の点として読みました。',
     missingBlock:
       '定義がないブロックや外部参照 {{count, number}} 個（「{{name}}」など）を除きました。CADで外部参照をバインドしてください。',
     inchUnitIgnored:
@@ -53,14 +54,14 @@ export const formats = {
       '管径の単位がファイルにないため、{{count, number}} 本の管で単位を推定しました。管径を確認してください。',
     linesOmitted:
       'J-LandXMLには線・画地・管路 {{count, number}} 個を出力できません。必要な場合は LandXML 1.2 を選んでください。',
-    textsOmitted: '文字 {{count, number}} 個は出力されません。',
-    textsTruncated: '{{limit}} バイトを超える文字 {{count, number}} 個は末尾が切れます。',
-    notesOmitted: '{{count, number}} 点の備考は出力されません。',
-    lineNamesOmitted: '{{count, number}} 本の線の名称は出力されません。',
-    pipeDiametersOmitted: '{{count, number}} 本の管路は管径のない線になります。',
-    lineHeightsOmitted: '円弧や標高のない頂点を含む線 {{count, number}} 本は、標高なしで出力されます。',
-    unknownHeightsAsZero: '標高のない {{count, number}} 点は、CADでは Z=0 と表示されます。',
-    holesSeparated: '画地の中抜き {{count, number}} 個は、別の閉じた線になります。',
+    textsOmitted: '文字は書き出しません：{{count, number}} 件',
+    textsTruncated: '{{limit}} バイトを超える文字は末尾が切れます：{{count, number}} 件',
+    notesOmitted: '備考は書き出しません：{{count, number}} 点',
+    lineNamesOmitted: '線・面の名称は書き出しません：{{count, number}} 件',
+    pipeDiametersOmitted: '管路は管径のない線になります：{{count, number}} 件',
+    lineHeightsOmitted: '円弧や標高のない頂点を含む線は、標高なしになります：{{count, number}} 件',
+    unknownHeightsAsZero: '標高のない点は、CAD では Z=0 になります：{{count, number}} 点',
+    holesSeparated: '画地の中抜きは、別の閉じた線になります：{{count, number}} 件',
     namesSuffixed:
       '重複する点名・地番・線名 {{count, number}} 個（「{{name}}」など）には「_2」などの番号が付きます。',
     layersRenamed:

@@ -10,6 +10,7 @@ export const sites = {
   },
   columns: { name: '現場名', zone: '座標系', progress: '進捗', onHold: '保留', lastActivity: '最終更新' },
   sortBy: '{{column}}で並べ替え',
+  progressPending: '進捗は受信待ち',
   noProcesses: '工程なし',
   onHold: '保留 {{total}} 件',
   lastActivity: '最終更新 {{time}}',

@@ -9,6 +9,7 @@ export const sxf = {
     heightsOmitted: 'SXF は2次元のため、標高は書き出しません：{{count, number}} 件',
     flattenedSurfaces: 'TIN は標高のない三角形の線になります：{{count, number}} 件',
     mergedLayers: 'レイヤは {{limit}} までのため、残りは最後のレイヤにまとめます：{{count, number}} 件',
+    apostrophesChanged: '円記号の直後のアポストロフィは「’」になります：{{count, number}} 件',
     lostColors: '{{limit}} 色を超えた色の図形は白になります：{{count, number}} 件',
   },
 };

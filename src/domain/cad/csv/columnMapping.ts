@@ -19,15 +19,25 @@ const HEADER_PATTERNS: Record<ColumnRole, RegExp[]> = {
     /^(.*点名称?|点番名|測点|境界点|筆界点|杭名|名称|名前|(point ?)?name|label)$/,
     /^(点|.*番号?|no\.?|(point ?)?(id|no\.?|number)|point|pt|p|station)$/,
   ],
-  x: [/^(x|x ?座標値?|座標値? ?x|xn|n|north|northing|北)$/, /(^|[^a-zδσ])x([^a-z]|$)/],
-  y: [/^(y|y ?座標値?|座標値? ?y|yn|e|east|easting|東)$/, /(^|[^a-zδσ])y([^a-z]|$)/],
+  x: [
+    /^(x|x ?座標値?|座標値? ?x|xn|n|n座標|north|northing|北|北距|北座標)$/,
+    /(^|[^a-zδσ])x([^a-z]|$)/,
+    /northing$/,
+  ],
+  y: [
+    /^(y|y ?座標値?|座標値? ?y|yn|e|e座標|east|easting|東|東距|東座標)$/,
+    /(^|[^a-zδσ])y([^a-z]|$)/,
+    /easting$/,
+  ],
   h: [
-    /^(標高.?|地盤高|elevation|elev\.?|el)$/,
+    /^([hz]?標高.?|地盤高.?|elevation|elev\.?|el|ortho\w*\.? height)$/,
     /^([hz]|[hz] ?(座標値?|coord\w*)|座標値? ?[hz]|高さ|height|level)$/,
   ],
   note: [/^(備考|メモ|摘要|notes?|remarks?|comments?)$/, /^(属性|コード|description|desc|code)$/],
 };
 
+/** As in `点 名` and `標 高`. */
+const JUSTIFYING_SPACE = /\s*([^\0-\x7f])\s*/g;
 const SAMPLE_ROW_COUNT = 200;
 /** Mount Fuji is 3,776 m. A larger third number is a coordinate, so the columns are not X, Y, H. */
 const MAX_PLAUSIBLE_HEIGHT_METERS = 4_000;
@@ -39,6 +49,7 @@ function normalizeHeader(cell: string): string {
     .toLowerCase()
     .replace(/[([【].*[)\]】]|^#/g, '')
     .replaceAll('_', ' ')
+    .replace(JUSTIFYING_SPACE, '$1')
     .trim();
 }
 
@@ -51,13 +62,29 @@ function findRoleColumns(row: TableRow, role: ColumnRole): number[] {
   return [];
 }
 
-/** The first row that names both an X and a Y column. */
+/** `lowerCell` can hold only the unit, as `(m)` below 標高. */
+function mergeCells(upperCell: string = '', lowerCell: string = ''): string {
+  return normalizeHeader(lowerCell) === '' ? upperCell + lowerCell : lowerCell;
+}
+
+/**
+ * The first row that names both an X and a Y column. In a header of two rows, such as 座標値 above X and Y, a
+ * spreadsheet saves each merged cell in the upper row, so that row fills the empty cells.
+ */
 export function findHeaderRow({ rows }: DelimitedTable): TableRow | undefined {
-  return rows.slice(0, SAMPLE_ROW_COUNT).find((row) => {
+  const rowIndex = rows.slice(0, SAMPLE_ROW_COUNT).findIndex((row) => {
     if (row.cells.some(isNumberLike)) return false;
     const [x] = findRoleColumns(row, 'x');
     return x !== undefined && findRoleColumns(row, 'y').some((y) => y !== x);
   });
+  if (rowIndex === -1) return undefined;
+  const { lineNumber, cells } = rows[rowIndex];
+  const upperCells = rowIndex > 0 && cells[0] === '' ? rows[rowIndex - 1].cells : [];
+  const length = Math.max(cells.length, upperCells.length);
+  return {
+    lineNumber,
+    cells: Array.from({ length }, (_, index) => mergeCells(upperCells[index], cells[index])),
+  };
 }
 
 function mapByHeader(header: TableRow): ColumnMapping | undefined {

@@ -27,6 +27,17 @@ describe('readCoordinateTable', () => {
     ['full-width text', 'K1，－３５０００．１２３，−6000.456，１２．３４５\nK2，△34990.5，-5990.25'],
     ['thousands separators', 'K1\t-35,000.123\t-6,000.456\t12.345\nK2\t-34,990.500\t-5,990.250'],
     ['millimetres', '点名,X(mm),Y(mm),H(m)\nK1,-35000123,-6000456,12.345\nK2,-34990500,-5990250'],
+    [
+      'a unit in the title',
+      '座標一覧（単位：mm）\n点名,X,Y,H\nK1,-35000123,-6000456,12345\nK2,-34990500,-5990250',
+    ],
+    ['justified headers', `点　名,Ｘ　座　標,Ｙ　座　標,標　高\n${ROWS}`],
+    ['merged header cells', `点名,座標値,,標高\n,X(m),Y(m),(m)\n${ROWS}`],
+    ['a no-data height', ROWS.replace(',\n', ',-999.999\n')],
+    ...['東距,北距', 'E座標,N座標', 'Local Easting,Local Northing'].map((headers) => [
+      `the easting first, as ${headers}`,
+      `点名,${headers},Ortho Height\nK1,-6000.456,-35000.123,12.345\nK2,-5990.25,-34990.5`,
+    ]),
     ['a repeated header', `点名,X,Y,H\n${ROWS.replace('\n', '\n点名,X,Y,H\n')}`],
   ])('reads a table with %s', (_, text) => {
     expect(readPositions(text)).toEqual(EXPECTED_POINTS);

@@ -31,7 +31,9 @@ const SUMMARY_LABEL =
   /^(合\s*計|小\s*計|総\s*計|計|平\s*均|倍\s*面\s*積|面\s*積|地\s*積|(grand |sub)?totals?|sum|average):?$/i;
 const GEOGRAPHIC_HEADER = /^(緯度|経度|lat|lon|lng|latitude|longitude)($|[\s(（])/i;
 const UNIT_LABEL = /(?:^|[^a-z])(mm?)(?:[^a-z]|$)/;
-const UNKNOWN_HEIGHT = /^[-−－—―ー]+$/;
+const TITLE_UNIT_LABEL = /(?:単位|units?)[\s:=(]*(mm?)(?![a-z\d])/i;
+/** A dash, or a no-data value such as -999.999 or -9999. */
+const UNKNOWN_HEIGHT = /^(?:[-−－—―ー]+|-9{3,}(?:\.9*0*)?)$/;
 
 function readCoordinate(row: TableRow, columnIndex: number, unitsPerMeter: number): number {
   const value = readNumberCell(row, columnIndex);
@@ -94,7 +96,7 @@ function requireInferredMapping(table: DelimitedTable, header: TableRow | undefi
   throw new AppError('tables:ambiguousColumns', { line: row.lineNumber, value });
 }
 
-/** `unit` applies to the columns whose header states none. */
+/** `unit` applies to the columns for which neither the header nor the title states one. */
 export function* readCoordinateRows(
   table: DelimitedTable,
   chosenMapping?: ColumnMapping,
@@ -103,7 +105,7 @@ export function* readCoordinateRows(
   const { rows } = table;
   const header = findHeaderRow(table);
   const mapping = chosenMapping ?? requireInferredMapping(table, header);
-  const headerIndex = header ? rows.indexOf(header) : -1;
+  const headerIndex = header ? rows.findIndex(({ lineNumber }) => lineNumber === header.lineNumber) : -1;
   // Below a header, a row of units is the only row that is not data; without one, any title can come first.
   const isDataCell = header ? (cell = '') => /\d/.test(cell.normalize('NFKC')) : isNumberLike;
   const firstDataIndex = rows.findIndex(
@@ -113,9 +115,11 @@ export function* readCoordinateRows(
   if (firstDataIndex === -1) throw new AppError('tables:noCoordinates');
   const titleRows = rows.slice(0, firstDataIndex);
   const labelRows = header ? titleRows.slice(headerIndex, headerIndex + 2) : [];
+  const title = titleRows.flatMap(({ cells }) => cells).join(' ');
+  const tableUnit = TITLE_UNIT_LABEL.exec(title.normalize('NFKC'))?.[1].toLowerCase() ?? unit;
   const unitsPerMeter = Array.from({ length: table.columnCount }, (_, index) => {
     const label = labelRows.map(({ cells }) => cells[index]).join(' ');
-    return (UNIT_LABEL.exec(label.normalize('NFKC').toLowerCase())?.[1] ?? unit) === 'mm' ? 1000 : 1;
+    return (UNIT_LABEL.exec(label.normalize('NFKC').toLowerCase())?.[1] ?? tableUnit) === 'mm' ? 1000 : 1;
   });
 
   const points: CoordinateRow[] = [];
@@ -150,7 +154,7 @@ export function* readCoordinateRows(
       value: abbreviateValue(cells.join(' ').trim()),
     },
   }));
-  return { points, diagnostics, ...parseFrameLabel(titleRows.flatMap(({ cells }) => cells).join(' ')) };
+  return { points, diagnostics, ...parseFrameLabel(title) };
 }
 
 /** Reads a typed, pasted or saved coordinate list. Throws AppError naming the line and value of anything ambiguous. */

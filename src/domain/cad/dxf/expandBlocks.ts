@@ -1,4 +1,4 @@
-import { scaleProgress, type Task } from '../../task';
+import { runTaskSync, scaleProgress, type Task } from '../../task';
 import {
   composeTransforms,
   createTransform,
@@ -8,7 +8,9 @@ import {
 } from '../affineTransform';
 import { visitInBatches } from '../batches';
 import type { DrawingEntity } from '../drawing';
+import { computeDrawingBounds, computeExtent } from '../drawingBounds';
 import { checkNesting } from '../limits';
+import type { PointSymbol } from '../pointSymbols';
 import type { DxfBlock, DxfDocument } from './dxfBlock';
 import { COLOR_BY_BLOCK, DEFAULT_LAYER, type EntityStyle } from './entityStyles';
 import type { BlockReference } from './parseInsert';
@@ -21,9 +23,13 @@ interface Instance {
 }
 
 const IDENTITY = createTransform();
+const MAX_SYMBOL_ENTITY_COUNT = 32;
 
-/** Adds the model space to the document's builder, with every block reference replaced by its entities. */
-export function* expandBlocks(document: DxfDocument, metersPerUnit: number = 1): Task<void> {
+/**
+ * Adds the model space to the document's builder, with every block reference replaced by its entities. Returns the
+ * instances that can be symbols of survey points.
+ */
+export function* expandBlocks(document: DxfDocument, metersPerUnit: number = 1): Task<PointSymbol[]> {
   const { modelSpace, blocks, builder } = document;
   checkNesting(modelSpace, (name) => blocks.get(name));
   const scale = { eastScale: metersPerUnit, northScale: metersPerUnit, heightScale: metersPerUnit };
@@ -31,6 +37,8 @@ export function* expandBlocks(document: DxfDocument, metersPerUnit: number = 1):
     transform: metersPerUnit === 1 ? undefined : createTransform(scale),
     style: { layer: DEFAULT_LAYER },
   };
+  const symbols: PointSymbol[] = [];
+  const symbolRadii = new Map(Array.from(blocks.values(), (block) => [block, measureSymbolRadius(block)]));
 
   function resolveColor(color: number | undefined, { style }: Instance): number | undefined {
     return color === COLOR_BY_BLOCK ? (style.color ?? document.layers.colors.get(style.layer)) : color;
@@ -63,6 +71,7 @@ export function* expandBlocks(document: DxfDocument, metersPerUnit: number = 1):
       color: resolveColor(reference.style.color, parent),
     };
     const entities = pointName === undefined ? block.entities : addNamedPoint(block, pointName);
+    const radius = symbolRadii.get(block);
     const { x, y, h } = block.basePoint;
     const fromBlock = composeTransforms(
       createTransform(reference.scale),
@@ -79,6 +88,17 @@ export function* expandBlocks(document: DxfDocument, metersPerUnit: number = 1):
       const cellTransform = composeTransforms(parentTransform, createCellShift(placement, cell));
       const instance = { transform: composeTransforms(cellTransform, firstPlacement), style };
       yield* visitInBatches(entities, (entity) => addEntity(entity, instance));
+      if (radius !== undefined && pointName === undefined) {
+        const position = transformPosition(block.basePoint, instance.transform);
+        symbols.push({
+          type: 'point',
+          ...style,
+          ...position,
+          h: position.h || undefined,
+          radius: radius * Math.hypot(instance.transform.x.x, instance.transform.x.y),
+          blockName: name,
+        });
+      }
       for (const attribute of reference.attributes) {
         addEntity(attribute, { transform: cellTransform, style: parent.style });
       }
@@ -96,6 +116,16 @@ export function* expandBlocks(document: DxfDocument, metersPerUnit: number = 1):
     const expansion = expandReference(reference, root);
     while (!expansion.next().done) yield 0.5 + index / modelSpace.references.length / 2;
   }
+  return symbols;
+}
+
+/** Undefined unless `block` is a few entities around its base point. */
+function measureSymbolRadius({ entities, basePoint: { x, y } }: DxfBlock): number | undefined {
+  if (entities.length > MAX_SYMBOL_ENTITY_COUNT) return undefined;
+  const bounds = runTaskSync(computeDrawingBounds(entities));
+  if (!bounds || x < bounds.min_x || x > bounds.max_x || y < bounds.min_y || y > bounds.max_y)
+    return undefined;
+  return computeExtent(bounds) / 2;
 }
 
 /** The translation from the first cell of an array to `cell`, which is given along the array's own axes. */

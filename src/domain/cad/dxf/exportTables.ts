@@ -46,13 +46,14 @@ export class ExportTables {
   }
 
   /** Call after the last `formatStyle`. */
-  formatTables(): string {
+  formatTables(viewportRecord?: string): string {
     const layerRecords = Array.from(this.exportedNames, ([layer, name]) => {
       const color = this.layerColors.get(layer);
       const colorIndex = color === undefined ? FOREGROUND_COLOR_INDEX : this.getColorIndex(color);
       return formatGroups([0, 'LAYER'], [2, name], [70, 0], [62, colorIndex], [6, LINE_TYPE]);
     });
     return (
+      (viewportRecord ? formatTable('VPORT', [viewportRecord]) : '') +
       formatTable('LTYPE', [LINE_TYPE_RECORD]) +
       formatTable('LAYER', layerRecords) +
       formatTable('STYLE', [TEXT_STYLE_RECORD])

@@ -74,6 +74,10 @@ describe('entities', () => {
     expect(readText(createDxf('0 HATCH 0 HATCH 0 LINE 67 1')).skippedCounts).toEqual({ HATCH: 2, LINE: 1 });
   });
 
+  it('reports the median text height, also of labels that became names', () => {
+    expect(readText(createDxf('0 POINT 10 0 20 0 0 TEXT 10 0 20 0 40 500 1 K1')).medianTextHeight).toBe(500);
+  });
+
   it('converts feet, and takes millimetres only as a hint', () => {
     expect(readEntities('0 POINT 10 100 20 10', '', '9 $INSUNITS 70 2')).toMatchObject([
       { y: matchNumber(30.48) },
@@ -106,12 +110,54 @@ describe('point names', () => {
     );
   });
 
+  it('takes distant labels when every point has one at the same offset', () => {
+    const entities = [0, 20, 50].map((y) => `0 POINT 10 ${y} 20 0 0 TEXT 10 ${y - 6} 20 0 40 1 1 K${y}`);
+    expect(readEntities(entities.join(' '))).toMatchObject([0, 20, 50].map((y) => ({ y, name: `K${y}` })));
+  });
+
+  it('takes the first line of a label that also gives the height, and keeps that label', () => {
+    expect(readEntities('0 POINT 10 0 20 0 0 MTEXT 10 1 20 1 40 1 1 K6\\P12.345')).toMatchObject([
+      { name: 'K6' },
+      { text: 'K6\n12.345' },
+    ]);
+  });
+
   it('takes the name attribute of a block reference', () => {
     const entities = readEntities(
       '0 INSERT 2 杭 10 3 20 4 30 5 66 1 0 ATTRIB 2 点名 1 T-1 0 SEQEND',
       createBlock('杭', ''),
     );
     expect(entities).toMatchObject([{ type: 'point', name: 'T-1', x: 4, y: 3, h: 5 }]);
+  });
+});
+
+describe('points drawn as symbols', () => {
+  const EASTINGS = [0, 20, 50];
+  const createLabel = (y: number, text: string) => `0 TEXT 8 点名 10 ${y + 0.6} 20 7.6 40 1 1 ${text}`;
+  const createCircle = (y: number, radius = 0.4) => `0 CIRCLE 10 ${y} 20 7 30 12 40 ${radius}`;
+  const readPoints = (createEntities: (y: number) => string, blocks = '') =>
+    readEntities(EASTINGS.map(createEntities).join(' '), blocks).filter(({ type }) => type === 'point');
+
+  it.each<[string, (y: number) => string]>([
+    ['a circle', (y) => createCircle(y)],
+    ['concentric circles', (y) => `${createCircle(y)} ${createCircle(y, 0.2)}`],
+    ['a circle around a POINT', (y) => `0 POINT 10 ${y} 20 7 30 12 ${createCircle(y)}`],
+    ['a block, at its insertion point', (y) => `0 INSERT 2 杭 10 ${y} 20 7 30 12 41 0.1 42 0.1`],
+  ])('reads one named point from %s', (_, createSymbol) => {
+    const blocks = createBlock('杭', '0 CIRCLE 10 0 20 1 40 4');
+    expect(readPoints((y) => `${createSymbol(y)} ${createLabel(y, `K${y}`)}`, blocks)).toMatchObject(
+      EASTINGS.map((y) => ({ name: `K${y}`, x: 7, y, h: 12 })),
+    );
+  });
+
+  it.each<[string, (y: number) => string]>([
+    ['a large circle', (y) => `${createCircle(y, 5)} ${createLabel(y, `T${y}`)}`],
+    ['a circled number', (y) => `${createCircle(y, 1)} 0 TEXT 10 ${y - 0.4} 20 6.5 40 1 1 ${y}`],
+    ['a map annotation', (y) => `${createCircle(y)} ${createLabel(y, y === 0 ? 'M' : `φ${y}0`)}`],
+    ['a spot height', (y) => `${createCircle(y)} ${createLabel(y, `${y}.25`)}`],
+    ['a mostly unlabelled symbol', (y) => `${createCircle(y)} ${y === 0 ? createLabel(y, 'HP400') : ''}`],
+  ])('reads no point from %s', (_, createEntities) => {
+    expect(readPoints(createEntities)).toEqual([]);
   });
 });
 

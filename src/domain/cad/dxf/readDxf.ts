@@ -5,7 +5,8 @@ import type { DrawingEntity, ReadResult } from '../drawing';
 import { DrawingBuilder } from '../drawingBuilder';
 import { parseFrameLabel } from '../frameLabel';
 import { METERS_PER_UNIT } from '../lengthUnits';
-import { namePointsByLabels } from '../pointLabels';
+import { computeMedian } from '../median';
+import { identifySurveyPoints } from '../pointSymbols';
 import { createBlock, readEntity, type DxfBlock, type DxfDocument } from './dxfBlock';
 import { BlockFlag } from './dxfFlags';
 import { DxfScanner } from './dxfScanner';
@@ -14,6 +15,7 @@ import { expandBlocks } from './expandBlocks';
 import { readBlockName } from './parseInsert';
 
 const BINARY_SENTINEL = 'AutoCAD Binary DXF';
+const TEXT_SAMPLE_COUNT = 1000;
 const LAYOUT_BLOCK_NAME = /^[*$](?:MODEL|PAPER)_SPACE/;
 
 // Templates preset $INSUNITS to inches, millimetres or metres whatever is then drawn, so those are only hints.
@@ -51,15 +53,17 @@ export function* readDxf(text: string): Task<ReadResult> {
   const unitCode = yield* scaleProgress(readSections(scanner, document), 0, 0.8);
   const metersPerUnit = commentUnit ?? DELIBERATE_UNITS[unitCode];
   if (unitCode === INCH_UNIT_CODE) builder.diagnostics.add('formats:inchUnitIgnored');
-  yield* scaleProgress(expandBlocks(document, metersPerUnit), 0.8, 0.9);
+  const blockSymbols = yield* scaleProgress(expandBlocks(document, metersPerUnit), 0.8, 0.9);
   yield* scaleProgress(visitInBatches(builder.entities, clearZeroHeights), 0.9, 0.92);
-  builder.entities = yield* scaleProgress(namePointsByLabels(builder.entities), 0.92, 1);
+  const medianTextHeight = computeMedianTextHeight(builder.entities);
+  yield* scaleProgress(identifySurveyPoints(builder, blockSymbols), 0.92, 1);
 
   return builder.buildResult({
     ...parseFrameLabel(comment),
     layerColors: document.layers.colors,
     isUnitDeclared: metersPerUnit !== undefined,
     unitHint: UNIT_HINTS[unitCode],
+    medianTextHeight,
   });
 }
 
@@ -106,6 +110,15 @@ function defineBlock(scanner: DxfScanner, { blocks }: DxfDocument): DxfBlock | u
   const block = createBlock({ x: scanner.getNumber(20), y: scanner.getNumber(10), h: scanner.getNumber(30) });
   blocks.set(name, block);
   return block;
+}
+
+function computeMedianTextHeight(entities: DrawingEntity[]): number {
+  const heights: number[] = [];
+  for (let index = 0; index < entities.length && heights.length < TEXT_SAMPLE_COUNT; index += 1) {
+    const entity = entities[index];
+    if (entity.type === 'text') heights.push(entity.height);
+  }
+  return computeMedian(heights);
 }
 
 /** CAD programs write Z = 0 for a 2D entity, so an entity that lies wholly at 0 has no known height. */

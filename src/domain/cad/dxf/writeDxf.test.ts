@@ -21,6 +21,12 @@ it('writes the easting first, in the chosen unit', () => {
   );
 });
 
+it('centres the opening view on the drawing', () => {
+  expect(exportEntities([POINT, { ...POINT, x: -34900 }]).text.replace(/\s+/g, ' ')).toMatch(
+    /VPORT 2 \*ACTIVE .* 12 -6000\.0+ 22 -34950\.0+ .* 40 120\.0+ /,
+  );
+});
+
 it('writes each referenced vertex once', () => {
   const vertexPoints = [POINT, { ...POINT, x: 0, name: 'K2' }];
   const line: DrawingEntity = {

@@ -8,6 +8,19 @@ import { formatGroup, formatGroups, formatSection } from './dxfGroups';
 import { EntityFormatter } from './entityFormatter';
 import { ExportTables } from './exportTables';
 
+const FULL_WINDOW_VIEWPORT = formatGroups(
+  [0, 'VPORT'],
+  [2, '*ACTIVE'],
+  [70, 0],
+  [10, 0],
+  [20, 0],
+  [11, 1],
+  [21, 1],
+);
+const PLAN_VIEW_DIRECTION = formatGroups([16, 0], [26, 0], [36, 1], [17, 0], [27, 0], [37, 0]);
+const VIEW_ASPECT_RATIO = 1.5;
+const VIEW_MARGIN_FACTOR = 1.2;
+
 /** Writes DXF R12 for CP932, the version and encoding that Japanese CAD programs have in common. */
 export function* writeDxf({ layers, entities }: Drawing, options: WriteOptions): Task<WriteResult> {
   const { unit = 'm' } = options;
@@ -42,10 +55,22 @@ export function* writeDxf({ layers, entities }: Drawing, options: WriteOptions):
   const text =
     formatGroups([999, formatFrameLabel(options)], [999, `Unit: ${unit}`]) +
     formatSection('HEADER', formatHeader(formatter.extents)) +
-    formatSection('TABLES', tables.formatTables()) +
+    formatSection('TABLES', tables.formatTables(formatViewport(formatter.extents))) +
     formatSection('ENTITIES', entityText + faceText) +
     formatGroup(0, 'EOF');
   return { text, encoding: 'cp932', diagnostics: diagnostics.toDiagnostics() };
+}
+
+/** Without it, a CAD program opens on the origin, kilometres from the drawing. */
+function formatViewport({ minX, minY, maxX, maxY }: EntityFormatter['extents']): string | undefined {
+  if (minX > maxX) return undefined;
+  const viewHeight = VIEW_MARGIN_FACTOR * Math.max(maxX - minX, (maxY - minY) / VIEW_ASPECT_RATIO, 1);
+  const center = formatGroups(
+    [12, formatNumberField((minY + maxY) / 2)],
+    [22, formatNumberField((minX + maxX) / 2)],
+  );
+  const size = formatGroups([40, formatNumberField(viewHeight)], [41, VIEW_ASPECT_RATIO]);
+  return FULL_WINDOW_VIEWPORT + center + PLAN_VIEW_DIRECTION + size;
 }
 
 function formatHeader({ minX, minY, maxX, maxY }: EntityFormatter['extents']): string {

@@ -61,7 +61,7 @@ export function addPipeNetwork(network: XmlElement, context: NetworkContext): Ta
     const section = findChild(element, 'CircPipe');
     const diameter = (section && parseNumberAttribute(section, 'diameter')) ?? 0;
     addEntity({
-      ...convertPathToPolyline(createStraightPath([getPipeEnd(start, name), getPipeEnd(end, name)]), layer),
+      ...convertPathToPolyline(createStraightPath(getPipeEnds([start, end], name)), layer),
       role: 'pipe',
       name: getName(element),
       pipeDiameterMm:
@@ -75,7 +75,12 @@ export function addPipeNetwork(network: XmlElement, context: NetworkContext): Ta
   );
 }
 
-function getPipeEnd({ point, centerHeight, invertsByPipeName }: Structure, pipeName?: string): Vertex {
-  const h = invertsByPipeName.get(pipeName) ?? centerHeight;
-  return h === point.h ? point : { x: point.x, y: point.y, h };
+/** A Center can be at the rim, so its height is never mixed with an Invert at the other end. */
+function getPipeEnds(structures: Structure[], pipeName?: string): Vertex[] {
+  const inverts = structures.map(({ invertsByPipeName }) => invertsByPipeName.get(pipeName));
+  const hasInvert = inverts.some((invert) => invert !== undefined);
+  return structures.map(({ point, centerHeight }, index) => {
+    const h = hasInvert ? inverts[index] : centerHeight;
+    return h === point.h ? point : { x: point.x, y: point.y, h };
+  });
 }

@@ -115,11 +115,11 @@ describe('geometry', () => {
     });
   });
 
-  it('reads pipes at their inverts, with diameters in millimetres', () => {
+  it('reads pipes at their inverts and never at a rim, with diameters in millimetres', () => {
     const { entities } =
       readBody(`<Units><Metric linearUnit="meter" diameterUnit="meter"/></Units><PipeNetwork name="汚水">
       <Struct name="M1" elevRim="10"><Center>0 0</Center><Invert refPipe="P" elev="8"/></Struct>
-      <Struct name="M2" elevRim="11"><Center>0 9</Center></Struct>
+      <Struct name="M2" elevRim="11"><Center>0 9 11</Center></Struct>
       <Pipe name="P" refStart="M1" refEnd="M2"><CircPipe diameter="0.15"/></Pipe></PipeNetwork>`);
     expect(entities).toMatchObject([
       { h: 10 },

@@ -16,6 +16,7 @@ import {
 
 /** The codes of the continuous line type and the 0.25 mm width. */
 const LINE_STYLE = "'1','3'";
+const STRING_DELIMITER = "\\'";
 const DOT_MARKER_CODE = 3;
 const TEXT_FONT_CODE = 1;
 const HORIZONTAL_TEXT_CODE = 1;
@@ -39,7 +40,7 @@ function formatAngle(degrees: number): string {
 
 /** A backslash before an apostrophe would end the string, so that apostrophe becomes a typographic one. */
 function formatString(text: string): string {
-  return `\\'${text.replaceAll("\\'", '\\’').replaceAll('\\', '\\\\')}\\'`;
+  return `\\'${text.replaceAll(STRING_DELIMITER, '\\’').replaceAll('\\', '\\\\')}\\'`;
 }
 
 /** Returns the feature's name followed by its arguments. */
@@ -115,5 +116,10 @@ export function* writeSfc(drawing: Drawing, options: WriteOptions): Task<WriteRe
   const sheetSize = formatValues(...A3_LANDSCAPE_CODES, A3_SHEET.width, A3_SHEET.height);
   addRecord('drawing_sheet', formatString(fitSxfString(options.title)), sheetSize);
   for (const name of document.layerNames) addRecord('layer', formatString(name), formatValues(1));
+  const texts = document.figures.flatMap(({ features }) =>
+    features.flatMap(({ shape }) => (shape.type === 'text' ? shape.text : [])),
+  );
+  const count = texts.concat(document.layerNames).filter((text) => text.includes(STRING_DELIMITER)).length;
+  if (count > 0) diagnostics.push({ code: 'sxf:apostrophesChanged', parameters: { count } });
   return { text: formatStepFile('sfc', options, blocks), encoding: 'cp932', diagnostics };
 }

@@ -40,9 +40,9 @@ interface SimaDocument {
   points: PointLookup;
 }
 
-/** SIMA has no quoting, but a spreadsheet that saves the file can quote every field, the code included. */
+/** SIMA has no quoting, but a spreadsheet that saves the file can quote every field or separate them by tabs. */
 function splitFields(line: string): string[] {
-  const fields = line.split(',').map((field) => field.trim());
+  const fields = line.split(line.includes(',') ? ',' : '\t').map((field) => field.trim());
   return line.startsWith('"') ? fields.map((field) => field.replace(/^"(.*)"$/, '$1').trim()) : fields;
 }
 

@@ -29,6 +29,10 @@ const writeEntities = (entities: DrawingEntity[]) =>
   runTaskSync(writeSima({ layers: [], entities }, OPTIONS));
 
 describe('readSima', () => {
+  it('reads a file that a spreadsheet saved with tabs', () => {
+    expect(readEntities(SIMA.replaceAll(',', '\t'))).toEqual(readEntities(SIMA));
+  });
+
   it('reads points, a parcel and an open line; an empty height is unknown, not 0', () => {
     expect(readText(SIMA)).toMatchObject({ declaredZone: 9, declaredDatum: 'jgd', diagnostics: [] });
     expect(readEntities(SIMA)[1]).not.toHaveProperty('h');

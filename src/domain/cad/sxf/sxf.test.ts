@@ -238,3 +238,10 @@ describe.each([
     );
   });
 });
+
+it('reports an SFC name that contains the string delimiter', () => {
+  const drawing = { layers: [], entities: [{ ...POINT, name: "K\\'1" }] };
+  expect(runTaskSync(writeSfc(drawing, OPTIONS)).diagnostics).toEqual([
+    { code: 'sxf:apostrophesChanged', parameters: { count: 1 } },
+  ]);
+});

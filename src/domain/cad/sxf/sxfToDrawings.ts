@@ -11,7 +11,7 @@ import type { DrawingEntity, ReadResult } from '../drawing';
 import { DrawingBuilder } from '../drawingBuilder';
 import { parseFrameLabel } from '../frameLabel';
 import { checkNesting } from '../limits';
-import { namePointsByLabels } from '../pointLabels';
+import { identifySurveyPoints } from '../pointSymbols';
 import { type SxfPath, tessellateBezierSpline, tessellateClothoid, tessellateEllipse } from './curves';
 import {
   BLACK,
@@ -198,7 +198,7 @@ export function* convertSxfToDrawings(document: ParsedSxfDocument): Task<ReadRes
       0.8,
       0.8,
     );
-    builder.entities = yield* scaleProgress(namePointsByLabels(builder.entities), 0.8, 0.8);
+    yield* scaleProgress(identifySurveyPoints(builder), 0.8, 0.8);
     if (builder.entities.length > 0)
       drawings.push(...builder.buildResult({ name, isUnitDeclared: true }).drawings);
     builder.entities = [];
