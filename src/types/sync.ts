@@ -139,7 +139,7 @@ export interface ConflictNotice {
 export type SyncNotice = RefusalNotice | ConflictNotice;
 
 export const transferOwnershipRequestSchema = z.object({
-  site_id: idSchema,
+  site_id: idSchema.nullable(),
   section_id: idSchema.nullable(),
   from_member_id: idSchema,
   to_member_id: idSchema,

@@ -119,10 +119,11 @@ export async function loadScopeState(
   const needsSite = changes.some(
     (change) => hasCoordinates(change) || change.table === 'coordinate_settings',
   );
-  const site =
+  const [site, records] = await Promise.all([
     needsSite && scope.site_id !== null
-      ? await loadSiteState(transaction, roles.org_id, scope.site_id, changes)
-      : undefined;
-  const records = await loadRecords(transaction, getScopePath(roles.org_id, scope), changes);
+      ? loadSiteState(transaction, roles.org_id, scope.site_id, changes)
+      : undefined,
+    loadRecords(transaction, getScopePath(roles.org_id, scope), changes),
+  ]);
   return { roles, scope, records, site };
 }

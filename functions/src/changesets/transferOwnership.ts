@@ -74,10 +74,10 @@ async function transferPage(
   return { record_count: writes.filter(({ table }) => table !== 'chunks').length, has_more: isFull };
 }
 
-/** A manager gives one member's records in a section, or at site level, to another member. */
+/** A manager gives one member's records in a scope to another member. The organization level needs an admin. */
 export const transferOwnership = defineCallable(transferOwnershipRequestSchema, async (input, request) => {
   const roles = await requireMemberRoles(request);
-  if (getScopeRole(roles, input) !== 'manager') {
+  if (input.site_id === null ? !roles.is_admin : getScopeRole(roles, input) !== 'manager') {
     throw new HttpsError('permission-denied', `Member ${roles.id} is not a manager of the scope`);
   }
   return firestore.runTransaction((transaction) => transferPage(transaction, roles.org_id, input));

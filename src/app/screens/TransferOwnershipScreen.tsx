@@ -13,6 +13,7 @@ import {
 } from '@/components/ui';
 import { listScopeEditors } from '@/domain/records/ownershipTransfer';
 import { getScopeRole } from '@/domain/records/roles';
+import { getScopeKey, ORGANIZATION_SCOPE, parseScopeKey } from '@/domain/records/scopes';
 import { useDirectory, useMemberName } from '@/hooks/directory/useDirectory';
 import { useOpenSite } from '@/hooks/site/useOpenSite';
 import { useMemberSession } from '@/hooks/sync/useMemberSession';
@@ -22,10 +23,10 @@ import { useNotifications } from '@/hooks/useNotifications';
 import { useObservable } from '@/hooks/useObservable';
 import { useServices } from '@/hooks/useServices';
 import { transferOwnership } from '@/services/sync/transferOwnership';
+import type { RecordScope } from '@/types/records/table';
 
 interface Selection {
-  /** Null for the site level. */
-  sectionId: string | null;
+  scope: RecordScope;
   fromId?: string;
   toId?: string;
 }
@@ -34,18 +35,21 @@ export function TransferOwnershipScreen(): ReactElement {
   const { t } = useTranslation('sync');
   const { firebase } = useServices();
   const { requestConfirmation, showToast } = useNotifications();
-  const { site, sections, section, sectionRole, siteRole } = useOpenSite();
+  const { site, sections, sectionScope, siteScope, sectionRole, siteRole } = useOpenSite();
   const directory = useDirectory();
   const getMemberName = useMemberName();
   const isOffline = useObservable(useMemberSession().connection) === 'offline';
-  const [{ sectionId, fromId, toId }, setSelection] = useState<Selection>({
-    sectionId: sectionRole === 'manager' ? section.id : null,
+  const [{ scope, fromId, toId }, setSelection] = useState<Selection>({
+    scope: sectionRole === 'manager' ? sectionScope : siteScope,
   });
-  const scope = { site_id: site.id, section_id: sectionId };
   const ownerCounts = useOwnerCounts(scope);
-  const managedSections = sections.filter(
-    ({ id }) => getScopeRole(directory.roles, { site_id: site.id, section_id: id }) === 'manager',
-  );
+  const scopeOptions = [
+    ...sections.map(({ id, name }) => ({ site_id: site.id, section_id: id, label: name })),
+    { ...siteScope, label: t('transfer.siteScope') },
+    ...(directory.roles.is_admin ? [{ ...ORGANIZATION_SCOPE, label: t('transfer.organizationScope') }] : []),
+  ]
+    .filter((option) => getScopeRole(directory.roles, option) === 'manager')
+    .map((option) => ({ value: getScopeKey(option), label: option.label }));
 
   const transfer = useAsyncAction(async () => {
     if (fromId === undefined || toId === undefined) return;
@@ -60,7 +64,7 @@ export function TransferOwnershipScreen(): ReactElement {
     });
     if (!isConfirmed) return;
     const count = await transferOwnership(firebase, { ...scope, from_member_id: fromId, to_member_id: toId });
-    setSelection({ sectionId });
+    setSelection({ scope });
     showToast(t('transfer.done', { count }));
   });
 
@@ -88,14 +92,11 @@ export function TransferOwnershipScreen(): ReactElement {
       <Text color="mutedText">{t('transfer.description')}</Text>
       {isOffline && <Banner severity="warning" message={t('transfer.offline')} />}
       <Card>
-        <SelectField<string | null>
+        <SelectField
           label={t('transfer.scope')}
-          options={[
-            ...managedSections.map(({ id, name }) => ({ value: id, label: name })),
-            { value: null, label: t('transfer.siteScope') },
-          ]}
-          value={sectionId}
-          onChange={(id) => setSelection({ sectionId: id })}
+          options={scopeOptions}
+          value={getScopeKey(scope)}
+          onChange={(key) => setSelection({ scope: parseScopeKey(key) })}
         />
         {ownerCounts.size === 0 ? (
           <EmptyState icon="inventory-2" title={t('transfer.empty')} />
@@ -109,7 +110,7 @@ export function TransferOwnershipScreen(): ReactElement {
                   label: t('transfer.owner', { name: getMemberName(id), count }),
                 }))}
                 value={fromId}
-                onChange={(id) => setSelection({ sectionId, fromId: id })}
+                onChange={(id) => setSelection({ scope, fromId: id })}
               />
             }
             right={
@@ -121,7 +122,7 @@ export function TransferOwnershipScreen(): ReactElement {
                   .map(({ id, display_name }) => ({ value: id, label: display_name }))}
                 value={toId}
                 isDisabled={fromId === undefined}
-                onChange={(id) => setSelection({ sectionId, fromId, toId: id })}
+                onChange={(id) => setSelection({ scope, fromId, toId: id })}
               />
             }
           />

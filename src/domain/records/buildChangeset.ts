@@ -26,14 +26,20 @@ function computeAgeMs({ created_at, monotonic_time }: PendingChange, now: ClockR
   return suspensionMs >= 0 && suspensionMs <= MAX_SUSPENSION_MS ? wallAgeMs : monotonicAgeMs;
 }
 
-function omitDeviceFields({
-  scope,
-  queue_index,
-  monotonic_time,
-  record_name,
-  ...change
-}: PendingChange): SentChange {
-  return change;
+function buildSentChange(change: PendingChange, createdAt: number = change.created_at): SentChange {
+  return {
+    id: change.id,
+    save_id: change.save_id,
+    table: change.table,
+    op: change.op,
+    record_id: change.record_id,
+    payload: change.payload,
+    base_revision: change.base_revision,
+    base_change_id: change.base_change_id,
+    coordinate_system: change.coordinate_system,
+    recomputed_point_ids: change.recomputed_point_ids,
+    created_at: createdAt,
+  } satisfies Record<keyof SentChange, unknown>;
 }
 
 /**
@@ -67,7 +73,7 @@ export function selectBatch(
   const [head] = queue;
   let byteCount = 1;
   const limitIndex = queue.findIndex((change, index) => {
-    byteCount += measureJsonBytes(omitDeviceFields(change)) + 1;
+    byteCount += measureJsonBytes(buildSentChange(change)) + 1;
     const isSeparable = change.save_id !== head.save_id || isStagedChange(head);
     const isFull =
       byteCount > (isSeparable ? preferredBytes : MAX_CHANGESET_BYTES) ||
@@ -88,10 +94,9 @@ export function assertImportIsAtomic(save: readonly PendingChange[]): void {
 }
 
 export function buildChangeset(author: Author, batch: PendingChange[], now: ClockReading): Changeset {
-  const sentChanges = batch.map((change) => ({
-    ...omitDeviceFields(change),
-    created_at: now.timestamp - computeAgeMs(change, now),
-  }));
+  const sentChanges = batch.map((change) =>
+    buildSentChange(change, now.timestamp - computeAgeMs(change, now)),
+  );
   return {
     owner_id: author.id,
     org_id: author.org_id,

@@ -19,7 +19,7 @@ export function listScopeEditors({ members, sectionAccess }: Directory, scope: R
   const editorIds = sectionAccess
     .filter(
       ({ site_id, section_id }) =>
-        site_id === scope.site_id && section_id === (scope.section_id ?? section_id),
+        site_id === (scope.site_id ?? site_id) && section_id === (scope.section_id ?? section_id),
     )
     .filter(({ role }) => hasMinimumRole(role, 'editor'))
     .map(({ member_id }) => member_id);

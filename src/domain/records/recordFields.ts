@@ -54,8 +54,8 @@ export function buildRecord(
   }: { revision: number; updated_at: number; fields?: Fields },
 ): SyncedRecord | undefined {
   if (change.op === 'delete') return undefined;
-  return {
-    ...fields,
+  // In V8, a literal that adds many properties after a spread is several times slower.
+  return Object.assign({}, fields, {
     id: change.record_id,
     org_id: author.org_id,
     site_id: scope.site_id,
@@ -66,7 +66,7 @@ export function buildRecord(
     revision,
     change_id: change.id,
     format_version: FORMAT_VERSION,
-  };
+  });
 }
 
 /** An upper bound of the UTF-8 size of `value` as JSON, exact for ASCII and Japanese text. */

@@ -126,6 +126,7 @@ export const sync: typeof japanese = {
       'Only its owner can change a point, feature or photo. When someone moves on, reassign their records to a colleague. Coordinates and the recorded observer stay the same.',
     scope: 'Records in',
     siteScope: 'Site level (backgrounds, common processes)',
+    organizationScope: 'Organization level (parameter files)',
     from: 'Current owner',
     to: 'New owner',
     toHint: 'Must be an editor or a manager there. Processes go only to a manager.',

@@ -202,6 +202,24 @@ describe('transferOwnership', () => {
     expect(device.getPoint('K1').x).toBe(2);
   });
 
+  it('lets only an admin transfer a parameter file', async () => {
+    const file = { name: 'SemiDyna2026.par', valid_from: 0, valid_until: 1, chunk_ids: [] };
+    await device.syncChanges(buildInsert('deformation_files', ORGANIZATION_SCOPE, file));
+    const client = await server.connectClient('manager');
+    const managerId = server.getMemberId('manager');
+    const request = {
+      ...ORGANIZATION_SCOPE,
+      from_member_id: server.getMemberId('editor'),
+      to_member_id: managerId,
+    };
+    await expect(transferOwnership(client, request)).rejects.toMatchObject({ code: 'auth:permissionDenied' });
+    await firestore.doc(`member_roles/${managerId}`).update({ is_admin: true });
+    await transferOwnership(client, request);
+    expect(await server.listDocuments(ORGANIZATION_SCOPE, 'deformation_files')).toMatchObject([
+      { owner_id: managerId },
+    ]);
+  });
+
   it('refuses a new owner who cannot edit the section', async () => {
     const otherOrganization = await EmulatorServer.create();
     for (const memberId of [

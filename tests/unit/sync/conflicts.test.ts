@@ -153,3 +153,18 @@ describe('the assignee of a progress cell', () => {
     ]);
   });
 });
+
+it('keeps the results of a changeset of conflicts within one document, with every overwritten position', async () => {
+  const { server, clock, phone, tablet } = await setUpDevices(
+    ...Array.from({ length: 800 }, (_, index) => buildPointInsert(`K${index}`)),
+  );
+  const points = phone.listRecords('points');
+  await tablet.syncChanges(
+    ...points.map((point) => buildUpdate('points', point, { x: 1, note: '杭'.repeat(500) })),
+  );
+  clock.time += 1_000;
+  await phone.syncChanges(...points.map((point) => buildUpdate('points', point, { x: 2 })));
+  const changesets = await server.listDocuments<{ results: string }>(SECTION_SCOPE, 'changesets');
+  expect(Math.max(...changesets.map(({ results }) => Buffer.byteLength(results)))).toBeLessThan(1_000_000);
+  expect(phone.listConflicts().map(({ remote }) => remote.fields.x)).toEqual(Array(800).fill(1));
+});
