@@ -4,11 +4,15 @@ import { computeDistance } from '../geometry/plane';
 import { scaleProgress, type Task } from '../task';
 import { visitInBatches } from './batches';
 import type { DrawingEntity, PointEntity, TextEntity } from './drawing';
+import { measureTextDistances } from './textBox';
 
+/** From the label's box, since a label on the left of its point has its anchor at the far end. */
 const MAX_DISTANCE_IN_TEXT_HEIGHTS = 3;
 /** Up to this distance a label counts only if nearly every point has one at the same offset. */
 const MAX_STYLED_DISTANCE_IN_TEXT_HEIGHTS = 10;
 const MIN_DISTANT_STYLE_SHARE = 0.9;
+/** Another point competes for a label if it is less than this much further from the label's box. */
+const AMBIGUITY_IN_TEXT_HEIGHTS = 0.5;
 const NEIGHBOR_COUNT = 4;
 /** Divisible by the usual fractions of a text height, so that common offsets avoid rounding boundaries. */
 const OFFSET_STEPS_PER_TEXT_HEIGHT = 120;
@@ -24,6 +28,8 @@ export interface LabelMatch<Point> {
 
 interface Candidate<Point = PointEntity> extends LabelMatch<Point> {
   isAdjacent: boolean;
+  /** Other points that are about as near to the label. */
+  competitors: Point[];
   isNearest: boolean;
   distance: number;
   /** Shared by all candidates with the same offset from point to label. */
@@ -131,15 +137,29 @@ function* rankCandidates<Point extends PointEntity>(
   yield* visitInBatches(labels, (label) => {
     const maxDistance = label.height * MAX_STYLED_DISTANCE_IN_TEXT_HEIGHTS;
     const step = label.height / OFFSET_STEPS_PER_TEXT_HEIGHT;
-    spatialIndex.neighbors(label.x, label.y, NEIGHBOR_COUNT, maxDistance).forEach((pointIndex, rank) => {
-      const point = points[pointIndex];
+    const neighbors = spatialIndex
+      .neighbors(label.x, label.y, NEIGHBOR_COUNT, maxDistance)
+      .map((index) => points[index]);
+    const gaps = neighbors.map((point) => measureTextDistances(label, point).toBox / label.height);
+    neighbors.forEach((point, rank) => {
       const key = Math.round((label.x - point.x) / step) * 0x10000 + Math.round((label.y - point.y) / step);
       const offset = offsets.get(key) ?? { occurrenceCount: 0 };
       offsets.set(key, offset);
       offset.occurrenceCount += 1;
       const distance = computeDistance(label, point);
-      const isAdjacent = distance <= label.height * MAX_DISTANCE_IN_TEXT_HEIGHTS;
-      candidates.push({ label, point, offset, distance, isAdjacent, isNearest: isAdjacent && rank === 0 });
+      const isAdjacent = gaps[rank] <= MAX_DISTANCE_IN_TEXT_HEIGHTS;
+      const competitors = neighbors.filter(
+        (_, index) => distance > 0 && index !== rank && gaps[index] < gaps[rank] + AMBIGUITY_IN_TEXT_HEIGHTS,
+      );
+      candidates.push({
+        label,
+        point,
+        offset,
+        distance,
+        competitors,
+        isAdjacent,
+        isNearest: isAdjacent && rank === 0,
+      });
     });
   });
 
@@ -149,8 +169,13 @@ function* rankCandidates<Point extends PointEntity>(
   const getStyleWeight = ({ offset: { occurrenceCount }, isAdjacent }: Candidate): number =>
     occurrenceCount >= (isAdjacent ? minOccurrenceCount : minDistantCount) ? occurrenceCount : 0;
   const nameLayers = findNameLayers(labels, candidates, points.length);
-  const isPlausibleName = ({ label, point }: Candidate): boolean =>
-    label.layer === point.layer || nameLayers.has(label.layer);
+  const labelledPoints = new Set<PointEntity>(
+    candidates.filter(({ isNearest }) => isNearest).map(({ point }) => point),
+  );
+  // No name is safer than the name of the next boundary marker.
+  const isPlausibleName = ({ label, point, competitors }: Candidate): boolean =>
+    (label.layer === point.layer || nameLayers.has(label.layer)) &&
+    competitors.every((competitor) => labelledPoints.has(competitor));
   return candidates
     .filter(
       (candidate) => (candidate.isNearest && isPlausibleName(candidate)) || getStyleWeight(candidate) > 0,

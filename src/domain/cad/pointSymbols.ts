@@ -1,11 +1,10 @@
-import { computeDistance, RADIANS_PER_DEGREE } from '../geometry/plane';
 import { scaleProgress, type Task } from '../task';
-import { countCp932Bytes } from '../text/encoding';
 import { visitInBatches } from './batches';
 import type { DrawingEntity, PointEntity, TextEntity } from './drawing';
 import type { DrawingBuilder } from './drawingBuilder';
 import { isNameLabel, type LabelMatch, matchLabels, namePoint, namePointsByLabels } from './pointLabels';
 import { PositionIndex } from './PositionIndex';
+import { measureTextDistances } from './textBox';
 
 /** A circle or a block instance, which is a survey point if a point name stands beside it. */
 export interface PointSymbol extends PointEntity {
@@ -21,16 +20,7 @@ const POINT_NAME = /^[^\n=＝:：/φΦø×]{0,15}[\d０-９][A-Z']?(?:\n|$)/i;
 
 /** True for a circled number, such as that of a lot. */
 function isLabelEnclosed(label: TextEntity, symbol: PointSymbol): boolean {
-  const { height, anchor = 1 } = label;
-  if (symbol.radius <= height / 2) return false;
-  const advance = ((1 - ((anchor - 1) % 3)) * height * countCp932Bytes(label.text)) / 4;
-  const rise = ((1 - Math.floor((anchor - 1) / 3)) * height) / 2;
-  const radians = label.angle * RADIANS_PER_DEGREE;
-  const center = {
-    x: label.x + advance * Math.sin(radians) + rise * Math.cos(radians),
-    y: label.y + advance * Math.cos(radians) - rise * Math.sin(radians),
-  };
-  return computeDistance(center, symbol) < symbol.radius / 2;
+  return symbol.radius > label.height / 2 && measureTextDistances(label, symbol).toCenter < symbol.radius / 2;
 }
 
 function getSymbolKind({ layer, radius, blockName }: PointSymbol): string {

@@ -48,3 +48,7 @@ export function detectFormat(bytes: Uint8Array): ImportFormat | AppError {
 export function isParcelMap(format: ImportFormat): boolean {
   return format === 'mojxml' || format === 'jsima';
 }
+
+export function isSxf(format: ImportFormat): boolean {
+  return format === 'sfc' || format === 'p21';
+}

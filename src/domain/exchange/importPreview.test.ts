@@ -104,6 +104,12 @@ it.each([
   expect(() => previewSources([createSource(x, y, 0.001)], EMPTY_SITE)).toThrow('geographicCoordinates');
 });
 
+it('warns of a partial drawing at paper size', () => {
+  const source = createSource(0.3, 0.4, 0.5, { format: 'p21', isUnitDeclared: true });
+  source.drawing.name = 'Viewport-1';
+  expect(previewSources([source], EMPTY_SITE).diagnostics).toEqual([{ code: 'cad:sheetCoordinates' }]);
+});
+
 it('warns of Tokyo Datum when a file that states no datum lies about 400 m off', () => {
   expect(previewSources([createSource(-35_370, -5_730, 20)]).diagnostics).toEqual([
     { code: 'cad:possibleTokyoDatum' },

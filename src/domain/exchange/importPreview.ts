@@ -5,7 +5,7 @@ import { computeDrawingBounds, computeExtent } from '../cad/drawingBounds';
 import type { SiteDistanceWarning } from '../measurement/siteDistance';
 import { scaleProgress, type Task } from '../task';
 import { formatFixed } from '../text/numbers';
-import { isParcelMap } from './detectFormat';
+import { isParcelMap, isSxf } from './detectFormat';
 import { countEntities, countEntitiesByLayer, type EntityCounts } from './entityCounts';
 import { placeEntities, type Placement } from './placeDrawing';
 import {
@@ -54,6 +54,7 @@ export interface ImportPreview {
 
 /** Tokyo Datum's plane coordinates differ from JGD's by about 400 m, less the size of the drawing. */
 const TOKYO_DATUM_GAP_METERS = { min: 250, max: 600 };
+const MAX_PAPER_SIZE_METERS = 2;
 const PLAUSIBLE_EXTENT_METERS = { min: 1, max: 10_000 };
 
 /** Japan lies within 20° to 46° north and 122° to 154° east, and no plan is smaller than 1 m. */
@@ -62,6 +63,12 @@ function areBoundsInDegrees(bounds: PlaneBounds): boolean {
   const longitude = Math.max(bounds.min_x, bounds.min_y);
   const extent = computeExtent(bounds);
   return extent > 0 && extent < 1 && latitude > 20 && latitude < 46 && longitude > 122 && longitude < 154;
+}
+
+/** A viewport that a CAD program saves as a partial drawing is at paper size too. */
+function hasPaperCoordinates(source: SourceDrawing, bounds: PlaneBounds): boolean {
+  const fitsPaper = Object.values(bounds).every((value) => Math.abs(value) < MAX_PAPER_SIZE_METERS);
+  return isSheet(source) || (isSxf(source.format) && fitsPaper);
 }
 
 function listDestinations(source: SourceDrawing, site: ImportSite): ImportDestination[] {
@@ -105,7 +112,7 @@ function listDiagnostics(
   bounds: PlaneBounds,
 ): Diagnostic[] {
   const diagnostics = [...source.diagnostics];
-  if (isSheet(source)) diagnostics.push({ code: 'cad:sheetCoordinates' });
+  if (hasPaperCoordinates(source, bounds)) diagnostics.push({ code: 'cad:sheetCoordinates' });
   if (otherDrawingCount > 0)
     diagnostics.push({ code: 'cad:otherDrawings', parameters: { count: otherDrawingCount } });
   const extent = computeExtent(bounds);

@@ -14,7 +14,7 @@ import { readSima } from '../cad/sima/readSima';
 import { extractZipEntries, isZipArchive, MAX_FILE_BYTE_COUNT } from '../cad/zipArchive';
 import { scaleProgress, type Task } from '../task';
 import { decodeTextInSlices } from '../text/slicedEncoding';
-import { detectFormat, type ImportFormat } from './detectFormat';
+import { detectFormat, type ImportFormat, isSxf } from './detectFormat';
 
 export type LengthUnit = 'm' | 'mm';
 
@@ -47,7 +47,7 @@ const READERS: Record<Exclude<ImportFormat, 'csv'>, DrawingReader> = {
 
 /** Whether `source` is the sheet of an SXF file, in paper coordinates. */
 export function isSheet({ format, drawing }: SourceDrawing): boolean {
-  return (format === 'sfc' || format === 'p21') && drawing.name === undefined;
+  return isSxf(format) && drawing.name === undefined;
 }
 
 /** Call before reading the file. */

@@ -285,7 +285,7 @@ export const cad: typeof japanese = {
   },
   diagnostics: {
     sheetCoordinates:
-      'This is the sheet, not a partial drawing (部分図). Its coordinates are positions on the paper.',
+      'The coordinates are positions on the paper. Ask for SIMA, or for a partial drawing (部分図) in survey coordinates.',
     otherDrawings: 'Other drawings in this file, which are not imported: {{count, number}}.',
     possibleTokyoDatum:
       'The file lies several hundred metres from the existing points. If it shows the same place, it may be in Tokyo Datum. Ask its author.',

@@ -25,6 +25,8 @@ export const tables: typeof japanese = {
     csvPointsOnly:
       'Lines, texts and other entities left out, since CSV holds only points: {{count, number}}.',
     simaArcsOmitted: 'Circles and arcs that are not exported: {{count, number}}.',
+    simaVerticesAdded:
+      'Vertices exported as new, numbered points: {{count, number}}. Deselect the layers of unneeded lines.',
     simaChords: 'Lines whose curves are exported as chords: {{count, number}}.',
     simaSurfacesOmitted: 'TINs that are not exported: {{count, number}}.',
     simaUnknownLines:

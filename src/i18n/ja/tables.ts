@@ -21,6 +21,8 @@ export const tables = {
   diagnostics: {
     csvPointsOnly: 'CSV には点だけを書き出します。書き出さない線・文字など：{{count, number}} 件',
     simaArcsOmitted: '円・円弧は書き出しません：{{count, number}} 件',
+    simaVerticesAdded:
+      '測点でない頂点は、連番の点になります：{{count, number}} 点。不要な線はレイヤを外してください。',
     simaChords: '曲線を含む線は折れ線になります：{{count, number}} 件',
     simaSurfacesOmitted: 'TIN の面は書き出しません：{{count, number}} 件',
     simaUnknownLines:

@@ -110,6 +110,16 @@ describe('point names', () => {
     );
   });
 
+  it('takes a label that ends beside its point, unless it also starts beside another', () => {
+    const labelledPoint = '0 POINT 10 0 20 0 0 TEXT 10 -4.5 20 0 40 1 1 K0930140';
+    expect(readEntities(labelledPoint)).toMatchObject([{ name: 'K0930140' }]);
+    expect(readEntities(`0 POINT 10 -5 20 0 ${labelledPoint}`)).toMatchObject([
+      { name: undefined },
+      { name: undefined },
+      { text: 'K0930140' },
+    ]);
+  });
+
   it('takes distant labels when every point has one at the same offset', () => {
     const entities = [0, 20, 50].map((y) => `0 POINT 10 ${y} 20 0 0 TEXT 10 ${y - 6} 20 0 40 1 1 K${y}`);
     expect(readEntities(entities.join(' '))).toMatchObject([0, 20, 50].map((y) => ({ y, name: `K${y}` })));

@@ -123,6 +123,7 @@ describe('writeSima', () => {
     expect(diagnostics.map(({ code }) => code)).toEqual([
       'formats:pipeDiametersOmitted',
       'tables:simaNamesChanged',
+      'tables:simaVerticesAdded',
       'tables:simaArcsOmitted',
     ]);
   });

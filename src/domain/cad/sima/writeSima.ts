@@ -73,9 +73,9 @@ class SimaBuilder {
     const kind = isClosed && vertices.length > 2 ? CLOSED_PARCEL_CODE : OPEN_LINE_CODE;
     const lines = [`D00,${this.parcelBlocks.length + 1},${this.formatName(name)},${kind},`];
     for (const vertex of vertices) {
-      const point =
-        this.pointsBySource.get(vertex) ?? this.pointsByPosition.find(vertex) ?? this.addPoint(vertex);
-      lines.push(`B01,${point.reference},`);
+      const point = this.pointsBySource.get(vertex) ?? this.pointsByPosition.find(vertex);
+      if (!point) this.losses.add('tables:simaVerticesAdded');
+      lines.push(`B01,${(point ?? this.addPoint(vertex)).reference},`);
     }
     this.parcelBlocks.push(lines.concat('D99,').join('\r\n'));
   }
