@@ -23,7 +23,8 @@ export interface MapSettings {
 /** Pixels that the app's controls cover. */
 export interface MapInsets {
   bottom: number;
-  toolRailHeight: number;
+  /** The part of the right edge, measured from the top of the map. */
+  toolRail: { top: number; bottom: number };
 }
 
 export interface MapView {
@@ -105,8 +106,6 @@ export interface KeyStroke {
 /** From the page to the app. */
 export type MapEvent =
   | { type: 'ready' }
-  /** WebGL is not available. */
-  | { type: 'unsupported' }
   /** `hits` has the best match first. */
   | { type: 'press'; position: PlanePosition; hits: LayerHit[]; isAdditive: boolean }
   | { type: 'boxSelect'; bounds: PlaneBounds }

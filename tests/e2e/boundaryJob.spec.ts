@@ -5,13 +5,24 @@ import { downloadSheetCsv, printSheet, readPosition, readRadiusMm } from './supp
 import { checkScreen, expect, getButton, getVisibleText, openMenuEntry, test } from './support/fixtures';
 import { expectStoredPoint, selectOption } from './support/measurement';
 import { startMapTool } from './support/map';
+import { readServerPhotos } from './support/photos';
 import { connectSimulator } from './support/simulator';
 
 const getMarker = (name: string) => DEMO_GROUND_MARKERS.find((marker) => marker.name === name)!;
 const getTrueCorner = (name: string) => locateOnGround(DEMO_LOT_PLAN.find((point) => point.name === name)!);
 const getVisible = (page: Page, testId: string) => page.getByTestId(testId).filter({ visible: true });
 
-test('restores a lot from its 1995 plan, stakes it, splits off 80 m² and hands in the sheets', async ({
+/** Takes the close and the wide photo that a marker needs, on the open camera screen. */
+async function photographMarker(page: Page) {
+  for (const [index, view] of ['Close-up', 'Wide'].entries()) {
+    await page.getByRole('radio', { name: view }).click();
+    await getButton(page, 'Shutter').click();
+    await expect(getVisibleText(page, `${index + 1} saved`)).toBeVisible();
+  }
+  await getButton(page, 'Done').click();
+}
+
+test('restores a lot from its 1995 plan, stakes and photographs it, splits off 80 m² and hands in the sheets', async ({
   organization,
   openApp,
   context,
@@ -98,6 +109,8 @@ test('restores a lot from its 1995 plan, stakes it, splits off 80 m² and hands 
       await expect(panel).toContainText('On target');
       await getButton(page, 'Staked').click();
       await expect(panel).toContainText(`${name} staked, off by 5 mm (north +3, east -4)`);
+      await getButton(page, 'Photograph').click();
+      await photographMarker(page);
       if (name !== 'K3') await getButton(page, 'Next nearest').click();
     }
     await expect(panel).toContainText('All points are staked');
@@ -113,7 +126,9 @@ test('restores a lot from its 1995 plan, stakes it, splits off 80 m² and hands 
     await openMenuEntry(page, 'Restoration');
     await expect(page.getByTestId('job-list')).toContainText('Superseded');
     await checkScreen(page, 'restoration');
-    await page.getByTestId('job-list').getByText('Passed').click();
+    await getButton(page, 'Back').click();
+    await page.getByTestId('menu-Lots').click();
+    await checkScreen(page, 'lots-empty');
     await getButton(page, 'Register as a lot').click();
     await page.getByLabel('Lot number').fill('12-3');
     await page.getByLabel('Registered area').fill('２００．００');
@@ -140,6 +155,18 @@ test('restores a lot from its 1995 plan, stakes it, splits off 80 m² and hands 
     await expect(page.getByTestId('stakeout-row-B1')).toContainText('No photo');
     await expect(page.getByTestId('stakeout-row-B2')).toContainText('To stake');
     await checkScreen(page, 'stakeout-list');
+  });
+
+  await test.step('photograph the markers that have no photo yet', async () => {
+    await expect(getVisible(page, 'stakeout-row-K5')).not.toContainText('No photo');
+    for (const name of ['B1', 'K1']) {
+      await getButton(page, `Photograph ${name}`).click();
+      await photographMarker(page);
+      await expect(getVisible(page, `stakeout-row-${name}`)).not.toContainText('No photo');
+    }
+    await expect.poll(() => readServerPhotos(organization)).toHaveLength(10);
+    const photos = await readServerPhotos(organization);
+    expect(new Set(photos.map(({ point_id, view }) => `${point_id}/${view}`)).size).toBe(10);
   });
 
   await test.step('print and export the five sheets', async () => {

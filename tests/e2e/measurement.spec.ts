@@ -9,6 +9,7 @@ import {
   setAntennaHeight,
 } from './support/measurement';
 import { connectSimulator } from './support/simulator';
+import { failNextSave } from './support/storage';
 
 const getDialog = (page: Page) => page.getByTestId('measurement-dialog');
 
@@ -147,4 +148,39 @@ test('observes two sets, and checks a known point', async ({ openApp, organizati
   await expect(getDialog(page)).toContainText(/Within tolerance.*ΔX\+6 mm/);
   await getButton(page, 'Done').click();
   await expectStoredPoint(organization, 'P1-check1', { checked_point: { name: 'P1', x: 0.02 } });
+});
+
+test.describe('with location allowed', () => {
+  test.use({ permissions: ['geolocation'], geolocation: { latitude: 36, longitude: 139.8334, accuracy: 4 } });
+
+  test('asks before using phone GPS, waits for a position, and keeps a point whose save failed', async ({
+    openApp,
+    organization,
+  }) => {
+    const page = await openApp('editor');
+    await expect(page.getByTestId('accuracy-badge')).toContainText('Phone GPS');
+    await page.getByTestId('measure-point').click();
+    await expect(getDialog(page)).toContainText('good to about 4.0 m');
+    await checkScreen(page, 'phone-gps-confirmation');
+    await getButton(page, 'Use phone GPS').click();
+    await expectStoredPoint(organization, 'P1', { fix: 'single', sigma_h: 4 });
+
+    await setAntennaHeight(page);
+    const simulator = await connectSimulator(page, { fix: 'none', position: { x: 3, y: 4, h: 20 } });
+    await expect(page.getByTestId('accuracy-badge')).toContainText('No fix');
+    await page.getByTestId('measure-point').click();
+    await expect(getDialog(page)).toContainText('The receiver has no position yet');
+    await checkScreen(page, 'no-fix');
+    await getButton(page, 'Cancel').click();
+
+    await simulator.setFix('fix');
+    await expect(page.getByTestId('accuracy-badge')).toContainText('GST');
+    await failNextSave(page);
+    await page.getByTestId('measure-point').click();
+    await expect(getDialog(page)).toContainText('The point is not saved yet');
+    await checkScreen(page, 'save-failed');
+    await simulator.moveTo({ x: 9, y: 9 });
+    await getButton(page, 'Save again').click();
+    await expectStoredPoint(organization, 'P2', { x: 3, y: 4, h: 20, epochs: 10 });
+  });
 });

@@ -5,6 +5,7 @@ import type { NamedPosition } from '@/types/primitives';
 import { buildEpoch, buildMeasuredPoint, OBSERVED_AT } from '../support/measurementFixtures';
 import { checkScreen, expect, getButton, getVisibleText, openMenuEntry, test } from './support/fixtures';
 import { pressMapAt, startMapTool } from './support/map';
+import { seedMap } from './support/mapSeed';
 import { expectStoredPoint, fillFields, selectOption } from './support/measurement';
 import type { MemberKey, TestOrganization } from './support/testOrganization';
 
@@ -193,4 +194,23 @@ test('types a point, and constructs corners from other points', async ({ openApp
   await fillFields(page, { 'Distance from B': '4' });
   await checkScreen(page, 'distance-intersection');
   await saveConstruction('G', { x: 1.8, y: 2.4 });
+});
+
+test('an edit keeps a change that synced while its form was open', async ({
+  openApp,
+  organization,
+  createDevice,
+}) => {
+  await seedMap(organization, { K1: { x: 1, y: 2 } });
+  const phone = await openApp('editor', 'points/K1');
+  await getButton(phone, 'Edit').click();
+  await fillFields(phone, { Note: 'Under the hedge' });
+
+  const office = await openApp('editor', 'points/K1', await createDevice());
+  await getButton(office, 'Edit').click();
+  await fillFields(office, { 'X (north)': '1.234' });
+  await getButton(office, 'Save').click();
+  await expect(phone.getByTestId('point-x')).toHaveText('1.234');
+  await getButton(phone, 'Save').click();
+  await expectStoredPoint(organization, 'K1', { x: 1.234, note: 'Under the hedge' });
 });

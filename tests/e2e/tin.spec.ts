@@ -1,3 +1,4 @@
+import { buildPointInsert } from '../support/sync/fixtures';
 import { checkScreen, expect, getButton, getVisibleText, test } from './support/fixtures';
 import { countMapPixels, expectMapColor, mapColors, pressMapAt, startMapTool } from './support/map';
 import { seedMap } from './support/mapSeed';
@@ -55,9 +56,10 @@ test('a TIN refuses collinear points, is shaded by height and gives the height a
   expect(await countMapPixels(page, lowColor, { x: 0.5, y: 10 }, 2)).toBe(0);
 });
 
-test('a TIN correction changes the heights inside its triangles and is reverted', async ({
+test('a TIN correction changes the heights inside its triangles, and is reverted, shared and deleted', async ({
   organization,
   openApp,
+  createDevice,
 }) => {
   const fix = 'fix' as const;
   const points = {
@@ -98,4 +100,25 @@ test('a TIN correction changes the heights inside its triangles and is reverted'
   await getButton(page, 'Revert').click();
   await expect(getVisibleText(page, 'Not applied yet: 4')).toBeVisible();
   await expectStoredPoint(organization, 'Inside', { h: 20 });
+
+  await getButton(page, 'Apply').click();
+  await expectStoredPoint(organization, 'Inside', { h: 20.016 });
+  const sharedPoint = { x: 10, y: 10, h: 15, fix };
+  await organization.seedRecords('colleague', [
+    buildPointInsert('C1', sharedPoint, organization.sectionScope),
+  ]);
+  const colleaguePage = await openApp('colleague', 'tin-correction', await createDevice());
+  await expect(getVisibleText(colleaguePage, 'Only Endo can change these control points')).toBeVisible();
+  await expect(getButton(colleaguePage, 'Delete correction')).toHaveCount(0);
+  await getButton(colleaguePage, 'Apply').click();
+  await expectStoredPoint(organization, 'C1', { h: 15.008 });
+
+  await getButton(page, 'Delete correction').click();
+  await getButton(page, 'Delete').click();
+  await expectStoredPoint(organization, 'Inside', { h: 20 });
+  await getButton(colleaguePage, 'Back').click();
+  await pressMapAt(colleaguePage, sharedPoint);
+  await expect(getVisibleText(colleaguePage, '+8 mm')).toBeVisible();
+  await getButton(colleaguePage, 'Revert').click();
+  await expectStoredPoint(organization, 'C1', { h: 15 });
 });

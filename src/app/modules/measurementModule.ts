@@ -8,7 +8,7 @@ import { MeasurementDefaultsSetting } from '@/components/measurement/Measurement
 import { MeasurementProvider } from '@/components/measurement/MeasurementProvider';
 import type { AppModule } from '@/components/modules/AppModule';
 import { AntennaCorrectionButton } from '@/components/points/AntennaCorrectionButton';
-import { ManualPointTool } from '@/components/points/NewPointDialog';
+import { MANUAL_POINT_TOOL_ID, ManualPointTool } from '@/components/points/NewPointDialog';
 import { CoordinateSettingsScreen } from '../screens/CoordinateSettingsScreen';
 import { PointDetailsScreen } from '../screens/PointDetailsScreen';
 import { PointsScreen } from '../screens/PointsScreen';
@@ -47,7 +47,7 @@ export const measurementModule: AppModule = {
   mapRailButtons: [MeasureButton],
   mapTools: [
     {
-      id: 'manual-point',
+      id: MANUAL_POINT_TOOL_ID,
       icon: 'edit-location-alt',
       labelKey: 'points:addManually',
       component: ManualPointTool,

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { LotDialog } from '@/components/parcel/LotDialog';
 import { LotList } from '@/components/parcel/LotList';
 import { MainButton } from '@/components/records/MainButton';
+import { JobOutlineCard } from '@/components/restoration/JobOutlineCard';
 import { PlanSketch } from '@/components/sketch/PlanSketch';
 import { Card, EmptyState, Page, SplitColumns } from '@/components/ui';
 import { resolveCorners } from '@/domain/parcel/lot';
@@ -11,6 +12,7 @@ import { buildOverviewSketch } from '@/domain/sketch/sketches';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useLots } from '@/hooks/parcel/useLots';
 import { useRecordLookup, useSectionRecords } from '@/hooks/records/useRecords';
+import { useCurrentJobs } from '@/hooks/restoration/useCurrentJobs';
 import { useOpenSite } from '@/hooks/site/useOpenSite';
 
 export function LotsScreen(): ReactElement {
@@ -20,6 +22,7 @@ export function LotsScreen(): ReactElement {
   const points = useSectionRecords('points');
   const findPoint = useRecordLookup('points');
   const lots = useLots();
+  const outlinedJobs = useCurrentJobs().filter(({ rings }) => rings.length > 0);
   const [isAdding, setIsAdding] = useState(false);
   const undividedSurveys = lots.flatMap(({ survey, pieces }) =>
     survey && pieces.length === 0 ? survey : [],
@@ -29,17 +32,23 @@ export function LotsScreen(): ReactElement {
     <Page
       title={t('title')}
       subtitle={section.name}
-      width="wide"
+      width={lots.length === 0 ? 'narrow' : 'wide'}
       actions={
         canEditSection && <MainButton icon="add" label={t('addLot')} onPress={() => setIsAdding(true)} />
       }
     >
       {lots.length === 0 ? (
-        <EmptyState
-          icon="square-foot"
-          title={t('emptyTitle')}
-          message={t(canEditSection ? 'emptyMessage' : 'emptyViewerMessage')}
-        />
+        <>
+          <EmptyState
+            icon="square-foot"
+            title={t('emptyTitle')}
+            message={t(canEditSection ? 'emptyMessage' : 'emptyViewerMessage')}
+          />
+          {canEditSection &&
+            outlinedJobs.map((job) => (
+              <JobOutlineCard key={job.id} job={job} title={t('restoredFrom', { name: job.name })} />
+            ))}
+        </>
       ) : (
         <SplitColumns
           left={

@@ -4,28 +4,19 @@ import { removeSelectedVertex, reverseVertices } from '@/domain/features/draftEd
 import { getMinimumVertexCount } from '@/domain/features/draftPoints';
 import { computeEnclosedArea, computeLength } from '@/domain/features/featureGeometry';
 import { formatArea, formatLength } from '@/domain/features/featureText';
-import { sortPoints } from '@/domain/measurement/pointList';
-import { formatPosition } from '@/domain/measurement/pointText';
 import type { DraftEditor } from '@/hooks/features/useDraftEditor';
 import { useSectionRecords } from '@/hooks/records/useRecords';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { SideTable } from '../features/SideTable';
+import { useMapLayout } from '../map/mapLayout';
 import { MapToolPanel } from '../map/MapToolPanel';
+import { buildPointOptions } from '../points/pointOptions';
 import { Column, ErrorBanner, IconButton, OptionDialog, Row, Text } from '../ui';
 import { VertexStrip } from './VertexStrip';
 
 function PointDialog(props: { onSelect: (pointId: string) => void; onClose: () => void }): ReactElement {
   const { t } = useTranslation('drawing');
   const points = useSectionRecords('points');
-  const options = useMemo(
-    () =>
-      sortPoints(points).map((point) => ({
-        value: point.id,
-        label: point.name,
-        description: formatPosition(point),
-      })),
-    [points],
-  );
+  const options = useMemo(() => buildPointOptions(points), [points]);
   return <OptionDialog {...props} title={t('chooseVertex')} options={options} />;
 }
 
@@ -50,7 +41,7 @@ interface DraftPanelProps {
 
 export function DraftPanel({ editor, hasMissed, saveError, onPickPoint }: DraftPanelProps): ReactElement {
   const { t } = useTranslation('drawing');
-  const isPhone = useLayoutSize() === 'phone';
+  const { isHandheld } = useMapLayout();
   const [isChoosing, setIsChoosing] = useState(false);
   const { draft, setDraft, editedFeature, validationError } = editor;
   const { type, selectedIndex } = draft;
@@ -123,7 +114,7 @@ export function DraftPanel({ editor, hasMissed, saveError, onPickPoint }: DraftP
               )}
             </Row>
           )}
-          {!isPhone && points.length > 1 && <SideTable type={type} points={points} />}
+          {!isHandheld && points.length > 1 && <SideTable type={type} points={points} />}
         </>
       )}
       {isChoosing && <PointDialog onSelect={onPickPoint} onClose={() => setIsChoosing(false)} />}

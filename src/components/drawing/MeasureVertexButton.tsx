@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useMeasurePoint } from '@/hooks/measurement/useMeasurePoint';
 import { brandColors } from '@/theme/colors';
 import { FLOATING_SHADOW, radii } from '@/theme/metrics';
+import { MAIN_BUTTON_SIZE } from '../map/mapLayout';
 import { Icon, Text, Touchable } from '../ui';
 
 /** Takes the position of the measure button while drawing; amber shows that the point joins the draft. */
@@ -28,8 +29,8 @@ export function MeasureVertexButton({ onMeasured }: { onMeasured: (pointId: stri
 
 const styles = StyleSheet.create({
   button: {
-    width: 68,
-    aspectRatio: 1,
+    width: MAIN_BUTTON_SIZE,
+    height: MAIN_BUTTON_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.dialog,

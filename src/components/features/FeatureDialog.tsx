@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import type { FeatureAttributes } from '@/hooks/features/useSaveFeature';
 import { createNumberInputSchema } from '@/hooks/forms/inputSchemas';
+import { useEditMerger } from '@/hooks/forms/useEditMerger';
 import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
 import { featureTable } from '@/types/records/feature';
 import { FormDialog, FormNumberField, FormTextField } from '../ui';
@@ -15,7 +16,12 @@ interface FeatureDialogProps {
   onClose: () => void;
 }
 
-export function FeatureDialog({ attributes, isPipe, ...dialogProps }: FeatureDialogProps): ReactElement {
+export function FeatureDialog({
+  attributes,
+  isPipe,
+  onSubmit,
+  ...dialogProps
+}: FeatureDialogProps): ReactElement {
   const { t } = useTranslation('drawing');
   const { name, layer, pipe_diameter_mm: diameterSchema } = featureTable.fields.shape;
   const pipe_diameter_mm = createNumberInputSchema<number | undefined>(
@@ -26,8 +32,9 @@ export function FeatureDialog({ attributes, isPipe, ...dialogProps }: FeatureDia
     layer: attributes.layer,
     pipe_diameter_mm: String(attributes.pipe_diameter_mm ?? ''),
   });
+  const mergeEdits = useEditMerger(form, attributes);
   return (
-    <FormDialog {...dialogProps} form={form}>
+    <FormDialog {...dialogProps} form={form} onSubmit={(values) => onSubmit(mergeEdits(values))}>
       <FormTextField control={form.control} name="name" label={t('fields.name')} />
       {isPipe && (
         <FormNumberField

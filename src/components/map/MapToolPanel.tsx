@@ -2,7 +2,6 @@ import { type PropsWithChildren, type ReactElement, type ReactNode, useEffect, u
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useMapShortcuts } from '@/hooks/map/useMapShortcuts';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { FLOATING_SHADOW, radii, spacing, TOUCH_TARGET_SIZE } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/usePalette';
 import { Column, IconButton, Row, Text } from '../ui';
@@ -17,34 +16,38 @@ interface MapToolPanelProps extends PropsWithChildren {
   onClose?: () => void;
   /** Buttons that stay in view below the scrolling content. */
   actions?: ReactNode;
+  /** Lets a bottom card cover the map rather than scroll, for content that is read while walking. */
+  canCoverMap?: boolean;
   testID?: string;
 }
 
-/** A card at the bottom of the map on a phone, and the panel beside the map on a tablet or PC. */
+/** A card at the bottom of the map on an upright phone, and otherwise the panel beside the map. */
 export function MapToolPanel({
   title,
   subtitle,
   headerActions,
   onClose,
   actions,
+  canCoverMap,
   testID,
   children,
 }: MapToolPanelProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const layoutSize = useLayoutSize();
   const cardId = useId();
-  const { maxCardHeight, setCardHeight } = useMapLayout();
+  const { arrangement, maxCardHeight, preferredCardHeight, setCardHeight } = useMapLayout();
+  const maxHeight = canCoverMap ? maxCardHeight : preferredCardHeight;
+  const isLandscape = arrangement === 'landscape';
   useEffect(() => () => setCardHeight(cardId, 0), [setCardHeight, cardId]);
   useMapShortcuts({ Escape: onClose });
   return (
     <View
       testID={testID}
-      style={[styles.panel, styles[layoutSize], layoutSize === 'phone' && { maxHeight: maxCardHeight }]}
+      style={[styles.panel, styles[arrangement], arrangement === 'phone' && { maxHeight }]}
       onLayout={({ nativeEvent }) => setCardHeight(cardId, nativeEvent.layout.height + spacing.sm)}
     >
       {title ? (
-        <Row gap="none" style={styles.header}>
+        <Row gap="none" style={[styles.header, isLandscape && styles.shortHeader]}>
           <Column gap="none" isFlexible>
             <Text role="heading" aria-level={2} variant="heading" numberOfLines={2}>
               {title}
@@ -67,7 +70,7 @@ export function MapToolPanel({
         {children}
       </ScrollView>
       {actions ? (
-        <Row canWrap style={styles.actions}>
+        <Row canWrap style={[styles.actions, isLandscape && styles.shortActions]}>
           {actions}
         </Row>
       ) : null}
@@ -75,13 +78,14 @@ export function MapToolPanel({
   );
 }
 
+const FULL_HEIGHT_PANEL = { top: 0, right: 0, bottom: 0, width: SIDE_PANEL_WIDTH, borderLeftWidth: 1 };
+
 const useStyles = createStylesHook((palette) => ({
   panel: { position: 'absolute', borderColor: palette.border, backgroundColor: palette.background },
   phone: {
     left: spacing.sm,
     right: spacing.sm,
     bottom: spacing.sm,
-
     borderWidth: 1,
     borderRadius: radii.dialog,
     boxShadow: FLOATING_SHADOW,
@@ -94,8 +98,11 @@ const useStyles = createStylesHook((palette) => ({
     borderLeftWidth: 1,
     borderTopWidth: 1,
   },
-  desktop: { top: 0, right: 0, bottom: 0, width: SIDE_PANEL_WIDTH, borderLeftWidth: 1 },
+  desktop: FULL_HEIGHT_PANEL,
+  landscape: FULL_HEIGHT_PANEL,
   header: { minHeight: TOUCH_TARGET_SIZE + spacing.sm, padding: spacing.xs, paddingLeft: spacing.md },
+  shortHeader: { minHeight: TOUCH_TARGET_SIZE, paddingVertical: 0 },
+  shortActions: { paddingVertical: 2 },
   content: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
   untitledContent: { paddingTop: spacing.md },
   actions: {

@@ -1,7 +1,7 @@
 import { Fragment, type ReactElement, useMemo } from 'react';
-import { View } from 'react-native';
+import { type LayoutChangeEvent, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import { useOpenSite } from '@/hooks/site/useOpenSite';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { usePreference } from '@/hooks/usePreference';
 import { pointTablePreference } from '@/store/map/mapPreferences';
 import { spacing } from '@/theme/metrics';
@@ -24,47 +24,53 @@ import { useMapMeasurements } from './useMapMeasurements';
 /** Arranges the regions of the Map tab. The canvas keeps its index in the tree, so a resize never reloads it. */
 export function MapWorkspace(): ReactElement {
   const styles = useStyles();
-  const layoutSize = useLayoutSize();
   const { section } = useOpenSite();
   const layers = useModuleEntries('mapLayers');
   const { activeTool } = useAvailableTools();
   const [hasPointTable] = usePreference(pointTablePreference);
   const { layout, insets, hasCard, hasOwnRail, setMapHeight, setToolRailHeight } = useMapMeasurements();
+  const { arrangement, isHandheld } = layout;
   const layerElements = useMemo(() => layers.map((Layer, index) => <Layer key={index} />), [layers]);
+
+  function handleMapLayout({ nativeEvent }: LayoutChangeEvent): void {
+    // In a browser the height is 0 while another screen is on top.
+    if (nativeEvent.layout.height > 0) setMapHeight(nativeEvent.layout.height);
+  }
 
   return (
     <MapLayoutContext value={layout}>
-      <View style={styles.row}>
-        {layoutSize === 'desktop' && hasPointTable && (
+      <SafeAreaView edges={['left', 'right']} style={styles.row}>
+        {arrangement === 'desktop' && hasPointTable && (
           <View style={styles.table}>
             <MapPointTable />
           </View>
         )}
         <View style={styles.row}>
-          <View style={styles.map} onLayout={({ nativeEvent }) => setMapHeight(nativeEvent.layout.height)}>
+          <View style={styles.map} onLayout={handleMapLayout}>
             <MapCanvas insets={insets} />
-            {!activeTool && (layoutSize === 'phone' || !hasPointTable) && <EmptyMapHint />}
-            <View style={styles.notices}>
+            <View style={[styles.notices, isHandheld && styles.handheldNotices]}>
+              {!activeTool && (isHandheld || !hasPointTable) && <EmptyMapHint />}
               <DraftReminders />
               <SurfaceReadouts />
             </View>
             {!hasOwnRail && <ToolRail onHeightChange={setToolRailHeight} />}
           </View>
-          {layoutSize === 'tablet' && (hasPointTable || hasCard) && (
+          {arrangement === 'tablet' && (hasPointTable || hasCard) && (
             <View style={styles.side}>
               <MapPointTable />
               {hasCard && <View style={styles.panelSpace} />}
             </View>
           )}
-          {layoutSize === 'desktop' && <View style={styles.side}>{!hasCard && <SectionOverview />}</View>}
-          <LayerRail isCompact={insets.bottom > 0} />
+          {arrangement === 'desktop' && <View style={styles.side}>{!hasCard && <SectionOverview />}</View>}
+          {arrangement === 'landscape' && hasCard && <View style={styles.side} />}
+          <LayerRail />
           <Fragment key={section.id}>
             {layerElements}
             {activeTool ? <activeTool.component key={activeTool.id} /> : <SelectionPanel />}
             <PressHandler isToolActive={activeTool !== undefined} />
           </Fragment>
         </View>
-      </View>
+      </SafeAreaView>
     </MapLayoutContext>
   );
 }
@@ -87,6 +93,7 @@ const useStyles = createStylesHook((palette) => ({
     gap: spacing.sm,
     pointerEvents: 'box-none',
   },
+  handheldNotices: { right: 64 },
   table: { width: '27%', minWidth: 320, borderRightWidth: 1, borderColor: palette.border },
   side: { width: SIDE_PANEL_WIDTH, borderLeftWidth: 1, borderColor: palette.border },
   panelSpace: { height: TABLET_PANEL_HEIGHT },

@@ -1,10 +1,11 @@
 import { useCallback, useMemo, useState } from 'react';
+import { useIsLandscapePhone } from '@/hooks/useIsLandscapePhone';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { spacing } from '@/theme/metrics';
 import type { MapInsets } from '@/types/mapProtocol';
-import type { MapLayout } from './mapLayout';
+import { MAIN_BUTTON_SIZE, type MapLayout } from './mapLayout';
 
-const MAX_CARD_RATIO = 0.58;
+const MAX_CARD_RATIO = 0.6;
 /** With the keyboard open the map is short, and a card that holds a field needs all of it. */
 const MIN_USABLE_CARD_HEIGHT = 260;
 
@@ -19,7 +20,8 @@ interface MapMeasurements {
 
 /** Collects the sizes of the controls over the map, so that they avoid one another and the camera avoids them. */
 export function useMapMeasurements(): MapMeasurements {
-  const isPhone = useLayoutSize() === 'phone';
+  const layoutSize = useLayoutSize();
+  const arrangement = useIsLandscapePhone() ? 'landscape' : layoutSize;
   const [mapHeight, setMapHeight] = useState(0);
   const [permanentRailHeight, setToolRailHeight] = useState(0);
   const [ownRailHeight, setOwnRailHeight] = useState(0);
@@ -31,19 +33,34 @@ export function useMapMeasurements(): MapMeasurements {
   }, []);
 
   const cardHeight = Math.max(0, ...Object.values(cardHeights));
-  const bottom = isPhone ? cardHeight : 0;
-  const toolRailHeight = ownRailHeight || permanentRailHeight;
-  const availableHeight = Math.max(0, mapHeight - ownRailHeight - 2 * spacing.sm);
-  const maxCardHeight = Math.min(
-    availableHeight,
-    Math.max(MIN_USABLE_CARD_HEIGHT, mapHeight * MAX_CARD_RATIO),
-  );
+  const isHandheld = arrangement === 'phone' || arrangement === 'landscape';
+  const bottomInset = arrangement === 'phone' ? cardHeight : 0;
+  const railHeight = ownRailHeight || permanentRailHeight;
+  const railTop = isHandheld ? mapHeight - bottomInset - railHeight : 0;
+  const innerHeight = Math.max(0, mapHeight - 2 * spacing.sm);
+  // A tool cannot be finished without its own rail, so one row of it stays in view.
+  const maxCardHeight = Math.max(0, innerHeight - (ownRailHeight > 0 ? MAIN_BUTTON_SIZE + spacing.md : 0));
   return {
     layout: useMemo(
-      () => ({ maxCardHeight, setOwnRailHeight, setCardHeight }),
-      [maxCardHeight, setCardHeight],
+      () => ({
+        arrangement,
+        isHandheld,
+        maxCardHeight,
+        preferredCardHeight: Math.min(
+          maxCardHeight,
+          Math.max(MIN_USABLE_CARD_HEIGHT, innerHeight * MAX_CARD_RATIO),
+        ),
+        bottomInset,
+        maxRailHeight: Math.max(0, innerHeight - bottomInset),
+        setOwnRailHeight,
+        setCardHeight,
+      }),
+      [arrangement, isHandheld, maxCardHeight, innerHeight, bottomInset, setCardHeight],
     ),
-    insets: useMemo(() => ({ bottom, toolRailHeight }), [bottom, toolRailHeight]),
+    insets: useMemo(
+      () => ({ bottom: bottomInset, toolRail: { top: railTop, bottom: railTop + railHeight } }),
+      [bottomInset, railTop, railHeight],
+    ),
     hasCard: cardHeight > 0,
     hasOwnRail: ownRailHeight > 0,
     setMapHeight,

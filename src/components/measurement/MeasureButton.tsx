@@ -4,6 +4,7 @@ import { useMeasurePoint } from '@/hooks/measurement/useMeasurePoint';
 import { useOpenSite } from '@/hooks/site/useOpenSite';
 import { FLOATING_SHADOW, radii } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/usePalette';
+import { MAIN_BUTTON_SIZE } from '../map/mapLayout';
 import { Icon, Text, Touchable } from '../ui';
 
 /** The map's main action, large enough for a gloved thumb. */
@@ -30,8 +31,8 @@ export function MeasureButton(): ReactElement {
 
 const useStyles = createStylesHook((palette) => ({
   button: {
-    width: 68,
-    height: 68,
+    width: MAIN_BUTTON_SIZE,
+    height: MAIN_BUTTON_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.dialog,

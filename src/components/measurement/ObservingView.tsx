@@ -4,7 +4,6 @@ import { computeScatter } from '@/domain/measurement/epochStatistics';
 import { formatDeviations } from '@/domain/measurement/pointText';
 import { formatMeters } from '@/domain/text/numbers';
 import type { ObservingStep } from '@/services/measurement/MeasurementSession';
-import { AccuracyBadge } from '../receiver/AccuracyBadge';
 import { Banner, Column, ProgressBar, Row, StatusChip, Text } from '../ui';
 import { ScatterPlot } from './ScatterPlot';
 
@@ -32,6 +31,23 @@ export function ObservingView({ step }: { step: ObservingStep }): ReactElement {
   const { scatter_h, scatter_v } = computeScatter(epochs);
   return (
     <>
+      <PhaseBanner step={step} />
+      <Row gap="md">
+        <Column gap="none" isFlexible>
+          <Text variant="secondary" color="mutedText">
+            {t('observing.progress')}
+          </Text>
+          <Text variant="numericLarge" testID="epoch-count">
+            {epochs.length} / {targetEpochCount}
+          </Text>
+          <Text variant="secondary" color="mutedText">
+            {t('observing.scatter')}
+          </Text>
+          <Text variant="numeric">{formatDeviations(scatter_h, scatter_v)}</Text>
+        </Column>
+        <ScatterPlot epochs={epochs} />
+      </Row>
+      <ProgressBar label={t('observing.progress')} fraction={epochs.length / targetEpochCount} />
       <Row canWrap>
         {source === 'receiver' && (
           <StatusChip
@@ -50,30 +66,10 @@ export function ObservingView({ step }: { step: ObservingStep }): ReactElement {
           />
         )}
       </Row>
-      <Row gap="md">
-        <Column gap="none" isFlexible>
-          <Text variant="secondary" color="mutedText">
-            {t('observing.progress')}
-          </Text>
-          <Text variant="numericLarge" testID="epoch-count">
-            {epochs.length} / {targetEpochCount}
-          </Text>
-          <Text variant="secondary" color="mutedText">
-            {t('observing.scatter')}
-          </Text>
-          <Text variant="numeric">{formatDeviations(scatter_h, scatter_v)}</Text>
-        </Column>
-        <ScatterPlot epochs={epochs} />
-      </Row>
-      <ProgressBar label={t('observing.progress')} fraction={epochs.length / targetEpochCount} />
-      <PhaseBanner step={step} />
       {latestEpoch?.hasLowResolution && <Banner severity="warning" message={t('observing.lowResolution')} />}
       {missingHeightReason && (
         <Banner severity="warning" message={t(`coordinates:missingHeight.${missingHeightReason}`)} />
       )}
-      <Row justify="flex-end">
-        <AccuracyBadge />
-      </Row>
     </>
   );
 }

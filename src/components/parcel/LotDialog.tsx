@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { LAND_CATEGORIES } from '@/domain/parcel/lot';
 import { createNumberInputSchema } from '@/hooks/forms/inputSchemas';
+import { useEditMerger } from '@/hooks/forms/useEditMerger';
 import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
 import { useSaveChanges } from '@/hooks/records/useSaveChanges';
 import { nameSchema } from '@/types/primitives';
@@ -48,6 +49,8 @@ export function LotDialog({
     registered_area: initialLot?.registered_area?.toString() ?? '',
     cornerIds: [],
   });
+  // A lot without a category is not registered yet, and takes the form's default.
+  const mergeEdits = useEditMerger(form, initialLot?.land_category === undefined ? undefined : initialLot);
   const { field: category } = useController({ control: form.control, name: 'land_category' });
   const categoryOptions = [...new Set([...LAND_CATEGORIES, category.value])].map((value) => ({
     value,
@@ -55,7 +58,7 @@ export function LotDialog({
   }));
 
   async function saveLot({ cornerIds, ...entry }: z.output<typeof formSchema>): Promise<void> {
-    const changes = buildChanges({ ...initialLot, ...entry }, cornerIds);
+    const changes = buildChanges({ ...initialLot, ...mergeEdits(entry) }, cornerIds);
     await saveChanges(changes);
     onSaved?.(changes[changes.length - 1].id);
   }

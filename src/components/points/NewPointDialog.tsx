@@ -47,6 +47,8 @@ export function NewPointDialog({
   );
 }
 
+export const MANUAL_POINT_TOOL_ID = 'manual-point';
+
 export function ManualPointTool(): ReactElement {
   return <NewPointDialog onClose={useMapTool().stopTool} />;
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { formatMetersForInput, formatPosition } from '@/domain/measurement/pointText';
 import { TaskCancelledError } from '@/domain/task';
 import { createNumberInputSchema } from '@/hooks/forms/inputSchemas';
+import { useEditMerger } from '@/hooks/forms/useEditMerger';
 import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
 import { useFarFromSiteGuard } from '@/hooks/measurement/useFarFromSiteGuard';
 import { toAttributesInput, usePointAttributesSchema } from '@/hooks/points/usePointAttributesSchema';
@@ -45,8 +46,10 @@ export function PointFormDialog({ title, point, onSubmit, onClose }: PointFormDi
     h: formatMetersForInput(point.h),
   });
   const { control } = form;
+  const mergeEdits = useEditMerger(form, storedPoint);
 
-  async function submitPoint(values: PointFormValues): Promise<void> {
+  async function submitPoint(formValues: PointFormValues): Promise<void> {
+    const values = mergeEdits(formValues);
     const isNewPosition = values.x !== storedPoint?.x || values.y !== storedPoint.y;
     if (isNewPosition && !(await confirmPosition(values))) throw new TaskCancelledError();
     await onSubmit(values);

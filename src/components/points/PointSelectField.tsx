@@ -1,9 +1,8 @@
 import { type ReactElement, useMemo } from 'react';
-import { sortPoints } from '@/domain/measurement/pointList';
-import { formatPosition } from '@/domain/measurement/pointText';
 import type { NamedPosition } from '@/types/primitives';
 import { SelectField } from '../ui';
 import type { FieldProps } from '../ui/Field';
+import { buildPointOptions } from './pointOptions';
 
 interface PointSelectFieldProps<Point> extends FieldProps {
   points: readonly Point[];
@@ -19,15 +18,7 @@ export function PointSelectField<Point extends NamedPosition & { id: string }>({
   onChange,
   ...fieldProps
 }: PointSelectFieldProps<Point>): ReactElement {
-  const options = useMemo(
-    () =>
-      sortPoints(points).map((point) => ({
-        value: point.id,
-        label: point.name,
-        description: formatPosition(point),
-      })),
-    [points],
-  );
+  const options = useMemo(() => buildPointOptions(points), [points]);
 
   function selectPoint(pointId: string): void {
     const point = points.find(({ id }) => id === pointId);

@@ -75,73 +75,77 @@ export function FitEditor({ plan }: { plan: CoordinateSet }): ReactElement {
   }
 
   return (
-    <Page
-      title={t('fit.title')}
-      subtitle={plan.name}
-      width="wide"
-      headerActions={
-        <IconButton icon="table-chart" label={t('home.editPlan', { name: plan.name })} onPress={openPlan} />
-      }
-      actions={
-        canEditSection && (
-          <MainButton
-            variant={solution?.validation_status === 'failed' ? 'secondary' : 'primary'}
-            icon="playlist-add-check"
-            label={t('fit.save')}
-            isDisabled={!solution}
-            isBusy={saving.isBusy}
-            onPress={saving.run}
-          />
-        )
-      }
-    >
-      <SplitColumns
-        left={
-          <>
-            {solution ? (
-              <FitVerdict solution={solution} actions={renderCorrections(solution)} />
-            ) : (
-              <Banner severity="info" message={translateError(i18n, error)} />
-            )}
-            <Card title={t('fit.pairs')}>
-              <PairList
-                pairs={pairs}
-                solution={solution}
-                onToggle={togglePair}
-                onEdit={(pair) => setPairDialog({ pair })}
-              />
-              <Text variant="secondary" color="mutedText">
-                {t('fit.pairsHint')}
-              </Text>
-              <Button
-                variant="secondary"
-                icon="add"
-                label={t('fit.addPair')}
-                isDisabled={unpairedPoints.length === 0}
-                onPress={() => setPairDialog({})}
-              />
-              <ToleranceButton
-                toleranceMm={draft.toleranceMm}
-                onChange={(toleranceMm) => updateDraft({ toleranceMm })}
-              />
-            </Card>
-            {solution && (
-              <MethodComparison solution={solution} onSelect={(method) => updateDraft({ method })} />
-            )}
-          </>
+    <>
+      <Page
+        // Remounting scrolls a phone back to the verdict, which each new pair changes.
+        key={pairs.length}
+        title={t('fit.title')}
+        subtitle={plan.name}
+        width="wide"
+        headerActions={
+          <IconButton icon="table-chart" label={t('home.editPlan', { name: plan.name })} onPress={openPlan} />
         }
-        right={
-          solution ? (
-            <>
-              <ResidualCard solution={solution} />
-              <RestoredPointCard solution={solution} />
-              <DistanceCard solution={solution} />
-            </>
-          ) : (
-            <PlanCard plan={plan} />
+        actions={
+          canEditSection && (
+            <MainButton
+              variant={solution?.validation_status === 'failed' ? 'secondary' : 'primary'}
+              icon="playlist-add-check"
+              label={t('fit.save')}
+              isDisabled={!solution}
+              isBusy={saving.isBusy}
+              onPress={saving.run}
+            />
           )
         }
-      />
+      >
+        <SplitColumns
+          left={
+            <>
+              {solution ? (
+                <FitVerdict solution={solution} actions={renderCorrections(solution)} />
+              ) : (
+                <Banner severity="info" message={translateError(i18n, error)} />
+              )}
+              <Card title={t('fit.pairs')}>
+                <PairList
+                  pairs={pairs}
+                  solution={solution}
+                  onToggle={togglePair}
+                  onEdit={(pair) => setPairDialog({ pair })}
+                />
+                <Text variant="secondary" color="mutedText">
+                  {t('fit.pairsHint')}
+                </Text>
+                <Button
+                  variant="secondary"
+                  icon="add"
+                  label={t('fit.addPair')}
+                  isDisabled={unpairedPoints.length === 0}
+                  onPress={() => setPairDialog({})}
+                />
+                <ToleranceButton
+                  toleranceMm={draft.toleranceMm}
+                  onChange={(toleranceMm) => updateDraft({ toleranceMm })}
+                />
+              </Card>
+              {solution && (
+                <MethodComparison solution={solution} onSelect={(method) => updateDraft({ method })} />
+              )}
+            </>
+          }
+          right={
+            solution ? (
+              <>
+                <ResidualCard solution={solution} />
+                <RestoredPointCard solution={solution} />
+                <DistanceCard solution={solution} />
+              </>
+            ) : (
+              <PlanCard plan={plan} />
+            )
+          }
+        />
+      </Page>
       {pairDialog && (
         <PairDialog
           pair={pairDialog.pair}
@@ -152,6 +156,6 @@ export function FitEditor({ plan }: { plan: CoordinateSet }): ReactElement {
           onClose={() => setPairDialog(undefined)}
         />
       )}
-    </Page>
+    </>
   );
 }

@@ -71,7 +71,7 @@ export function JobDetails({ job }: { job: RestorationJob }): ReactElement {
             ) : (
               <Banner severity="info" message={t('fit.noRestoredPoints')} />
             )}
-            {job.rings.length > 0 && <JobOutlineCard job={job} />}
+            {job.rings.length > 0 && <JobOutlineCard job={job} title={t('plan.outlines')} />}
             <Row canWrap>
               <Button
                 isFlexible

@@ -20,7 +20,7 @@ function getRingKey(ring: readonly PlanePosition[] = []): string {
 }
 
 /** The restored outlines. Each opens the lot that was made of it, or offers to become one. */
-export function JobOutlineCard({ job }: { job: RestorationJob }): ReactElement {
+export function JobOutlineCard({ job, title }: { job: RestorationJob; title: string }): ReactElement {
   const { t } = useTranslation('restoration');
   const navigation = useAppNavigation();
   const { canEditSection } = useOpenSite();
@@ -53,7 +53,7 @@ export function JobOutlineCard({ job }: { job: RestorationJob }): ReactElement {
   }
 
   return (
-    <Card title={t('plan.outlines')}>
+    <Card title={title}>
       <PagedRows items={listRestoredOutlines(job)} renderRow={renderOutline} />
       {selectedOutline && (
         <LotDialog

@@ -46,16 +46,8 @@ export function PairDialog({
           onChange={({ name }) => setRecordedName(name)}
         />
       )}
-      <PointSelectField
-        label={t('fit.measuredPoint')}
-        hint={t('fit.measuredPointHint')}
-        points={candidates}
-        value={pair?.measured_id}
-        onChange={({ id }) => chooseMeasuredPoint(id)}
-      />
       {onMeasure && (
         <Button
-          variant="secondary"
           icon="gps-fixed"
           label={t('fit.measureMarker')}
           onPress={() => {
@@ -64,6 +56,13 @@ export function PairDialog({
           }}
         />
       )}
+      <PointSelectField
+        label={t('fit.measuredPoint')}
+        hint={t('fit.measuredPointHint')}
+        points={candidates}
+        value={pair?.measured_id}
+        onChange={({ id }) => chooseMeasuredPoint(id)}
+      />
       {pair && (
         <Button
           variant="text"

@@ -7,6 +7,7 @@ import { useRecordLookup } from '@/hooks/records/useRecords';
 import { spacing } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/usePalette';
 import type { ControlPair, FittedPair, RestorationSolution } from '@/types/records/restorationJob';
+import { getPointSource } from '../points/pointSource';
 import { CheckboxRow, Column, IconButton, ListRow, Row, StatusChip, Text } from '../ui';
 
 function PairResidual({ pair, solution }: { pair: FittedPair; solution: RestorationSolution }): ReactElement {
@@ -43,7 +44,8 @@ export function PairList({ pairs, solution, onToggle, onEdit }: PairListProps): 
   return (
     <Column gap="none">
       {pairs.map((pair, index) => {
-        const fix = t(`points:fixes.${findPoint(pair.measured_id)?.fix ?? 'manual'}`);
+        const point = findPoint(pair.measured_id);
+        const fix = t(`points:fixes.${point ? getPointSource(point) : 'manual'}`);
         return (
           <Row key={pair.recorded_id} gap="xs" style={styles.row} testID={`pair-${pair.recorded_id}`}>
             <Column isFlexible>

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { brandColors } from '@/theme/colors';
 import { spacing } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/usePalette';
@@ -8,21 +7,22 @@ import { MeasurementSummary } from '../measurement/MeasurementSummary';
 import { AccuracyBadge } from '../receiver/AccuracyBadge';
 import { Row } from '../ui';
 import { SiteTabBar, type SiteTabBarProps } from './SiteTabBar';
+import { useHasStackedBars } from './useHasStackedBars';
 
 /** The tabs and the accuracy badge. The badge has space of its own, so it covers no control and none covers it. */
 export function SiteFooter(tabBarProps: SiteTabBarProps): ReactElement {
   const styles = useStyles();
-  const isPhone = useLayoutSize() === 'phone';
+  const hasStackedBars = useHasStackedBars();
   return (
     <SafeAreaView edges={['bottom', 'left', 'right']} style={styles.footer}>
       <Row style={styles.row}>
-        {!isPhone && <SiteTabBar {...tabBarProps} />}
-        <Row isFlexible justify={isPhone ? 'flex-start' : 'flex-end'}>
+        {!hasStackedBars && <SiteTabBar {...tabBarProps} />}
+        <Row isFlexible justify={hasStackedBars ? 'flex-start' : 'flex-end'}>
           <MeasurementSummary />
         </Row>
         <AccuracyBadge />
       </Row>
-      {isPhone && <SiteTabBar {...tabBarProps} />}
+      {hasStackedBars && <SiteTabBar {...tabBarProps} />}
     </SafeAreaView>
   );
 }

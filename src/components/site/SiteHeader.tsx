@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { type Edge, SafeAreaView } from 'react-native-safe-area-context';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useOpenSite } from '@/hooks/site/useOpenSite';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { spacing } from '@/theme/metrics';
 import { createStylesHook, ToneContext } from '@/theme/usePalette';
 import { ReceiverButton } from '../receiver/ReceiverButton';
 import { SyncIndicator } from '../sync/SyncIndicator';
 import { IconButton, Row, Text } from '../ui';
 import { SectionDialog, SectionSelector } from './SectionSelector';
+import { useHasStackedBars } from './useHasStackedBars';
 
 function HeaderBar({ edges, children }: PropsWithChildren<{ edges: Edge[] }>): ReactElement {
   const styles = useStyles();
@@ -22,13 +22,13 @@ function HeaderBar({ edges, children }: PropsWithChildren<{ edges: Edge[] }>): R
   );
 }
 
-/** The title strip and the toolbar, which share one row from tablet width. */
+/** The title strip and the toolbar, which share one row except on an upright phone. */
 export function SiteHeader(): ReactElement {
   const { t } = useTranslation(['sites', 'common']);
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { site } = useOpenSite();
-  const isPhone = useLayoutSize() === 'phone';
+  const hasStackedBars = useHasStackedBars();
   const [isChoosingSection, setIsChoosingSection] = useState(false);
 
   const sectionSelector = <SectionSelector onPress={() => setIsChoosingSection(true)} />;
@@ -52,12 +52,12 @@ export function SiteHeader(): ReactElement {
     <>
       <ToneContext value="navy">
         <HeaderBar edges={['top', 'left', 'right']}>
-          {!isPhone && backButton}
+          {!hasStackedBars && backButton}
           <Row isFlexible gap="md" style={styles.title}>
             <Text
               role="heading"
               aria-level={1}
-              variant={isPhone ? 'label' : 'heading'}
+              variant={hasStackedBars ? 'label' : 'heading'}
               numberOfLines={1}
               style={styles.siteName}
             >
@@ -66,14 +66,14 @@ export function SiteHeader(): ReactElement {
             <Text variant="caption" color="mutedText" style={styles.zone}>
               {t('common:zone', { zone: site.plane_zone })}
             </Text>
-            {!isPhone && sectionSelector}
+            {!hasStackedBars && sectionSelector}
           </Row>
           <SyncIndicator />
-          {!isPhone && <ReceiverButton />}
-          {!isPhone && menuButton}
+          {!hasStackedBars && <ReceiverButton />}
+          {!hasStackedBars && menuButton}
         </HeaderBar>
       </ToneContext>
-      {isPhone && (
+      {hasStackedBars && (
         <HeaderBar edges={['left', 'right']}>
           {backButton}
           <Row isFlexible>{sectionSelector}</Row>

@@ -8,6 +8,7 @@ import { radii, spacing } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/usePalette';
 import { useModuleEntries } from '../modules/AppModule';
 import { Icon, Row, Text, Touchable } from '../ui';
+import { useHasStackedBars } from './useHasStackedBars';
 
 export interface SiteTabBarProps {
   activeTabName: string;
@@ -18,9 +19,10 @@ export function SiteTabBar({ activeTabName, onSelectTab }: SiteTabBarProps): Rea
   const { i18n } = useTranslation();
   const styles = useStyles();
   const layoutSize = useLayoutSize();
+  const hasOwnRow = useHasStackedBars();
   const tabs = useModuleEntries('siteTabs');
   return (
-    <Row role="tablist" gap="none" style={layoutSize === 'phone' && styles.phoneBar}>
+    <Row role="tablist" gap="none" style={hasOwnRow && styles.ownRow}>
       {tabs.map(({ name, labelKey, icon, badge: Badge }) => {
         const isActive = name === activeTabName;
         const color = isActive ? 'accent' : 'mutedText';
@@ -31,7 +33,7 @@ export function SiteTabBar({ activeTabName, onSelectTab }: SiteTabBarProps): Rea
             role="tab"
             aria-selected={isActive}
             onPress={() => onSelectTab(name)}
-            style={[styles.tab, styles[layoutSize], isActive && styles.active]}
+            style={[styles.tab, hasOwnRow ? styles.flexible : styles[layoutSize], isActive && styles.active]}
           >
             <View>
               <Icon name={icon} color={color} />
@@ -54,9 +56,10 @@ export function SiteTabBar({ activeTabName, onSelectTab }: SiteTabBarProps): Rea
 }
 
 const useStyles = createStylesHook((palette) => ({
-  phoneBar: { padding: 2, borderTopWidth: 1, borderColor: palette.border },
+  ownRow: { padding: 2, borderTopWidth: 1, borderColor: palette.border },
   tab: { minHeight: 48, alignItems: 'center', justifyContent: 'center', borderRadius: radii.control },
-  phone: { flex: 1 },
+  flexible: { flex: 1 },
+  phone: { width: 56 },
   tablet: { width: 72 },
   desktop: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.xl },
   active: { backgroundColor: palette.accentSurface },

@@ -7,11 +7,11 @@ import type { Guidance } from '@/domain/stakeout/guidance';
 import type { LivePosition } from '@/hooks/measurement/useLivePosition';
 import { useHeading } from '@/hooks/receiver/useHeading';
 import { useOpenSite } from '@/hooks/site/useOpenSite';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useMapLayout } from '../map/mapLayout';
 import { Column, Row, StatusChip, Text } from '../ui';
 import { StakeoutDial } from './StakeoutDial';
 
-const DIAL_SIZES = { phone: 120, tablet: 120, desktop: 240 };
+const DIAL_SIZES = { phone: 108, landscape: 100, tablet: 120, desktop: 240 };
 const MAX_METERS_WITH_DECIMALS = 1_000;
 
 function AxisDifference({
@@ -50,7 +50,7 @@ export function GuidanceReadout({
 }): ReactElement {
   const { t } = useTranslation('stakeout');
   const { site } = useOpenSite();
-  const layoutSize = useLayoutSize();
+  const { arrangement } = useMapLayout();
   const trueHeading = useHeading();
   const heading =
     trueHeading === undefined ? undefined : trueHeading - computeConvergence(site.plane_zone, position);
@@ -63,9 +63,9 @@ export function GuidanceReadout({
         guidance={guidance}
         heading={heading}
         isOnTarget={isOnTarget}
-        size={DIAL_SIZES[layoutSize]}
+        size={DIAL_SIZES[arrangement]}
       />
-      <Column gap="xs" style={styles.figures}>
+      <Column gap="none" style={styles.figures}>
         {proximity === 'far' ? (
           <>
             <Text variant="numericLarge">{formatDistance(distanceMm)}</Text>

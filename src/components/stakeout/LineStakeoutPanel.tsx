@@ -14,7 +14,7 @@ import { MapToolPanel } from '../map/MapToolPanel';
 import { Button } from '../ui';
 import { FitWarningChip } from './FitWarningChip';
 import { LiveGuidance } from './LiveGuidance';
-import { MarkerTypeField } from './MarkerTypeField';
+import { MarkerTypeButton } from './MarkerTypeButton';
 import { StakeResult } from './StakeResult';
 
 export function LineStakeoutPanel({ start, end }: { start: StakeDesign; end: StakeDesign }): ReactElement {
@@ -37,6 +37,7 @@ export function LineStakeoutPanel({ start, end }: { start: StakeDesign; end: Sta
     <MapToolPanel
       testID="stakeout-panel"
       title={`${t('stakeLine')} ${start.name} → ${end.name}`}
+      canCoverMap
       onClose={stopTool}
       actions={
         <Button
@@ -52,7 +53,7 @@ export function LineStakeoutPanel({ start, end }: { start: StakeDesign; end: Sta
       <FitWarningChip status={getWorstStatus([start.fit_status, end.fit_status])} />
       <LiveGuidance design={start} lineEnd={end} isSilent={staking.isBusy} />
       {result && <StakeResult {...result} />}
-      {canEditSection && <MarkerTypeField />}
+      {canEditSection && <MarkerTypeButton />}
     </MapToolPanel>
   );
 }

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { countProgress, findNearestUnstaked } from '@/domain/stakeout/stakeoutList';
 import { useMapTool } from '@/hooks/map/useMapTool';
 import { useLivePositionGetter } from '@/hooks/measurement/useLivePosition';
@@ -7,16 +8,17 @@ import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useRecord } from '@/hooks/records/useRecords';
 import { useMeasureMarker } from '@/hooks/restoration/useMeasureMarker';
 import { useOpenSite } from '@/hooks/site/useOpenSite';
-import { useRecordStake, useStakeMarkerType } from '@/hooks/stakeout/useRecordStake';
+import { useRecordStake } from '@/hooks/stakeout/useRecordStake';
 import { useStakeoutEntries, useUncertaintyRadiusMm } from '@/hooks/stakeout/useStakeoutEntries';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import type { StakeoutSession } from '@/store/stakeout/stakeoutSlice';
+import { spacing } from '@/theme/metrics';
 import { MapToolPanel } from '../map/MapToolPanel';
-import { Button, IconButton, OptionDialog } from '../ui';
+import { Button, IconButton, OptionDialog, Row } from '../ui';
 import { FitWarningChip } from './FitWarningChip';
 import { LiveGuidance } from './LiveGuidance';
-import { MarkerTypeField } from './MarkerTypeField';
-import { StakeResult } from './StakeResult';
+import { MarkerTypeButton } from './MarkerTypeButton';
+import { isStakeAcceptable, StakeResult } from './StakeResult';
 
 interface MarkerFoundButtonProps {
   planId: string;
@@ -36,7 +38,8 @@ function MarkerFoundButton({ planId, recordedName, runMeasurement }: MarkerFound
 
   return (
     <Button
-      variant="secondary"
+      variant="text"
+      style={styles.option}
       icon="add-location-alt"
       label={t('markerFound')}
       onPress={() => runMeasurement(addMarker)}
@@ -58,12 +61,13 @@ export function PointStakeoutPanel({
   const { stopTool } = useMapTool();
   const getLivePosition = useLivePositionGetter();
   const navigation = useAppNavigation();
-  const [markerType] = useStakeMarkerType();
   const recordStake = useRecordStake();
   const measuring = useAsyncAction((measure: () => Promise<unknown>) => measure());
   const [isListOpen, setIsListOpen] = useState(false);
   const entries = useStakeoutEntries(targets);
-  const { design, stake } = entries[activeIndex];
+  const { design, stake, hasPhoto } = entries[activeIndex];
+  const isStaked = stake !== undefined && isStakeAcceptable(design, stake);
+  const measureStake = (): void => void measuring.run(() => recordStake(design));
   const radiusMm = useUncertaintyRadiusMm(design);
   const plan = useRecord(
     'coordinate_sets',
@@ -71,15 +75,17 @@ export function PointStakeoutPanel({
   );
   const progress = countProgress(entries);
   const hasNext = findNearestUnstaked(entries, design, activeIndex) !== undefined;
+  const nextVariant = isStaked && hasPhoto ? 'primary' : 'secondary';
   const subtitleParts = [
-    progress.total > 1 && t('list.progress', progress),
-    radiusMm !== undefined && t('list.radius', { radius: radiusMm }),
+    progress.total > 1 &&
+      (isStaked && progress.staked === progress.total ? t('result.complete') : t('list.progress', progress)),
+    !stake && radiusMm !== undefined && t('list.radius', { radius: radiusMm }),
   ];
 
   return (
     <MapToolPanel
       // Remounting scrolls a phone's card back to the guidance.
-      key={`${activeIndex}/${stake?.id}/${markerType}`}
+      key={`${activeIndex}/${stake?.id}`}
       testID="stakeout-panel"
       title={`${t('title')} ${design.name}`}
       subtitle={subtitleParts.filter(Boolean).join(' · ')}
@@ -92,15 +98,21 @@ export function PointStakeoutPanel({
           />
         )
       }
+      canCoverMap
       onClose={stopTool}
       actions={
         <>
           {stake && !hasNext ? (
-            <Button isFlexible label={t('list.title')} onPress={() => navigation.navigate('StakeoutList')} />
+            <Button
+              isFlexible
+              variant={nextVariant}
+              label={t('list.title')}
+              onPress={() => navigation.navigate('StakeoutList')}
+            />
           ) : (
             <Button
               isFlexible
-              variant={stake ? 'primary' : 'secondary'}
+              variant={nextVariant}
               label={t('nextNearest')}
               isDisabled={!hasNext}
               onPress={() =>
@@ -108,35 +120,49 @@ export function PointStakeoutPanel({
               }
             />
           )}
-          <Button
-            isFlexible
-            variant={stake ? 'secondary' : 'primary'}
-            icon="push-pin"
-            label={t('staked')}
-            isDisabled={!canEditSection}
-            isBusy={measuring.isBusy}
-            onPress={() => measuring.run(() => recordStake(design))}
-          />
+          {isStaked ? (
+            <Button
+              isFlexible
+              variant={hasPhoto ? 'secondary' : 'primary'}
+              icon="photo-camera"
+              label={t('photograph')}
+              isDisabled={!canEditSection}
+              onPress={() => navigation.navigate('Camera', { pointId: stake.id })}
+            />
+          ) : (
+            <Button
+              isFlexible
+              icon="push-pin"
+              label={t('staked')}
+              isDisabled={!canEditSection}
+              isBusy={measuring.isBusy}
+              onPress={measureStake}
+            />
+          )}
         </>
       }
     >
       <FitWarningChip status={design.fit_status} />
-      {stake && (
-        <StakeResult
-          design={design}
-          stake={stake}
-          title={!hasNext && entries.length > 1 ? t('result.complete') : undefined}
-        />
+      {stake && <StakeResult design={design} stake={stake} />}
+      <LiveGuidance key={`${design.x},${design.y}`} design={design} isSilent={measuring.isBusy || isStaked} />
+      {canEditSection && (
+        <Row justify="space-between" style={styles.options}>
+          <MarkerTypeButton />
+          {plan && !stake && (
+            <MarkerFoundButton planId={plan.id} recordedName={design.name} runMeasurement={measuring.run} />
+          )}
+          {isStaked && (
+            <Button
+              variant="text"
+              icon="replay"
+              label={t('recordAgain')}
+              isBusy={measuring.isBusy}
+              onPress={measureStake}
+              style={styles.option}
+            />
+          )}
+        </Row>
       )}
-      <LiveGuidance
-        key={`${design.x},${design.y}`}
-        design={design}
-        isSilent={measuring.isBusy || stake !== undefined}
-      />
-      {canEditSection && plan && !stake && (
-        <MarkerFoundButton planId={plan.id} recordedName={design.name} runMeasurement={measuring.run} />
-      )}
-      {canEditSection && <MarkerTypeField />}
       {isListOpen && (
         <OptionDialog
           title={t('chooseTarget')}
@@ -153,3 +179,9 @@ export function PointStakeoutPanel({
     </MapToolPanel>
   );
 }
+
+const styles = StyleSheet.create({
+  // The buttons have no outline, so their touch targets replace the gaps above and below.
+  options: { marginTop: -spacing.sm, marginBottom: -spacing.md },
+  option: { flexShrink: 1, gap: spacing.xs, paddingHorizontal: spacing.xs },
+});

@@ -8,11 +8,14 @@ import { Banner } from '../ui';
 interface StakeResultProps {
   design: StakeDesign;
   stake: SurveyPointFields;
-  title?: string;
+}
+
+export function isStakeAcceptable(design: StakeDesign, stake: SurveyPointFields): boolean {
+  return stake.fix === 'fix' && computeDisplacement(design, stake).distanceMm <= STAKE_TOLERANCE_MM;
 }
 
 /** The measured stake minus its design position. */
-export function StakeResult({ design, stake, title }: StakeResultProps): ReactElement {
+export function StakeResult({ design, stake }: StakeResultProps): ReactElement {
   const { t } = useTranslation('stakeout');
   const { distanceMm, northMm, eastMm } = computeDisplacement(design, stake);
   const summary = t('result.summary', {
@@ -28,8 +31,7 @@ export function StakeResult({ design, stake, title }: StakeResultProps): ReactEl
   return (
     <Banner
       testID="stake-result"
-      severity={warnings.length > 0 ? 'warning' : 'success'}
-      title={warnings.length > 0 ? undefined : title}
+      severity={isStakeAcceptable(design, stake) ? 'success' : 'warning'}
       message={[summary, ...warnings].join('\n')}
     />
   );

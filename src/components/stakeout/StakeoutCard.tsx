@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { formatPosition } from '@/domain/measurement/pointText';
 import { computeDisplacement, STAKE_TOLERANCE_MM } from '@/domain/stakeout/guidance';
 import { countProgress, type StakeoutEntry } from '@/domain/stakeout/stakeoutList';
+import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
+import { useOpenSite } from '@/hooks/site/useOpenSite';
 import { useShowPoint } from '@/hooks/stakeout/useShowPoint';
 import { useUncertaintyRadiusMm } from '@/hooks/stakeout/useStakeoutEntries';
 import { useStartStakeout } from '@/hooks/stakeout/useStartStakeout';
@@ -15,6 +17,8 @@ import { FitWarningChip } from './FitWarningChip';
 function StakeoutRow({ entry, onGuide }: { entry: StakeoutEntry; onGuide: () => void }): ReactElement {
   const { t } = useTranslation('stakeout');
   const styles = useStyles();
+  const navigation = useAppNavigation();
+  const { canEditSection } = useOpenSite();
   const showPoint = useShowPoint();
   const { design, stake, marker, state, hasPhoto } = entry;
   const radiusMm = useUncertaintyRadiusMm(design);
@@ -59,6 +63,14 @@ function StakeoutRow({ entry, onGuide }: { entry: StakeoutEntry; onGuide: () => 
           </Column>
         )}
       </Touchable>
+      {marker && state !== 'pending' && canEditSection && (
+        <IconButton
+          icon="add-a-photo"
+          color="accent"
+          label={t('list.photographMarker', { name: design.name })}
+          onPress={() => navigation.navigate('Camera', { pointId: marker.id })}
+        />
+      )}
       {marker && state !== 'pending' && (
         <IconButton
           icon="info-outline"

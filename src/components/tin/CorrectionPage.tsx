@@ -23,7 +23,7 @@ export function CorrectionPage({ correctionId, onOpenCorrection }: CorrectionPag
   const { requestConfirmation, showError } = useNotifications();
   const confirmDiscard = useDiscardConfirmation();
   const corrections = useSectionRecords('tin_corrections');
-  const editor = useCorrectionEditor(correctionId);
+  const editor = useCorrectionEditor(correctionId, () => onOpenCorrection(correctionId));
   const { correction, hasUnsavedControls } = editor;
   const { unchangedNotice } = usePointOwnership(editor.correctedPoints);
   const saving = useAsyncAction((save: () => Promise<void>) => save().catch(showError));

@@ -69,7 +69,7 @@ export function TinTool(): ReactElement {
               isFlexible
               variant="secondary"
               label={t('selectAll')}
-              onPress={() => selectPoints(sectionPoints.filter(hasHeight).map(({ id }) => id))}
+              onPress={() => selectPoints(sectionPoints.map(({ id }) => id))}
             />
             <Button
               isFlexible

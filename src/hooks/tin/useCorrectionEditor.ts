@@ -39,7 +39,7 @@ export interface CorrectionEditor {
 }
 
 /** Edits the correction `correctionId`, which need not exist yet. Each action changes the member's own points only. */
-export function useCorrectionEditor(correctionId: string): CorrectionEditor {
+export function useCorrectionEditor(correctionId: string, onEdit?: () => void): CorrectionEditor {
   const { t } = useTranslation('tin');
   const { showToast } = useNotifications();
   const { sectionScope, canEditSection } = useOpenSite();
@@ -70,6 +70,11 @@ export function useCorrectionEditor(correctionId: string): CorrectionEditor {
     .map(({ point }) => point)
     .filter((point) => point.tin_correction?.correction_id === correctionId);
 
+  function setControls(nextControls: HeightControl[]): void {
+    setEditedControls(nextControls);
+    onEdit?.();
+  }
+
   function buildRecordChanges(): RecordChange[] {
     if (correction)
       return isOwner ? [buildUpdate('tin_corrections', correction, { control_points: controls })] : [];
@@ -90,7 +95,7 @@ export function useCorrectionEditor(correctionId: string): CorrectionEditor {
   return {
     correction,
     controls,
-    setControls: isOwner ? setEditedControls : undefined,
+    setControls: isOwner ? setControls : undefined,
     hasUnsavedControls: editedControls !== undefined,
     controlError,
     rows,

@@ -35,7 +35,7 @@ export const map: typeof japanese = {
   empty: {
     title: 'Nothing surveyed here yet',
     editorMessage:
-      'Measure with the button at the upper right, or open Tools to type coordinates or import a file.',
+      'Connect a receiver and press Measure, or open Tools to type coordinates, import a drawing or restore a boundary.',
     viewerMessage: 'The map fills in as your colleagues add points.',
   },
   overview: {
@@ -53,11 +53,6 @@ export const map: typeof japanese = {
     undo: 'Undo a drawing step',
     remove: 'Delete the selected vertex or feature',
     close: 'Close the panel or tool',
-  },
-  unsupported: {
-    title: 'The map cannot be shown',
-    message:
-      'It needs WebGL: turn on hardware acceleration in your browser. Measuring and the point list still work.',
   },
   errors: {
     noPosition: 'Your position is not known. Check the receiver and the site’s coordinate settings.',

@@ -3,6 +3,7 @@ import type { measure as japanese } from '../ja/measure';
 export const measure: typeof japanese = {
   measurePoint: 'Measure point',
   measure: 'Measure',
+  currentAccuracy: 'Accuracy',
   preparing: 'Preparing…',
   openReceiver: 'Open Receiver',
   measureAgain: 'Measure again',

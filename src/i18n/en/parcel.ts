@@ -11,6 +11,7 @@ export const parcel: typeof japanese = {
   emptyMessage:
     'Add one by choosing its corners in order. A restoration result or a polygon on the map can also become a lot.',
   emptyViewerMessage: 'Lots appear here when a member adds them.',
+  restoredFrom: 'Restored from “{{name}}”',
   missing: 'This lot was not found',
   lots: 'Lots',
   figure: 'Figure',

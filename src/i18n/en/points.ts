@@ -4,7 +4,15 @@ export const points: typeof japanese = {
   title: 'Points',
   menuDescription: 'Search, inspect and correct this section’s points',
   kinds: { control: 'Control', boundary: 'Boundary', measured: 'Measured', staked: 'Staked' },
-  fixes: { fix: 'Fix', float: 'Float', dgps: 'DGPS', single: 'Single', manual: 'Manual' },
+  fixes: {
+    fix: 'Fix',
+    float: 'Float',
+    dgps: 'DGPS',
+    single: 'Single',
+    manual: 'Manual',
+    imported: 'Import',
+    computed: 'Calc.',
+  },
   markerTypes: {
     concrete: 'Concrete post',
     stone: 'Stone post',

@@ -15,6 +15,7 @@ export const stakeout: typeof japanese = {
     radius: 'Dig within {{radius}} mm',
     noPhoto: 'No photo',
     hasPhoto: 'Photo taken',
+    photographMarker: 'Photograph {{name}}',
     openMarker: 'Details of {{name}}',
     emptyTitle: 'Nothing to stake yet',
     emptyMessage:
@@ -38,6 +39,8 @@ export const stakeout: typeof japanese = {
   chooseTarget: 'Choose target',
   nextNearest: 'Next nearest',
   staked: 'Staked',
+  recordAgain: 'Record again',
+  photograph: 'Photograph',
   markerFound: 'Marker found',
   markerType: 'Marker to set',
   unspecifiedMarker: 'Not specified',
@@ -57,7 +60,7 @@ export const stakeout: typeof japanese = {
   cut: '{{height}} m above the design height',
   fill: '{{height}} m below the design height',
   frameProblem: 'The position cannot be converted to this site’s coordinates. Check the coordinate settings.',
-  lowAccuracy: 'Not accurate enough. Wait for Fix',
+  lowAccuracy: 'Inaccurate. Wait for Fix',
   fitWarnings: { unverified: 'From an unverified restoration', failed: 'From a failed restoration' },
   result: {
     withoutFix: 'It was measured without Fix, so this difference is not reliable.',

@@ -31,8 +31,9 @@ export const map = {
   },
   basemap: { title: '背景地図', streets: '地図', satellite: '航空写真', grid: '方眼' },
   empty: {
-    title: 'この工区にはまだ測点がありません',
-    editorMessage: '右上のボタンで観測するか、「ツール」から座標の入力やファイルの読み込みができます。',
+    title: '測点はまだありません',
+    editorMessage:
+      '受信機を接続して「観測」を押します。座標の入力、図面の取り込み、境界復元は「ツール」から始めます。',
     viewerMessage: 'メンバーが点を追加すると、ここに表示されます。',
   },
   overview: {
@@ -50,11 +51,6 @@ export const map = {
     undo: '作図を1つ戻す',
     remove: '選択中の頂点・図形を削除',
     close: 'パネルやツールを閉じる',
-  },
-  unsupported: {
-    title: '地図を表示できません',
-    message:
-      'WebGLが必要です。ブラウザのハードウェアアクセラレーションを有効にしてください。観測と点一覧はそのまま使えます。',
   },
   errors: {
     noPosition: '現在地がわかりません。受信機の接続と、現場の座標設定を確認してください。',

@@ -1,6 +1,7 @@
 export const measure = {
   measurePoint: '点を観測',
   measure: '観測',
+  currentAccuracy: '現在の精度',
   preparing: '準備しています…',
   openReceiver: '受信機を開く',
   measureAgain: '再測する',
@@ -53,7 +54,7 @@ export const measure = {
     },
     no_fix: {
       title: 'まだ測位できていません',
-      message: '上空の開けた場所で、右下に精度が表示されるまでお待ちください。',
+      message: '上空の開けた場所で、精度が表示されるまでお待ちください。',
     },
     phone_only: {
       title: '端末の GPS で観測しますか？',

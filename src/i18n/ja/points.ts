@@ -2,7 +2,15 @@ export const points = {
   title: '測点一覧',
   menuDescription: 'この工区の点の検索・確認・修正',
   kinds: { control: '基準点', boundary: '境界点', measured: '観測点', staked: '測設点' },
-  fixes: { fix: 'Fix', float: 'Float', dgps: 'DGPS', single: 'Single', manual: '手入力' },
+  fixes: {
+    fix: 'Fix',
+    float: 'Float',
+    dgps: 'DGPS',
+    single: 'Single',
+    manual: '手入力',
+    imported: '取込',
+    computed: '計算',
+  },
   markerTypes: {
     concrete: 'コンクリート杭',
     stone: '石杭',
@@ -102,7 +110,7 @@ export const points = {
     to: '終点',
     savePoint: '点として保存',
     inverse: {
-      title: '点間距離・方向角',
+      title: '距離・方向角',
       distance: '平面距離',
       bearing: '方向角',
       heightDifference: '高低差',

@@ -75,7 +75,7 @@ export const restoration = {
     removePair: '対応を解除（亡失とする）',
     recordedPoint: '図面の点',
     measuredPoint: '現地の測点',
-    measuredPointHint: '観測した点のほか、トータルステーションから取り込んだ点も選べます。',
+    measuredPointHint: '観測済みの点や、トータルステーションから取り込んだ点を使う場合に選びます。',
     measureMarker: 'この境界標を今すぐ観測',
     pairSummary: '測点 {{name}}・{{fix}}',
     excluded: '除外',

@@ -111,11 +111,14 @@ export class CameraController {
   private getClearArea(): ScreenPoint & { width: number; height: number } {
     const viewport = this.camera.getViewport();
     const width = Math.max(MIN_CLEAR_SIZE, viewport.width - 2 * PADDING.side);
-    const height = Math.max(
-      MIN_CLEAR_SIZE,
-      viewport.height - PADDING.top - PADDING.bottom - this.bottomInset,
-    );
-    return { left: viewport.width / 2, top: PADDING.top + height / 2, width, height };
+    const visibleHeight = viewport.height - this.bottomInset;
+    const height = Math.max(MIN_CLEAR_SIZE, visibleHeight - PADDING.top - PADDING.bottom);
+    return {
+      left: viewport.width / 2,
+      top: Math.min(PADDING.top + height / 2, visibleHeight / 2),
+      width,
+      height,
+    };
   }
 
   /** 0 at the centre of the clear area and 1 on its edge. */

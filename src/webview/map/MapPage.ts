@@ -1,15 +1,14 @@
-import type mapboxgl from 'mapbox-gl';
 import type { MapLevel } from '@/types/mapContent';
 import type { MapCommand, MapEvent, MapInsets, MapSettings, OwnPosition } from '@/types/mapProtocol';
 import { postToHost } from '../hostChannel';
 import { CameraController } from './CameraController';
-import { getElement, showOwnPosition, showScaleBar } from './indicators';
-import { createBasemapSwitch } from './mapboxMap';
+import { createCamera } from './createCamera';
+import { getElement, showOwnPosition, showPointerPosition, showScaleBar } from './indicators';
 import { PaneStack } from './PaneStack';
-import { PlaneCamera } from './PlaneCamera';
+import type { CameraListener, PlaneCamera } from './PlaneCamera';
 import { Scene } from './Scene';
-import { listenToUserInput } from './userInput';
-import type { Viewport } from './Viewport';
+import { listenToUserInput, reportPress } from './userInput';
+import { type ScreenPoint, toScreenPoint, type Viewport } from './Viewport';
 
 /** Joins the camera, the scene and the canvases. It requests a frame only after a change. */
 export class MapPage {
@@ -17,42 +16,29 @@ export class MapPage {
   private readonly panes: PaneStack;
   private readonly camera: PlaneCamera;
   private readonly controller: CameraController;
-  private readonly applyBasemap: (settings: MapSettings) => void;
   private viewport: Viewport;
-  private insets: MapInsets = { bottom: 0, toolRailHeight: 0 };
+  private insets: MapInsets = { bottom: 0, toolRail: { top: 0, bottom: 0 } };
   private ownPosition?: OwnPosition;
+  private pointer?: ScreenPoint;
   private hasGrid = true;
   private isBoxSelecting = false;
   private hasContentChanged = false;
   private frameId?: number;
 
-  constructor(
-    private readonly map: mapboxgl.Map,
-    private settings: MapSettings,
-  ) {
+  constructor(private settings: MapSettings) {
     this.panes = new PaneStack(getElement('panes'), this.scene, () => ({
       ...this.settings,
       hasGrid: this.hasGrid,
       insets: this.insets,
     }));
-    this.camera = new PlaneCamera(map, settings.zone);
+    this.camera = createCamera(settings.zone, this.createCameraListener());
     this.controller = new CameraController(this.camera, {
       getContentBounds: () => this.scene.getContentBounds(),
       onFollowEnd: () => postToHost<MapEvent>({ type: 'followEnd' }),
     });
     this.viewport = this.camera.getViewport();
-    this.applyBasemap = createBasemapSwitch(map, (isVisible) => {
-      this.hasGrid = !isVisible;
-      document.body.toggleAttribute('data-has-basemap', isVisible);
-      this.invalidate();
-    });
-    this.listenToMap();
-    listenToUserInput({
-      map,
-      scene: this.scene,
-      getViewport: () => this.viewport,
-      isBoxSelecting: () => this.isBoxSelecting,
-    });
+    this.listenToDocument();
+    listenToUserInput({ camera: this.camera, isBoxSelecting: () => this.isBoxSelecting });
   }
 
   runCommand(command: MapCommand): void {
@@ -62,6 +48,8 @@ export class MapPage {
       case 'setInsets':
         this.insets = command.insets;
         document.body.style.setProperty('--bottom-inset', `${command.insets.bottom}px`);
+        document.body.toggleAttribute('data-has-bottom-rail', command.insets.toolRail.top > 0);
+        this.invalidate('points');
         return this.controller.setBottomInset(command.insets.bottom);
       case 'setPosition':
         this.ownPosition = command.position;
@@ -84,44 +72,58 @@ export class MapPage {
     }
   }
 
-  private listenToMap(): void {
-    const { map, controller } = this;
-    map.on('move', () => this.readViewport());
-    // Drawing in Mapbox's own frame keeps the canvases in step with the basemap.
-    map.on('render', () => this.frameId !== undefined && this.drawFrame());
-    map.on('moveend', () => {
-      const { center, pixelsPerMeter } = this.viewport;
-      postToHost<MapEvent>({ type: 'viewChange', view: { center, pixelsPerMeter } });
-      this.requestFrame();
-    });
-    map.on('movestart', ({ originalEvent }) => originalEvent && controller.releaseCommand());
-    map.on('dragstart', () => controller.stopFollowing());
-    for (const type of ['pointerdown', 'wheel']) {
-      map.getCanvasContainer().addEventListener(type, () => controller.releaseCommand(), { passive: true });
+  private createCameraListener(): CameraListener {
+    return {
+      onMove: () => this.readViewport(),
+      onMoveEnd: () => {
+        const { center, pixelsPerMeter } = this.viewport;
+        postToHost<MapEvent>({ type: 'viewChange', view: { center, pixelsPerMeter } });
+        this.requestFrame();
+      },
+      // Drawing in Mapbox's own frame keeps the canvases in step with the basemap.
+      onRender: () => this.frameId !== undefined && this.drawFrame(),
+      onGestureStart: () => this.controller.releaseCommand(),
+      onDragStart: () => this.controller.stopFollowing(),
+      onPress: (event) => reportPress(event, this.scene, this.viewport, this.isBoxSelecting),
+      onBasemapChange: (isVisible) => {
+        this.hasGrid = !isVisible;
+        document.body.toggleAttribute('data-has-basemap', isVisible);
+        this.invalidate();
+      },
+    };
+  }
+
+  private listenToDocument(): void {
+    for (const type of ['pointermove', 'pointerleave'] as const) {
+      this.camera.surface.addEventListener(type, (event) => {
+        const isHovering = type === 'pointermove' && event.pointerType !== 'touch';
+        this.pointer = isHovering ? toScreenPoint(event) : undefined;
+        showPointerPosition(this.pointer, this.viewport);
+      });
     }
     // The system can discard the pixels of a canvas while the app is in the background.
     getElement('panes').addEventListener('contextrestored', () => this.invalidate(), { capture: true });
     new ResizeObserver(([{ contentRect }]) => {
       if (contentRect.width === 0) return;
-      map.resize();
-      controller.updateCamera();
+      this.camera.handleResize();
+      this.controller.updateCamera();
       this.readViewport();
-    }).observe(map.getContainer());
+    }).observe(getElement('basemap'));
   }
 
   private applySettings(settings: MapSettings): void {
     this.settings = settings;
     document.documentElement.lang = settings.language;
-    this.map.getCanvas().setAttribute('aria-label', settings.title);
     for (const name of ['background', 'ink', 'halo', 'accent', 'selection'] as const) {
       document.body.style.setProperty(`--${name}`, settings.colors[name]);
     }
-    this.applyBasemap(settings);
+    this.camera.applySettings(settings);
     this.invalidate();
   }
 
   private readViewport(): void {
     this.viewport = this.camera.getViewport();
+    showPointerPosition(this.pointer, this.viewport);
     this.requestFrame();
   }
 
@@ -150,10 +152,10 @@ export class MapPage {
     this.frameId = undefined;
     const { viewport } = this;
     if (viewport.width === 0 || viewport.height === 0) return;
-    const isMoving = this.map.isMoving();
+    const isMoving = this.camera.isMoving();
     this.panes.update(viewport, isMoving);
     showOwnPosition(this.ownPosition, viewport);
-    showScaleBar(viewport);
+    showScaleBar(viewport, this.insets.bottom);
     // Lets tools outside the page relate a pixel to a coordinate.
     document.body.dataset.viewport = isMoving ? '' : JSON.stringify(viewport);
   }

@@ -1,84 +1,34 @@
-import mapboxgl from 'mapbox-gl';
-import { computeConvergence, projectToGeographic, projectToPlane } from '@/domain/geodesy/planeProjection';
-import type { MapView } from '@/types/mapProtocol';
+import type { MapSettings, MapView } from '@/types/mapProtocol';
 import type { PlanePosition } from '@/types/primitives';
-import { Viewport } from './Viewport';
+import type { Viewport } from './Viewport';
 
-const TILE_SIZE = 512;
-/** Keeps a mistyped coordinate inside the range of Web Mercator. */
-const MAX_CENTER_METERS = 2_000_000;
-const ANIMATION_DURATION_MS = 250;
+/** A shorter drag, in pixels, is a press. */
+export const PRESS_TOLERANCE = 6;
 
-function getPixelsPerMeterAtZoomZero(center: mapboxgl.LngLatLike): number {
-  return TILE_SIZE * mapboxgl.MercatorCoordinate.fromLngLat(center).meterInMercatorCoordinateUnits();
+export interface CameraListener {
+  onMove(): void;
+  onMoveEnd(): void;
+  /** The basemap draws a frame. */
+  onRender(): void;
+  onGestureStart(): void;
+  onDragStart(): void;
+  /** Returns whether the press hit content. Two quick presses on content are two selections, not a request to zoom. */
+  onPress(event: MouseEvent): boolean;
+  onBasemapChange(isVisible: boolean): void;
 }
 
-function clampCoordinate(meters: number): number {
-  return Math.min(MAX_CENTER_METERS, Math.max(-MAX_CENTER_METERS, meters));
-}
-
-/** The camera of a Mapbox map in the plane coordinates of `zone`. The basemap is turned so that grid north is up. */
-export class PlaneCamera {
-  constructor(
-    private readonly map: mapboxgl.Map,
-    private readonly zone: number,
-  ) {
-    map.on('moveend', () => {
-      const bearing = this.getGridBearing(map.getCenter());
-      if (Math.abs(bearing - map.getBearing()) > 0.01)
-        requestAnimationFrame(() => map.isMoving() || map.setBearing(bearing));
-    });
-  }
-
-  getViewport(): Viewport {
-    const center = this.map.getCenter();
-    const pixelsPerMeter = getPixelsPerMeterAtZoomZero(center) * 2 ** this.map.getZoom();
-    const { clientWidth, clientHeight } = this.map.getContainer();
-    return new Viewport(
-      projectToPlane(this.zone, { lat: center.lat, lon: center.lng }),
-      pixelsPerMeter,
-      clientWidth,
-      clientHeight,
-    );
-  }
-
-  setView(view: MapView, isAnimated: boolean): void {
-    const center = this.toLngLat(view.center);
-    const zoom = Math.log2(view.pixelsPerMeter / getPixelsPerMeterAtZoomZero(center));
-    const camera = { center, zoom, bearing: this.getGridBearing(center) };
-    if (isAnimated) this.map.easeTo({ ...camera, duration: ANIMATION_DURATION_MS });
-    else this.map.jumpTo(camera);
-  }
-
-  zoomAround(position: PlanePosition, zoomDelta: number): void {
-    this.map.easeTo({
-      zoom: this.clampZoom(this.map.getZoom() + zoomDelta),
-      around: this.toLngLat(position),
-      duration: ANIMATION_DURATION_MS,
-    });
-  }
-
+/** The view and its gestures in plane coordinates, with grid north up. */
+export interface PlaneCamera {
+  /** Receives the pointer events. */
+  readonly surface: HTMLElement;
+  applySettings(settings: MapSettings): void;
+  getViewport(): Viewport;
+  setView(view: MapView, isAnimated: boolean): void;
+  /** A `zoomDelta` of 1 doubles the scale. */
+  zoomAround(position: PlanePosition, zoomDelta: number): void;
   /** The scale nearest to `pixelsPerMeter` that the zoom range allows. */
-  clampScale(pixelsPerMeter: number): number {
-    const baseScale = getPixelsPerMeterAtZoomZero(this.map.getCenter());
-    return baseScale * 2 ** this.clampZoom(Math.log2(pixelsPerMeter / baseScale));
-  }
-
-  isMoving(): boolean {
-    return this.map.isMoving();
-  }
-
-  private clampZoom(zoom: number): number {
-    return Math.min(this.map.getMaxZoom(), Math.max(this.map.getMinZoom(), zoom));
-  }
-
-  private toLngLat({ x, y }: PlanePosition): mapboxgl.LngLat {
-    return mapboxgl.LngLat.convert(
-      projectToGeographic(this.zone, { x: clampCoordinate(x), y: clampCoordinate(y) }),
-    );
-  }
-
-  private getGridBearing({ lat, lng }: mapboxgl.LngLat): number {
-    return computeConvergence(this.zone, { lat, lon: lng });
-  }
+  clampScale(pixelsPerMeter: number): number;
+  isMoving(): boolean;
+  setPanEnabled(isEnabled: boolean): void;
+  handleResize(): void;
 }

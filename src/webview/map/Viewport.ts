@@ -7,6 +7,10 @@ export interface ScreenPoint {
   top: number;
 }
 
+export function toScreenPoint({ clientX, clientY }: MouseEvent): ScreenPoint {
+  return { left: clientX, top: clientY };
+}
+
 /** Maps plane coordinates to pixels in double precision, with grid north up. */
 export class Viewport implements MapView {
   constructor(

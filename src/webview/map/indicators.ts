@@ -4,6 +4,8 @@ import type { ScreenPoint, Viewport } from './Viewport';
 
 // These are DOM elements, so that updating them draws on no canvas.
 
+const MIN_HEIGHT_FOR_LEGEND = 150;
+const MIN_HEIGHT_FOR_LEGEND_BELOW_RAIL = 330;
 const MAX_SCALE_BAR_WIDTH = 110;
 const MAX_ACCURACY_DIAMETER = 1_000;
 
@@ -27,12 +29,15 @@ function formatScaleLength(meters: number): string {
   return meters >= 1 ? `${meters} m` : `${Math.round(meters * 100)} cm`;
 }
 
-export function showScaleBar(viewport: Viewport): void {
+export function showScaleBar(viewport: Viewport, bottomInset: number): void {
   const meters = viewport.getRoundLength(MAX_SCALE_BAR_WIDTH);
   const element = getElement('scale-bar');
   element.style.width = `${meters * viewport.pixelsPerMeter}px`;
   element.textContent = formatScaleLength(meters);
-  getElement('legend').hidden = false;
+  const legend = getElement('legend');
+  const visibleHeight = viewport.height - bottomInset;
+  legend.hidden = visibleHeight < MIN_HEIGHT_FOR_LEGEND;
+  legend.toggleAttribute('data-is-beside-rail', visibleHeight < MIN_HEIGHT_FOR_LEGEND_BELOW_RAIL);
 }
 
 /** Shows only the decimals that a pixel resolves, so that the readout is not taken for a surveyed coordinate. */

@@ -1,5 +1,6 @@
 import mapboxgl from 'mapbox-gl';
 import type { MapSettings } from '@/types/mapProtocol';
+import { PRESS_TOLERANCE } from './PlaneCamera';
 
 const EMPTY_STYLE: mapboxgl.Style = { version: 8, sources: {}, layers: [] };
 
@@ -12,11 +13,11 @@ function hideCacheStorage(): void {
 }
 
 /** A map without a basemap, which makes no request. Throws when WebGL is not available. */
-export function createMapboxMap(): mapboxgl.Map {
+export function createMapboxMap(container: HTMLElement): mapboxgl.Map {
   hideCacheStorage();
   mapboxgl.workerCount = 1;
   const map = new mapboxgl.Map({
-    container: 'basemap',
+    container,
     style: EMPTY_STYLE,
     minZoom: 5,
     maxZoom: 24,
@@ -27,7 +28,7 @@ export function createMapboxMap(): mapboxgl.Map {
     dragRotate: false,
     touchPitch: false,
     trackResize: false,
-    clickTolerance: 6,
+    clickTolerance: PRESS_TOLERANCE,
     fadeDuration: 0,
   });
   map.touchZoomRotate.disableRotation();

@@ -35,6 +35,7 @@ body:not([data-has-basemap]) .mapboxgl-canvas {
 }
 
 #basemap,
+#grid-surface,
 #panes,
 #panes canvas {
   position: absolute;
@@ -46,11 +47,13 @@ body > div:not(#basemap) {
   pointer-events: none;
 }
 
-#basemap .mapboxgl-canvas-container {
+#basemap .mapboxgl-canvas-container,
+#grid-surface {
+  outline: none;
   cursor: crosshair;
 }
 
-#basemap:has(canvas:focus-visible) + #panes::after {
+#basemap:has(:focus-visible) + #panes::after {
   content: '';
   position: absolute;
   inset: 0;
@@ -60,6 +63,11 @@ body > div:not(#basemap) {
 #basemap .mapboxgl-ctrl-bottom-left,
 #basemap .mapboxgl-ctrl-bottom-right {
   bottom: var(--bottom-inset);
+}
+
+body[data-has-bottom-rail] #basemap .mapboxgl-ctrl-bottom-right,
+body[data-has-bottom-rail] #pointer-readout {
+  right: 84px;
 }
 
 #own-position {
@@ -96,12 +104,15 @@ body > div:not(#basemap) {
 
 #legend {
   bottom: calc(var(--bottom-inset, 0px) + var(--credit-height) + 10px);
-  /* Above a bottom card the legend is level with the layer rail, so it moves aside. */
-  left: calc(14px + min(var(--bottom-inset, 0px), 52px));
+  left: 14px;
   display: flex;
   align-items: flex-end;
   gap: 12px;
   filter: drop-shadow(0 0 1px var(--halo)) drop-shadow(0 0 1px var(--halo));
+}
+
+#legend[data-is-beside-rail] {
+  left: 66px;
 }
 
 #north-mark {
@@ -131,7 +142,7 @@ body > div:not(#basemap) {
   white-space: pre;
 }
 
-@media (max-width: 419px) {
+@media (max-width: 499px) {
   #pointer-readout {
     display: none;
   }

@@ -27,10 +27,8 @@ export function EmptyMapHint(): ReactElement | null {
 
 const useStyles = createStylesHook((palette) => ({
   hint: {
-    position: 'absolute',
-    bottom: 88,
-    alignSelf: 'center',
-    width: 300,
+    maxWidth: '100%',
+    width: 320,
     padding: spacing.md,
     borderRadius: radii.control,
     backgroundColor: palette.surface,

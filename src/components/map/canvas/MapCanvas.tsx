@@ -1,6 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
 import { useCameraCommands } from '@/hooks/map/useCameraCommands';
 import { useMapHost } from '@/hooks/map/useMapHost';
@@ -9,18 +8,17 @@ import { useNotifications } from '@/hooks/useNotifications';
 import { subscribeToKeyStrokes } from '@/services/map/keyboard';
 import type { MapCommand, MapEvent, MapInsets } from '@/types/mapProtocol';
 import { PAGE_HTML } from '@/webview/map/page.generated';
-import { EmptyState, LoadingState } from '../../ui';
+import { LoadingState } from '../../ui';
 import { EmbeddedPage } from '../../webview/EmbeddedPage';
 import type { EmbeddedPageHandle } from '../../webview/embeddedPageProps';
 
 /** The map page, connected to the host's channel. */
 export function MapCanvas({ insets }: { insets: MapInsets }): ReactElement {
-  const { t } = useTranslation('map');
   const { showError } = useNotifications();
   const { channel } = useMapHost();
   const settings = useMapSettings();
   const pageRef = useRef<EmbeddedPageHandle<MapCommand>>(null);
-  const [status, setStatus] = useState<'loading' | 'ready' | 'unsupported'>('loading');
+  const [isReady, setIsReady] = useState(false);
 
   useEffect(() => channel.setState({ type: 'setSettings', settings }), [channel, settings]);
   useEffect(() => channel.setState({ type: 'setInsets', insets }), [channel, insets]);
@@ -33,8 +31,10 @@ export function MapCanvas({ insets }: { insets: MapInsets }): ReactElement {
   );
 
   function handleMessage(event: MapEvent): void {
-    if (event.type === 'ready') channel.connect((command) => pageRef.current?.postMessage(command));
-    if (event.type === 'ready' || event.type === 'unsupported') setStatus(event.type);
+    if (event.type === 'ready') {
+      channel.connect((command) => pageRef.current?.postMessage(command));
+      setIsReady(true);
+    }
     if (event.type === 'openLink' && event.url.startsWith('https://'))
       Linking.openURL(event.url).catch(showError);
     channel.dispatchEvent(event);
@@ -51,13 +51,9 @@ export function MapCanvas({ insets }: { insets: MapInsets }): ReactElement {
         onMessage={handleMessage}
         testID="map-page"
       />
-      {status !== 'ready' && (
+      {!isReady && (
         <View style={styles.status}>
-          {status === 'loading' ? (
-            <LoadingState />
-          ) : (
-            <EmptyState icon="map" title={t('unsupported.title')} message={t('unsupported.message')} />
-          )}
+          <LoadingState />
         </View>
       )}
     </View>
@@ -73,6 +69,5 @@ const styles = StyleSheet.create({
     bottom: 0,
     left: 0,
     justifyContent: 'center',
-    paddingHorizontal: 48,
   },
 });

@@ -5,24 +5,28 @@ import { useMapEvent } from '@/hooks/map/useMapEvent';
 import { useMapHost } from '@/hooks/map/useMapHost';
 import { useMapSelection } from '@/hooks/map/useMapSelection';
 import { useMapShortcuts } from '@/hooks/map/useMapShortcuts';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { usePreference } from '@/hooks/usePreference';
 import { pointTablePreference } from '@/store/map/mapPreferences';
 import { FLOATING_SHADOW, radii, spacing } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/usePalette';
 import { Column, IconButton } from '../../ui';
+import { useMapLayout } from '../mapLayout';
 import { FollowButton } from './FollowButton';
 import { LayerPanel } from './LayerPanel';
 
-/** The left rail: what the map shows. `isCompact` omits the buttons that a bottom card would cover. */
-export function LayerRail({ isCompact }: { isCompact: boolean }): ReactElement {
+/** The height of the rail up to and including each of its parts. */
+const RAIL_HEIGHTS = { layers: 48, follow: 104, fitContent: 160, zoom: 248 };
+
+/** The left rail: what the map shows. It omits the buttons that do not fit above a bottom card. */
+export function LayerRail(): ReactElement {
   const { t } = useTranslation('map');
   const styles = useStyles();
-  const layoutSize = useLayoutSize();
+  const { isHandheld, maxRailHeight } = useMapLayout();
   const { channel } = useMapHost();
   const { isBoxSelecting, setBoxSelecting } = useMapSelection();
   const [hasPointTable, setHasPointTable] = usePreference(pointTablePreference);
   const [isPanelOpen, setIsPanelOpen] = useState(false);
+  const hasZoomButtons = maxRailHeight >= RAIL_HEIGHTS.zoom;
 
   const fitContent = (): void => channel.moveCamera({ type: 'fitContent' });
   const zoomIn = (): void => channel.moveCamera({ type: 'zoomBy', zoomDelta: 1 });
@@ -33,7 +37,7 @@ export function LayerRail({ isCompact }: { isCompact: boolean }): ReactElement {
 
   return (
     <>
-      <Column gap="sm" style={styles.rail}>
+      <Column gap="sm" style={[styles.rail, maxRailHeight < RAIL_HEIGHTS.layers && styles.hidden]}>
         <IconButton
           isFloating
           icon="layers"
@@ -42,13 +46,15 @@ export function LayerRail({ isCompact }: { isCompact: boolean }): ReactElement {
           onPress={() => setIsPanelOpen(!isPanelOpen)}
           testID="map-layers"
         />
-        <FollowButton />
-        <View style={styles.group}>
-          <IconButton icon="zoom-out-map" label={t('fitContent')} onPress={fitContent} />
-          {!isCompact && <IconButton icon="add" label={t('zoomIn')} onPress={zoomIn} />}
-          {!isCompact && <IconButton icon="remove" label={t('zoomOut')} onPress={zoomOut} />}
+        <View style={maxRailHeight < RAIL_HEIGHTS.follow && styles.hidden}>
+          <FollowButton />
         </View>
-        {layoutSize !== 'phone' && (
+        <View style={[styles.group, maxRailHeight < RAIL_HEIGHTS.fitContent && styles.hidden]}>
+          <IconButton icon="zoom-out-map" label={t('fitContent')} onPress={fitContent} />
+          {hasZoomButtons && <IconButton icon="add" label={t('zoomIn')} onPress={zoomIn} />}
+          {hasZoomButtons && <IconButton icon="remove" label={t('zoomOut')} onPress={zoomOut} />}
+        </View>
+        {!isHandheld && (
           <IconButton
             isFloating
             icon="highlight-alt"
@@ -57,7 +63,7 @@ export function LayerRail({ isCompact }: { isCompact: boolean }): ReactElement {
             onPress={toggleBoxSelecting}
           />
         )}
-        {layoutSize !== 'phone' && (
+        {!isHandheld && (
           <IconButton
             isFloating
             icon="list-alt"
@@ -73,6 +79,7 @@ export function LayerRail({ isCompact }: { isCompact: boolean }): ReactElement {
 
 const useStyles = createStylesHook((palette) => ({
   rail: { position: 'absolute', top: spacing.sm, left: spacing.sm },
+  hidden: { display: 'none' },
   group: {
     paddingVertical: 2,
     borderRadius: radii.control,

@@ -4,6 +4,8 @@ import { OccupancyGrid, type ScreenBox } from './OccupancyGrid';
 
 export const FONT_FAMILY = 'system-ui, sans-serif';
 const LINE_HEIGHT = 16;
+/** Keeps neighbouring names from reading as one. */
+const WORD_SPACING = 6;
 const CELL_SIZE = 3;
 const TOOL_RAIL_WIDTH = 76;
 const LAYER_RAIL_SIZE = { width: 56, height: 264 };
@@ -44,7 +46,7 @@ function listCandidateBoxes(
 ): ScreenBox[] {
   const cosine = Math.abs(Math.cos(angle));
   const sine = Math.abs(Math.sin(angle));
-  const width = textWidth * cosine + textHeight * sine + 2;
+  const width = textWidth * cosine + textHeight * sine + WORD_SPACING;
   const height = textWidth * sine + textHeight * cosine;
   if (symbolRadius === undefined) return [{ left, top, width, height }];
   return SYMBOL_SIDES.map(([horizontal, vertical]) => ({
@@ -124,10 +126,11 @@ export class LabelLayout {
   }
 
   private claimBox(candidates: ScreenBox[]): ScreenBox | undefined {
+    const { toolRail } = this.insets;
     const isUnobstructed = (box: ScreenBox): boolean =>
       box.left - box.width / 2 > (box.top < LAYER_RAIL_SIZE.height ? LAYER_RAIL_SIZE.width : 0) &&
       box.left + box.width / 2 <
-        this.viewport.width - (box.top < this.insets.toolRailHeight ? TOOL_RAIL_WIDTH : 0) &&
+        this.viewport.width - (box.top > toolRail.top && box.top < toolRail.bottom ? TOOL_RAIL_WIDTH : 0) &&
       this.isBoxFree(box);
     const box =
       candidates.find(isUnobstructed) ?? candidates.find((candidate) => this.grid.isBoxFree(candidate));

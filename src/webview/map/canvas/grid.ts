@@ -43,7 +43,7 @@ export function drawGridLabels(
 ): void {
   const step = viewport.getRoundLength(MAX_MAJOR_SPACING);
   const formatValue = (meters: number): string => formatFixed(meters, step < 1 ? 1 : 0);
-  const northWest = viewport.toPlane({ left: RAIL_CLEARANCE, top: insets.toolRailHeight + 24 });
+  const northWest = viewport.toPlane({ left: RAIL_CLEARANCE, top: 36 });
   const southEast = viewport.toPlane({
     left: viewport.width - RAIL_CLEARANCE,
     top: viewport.height - insets.bottom - 44,
@@ -62,6 +62,8 @@ export function drawGridLabels(
     drawLabel(`Y ${formatValue(y)}`, 12, () => viewport.toLeft(y));
   }
   for (const x of listMultiples(step, southEast.x, northWest.x)) {
-    drawLabel(`X ${formatValue(x)}`, viewport.toTop(x) - 8, (width) => viewport.width - 6 - width / 2);
+    const top = viewport.toTop(x) - 8;
+    if (top > insets.toolRail.top - 12 && top < insets.toolRail.bottom + 12) continue;
+    drawLabel(`X ${formatValue(x)}`, top, (width) => viewport.width - 6 - width / 2);
   }
 }

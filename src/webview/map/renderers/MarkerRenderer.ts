@@ -12,6 +12,7 @@ const SYMBOL_MARGIN = 40;
 const MIN_AREA_PER_SYMBOL = 400;
 const MIN_DOT_COUNT = 30;
 const DOT_SIZE = 3;
+const PIN_CELL_SIZE = 32;
 /** Markers closer than this many pixels cannot be told apart by a press. */
 const OVERLAP_DISTANCE = 5;
 const MAX_OVERLAP_COUNT = 20;
@@ -28,9 +29,16 @@ function isDense(markers: MapMarker[], pixelsPerMeter: number): boolean {
 
 function drawDots({ context, viewport, colors }: RenderFrame, markers: MapMarker[]): void {
   const grid = new OccupancyGrid(viewport, DOT_SIZE);
+  const pinGrid = new OccupancyGrid(viewport, PIN_CELL_SIZE);
   let currentColor: string | undefined;
   for (const marker of markers) {
     const { left, top } = viewport.toScreen(marker);
+    // A photo's dot would be hidden by the point that it shows, so one pin stands for its neighbours.
+    if (marker.symbol === 'photo') {
+      if (pinGrid.claimCell(left, top)) drawSymbol(context, marker, { left, top }, colors);
+      currentColor = undefined;
+      continue;
+    }
     if (!grid.claimCell(left, top)) continue;
     const color = getMarkerColor(marker, colors);
     if (color !== currentColor) context.fillStyle = currentColor = color;

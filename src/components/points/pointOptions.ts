@@ -1,0 +1,15 @@
+import { sortPoints } from '@/domain/measurement/pointList';
+import { formatPosition } from '@/domain/measurement/pointText';
+import type { NamedPosition } from '@/types/primitives';
+import type { ChoiceOption } from '../ui/ChoiceChips';
+
+/** Sorted by name and described by their coordinates. Each value is the point's id. */
+export function buildPointOptions(
+  points: readonly (NamedPosition & { id: string })[],
+): ChoiceOption<string>[] {
+  return sortPoints(points).map((point) => ({
+    value: point.id,
+    label: point.name,
+    description: formatPosition(point),
+  }));
+}

@@ -1,0 +1,121 @@
+import { randomUUID } from 'node:crypto';
+import type { Page } from '@playwright/test';
+import { PORTS } from '../../dev/backend/addresses';
+import { firestore } from '../../dev/backend/emulatorFirestore';
+import { FILE_SERVER_URL } from '../../dev/media/fileServerAddress';
+import { computeSha256 } from '../support/photoFixtures';
+import { runProvisioning } from '../support/runProvisioning';
+import { expect, getButton, getVisibleText, openMenuEntry, test } from './support/fixtures';
+import { fillFields } from './support/measurement';
+import { signInAt } from './support/navigation';
+import { readServerFile } from './support/photos';
+import { connectSimulator } from './support/simulator';
+
+/** A tenth of a day's work. The test also passes with 200 points and 30 photos, which takes several minutes. */
+const POINT_COUNT = 20;
+const PHOTO_COUNT = 4;
+const SERVER_URL = new RegExp(`:(${PORTS.auth}|${PORTS.firestore}|${PORTS.functions})/|^${FILE_SERVER_URL}/`);
+
+const getIndicator = (page: Page) => page.getByTestId('sync-indicator').last();
+const buildPoint = (index: number) => ({
+  name: `P${index + 1}`,
+  x: 5 * Math.floor(index / 10) + 1,
+  y: 4 * (index % 10) + 1,
+  h: 20 + index / 8,
+});
+const POINTS = Array.from({ length: POINT_COUNT }, (_, index) => buildPoint(index));
+
+async function measurePoints(page: Page, points: typeof POINTS) {
+  const simulator = await connectSimulator(page, { timeScale: 20 });
+  for (const { name, ...position } of points) {
+    await simulator.moveTo(position);
+    await page.getByTestId('measure-point').click();
+    await expect(page.getByTestId('toast')).toContainText(`${name} を保存しました`);
+  }
+}
+
+async function takePhotos(page: Page, photoCount: number) {
+  await page.getByTestId('tab-Photos').click();
+  await getButton(page, '撮影').click();
+  for (let savedCount = 1; savedCount <= photoCount; savedCount += 1) {
+    await getButton(page, 'シャッター').click();
+    await expect(getVisibleText(page, `${savedCount}枚保存`)).toBeVisible();
+  }
+  await getButton(page, '完了').click();
+  await page.getByTestId('tab-Map').click();
+}
+
+async function readServerRecords(orgId: string, table: string, orderField: string) {
+  const { docs } = await firestore
+    .collectionGroup(table)
+    .where('org_id', '==', orgId)
+    .orderBy(orderField)
+    .get();
+  return docs.map((document) => document.data());
+}
+
+test.use({ locale: 'ja-JP', viewport: { width: 360, height: 640 } });
+
+test('a day offline with a restart reaches a second device in full', async ({
+  page,
+  context,
+  createDevice,
+}) => {
+  test.slow();
+  const { org_id, member_id } = await runProvisioning(`aoki@${randomUUID()}.example.com`);
+
+  await test.step('create the first site in the office', async () => {
+    await signInAt(page, '/', member_id);
+    await getButton(page, '新しい現場').click();
+    await fillFields(page, { 現場名: '筑波山麓 現況測量' });
+    await getButton(page, /^座標系:/).click();
+    await getButton(page, /^9系/).click();
+    await getButton(page, '現場を作成').click();
+    await getButton(page, '現場を開く').click();
+    await page.getByTestId('measurement-summary').click();
+    await fillFields(page, { アンテナ高: '２．０００' });
+    await getButton(page, '保存').click();
+    await expect(getIndicator(page)).toContainText('同期済み');
+  });
+
+  await test.step('work in airplane mode', async () => {
+    await context.setOffline(true);
+    await measurePoints(page, POINTS.slice(0, POINT_COUNT / 2));
+    await takePhotos(page, PHOTO_COUNT / 2);
+  });
+
+  await test.step('restart out of reach of the servers, and go on', async () => {
+    // A browser needs its web server to load the app, which a phone has installed.
+    await context.route(SERVER_URL, (route) => route.abort('internetdisconnected'));
+    await context.setOffline(false);
+    await page.reload();
+    await expect(page.getByTestId('measurement-summary')).toContainText(`P${POINT_COUNT / 2 + 1}`);
+    await measurePoints(page, POINTS.slice(POINT_COUNT / 2));
+    await takePhotos(page, PHOTO_COUNT / 2);
+    // A photo is sent as a record and a file.
+    await expect(getIndicator(page)).toContainText(`未送信 ${POINT_COUNT + 2 * PHOTO_COUNT}件`);
+    expect(await readServerRecords(org_id, 'points', 'updated_at')).toEqual([]);
+  });
+
+  await test.step('reconnect', async () => {
+    await context.setOffline(true);
+    await context.unroute(SERVER_URL);
+    await context.setOffline(false);
+    await expect(getIndicator(page)).toContainText('同期済み', { timeout: 180_000 });
+    expect(await readServerRecords(org_id, 'points', 'updated_at')).toMatchObject(POINTS);
+    const photos = await readServerRecords(org_id, 'photos', 'taken_at');
+    expect(photos).toHaveLength(PHOTO_COUNT);
+    for (const { storage_path, sha256 } of photos)
+      expect(computeSha256((await readServerFile(storage_path))!)).toBe(sha256);
+  });
+
+  await test.step('find everything on a second device', async () => {
+    const secondDevice = await createDevice();
+    await signInAt(secondDevice, '/', member_id);
+    await getVisibleText(secondDevice, '筑波山麓 現況測量').click();
+    await secondDevice.getByTestId('tab-Photos').click();
+    await expect(getVisibleText(secondDevice, `${PHOTO_COUNT}枚`)).toBeVisible();
+    await openMenuEntry(secondDevice, 'Points');
+    await expect(getVisibleText(secondDevice, `${POINT_COUNT} 点`)).toBeVisible();
+  });
+});
