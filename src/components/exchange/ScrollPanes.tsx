@@ -19,7 +19,13 @@ export function ScrollPanes({ left, right }: { left: ReactNode; right: ReactNode
   return (
     <View style={styles.row}>
       {[left, right].map((pane, index) => (
-        <ScrollView key={index} tabIndex={0} style={styles.pane} contentContainerStyle={styles.content}>
+        <ScrollView
+          key={index}
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          style={styles.pane}
+          contentContainerStyle={styles.content}
+        >
           {pane}
         </ScrollView>
       ))}
