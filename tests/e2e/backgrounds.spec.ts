@@ -90,7 +90,11 @@ test('shows a GeoTIFF at its coordinates to every member, also offline after a r
   await expect(getVisibleText(editor, 'No backgrounds')).toBeVisible();
 });
 
-test('reduces a large image with a world file, and refuses Tokyo Datum', async ({ openApp }) => {
+test('reduces a large image with a world file, and refuses Tokyo Datum', async ({
+  organization,
+  openApp,
+}) => {
+  await seedMap(organization, { T1: { x: -13215, y: 7804.8 } });
   const image = drawMarkedImage(8192, 600, 8000, 440, 8);
   image.data.fill(0, 0, 8192 * 4 * 10);
   const page = await openApp('editor', 'backgrounds/orthomosaic');
@@ -110,6 +114,8 @@ test('reduces a large image with a world file, and refuses Tokyo Datum', async (
   await selectOption(page, /^Coordinate system/, 'Zone 9 (JGD2011/2024)');
   await expect(getVisibleText(page, '10.0 cm')).toBeVisible();
   await getButton(page, 'Add to map').click();
+  await expect(page.getByRole('dialog')).toContainText('The nearest is 100 m from its centre');
+  await getButton(page, 'Add anyway').click();
   await expectMarkOnMap(page, { x: -13322, y: 8000 });
 });
 
@@ -130,8 +136,10 @@ test('places a site plan by a survey point and a typed point', async ({ organiza
   await getButton(page, 'Next: point 2').click();
   await getButton(page, 'Zoom in').click();
   await pressImage(290, 150, 'Point 2');
-  await page.getByLabel('X (north)').fill('１２５');
+  await page.getByLabel('X (north)').fill('100');
   await page.getByLabel('Y (east)').fill('500');
+  await expect(getVisibleText(page, /almost the same coordinates/)).toBeInViewport();
+  await page.getByLabel('X (north)').fill('１２５');
   await getButton(page, 'Zoom out').click();
   await checkScreen(page, 'background-known-points');
   await getButton(page, 'Add to map').click();

@@ -23,7 +23,7 @@ test('draws each format, with orbit, zoom and reset', async ({ page, openApp }) 
   const pageBundleUrls: string[] = [];
   page.on(
     'request',
-    (request) => /page\.generated/.test(request.url()) && pageBundleUrls.push(request.url()),
+    (request) => /\/page-\w+\.js$/.test(request.url()) && pageBundleUrls.push(request.url()),
   );
   const pollSpacing = () => expect.poll(() => measureSplatSpacing(page));
   await openApp('editor', 'models');

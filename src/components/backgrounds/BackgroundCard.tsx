@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getImageLayerId, type ImageBackground } from '@/domain/backgrounds/imageBackgrounds';
+import { getBackgroundLayerId, type ImageBackground } from '@/domain/backgrounds/imageBackgrounds';
 import { formatDate } from '@/domain/text/dates';
 import { useShowBounds } from '@/hooks/backgrounds/useShowBounds';
 import { useMemberName } from '@/hooks/directory/useDirectory';
@@ -22,14 +22,13 @@ interface BackgroundCardProps extends PropsWithChildren {
   background: Background;
   thumbnail: ReactNode;
   status?: ReactNode;
-  onShow?: () => void;
 }
 
 export function BackgroundCard({
   background,
   thumbnail,
   status,
-  onShow,
+
   children,
 }: BackgroundCardProps): ReactElement {
   const { t } = useTranslation('backgrounds');
@@ -38,10 +37,11 @@ export function BackgroundCard({
   const getMemberName = useMemberName();
   const showBounds = useShowBounds();
   const { showError } = useNotifications();
+  const [settings, setSettings] = useLayerSettings(getBackgroundLayerId(background));
   const { name, type, storage_path: path } = background;
 
   function showOnMap(): void {
-    onShow?.();
+    setSettings({ ...settings, isHidden: false });
     showBounds(background.bounds);
   }
 
@@ -82,11 +82,9 @@ export function BackgroundCard({
 export function ImageBackgroundCard({ background }: { background: ImageBackground }): ReactElement {
   const { t, i18n } = useTranslation('backgrounds');
   const { uri, error } = useMediaUri(background.storage_path);
-  const [settings, setSettings] = useLayerSettings(getImageLayerId(background));
   return (
     <BackgroundCard
       background={background}
-      onShow={() => setSettings({ ...settings, isHidden: false })}
       thumbnail={
         uri ? (
           <Image

@@ -4,7 +4,7 @@ import { COORDINATE_SYSTEMS, type CoordinateSystem, TOKYO_EPSG_CODE } from '@/do
 import { placeByGeoreference } from '@/domain/backgrounds/placement';
 import { captureAppError } from '@/domain/captureAppError';
 import { useOpenSite } from '@/hooks/site/useOpenSite';
-import { Banner, Button, DetailRow, ErrorBanner, SelectField } from '../ui';
+import { Banner, Button, DetailRow, ErrorBanner, SelectField, Text } from '../ui';
 import { type BackgroundDraft, PlacementPage } from './PlacementPage';
 
 interface FilePlacementProps {
@@ -53,7 +53,7 @@ export function FilePlacement({ draft, onUseKnownPoints }: FilePlacementProps): 
         <DetailRow label={t('place.system')} value={formatSystem(system)} />
       )}
       {placement?.value && system && !isSiteZone(system) && (
-        <Banner severity="info" message={t('place.converted', { zone: siteZone })} />
+        <Text variant="secondary">{t('place.converted', { zone: siteZone })}</Text>
       )}
       {hasOtherDatum && (
         <Banner severity="warning" message={t('place.otherDatum', { datum: system?.datum })} />

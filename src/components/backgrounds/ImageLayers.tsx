@@ -1,6 +1,6 @@
 import { Fragment, type ReactElement, useMemo } from 'react';
 import {
-  getImageLayerId,
+  getBackgroundLayerId,
   type ImageBackground,
   listImageBackgrounds,
 } from '@/domain/backgrounds/imageBackgrounds';
@@ -21,7 +21,7 @@ function ImageLayer({ background }: { background: ImageBackground }): ReactEleme
   );
   return (
     <MapLayer
-      id={getImageLayerId(background)}
+      id={getBackgroundLayerId(background)}
       content={content}
       panelEntry={{ label: name, hasOpacity: true }}
     />

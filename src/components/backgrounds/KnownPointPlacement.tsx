@@ -6,7 +6,7 @@ import { formatMeters, parseDecimal } from '@/domain/text/numbers';
 import { useSiteRecords } from '@/hooks/records/useRecords';
 import { useOpenSite } from '@/hooks/site/useOpenSite';
 import { PointSelectField } from '../points/PointSelectField';
-import { ChoiceChips, ErrorBanner, NumberField, Row } from '../ui';
+import { ChoiceChips, NumberField, Row } from '../ui';
 import { type BackgroundDraft, PlacementPage } from './PlacementPage';
 
 interface KnownPointInput {
@@ -48,6 +48,7 @@ export function KnownPointPlacement({ draft }: { draft: BackgroundDraft }): Reac
     <PlacementPage
       draft={draft}
       corners={placement?.value}
+      error={placement?.error}
       knownPoints={inputs.flatMap(({ imagePosition }, index) =>
         imagePosition ? { ...imagePosition, label: t('known.point', { number: index + 1 }) } : [],
       )}
@@ -95,7 +96,6 @@ export function KnownPointPlacement({ draft }: { draft: BackgroundDraft }): Reac
           );
         })}
       </Row>
-      <ErrorBanner error={placement?.error} />
     </PlacementPage>
   );
 }

@@ -15,13 +15,14 @@ import { useDiscardGuard } from '@/hooks/forms/useDiscardGuard';
 import { useSiteRecords } from '@/hooks/records/useRecords';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useNotifications } from '@/hooks/useNotifications';
 import { spacing } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/usePalette';
 import type { DecodedImage } from '@/types/filePageProtocol';
 import type { RasterCorners } from '@/types/mapContent';
 import { MAX_NAME_LENGTH, type PlanePosition } from '@/types/primitives';
 import { MainButton } from '../records/MainButton';
-import { Banner, Column, DetailRow, ErrorBanner, Page, TextField } from '../ui';
+import { Banner, Column, DetailRow, ErrorBanner, Page, Text, TextField } from '../ui';
 import { type PictureMark, PlacementPicture } from './PlacementPicture';
 
 export interface BackgroundDraft {
@@ -37,33 +38,24 @@ interface PlacementPageProps extends PropsWithChildren {
   draft: BackgroundDraft;
   /** Undefined while input is missing or invalid. */
   corners: RasterCorners | undefined;
+  /** Shown beside the save button, where it cannot scroll out of view. */
+  error?: unknown;
   /** Replaces the save button. */
   nextStep?: { label: string; isDisabled: boolean; onPress: () => void };
   knownPoints?: PictureMark[];
   onPressPicture?: (position: ImagePosition) => void;
 }
 
-/** For an image that contains none of `points`. */
-function DistanceWarning({
-  corners,
-  points,
-}: {
-  corners: RasterCorners;
-  points: readonly PlanePosition[];
-}): ReactElement {
-  const { t } = useTranslation('backgrounds');
+function computeNearestDistance(corners: RasterCorners, points: readonly PlanePosition[]): number {
   const center = computeCentroid(corners);
-  const meters = points.reduce(
-    (nearest, point) => Math.min(nearest, computeDistance(center, point)),
-    Infinity,
-  );
-  return <Banner severity="warning" message={t('place.noPointInside', { meters: Math.round(meters) })} />;
+  return points.reduce((nearest, point) => Math.min(nearest, computeDistance(center, point)), Infinity);
 }
 
 /** The image with the site's survey points on it, beside the inputs (`children`) that place it. */
 export function PlacementPage({
   draft,
   corners,
+  error,
   nextStep,
   knownPoints = [],
   onPressPicture,
@@ -75,13 +67,26 @@ export function PlacementPage({
   const points = useSiteRecords('points');
   const saveBackground = useSaveBackground();
   const showBounds = useShowBounds();
+  const { requestConfirmation } = useNotifications();
   const disableGuard = useDiscardGuard(true);
   const { type, image, name } = draft;
   const hasName = name.trim() !== '';
   const surveyPoints = corners
     ? points.map((point) => ({ ...locateInImage(corners, point), label: point.name })).filter(isInsideImage)
     : [];
+  const distanceWarning =
+    corners && points.length > 0 && surveyPoints.length === 0
+      ? {
+          title: t('place.noPointInside'),
+          message: t('place.nearestPoint', { meters: Math.round(computeNearestDistance(corners, points)) }),
+        }
+      : undefined;
   const save = useAsyncAction(async () => {
+    if (
+      distanceWarning &&
+      !(await requestConfirmation({ ...distanceWarning, confirmLabel: t('place.addAnyway') }))
+    )
+      return;
     const { bounds } = await saveBackground({
       name: name.trim(),
       type,
@@ -99,9 +104,9 @@ export function PlacementPage({
       isScrollable={false}
       actions={
         <>
-          {save.error !== undefined && (
+          {(error ?? save.error) !== undefined && (
             <View style={styles.saveError}>
-              <ErrorBanner error={save.error} />
+              <ErrorBanner error={error ?? save.error} />
             </View>
           )}
           {nextStep ? (
@@ -128,10 +133,8 @@ export function PlacementPage({
         <View style={isWide ? styles.sideForm : styles.bottomForm}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
             {children}
-            {corners && points.length > 0 && surveyPoints.length === 0 && (
-              <DistanceWarning corners={corners} points={points} />
-            )}
-            {surveyPoints.length > 0 && <Banner severity="info" message={t('place.checkPoints')} />}
+            {distanceWarning && <Banner severity="warning" {...distanceWarning} />}
+            {surveyPoints.length > 0 && <Text variant="secondary">{t('place.checkPoints')}</Text>}
             {corners && (
               <Column gap="none">
                 <DetailRow

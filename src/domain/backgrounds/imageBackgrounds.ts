@@ -25,6 +25,7 @@ export function listImageBackgrounds(backgrounds: readonly Background[]): ImageB
   return [...plans, ...images.filter(({ type }) => type === 'ortho')];
 }
 
-export function getImageLayerId({ id }: Pick<Background, 'id'>): string {
-  return `image-${id}`;
+/** A parcel map is shown as a stored drawing. */
+export function getBackgroundLayerId({ id, type }: Background): string {
+  return `${type === 'parcel' ? 'drawing' : 'image'}-${id}`;
 }

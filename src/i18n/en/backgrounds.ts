@@ -54,8 +54,10 @@ export const backgrounds: typeof japanese = {
     converted: 'Converted to this site’s zone {{zone}}.',
     otherDatum:
       'Crustal movement is not corrected, so {{datum}} can differ from JGD2011/2024 by metres. If the image misses the survey points, place it by two known points.',
-    noPointInside:
-      'No survey point lies on the image. The nearest is {{meters, number}} m from its centre. Check the coordinate system and the order of X and Y. Tokyo Datum coordinates are about 450 m off.',
+    addAnyway: 'Add anyway',
+    noPointInside: 'No survey point lies on the image',
+    nearestPoint:
+      'The nearest is {{meters, number}} m from its centre. Check the coordinate system and the order of X and Y. Tokyo Datum coordinates are about 450 m off.',
     checkPoints: 'The site’s survey points are drawn on the image. Check that they match it.',
     useKnownPoints: 'Place by two known points',
     chooseAgain: 'Choose other files',

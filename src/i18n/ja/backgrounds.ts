@@ -48,8 +48,10 @@ export const backgrounds = {
     converted: 'この現場の{{zone}}系に変換しました。',
     otherDatum:
       '{{datum}}からの地殻変動は補正していないため、JGD2011/2024の座標と数mずれることがあります。測点と合わない場合は、既知点2点で合わせてください。',
-    noPointInside:
-      '画像の範囲に測点がありません。最も近い測点は画像の中心から{{meters, number}} mです。座標系とX・Yの順を確かめてください。日本測地系の座標は約450 mずれます。',
+    addAnyway: 'このまま追加',
+    noPointInside: '画像の範囲に測点がありません',
+    nearestPoint:
+      '最も近い測点は画像の中心から{{meters, number}} mです。座標系とX・Yの順を確かめてください。日本測地系の座標は約450 mずれます。',
     checkPoints: '現場の測点を画像に重ねています。位置が合っているか確かめてください。',
     useKnownPoints: '既知点2点で合わせる',
     chooseAgain: 'ファイルを選び直す',

@@ -6,7 +6,9 @@ import { computeFraming, UP_AXES, type Vector } from '@/domain/models/splatFrami
 import type { SplatCommand } from '@/types/filePageProtocol';
 import type { ReceivedFile } from '../receiveFile';
 
-const FIELD_OF_VIEW_DEGREES = 45;
+/** Tangent of half the horizontal field of view. Beyond MAX_FITTED_ASPECT the vertical one is fixed instead. */
+const HALF_VIEW_TANGENT = 0.4;
+const MAX_FITTED_ASPECT = 1.3;
 const HOME_DIRECTION = new Vector3(0.5, 0.75, 1).normalize();
 const ZOOM_FACTOR = 1.5;
 /** Splats are soft, so more pixels cost fill rate and add no detail. */
@@ -36,7 +38,7 @@ export class SplatViewer {
   private readonly scene = new Scene();
   /** Turns the centred model upright. */
   private readonly pivot = new Group();
-  private readonly camera = new PerspectiveCamera(FIELD_OF_VIEW_DEGREES);
+  private readonly camera = new PerspectiveCamera();
   private readonly controls = new OrbitControls(this.camera, this.canvas);
   private radius = 1;
   private upAxisIndex = 0;
@@ -91,9 +93,8 @@ export class SplatViewer {
 
   private resetView(): void {
     const { camera, controls } = this;
-    const halfViewTangent = Math.tan(MathUtils.degToRad(camera.fov / 2)) * Math.min(1.3, camera.aspect);
     controls.target.set(0, 0, 0);
-    camera.position.copy(HOME_DIRECTION).multiplyScalar(this.radius / Math.sin(Math.atan(halfViewTangent)));
+    camera.position.copy(HOME_DIRECTION).multiplyScalar(this.radius / Math.sin(Math.atan(HALF_VIEW_TANGENT)));
     controls.update();
     this.requestFrame();
   }
@@ -108,6 +109,8 @@ export class SplatViewer {
     if (clientWidth === 0 || clientHeight === 0) return;
     this.renderer.setSize(clientWidth, clientHeight, false);
     this.camera.aspect = clientWidth / clientHeight;
+    const verticalTangent = HALF_VIEW_TANGENT / Math.min(MAX_FITTED_ASPECT, this.camera.aspect);
+    this.camera.fov = MathUtils.radToDeg(2 * Math.atan(verticalTangent));
     this.camera.updateProjectionMatrix();
     this.requestFrame();
   }
