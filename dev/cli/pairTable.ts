@@ -5,7 +5,7 @@ import type { RestorationInput } from '@/domain/restoration/solveRestoration';
 import { normalizeForSearch } from '@/domain/text/search';
 
 const COLUMN_NAMES = ['name', 'recorded_x', 'recorded_y', 'measured_x', 'measured_y'];
-const EMPTY_OR_UNIT = /^(-|[([]?m[)\]]?)?$/;
+const EMPTY_OR_UNIT = /^([-－—―]|[([]?m[)\]]?)?$/;
 const SUMMARY_LABEL = /^(合計|計|(grand |sub)?totals?|sum):?$/i;
 
 function normalizeHeader(cell: string): string {
@@ -31,12 +31,9 @@ export function readPairTable(text: string): Pick<RestorationInput, 'plan' | 'pa
   for (const row of rows.slice(headerIndex + 1)) {
     const { cells, lineNumber: line } = row;
     const name = cells[nameColumn];
-    if (
-      coordinateColumns.every((column) => EMPTY_OR_UNIT.test(cells[column] ?? '')) ||
-      SUMMARY_LABEL.test(cells[0]) ||
-      isHeader(cells)
-    )
-      continue;
+    const hasNoValues = (columns: number[]): boolean =>
+      columns.every((column) => EMPTY_OR_UNIT.test(cells[column] ?? ''));
+    if (hasNoValues(coordinateColumns) || SUMMARY_LABEL.test(cells[0]) || isHeader(cells)) continue;
     if (cells.length > header.length)
       throw new AppError('tables:extraCells', { line, value: abbreviateValue(cells.join(',')) });
     if (!name) throw new AppError('restoration:missingName', { line });
@@ -45,7 +42,7 @@ export function readPairTable(text: string): Pick<RestorationInput, 'plan' | 'pa
 
     const recorded = readPositionCells(row, { x: recordedX, y: recordedY });
     input.plan.points.push({ name, ...recorded });
-    if (!cells[measuredX] && !cells[measuredY]) continue;
+    if (hasNoValues([measuredX, measuredY])) continue;
     const measured = readPositionCells(row, { x: measuredX, y: measuredY });
     input.pairs.push({
       recorded_id: name,

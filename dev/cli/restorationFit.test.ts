@@ -53,6 +53,10 @@ it('reads a table with a title, semicolons and empty rows like the plain one', (
   );
 });
 
+it.each([',-,-', ', , ', ''])('reads the measured cells %j as a lost marker', (cells) => {
+  expect(readPairTable(EXAMPLE.replace('-7940,,', `-7940${cells}`))).toEqual(readPairTable(EXAMPLE));
+});
+
 it.each([
   ['A,0,0,1,', 'tables:missingCoordinate'],
   ['A,0,0,1,1\nA,5,5,6,6', 'restoration:duplicateName'],

@@ -109,6 +109,15 @@ test('a local site moves to the national datum with a shift from a known point',
   await changeFrame(/National/);
   await checkScreen(page, 'known-point-shift');
   await expectStoredPoint(organization, 'P1', { x: 10.2, y: 9.6, h: 20.05, reduction: { frame: 'jgd' } });
+
+  const computedPoint = { ...knownPoint, name: 'B1', is_computed: true };
+  await organization.seedRecords('colleague', [
+    buildInsert('points', organization.sectionScope, computedPoint),
+  ]);
+  await selectOption(page, 'Known point', 'B1');
+  await page.getByRole('radio', { name: /Local/ }).click();
+  await getButton(page, 'Change frame').click();
+  await expect(getVisibleText(page, 'such as B1')).toBeVisible();
 });
 
 test('a point on Hachijōjima has no height until the site has its datum offset', async ({
