@@ -73,6 +73,7 @@ test('a point measured offline survives reloads and reaches a second browser', a
   openApp,
   createDevice,
   organization,
+  browserErrors,
 }) => {
   await organization.seedRecords('colleague', [buildPointInsert('Cached', {}, organization.sectionScope)]);
   const page = await openApp('editor');
@@ -93,11 +94,24 @@ test('a point measured offline survives reloads and reaches a second browser', a
     await expect(getRows(page), outage).toHaveText([/Cached/, /P1/]);
     await expect(getIndicator(page)).toContainText('1 pending');
   }
+  // The Firestore SDK throws in its own event handler when it parses the portal's page.
+  browserErrors.splice(0, Infinity, ...browserErrors.filter((error) => !error.includes('Free Wi-Fi')));
   const office = await openApp('viewer', 'points', await createDevice());
   await expect(getRows(office)).toHaveText([/Cached/]);
   await restoreConnection(page);
   await expect(getRows(office)).toHaveText([/Cached/, /P1.*12\.000.*-34\.000/], { timeout: 90_000 });
   await expect(getIndicator(page)).toContainText('Synced');
+});
+
+test('a site that was only listed opens offline with its points', async ({ openApp, organization }) => {
+  await organization.seedRecords('colleague', [
+    buildPointInsert('Prefetched', {}, organization.sectionScope),
+  ]);
+  const page = await openApp('editor', '/');
+  await expect(getIndicator(page)).toHaveAccessibleName(/Synced/);
+  await page.context().route(BACKEND_URL, OUTAGES.refused);
+  await page.goto(`/sites/${organization.siteId}/points`);
+  await expect(getRows(page)).toHaveText([/Prefetched/]);
 });
 
 test('two tabs lose nothing, and a full disk fails the save', async ({ openApp, organization }) => {
@@ -170,6 +184,7 @@ test('unsent work outlasts sign-out, revocation and removal, and cached records 
   await organization.seedRecords('colleague', [buildPointInsert('Private', {}, organization.sectionScope)]);
   const page = await openApp('editor', 'points');
   await expect(getRows(page)).toHaveText([/Private/]);
+  await expect(getIndicator(page)).toContainText('Synced');
   await reloadDuringOutage(page, 'refused');
   await addManualPoint(page, 'Unsent');
 

@@ -6,6 +6,10 @@ import {
   type FirestoreError,
   runTransaction,
 } from 'firebase/firestore';
+import { AppError } from '@/domain/AppError';
+
+/** The SDK allows each of a transaction's two requests 15 s, but never settles after a response that is not JSON. */
+const TRANSACTION_TIMEOUT_MS = 45_000;
 
 function isPermissionDenied(error: unknown): boolean {
   return (error as Partial<FirestoreError>).code === 'permission-denied';
@@ -13,7 +17,7 @@ function isPermissionDenied(error: unknown): boolean {
 
 /** Unlike `setDoc`, a transaction fails when offline instead of committing later. */
 function createIfMissing(reference: DocumentReference, data: DocumentData): Promise<DocumentSnapshot> {
-  return runTransaction(
+  const creation = runTransaction(
     reference.firestore,
     async (transaction) => {
       const snapshot = await transaction.get(reference);
@@ -22,6 +26,10 @@ function createIfMissing(reference: DocumentReference, data: DocumentData): Prom
     },
     { maxAttempts: 1 },
   );
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new AppError('auth:serverUnreachable')), TRANSACTION_TIMEOUT_MS);
+    void creation.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
 }
 
 /**

@@ -1,4 +1,3 @@
-import { getScopeKey } from '@/domain/records/scopes';
 import type { Directory } from '@/types/directory';
 import type { RecordScope } from '@/types/records/table';
 import type { TableName } from '@/types/records/tables';
@@ -23,6 +22,10 @@ interface WatchOptions {
 
 /** How long a site that has never been cached waits for its first download before it opens with what it has. */
 const FIRST_PULL_TIMEOUT_MS = 15_000;
+
+function listWatchedTables(scopes: readonly RecordScope[], tables: WatchOptions['tables']): TableAddress[] {
+  return listTableAddresses(scopes).filter(({ table }) => tables?.includes(table) ?? true);
+}
 
 /** The signed-in member's data, and the loops that synchronize it with the server. */
 export class MemberSession {
@@ -76,18 +79,19 @@ export class MemberSession {
 
   /** Resolves once the tables can be shown, and keeps them current until `signal` aborts. */
   async watchScopes(scopes: readonly RecordScope[], { signal, tables }: WatchOptions): Promise<void> {
-    const addresses = listTableAddresses(scopes).filter(({ table }) => tables?.includes(table) ?? true);
+    const addresses = listWatchedTables(scopes, tables);
     if (!tables) {
       const { getValue, setValue } = this.openSiteCount;
       setValue(getValue() + 1);
       signal.addEventListener('abort', () => setValue(getValue() - 1));
     }
+    // Marked before the cache is read, so that the indicator does not say "Synced" meanwhile.
+    const staleScopeRemovers = scopes.map((scope) => this.addStaleScope(scope, signal));
     await this.retainTables(addresses, signal);
     if (signal.aborted) return;
-    const firstPulls = scopes.map((scope) => {
-      const scopeAddresses = addresses.filter((address) => getScopeKey(address.scope) === getScopeKey(scope));
-      return this.watchScope(scope, scopeAddresses, { signal, tables });
-    });
+    const firstPulls = scopes.map((scope, index) =>
+      this.watchScope(scope, staleScopeRemovers[index], { signal, tables }),
+    );
     const isCached = scopes.some(
       (scope) => scope.section_id !== null && this.replica.scopeStatuses.areDownloaded([scope]),
     );
@@ -159,8 +163,9 @@ export class MemberSession {
   }
 
   /** Resolves after the first complete pull, or when `signal` aborts. */
-  private watchScope(scope: RecordScope, addresses: TableAddress[], options: WatchOptions): Promise<void> {
+  private watchScope(scope: RecordScope, removeStaleScope: () => void, options: WatchOptions): Promise<void> {
     const { signal, tables } = options;
+    const addresses = listWatchedTables([scope], tables);
     const { replica } = this;
     const { backend, waitForCredentials } = this.dependencies;
     return new Promise((resolve) => {
@@ -168,7 +173,6 @@ export class MemberSession {
       let latest: { counter: SequenceCounter | undefined } | undefined;
       let needsReset = false;
       let pulledSequenceNumber = 0;
-      const removeStaleScope = this.addStaleScope(scope, signal);
       const completeCopy = (): Promise<void> =>
         replica.completeOfflineCopy(scope, pulledSequenceNumber, signal).then(removeStaleScope);
       let copyLoop: RetryLoop | undefined;
@@ -194,7 +198,10 @@ export class MemberSession {
         latest = { counter };
         needsReset = scopeStatuses.isCounterReset(scope, counter);
         if (!needsReset)
-          scopeStatuses.updateStatus(scope, { counter: counter ?? null, updated_at: counter?.updated_at });
+          void scopeStatuses.updateStatus(scope, {
+            counter: counter ?? null,
+            updated_at: counter?.updated_at,
+          });
         puller.requestRun();
       };
       // A rejection means that the member signed out, which ends the session.

@@ -172,10 +172,10 @@ export class Replica {
     const isCancelled = (): boolean => signal.aborted || this.isRevoked(scope);
     await this.runExclusive(() => this.records.flushSegments());
     if (isCancelled()) return;
-    this.scopeStatuses.updateStatus(scope, { is_downloaded: true });
+    await this.scopeStatuses.updateStatus(scope, { is_downloaded: true });
     await this.chunks.reconcileScope(scope, signal);
     if (!isCancelled())
-      this.scopeStatuses.updateStatus(scope, { downloaded_sequence_number: sequenceNumber });
+      await this.scopeStatuses.updateStatus(scope, { downloaded_sequence_number: sequenceNumber });
   }
 
   /** Empties the cache of `scope`. Its status goes last, so that an interrupted reset is detected again. */

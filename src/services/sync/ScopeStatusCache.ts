@@ -45,14 +45,14 @@ export class ScopeStatusCache implements Observable<ReadonlyMap<string, ScopeSta
     );
   }
 
-  updateStatus(scope: RecordScope, patch: ScopeStatus): void {
+  async updateStatus(scope: RecordScope, patch: ScopeStatus): Promise<void> {
     const key = getScopeKey(scope);
     const previous = this.getStatus(scope);
     const status = { ...previous, ...patch };
     if (listDifferentKeys({ ...previous }, status).length === 0) return;
     this.statuses.setValue(new Map(this.getValue()).set(key, status));
     // The next connection supplies the status again if this write fails.
-    this.store.writeEntries([[key, status]]).catch(() => undefined);
+    await this.store.writeEntries([[key, status]]).catch(() => undefined);
   }
 
   async purgeScopes(isPurged: (scope: RecordScope) => boolean): Promise<void> {
