@@ -121,6 +121,25 @@ test('a manager sets up processes, updates and assigns a cell, and sees the site
   await expect(page.getByTestId('site-item')).toContainText(/30%.*1 on hold/);
 });
 
+test('the site list never says that a site has no processes while they load', async ({
+  page,
+  organization,
+  openApp,
+}) => {
+  await seedProcess(organization);
+  const renderedTexts: string[] = [];
+  await page.exposeFunction('recordText', (text: string) => renderedTexts.push(text));
+  await page.addInitScript(() => {
+    const observer = new MutationObserver(() =>
+      Reflect.get(globalThis, 'recordText')(document.body?.innerText),
+    );
+    observer.observe(document, { subtree: true, childList: true, characterData: true });
+  });
+  await openApp('manager', '/');
+  await expect.poll(() => renderedTexts.at(-1)).toContain('0%');
+  expect(renderedTexts.join()).not.toContain('No processes');
+});
+
 test('saving a note keeps the percentage that a colleague set while the form was open', async ({
   organization,
   openApp,

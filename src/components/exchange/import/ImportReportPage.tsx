@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { CompletedImport } from '@/hooks/exchange/useConfirmImport';
 import { useUndoImport } from '@/hooks/exchange/useUndoImport';
 import { useMapCamera } from '@/hooks/map/useMapCamera';
+import { useMapSelection } from '@/hooks/map/useMapSelection';
 import { useAppNavigation, useShowSiteTab } from '@/hooks/navigation/useAppNavigation';
 import { useRecord } from '@/hooks/records/useRecords';
 import { useOpenSite } from '@/hooks/site/useOpenSite';
@@ -27,6 +28,7 @@ export function ImportReportPage({
   const navigation = useAppNavigation();
   const showSiteTab = useShowSiteTab();
   const camera = useMapCamera();
+  const { clearSelection } = useMapSelection();
   const isPhone = useLayoutSize() === 'phone';
   const record = useRecord(
     settings.destination === 'parcelBackground' ? 'backgrounds' : 'imports',
@@ -36,6 +38,7 @@ export function ImportReportPage({
   const planId = result.coordinateSetId;
 
   function showOnMap(): void {
+    clearSelection();
     camera.fitBounds(preview.bounds);
     showSiteTab('Map');
   }
