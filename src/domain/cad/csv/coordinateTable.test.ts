@@ -91,3 +91,14 @@ describe('readCoordinateTable', () => {
     );
   });
 });
+
+it.each(['測量日,2026,10', '測量年月日,2026,10,1', '座標系,9', 'Survey date,2026,10,1'])(
+  'reads no point from the title %s',
+  (title) => {
+    const { points } = readCoordinateTable(`${title}\nK1,100.123,200.456\nK2,110.5,210.25`);
+    expect(points).toMatchObject([
+      { name: 'K1', x: 100.123, y: 200.456 },
+      { name: 'K2', x: 110.5, y: 210.25 },
+    ]);
+  },
+);

@@ -29,6 +29,8 @@ const ROWS_PER_STEP = 200;
 /** The closing rows of a spreadsheet or of an area calculation sheet (求積表). */
 const SUMMARY_LABEL =
   /^(合\s*計|小\s*計|総\s*計|計|平\s*均|倍\s*面\s*積|面\s*積|地\s*積|(grand |sub)?totals?|sum|average):?$/i;
+/** Starts a title row whose other cells are numbers, such as 測量日,2026,10,1. */
+const TITLE_LABEL = /(日|日付|年度|座標系|系番号|縮尺|点数|\b(date|zone|scale))[:：]?$/i;
 const GEOGRAPHIC_HEADER = /^(緯度|経度|lat|lon|lng|latitude|longitude)($|[\s(（])/i;
 const UNIT_LABEL = /(?:^|[^a-z])(mm?)(?:[^a-z]|$)/;
 const TITLE_UNIT_LABEL = /(?:単位|units?)[\s:=(]*(mm?)(?![a-z\d])/i;
@@ -110,7 +112,9 @@ export function* readCoordinateRows(
   const isDataCell = header ? (cell = '') => /\d/.test(cell.normalize('NFKC')) : isNumberLike;
   const firstDataIndex = rows.findIndex(
     ({ cells }, index) =>
-      index > headerIndex && (isDataCell(cells[mapping.x]) || isDataCell(cells[mapping.y])),
+      index > headerIndex &&
+      (header || !TITLE_LABEL.test(cells[0])) &&
+      (isDataCell(cells[mapping.x]) || isDataCell(cells[mapping.y])),
   );
   if (firstDataIndex === -1) throw new AppError('tables:noCoordinates');
   const titleRows = rows.slice(0, firstDataIndex);
