@@ -5,7 +5,6 @@ const TRANSPILED_PACKAGES = [
   '@react-navigation',
   'standard-navigation',
   '@?firebase',
-  '@kninnug',
   '@noble',
   '@reduxjs',
   '@shopify',

@@ -1,4 +1,3 @@
-/* eslint-disable import/export -- The rule rejects a module that defines no function. */
 // The options apply only to functions that are defined after this import.
 import './globalOptions';
 

@@ -1,14 +1,9 @@
-import { combineReducers } from '@reduxjs/toolkit';
-import { mapReducers } from './map/reducers';
-import { mediaReducers } from './media/reducers';
-import { stakeoutReducers } from './stakeout/reducers';
+import { combineSlices } from '@reduxjs/toolkit';
+import { mapSlice } from './map/mapSlice';
+import { photoFiltersSlice } from './photos/photoFiltersSlice';
 import { preferencesSlice } from './preferences/preferencesSlice';
+import { stakeoutSlice } from './stakeout/stakeoutSlice';
 
-export const rootReducer = combineReducers({
-  preferences: preferencesSlice.reducer,
-  ...mapReducers,
-  ...stakeoutReducers,
-  ...mediaReducers,
-});
+export const rootReducer = combineSlices(mapSlice, photoFiltersSlice, preferencesSlice, stakeoutSlice);
 
 export type RootState = ReturnType<typeof rootReducer>;

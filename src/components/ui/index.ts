@@ -8,7 +8,7 @@ export { Dialog } from './Dialog';
 export { EmptyState, LoadingState } from './EmptyState';
 export { FormDialog } from './FormDialog';
 export { FormNumberField, FormTextField } from './FormFields';
-export { Icon, type IconColor, type IconName } from './Icon';
+export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { ListRow } from './ListRow';
 export { NameDialog } from './NameDialog';

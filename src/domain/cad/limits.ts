@@ -2,9 +2,9 @@ import { AppError } from '../AppError';
 import type { DrawingEntity } from './drawing';
 
 /** A 50 MB file without blocks or curves stays below both counts. */
-export const MAX_ENTITY_COUNT = 2_000_000;
-export const MAX_VERTEX_COUNT = 10_000_000;
-export const MAX_NESTING_DEPTH = 32;
+const MAX_ENTITY_COUNT = 2_000_000;
+const MAX_VERTEX_COUNT = 10_000_000;
+const MAX_NESTING_DEPTH = 32;
 
 export interface DrawingSize {
   entityCount: number;

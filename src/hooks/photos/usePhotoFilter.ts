@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { filterPhotos, type PhotoFilter } from '@/domain/photos/photoList';
-import { photoFiltersSlice } from '@/store/media/photoFiltersSlice';
+import { photoFiltersSlice } from '@/store/photos/photoFiltersSlice';
 import type { Photo } from '@/types/records/photo';
 import { useSiteRecords } from '../records/useRecords';
 import { useOpenSite } from '../site/useOpenSite';

@@ -15,7 +15,7 @@ interface HistoryState {
 }
 
 /** Sorts like the server's query: by time, then by id. */
-export function getMessageKey({ site_id, created_at, id }: Message): string {
+function getMessageKey({ site_id, created_at, id }: Message): string {
   return `${site_id}/${Math.floor(created_at).toString().padStart(15, '0')}_${id}`;
 }
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idSchema } from '../primitives';
-import type { RecordEnvelope, TableDefinition } from './table';
+import type { TableDefinition } from './table';
 
 export const MAX_CHUNK_TEXT_LENGTH = 360_000;
 
@@ -11,9 +11,6 @@ const chunkFieldsSchema = z.object({
   /** The record that lists this chunk in its `chunk_ids`. */
   parent_id: idSchema,
 });
-
-export type ChunkFields = z.infer<typeof chunkFieldsSchema>;
-export type Chunk = ChunkFields & RecordEnvelope;
 
 export const chunkTable = {
   fields: chunkFieldsSchema,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { nameSchema, timestampSchema } from '../primitives';
-import type { RecordEnvelope, TableDefinition } from './table';
+import type { TableDefinition } from './table';
 import { ACCURACY_CLASSES } from './lot';
 
 /** `local` is 任意座標: current-epoch positions are stored uncorrected, and every export says so. */
@@ -31,7 +31,6 @@ const coordinateSettingsFieldsSchema = z.object({
 });
 
 export type CoordinateSettingsFields = z.infer<typeof coordinateSettingsFieldsSchema>;
-export type CoordinateSettings = CoordinateSettingsFields & RecordEnvelope;
 
 export const coordinateSettingsTable = {
   fields: coordinateSettingsFieldsSchema,

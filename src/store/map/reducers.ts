@@ -1,3 +1,0 @@
-import { mapSlice } from './mapSlice';
-
-export const mapReducers = { map: mapSlice.reducer };

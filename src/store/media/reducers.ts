@@ -1,3 +1,0 @@
-import { photoFiltersSlice } from './photoFiltersSlice';
-
-export const mediaReducers = { photoFilters: photoFiltersSlice.reducer };

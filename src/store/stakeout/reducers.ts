@@ -1,3 +1,0 @@
-import { stakeoutSlice } from './stakeoutSlice';
-
-export const stakeoutReducers = { stakeout: stakeoutSlice.reducer };
