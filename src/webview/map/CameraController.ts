@@ -5,7 +5,7 @@ import type { PlaneCamera } from './PlaneCamera';
 import type { ScreenPoint } from './Viewport';
 
 /** Clear of the rails at the sides, the grid labels above and the scale bar below. */
-const PADDING = { side: 76, top: 40, bottom: 56 };
+const PADDING = { side: 88, top: 40, bottom: 56 };
 const MIN_CLEAR_SIZE = 60;
 const MIN_CONTENT_SIZE_METERS = 20;
 const MIN_BOUNDS_SIZE_METERS = 4;
