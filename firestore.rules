@@ -126,12 +126,14 @@ service cloud.firestore {
 
         match /read_marks/{memberId} {
           allow get: if isCaller(memberId) && canReadSite(orgId, siteId);
+          allow list: if isCaller(resource.data.member_id) && canReadSite(orgId, siteId);
           allow create, update: if isCaller(memberId) && canReadSite(orgId, siteId)
             && isValidReadMark(orgId, siteId, memberId);
         }
 
         match /badges/{memberId} {
           allow get: if isCaller(memberId) && canReadSite(orgId, siteId);
+          allow list: if isCaller(resource.data.member_id) && canReadSite(orgId, siteId);
         }
 
         match /sections/{sectionId} {

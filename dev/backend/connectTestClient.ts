@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { deleteApp, initializeApp } from 'firebase/app';
 import { initializeAuth, signInWithCustomToken } from 'firebase/auth';
 import { initializeFirestore } from 'firebase/firestore';
+import * as lite from 'firebase/firestore/lite';
 import { getFunctions } from 'firebase/functions';
 import type { FirebaseConnection } from '@/services/firebase/firebaseConnection';
 import { REGION } from '@/types/region';
@@ -17,6 +18,7 @@ export async function connectTestClient(memberId?: string): Promise<TestClient> 
   const connection = routeToEmulators({
     auth: initializeAuth(app),
     firestore: initializeFirestore(app, { ignoreUndefinedProperties: true }),
+    firestoreLite: lite.getFirestore(app),
     functions: getFunctions(app, REGION),
   });
   if (memberId !== undefined) await signInWithCustomToken(connection.auth, createTestToken(memberId));

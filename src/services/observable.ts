@@ -27,6 +27,33 @@ export function createEmitter<Value = void>(): Emitter<Value> {
   };
 }
 
+/** Reports the events of all `sources` at most once in `intervalMs`: the first at once, the others at its end. */
+export function mergeThrottled(
+  sources: readonly { subscribe: (listener: () => void) => () => void }[],
+  intervalMs: number,
+): Subscribe<void> {
+  return (listener) => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    let hasPendingEvent = false;
+
+    function handleEvent(): void {
+      hasPendingEvent = timer !== undefined;
+      if (hasPendingEvent) return;
+      timer = setTimeout(() => {
+        timer = undefined;
+        if (hasPendingEvent) handleEvent();
+      }, intervalMs);
+      listener();
+    }
+
+    const unsubscribers = sources.map(({ subscribe }) => subscribe(handleEvent));
+    return () => {
+      clearTimeout(timer);
+      unsubscribers.forEach((unsubscribe) => unsubscribe());
+    };
+  };
+}
+
 export function createObservable<Value>(initialValue: Value): MutableObservable<Value> {
   const { subscribe, emit } = createEmitter<Value>();
   let currentValue = initialValue;

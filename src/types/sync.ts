@@ -104,7 +104,7 @@ export type ChangeResult =
   /** Stands for the whole save of that change. `save_id` is absent when the payload could not be read. */
   | { status: 'refused'; change_id: string; save_id?: string; reason: RefusalReason };
 
-/** `{scope}/counters/sequence`. Each write takes the next `sequence_number` as its `revision`. */
+/** `{scope}/counters/sequence`, alone in its collection. Each write takes the next `sequence_number` as its `revision`. */
 export interface SequenceCounter {
   format_version: number;
   sequence_number: number;

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  collection,
   collectionGroup,
   doc,
   getDoc,
@@ -208,4 +209,15 @@ describe('a changeset that the rules accept', () => {
     expect(result).toMatchObject({ status: 'refused', reason: { code: 'sync:managerRequired' } });
     expect(await readRecord('processes/P1')).toBeUndefined();
   });
+});
+
+it.each(['read_marks', 'badges'])('a member of the site can query only their own %s', async (name) => {
+  function canQuery(actor: Actor, subject: Actor) {
+    const client = getRulesClient(fixture.getMemberId(actor));
+    const source = collection(client, getScopePath(fixture.orgId, SITE_SCOPE), name);
+    return isAllowed(getDocs(query(source, where('member_id', '==', fixture.getMemberId(subject)))));
+  }
+  expect(await canQuery('viewer', 'viewer')).toBe(true);
+  expect(await canQuery('admin', 'viewer')).toBe(false);
+  expect(await canQuery('removed', 'removed')).toBe(false);
 });

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SiteList } from '@/components/sites/SiteList';
 import { SyncIndicator } from '@/components/sync/SyncIndicator';
@@ -10,6 +11,10 @@ export function SiteListScreen(): ReactElement {
   const { t } = useTranslation(['sites', 'settings']);
   const navigation = useAppNavigation();
   const { organization, roles } = useDirectory();
+  // A link to a site mounts this screen below it, where the list would watch every other site.
+  const isFocused = useIsFocused();
+  const [hasHadFocus, setHasHadFocus] = useState(isFocused);
+  if (isFocused && !hasHadFocus) setHasHadFocus(true);
   return (
     <Page
       title={t('title')}
@@ -41,7 +46,7 @@ export function SiteListScreen(): ReactElement {
         )
       }
     >
-      <SiteList />
+      {hasHadFocus && <SiteList />}
     </Page>
   );
 }

@@ -1,18 +1,11 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import {
-  type ReactElement,
-  useDeferredValue,
-  useEffect,
-  useEffectEvent,
-  useMemo,
-  useRef,
-  useState,
-} from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { extendSelection, sortPoints, toggleId } from '@/domain/measurement/pointList';
+import { createPointSorter, extendSelection, toggleId } from '@/domain/measurement/pointList';
 import { usePointSearch } from '@/hooks/points/usePointSearch';
 import { useOpenSite } from '@/hooks/site/useOpenSite';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import { spacing, TOUCH_TARGET_SIZE } from '@/theme/metrics';
 import type { SurveyPoint } from '@/types/records/surveyPoint';
 import { Column, EmptyState, SearchField } from '../ui';
@@ -49,12 +42,13 @@ export function PointTable({
   const columns = usePointColumns();
   const visibleColumns = useMemo(() => fitColumns(columns, width - RESERVED_WIDTH), [columns, width]);
   const sortColumn = columns.find(({ id }) => id === sort.columnId) ?? columns[0];
-  const sortedPoints = useMemo(
-    () => sortPoints(points, sortColumn.getValue, sort.isDescending),
-    [points, sortColumn, sort.isDescending],
+  const sortPoints = useMemo(
+    () => createPointSorter(sortColumn.getValue, sort.isDescending),
+    [sortColumn, sort.isDescending],
   );
-  const deferredQuery = useDeferredValue(query);
-  const rows = usePointSearch(sortedPoints, deferredQuery);
+  const sortedPoints = useMemo(() => sortPoints(points), [sortPoints, points]);
+  // Not deferred: FlashList mutates its layout while it renders, so an interrupted render leaves invalid indexes.
+  const rows = usePointSearch(sortedPoints, query);
   const selectedIdSet = useMemo(() => new Set(selectedIds), [selectedIds]);
   const isAllSelected = rows.length > 0 && rows.every(({ id }) => selectedIdSet.has(id));
 
@@ -65,20 +59,19 @@ export function PointTable({
     if (index < startIndex || index > endIndex)
       void listRef.current.scrollToIndex({ index, viewPosition: 0.5 });
   });
-  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [sort, deferredQuery]);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [sort, query]);
   const onlySelectedId = selectedIds.length === 1 ? selectedIds[0] : undefined;
   useEffect(() => revealRow(onlySelectedId), [onlySelectedId]);
 
-  function handleRowPress(point: SurveyPoint, { shiftKey, ctrlKey, metaKey }: ModifierKeys): void {
-    if (shiftKey) onSelectionChange(extendSelection(selectedIds, listRowIds(), point.id));
-    else if (ctrlKey || metaKey) onSelectionChange(toggleId(selectedIds, point.id));
-    else if (onOpenPoint) onOpenPoint(point);
-    else onSelectionChange([point.id]);
-  }
-
-  function listRowIds(): string[] {
-    return rows.map(({ id }) => id);
-  }
+  const listRowIds = (): string[] => rows.map(({ id }) => id);
+  const handleRowPress = useStableCallback(
+    (point: SurveyPoint, { shiftKey, ctrlKey, metaKey }: ModifierKeys) => {
+      if (shiftKey) onSelectionChange(extendSelection(selectedIds, listRowIds(), point.id));
+      else if (ctrlKey || metaKey) onSelectionChange(toggleId(selectedIds, point.id));
+      else if (onOpenPoint) onOpenPoint(point);
+      else onSelectionChange([point.id]);
+    },
+  );
 
   if (points.length === 0) {
     return (

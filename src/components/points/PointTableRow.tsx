@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatPosition } from '@/domain/measurement/pointText';
@@ -87,7 +87,12 @@ interface PointTableRowProps {
   onPress: (point: SurveyPoint, modifiers: ModifierKeys) => void;
 }
 
-export function PointTableRow({ point, columns, isSelected, onPress }: PointTableRowProps): ReactElement {
+export const PointTableRow = memo(function PointTableRow({
+  point,
+  columns,
+  isSelected,
+  onPress,
+}: PointTableRowProps): ReactElement {
   const { t } = useTranslation('points');
   const styles = useStyles();
   return (
@@ -107,7 +112,7 @@ export function PointTableRow({ point, columns, isSelected, onPress }: PointTabl
       </Touchable>
     </View>
   );
-}
+});
 
 const useStyles = createStylesHook((palette) => ({
   row: {

@@ -1,5 +1,6 @@
 import { fromByteArray } from 'base64-js';
 import type { ItemChanges, LayerUpdate } from '@/types/mapProtocol';
+import { sliceChangedItems } from '../listChanges';
 import { encodeDrawing } from './drawingBatches';
 import type { MapLayerContent } from './layerContent';
 
@@ -14,17 +15,10 @@ function* diffItems<Kind, Item extends { id: string }>(
   items: readonly Item[],
 ): Generator<{ kind: Kind } & ItemChanges<Item>> {
   // An edit usually touches one stretch of a long list, so only the part between the common ends is indexed.
-  let start = 0;
-  let previousEnd = previousItems.length;
-  let end = items.length;
-  while (start < previousEnd && start < end && previousItems[start] === items[start]) start += 1;
-  while (start < previousEnd && start < end && previousItems[previousEnd - 1] === items[end - 1]) {
-    previousEnd -= 1;
-    end -= 1;
-  }
-  const unmatchedItems = new Map(previousItems.slice(start, previousEnd).map((item) => [item.id, item]));
+  const { removedItems, addedItems } = sliceChangedItems(previousItems, items);
+  const unmatchedItems = new Map(removedItems.map((item) => [item.id, item]));
   const upserts: Item[] = [];
-  for (const item of items.slice(start, end)) {
+  for (const item of addedItems) {
     if (!isSameJson(unmatchedItems.get(item.id), item)) upserts.push(item);
     unmatchedItems.delete(item.id);
   }

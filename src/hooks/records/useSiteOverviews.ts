@@ -1,12 +1,14 @@
+import { useIsFocused } from '@react-navigation/native';
 import { lruMemoize } from '@reduxjs/toolkit';
 import { useCallback, useMemo, useSyncExternalStore } from 'react';
-import { getScopeKey, listSiteScopes } from '@/domain/records/scopes';
+import { listSiteScopes } from '@/domain/records/scopes';
+import { mergeThrottled } from '@/services/observable';
+import type { MemberSession } from '@/services/sync/MemberSession';
 import { listVisibleRecords } from '@/services/sync/visibleRecords';
 import type { ProgressCell } from '@/types/records/progressCell';
 import type { WorkProcess } from '@/types/records/workProcess';
 import { useDirectory } from '../directory/useDirectory';
 import { useMemberSession } from '../sync/useMemberSession';
-import { useObservable } from '../useObservable';
 import { useAsyncValue } from '../useAsyncValue';
 
 export interface SiteOverview {
@@ -20,15 +22,29 @@ export interface SiteOverview {
 }
 
 const OVERVIEW_TABLES = ['processes', 'progress_cells'] as const;
+/** Each scope of each site reports several changes when the list opens. */
+const UPDATE_INTERVAL_MS = 200;
 
-/** By site id, for all of the member's sites: cached, and current while mounted. It loads no points. */
+function buildOverview(session: MemberSession, siteId: string, isLoading: boolean): SiteOverview {
+  const { records, scopeStatuses } = session.replica;
+  const scopes = listSiteScopes(session.directory.getValue().roles, siteId);
+  const writeTimes = scopes.flatMap((scope) => scopeStatuses.getStatus(scope).updated_at ?? []);
+  return {
+    processes: scopes.flatMap((scope) => listVisibleRecords(records, 'processes', scope)),
+    progressCells: scopes.flatMap((scope) => listVisibleRecords(records, 'progress_cells', scope)),
+    lastActivityAt: writeTimes.length > 0 ? Math.max(...writeTimes) : undefined,
+    isCurrent: !isLoading && !session.staleScopes.getValue().some(({ site_id }) => site_id === siteId),
+  };
+}
+
+/** By site id, for all of the member's sites: cached, and current while its screen has the focus. It loads no points. */
 export function useSiteOverviews(): ReadonlyMap<string, SiteOverview> {
   const session = useMemberSession();
-  const { records } = session.replica;
+  const { staleScopes } = session;
+  const { records, scopeStatuses } = session.replica;
   const { roles } = useDirectory();
-  const scopeStatuses = useObservable(session.replica.scopeStatuses);
+  const isFocused = useIsFocused();
   const scopes = useMemo(() => Object.keys(roles.sites).flatMap((id) => listSiteScopes(roles, id)), [roles]);
-  const staleScopes = useObservable(session.staleScopes);
   const { isLoading } = useAsyncValue(
     useCallback(
       (signal) => session.watchScopes(scopes, { signal, tables: OVERVIEW_TABLES }),
@@ -36,27 +52,22 @@ export function useSiteOverviews(): ReadonlyMap<string, SiteOverview> {
     ),
   );
 
-  const buildOverviews = useMemo(() => {
-    const staleSiteIds = new Set(staleScopes.map(({ site_id }) => site_id));
-    function buildOverview(siteId: string): SiteOverview {
-      const siteScopes = listSiteScopes(roles, siteId);
-      const writeTimes = siteScopes.flatMap(
-        (scope) => scopeStatuses.get(getScopeKey(scope))?.updated_at ?? [],
-      );
-      return {
-        processes: siteScopes.flatMap((scope) => listVisibleRecords(records, 'processes', scope)),
-        progressCells: siteScopes.flatMap((scope) => listVisibleRecords(records, 'progress_cells', scope)),
-        lastActivityAt: writeTimes.length > 0 ? Math.max(...writeTimes) : undefined,
-        isCurrent: !isLoading && !staleSiteIds.has(siteId),
-      };
-    }
-    return lruMemoize(
-      (..._lists: unknown[]) => new Map(Object.keys(roles.sites).map((id) => [id, buildOverview(id)])),
-    );
-  }, [records, roles, scopeStatuses, staleScopes, isLoading]);
-
-  return useSyncExternalStore(records.subscribe, () =>
+  const subscribe = useMemo(
+    () => mergeThrottled(isFocused ? [records, scopeStatuses, staleScopes] : [], UPDATE_INTERVAL_MS),
+    [isFocused, records, scopeStatuses, staleScopes],
+  );
+  const buildOverviews = useMemo(
+    () =>
+      lruMemoize(
+        (..._inputs: unknown[]) =>
+          new Map(Object.keys(roles.sites).map((id) => [id, buildOverview(session, id, isLoading)])),
+      ),
+    [session, roles, isLoading],
+  );
+  return useSyncExternalStore(subscribe, () =>
     buildOverviews(
+      scopeStatuses.getValue(),
+      staleScopes.getValue(),
       ...scopes.flatMap((scope) => OVERVIEW_TABLES.map((table) => records.listRecords(table, scope))),
     ),
   );

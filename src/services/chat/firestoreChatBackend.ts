@@ -1,56 +1,37 @@
 import {
   collection,
   doc,
+  type DocumentData,
   documentId,
-  type DocumentReference,
-  type DocumentSnapshot,
-  getDocsFromServer,
   limit,
-  onSnapshot,
   orderBy,
+  type Query,
   query,
-  type QuerySnapshot,
   runTransaction,
   serverTimestamp,
-  startAfter,
   Timestamp,
   where,
 } from 'firebase/firestore';
+import * as lite from 'firebase/firestore/lite';
 import { getScopePath, getSiteScope } from '@/domain/records/scopes';
 import { FORMAT_VERSION, type MemberRoles } from '@/types/directory';
 import type { Message } from '@/types/message';
 import { createDocumentOnce } from '../firebase/createDocumentOnce';
+import { fetchDocuments } from '../firebase/fetchDocuments';
 import type { FirebaseConnection } from '../firebase/firebaseConnection';
+import { watchDocuments } from '../firebase/watchDocuments';
 import type { ChatBackend } from './ChatBackend';
 
-/** Snapshots from the SDK's cache look empty when offline, so the listeners wait for those of the server. */
-const LISTEN_OPTIONS = { includeMetadataChanges: true };
-
-function readMessages({ docs }: QuerySnapshot): Message[] {
-  return docs
-    .map((snapshot) => ({ ...snapshot.data(), created_at: snapshot.get('created_at').toMillis() }) as Message)
-    .reverse();
+function readMessages(documents: DocumentData[]): Message[] {
+  return documents.map((data) => ({ ...data, created_at: data.created_at.toMillis() }) as Message).reverse();
 }
 
-function readLastReadAt(snapshot: DocumentSnapshot): number {
-  return snapshot.get('last_read_at')?.toMillis() ?? 0;
-}
-
-function watchNumber(
-  reference: DocumentReference,
-  readValue: (snapshot: DocumentSnapshot) => number,
-): ChatBackend['watchReadMark'] {
-  return (onValue, onError) =>
-    onSnapshot(
-      reference,
-      LISTEN_OPTIONS,
-      (snapshot) => snapshot.metadata.fromCache || onValue(readValue(snapshot)),
-      onError,
-    );
+function readLastReadAt(readMark: DocumentData | undefined): number {
+  return readMark?.last_read_at.toMillis() ?? 0;
 }
 
 export function createFirestoreChatBackend(
-  { firestore, auth }: FirebaseConnection,
+  { firestore, firestoreLite, auth }: FirebaseConnection,
   { id: memberId, org_id }: Pick<MemberRoles, 'id' | 'org_id'>,
   siteId: string,
 ): ChatBackend {
@@ -58,6 +39,8 @@ export function createFirestoreChatBackend(
   const messages = collection(firestore, sitePath, 'messages');
   const latestFirst = query(messages, orderBy('created_at', 'desc'), orderBy(documentId(), 'desc'));
   const readMark = doc(firestore, sitePath, 'read_marks', memberId);
+  const queryOwnDocument = (collectionName: string): Query =>
+    query(collection(firestore, sitePath, collectionName), where('member_id', '==', memberId));
 
   return {
     async sendMessage(message) {
@@ -66,24 +49,29 @@ export function createFirestoreChatBackend(
       return previous === 'denied' ? 'refused' : 'sent';
     },
     async fetchMessages(count, cursor) {
-      const start = cursor ? [startAfter(Timestamp.fromMillis(cursor.created_at), cursor.id)] : [];
-      return readMessages(await getDocsFromServer(query(latestFirst, ...start, limit(count))));
+      const start = cursor ? [lite.startAfter(lite.Timestamp.fromMillis(cursor.created_at), cursor.id)] : [];
+      const page = lite.query(
+        lite.collection(firestoreLite, messages.path),
+        lite.orderBy('created_at', 'desc'),
+        lite.orderBy(lite.documentId(), 'desc'),
+        ...start,
+        lite.limit(count),
+      );
+      return readMessages(await fetchDocuments(page));
     },
     watchMessages: (count, afterTime) => (onMessages, onError) =>
-      onSnapshot(
+      watchDocuments(
         query(latestFirst, where('created_at', '>', Timestamp.fromMillis(afterTime)), limit(count)),
-        LISTEN_OPTIONS,
-        (snapshot) => snapshot.metadata.fromCache || onMessages(readMessages(snapshot)),
+        (documents) => onMessages(readMessages(documents)),
         onError,
       ),
-    watchReadMark: watchNumber(readMark, readLastReadAt),
-    watchMentionCount: watchNumber(
-      doc(firestore, sitePath, 'badges', memberId),
-      (snapshot) => snapshot.get('mention_count') ?? 0,
-    ),
+    watchReadMark: (onValue, onError) =>
+      watchDocuments(queryOwnDocument('read_marks'), ([data]) => onValue(readLastReadAt(data)), onError),
+    watchMentionCount: (onValue, onError) =>
+      watchDocuments(queryOwnDocument('badges'), ([data]) => onValue(data?.mention_count ?? 0), onError),
     advanceReadMark: (lastReadAt) =>
       runTransaction(firestore, async (transaction) => {
-        if (readLastReadAt(await transaction.get(readMark)) >= lastReadAt) return;
+        if (readLastReadAt((await transaction.get(readMark)).data()) >= lastReadAt) return;
         transaction.set(readMark, {
           member_id: memberId,
           org_id,

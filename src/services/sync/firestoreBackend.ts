@@ -6,22 +6,19 @@ import {
   type DocumentReference,
   enableNetwork,
   getDocFromServer,
-  getDocsFromServer,
-  limit,
   onSnapshot,
-  orderBy,
-  query,
-  type QueryConstraint,
   serverTimestamp,
-  where,
 } from 'firebase/firestore';
+import * as lite from 'firebase/firestore/lite';
 import type { Author } from '@/domain/records/recordFields';
 import { getScopePath } from '@/domain/records/scopes';
 import type { RecordScope } from '@/types/records/table';
 import type { ChangeResult, SequenceCounter, SyncedRecord } from '@/types/sync';
 import { callFunction } from '../firebase/callFunction';
 import { createDocumentOnce } from '../firebase/createDocumentOnce';
+import { fetchDocuments } from '../firebase/fetchDocuments';
 import type { FirebaseConnection } from '../firebase/firebaseConnection';
+import { watchDocuments } from '../firebase/watchDocuments';
 import type { LiveSyncBackend } from './SyncBackend';
 
 /** A changeset without results after this long is taken as missed by its trigger. */
@@ -57,19 +54,24 @@ function waitForResults(reference: DocumentReference, reprocess: () => Promise<s
 }
 
 export function createFirestoreBackend(firebase: FirebaseConnection, author: Author): LiveSyncBackend {
-  const { firestore, auth } = firebase;
+  const { firestore, firestoreLite, auth } = firebase;
   const getReference = (scope: RecordScope, path: string): DocumentReference =>
     doc(firestore, getScopePath(author.org_id, scope), path);
 
-  async function fetchAfterRevision(
+  function fetchAfterRevision(
     scope: RecordScope,
     collectionName: string,
     revision: number,
-    constraint: QueryConstraint,
+    constraint: lite.QueryConstraint,
   ): Promise<DocumentData[]> {
-    const source = collection(firestore, getScopePath(author.org_id, scope), collectionName);
-    const changed = query(source, where('revision', '>', revision), orderBy('revision'), constraint);
-    return (await getDocsFromServer(changed)).docs.map((snapshot) => snapshot.data());
+    const source = lite.collection(firestoreLite, getScopePath(author.org_id, scope), collectionName);
+    const changed = lite.query(
+      source,
+      lite.where('revision', '>', revision),
+      lite.orderBy('revision'),
+      constraint,
+    );
+    return fetchDocuments(changed);
   }
 
   return {
@@ -89,24 +91,22 @@ export function createFirestoreBackend(firebase: FirebaseConnection, author: Aut
       return JSON.parse(results) as ChangeResult[];
     },
     fetchRecords: async (table, scope, afterRevision, pageSize) =>
-      (await fetchAfterRevision(scope, table, afterRevision, limit(pageSize))) as SyncedRecord[],
+      (await fetchAfterRevision(scope, table, afterRevision, lite.limit(pageSize))) as SyncedRecord[],
     async fetchTombstones(table, scope, afterRevision) {
       const tombstones = await fetchAfterRevision(
         scope,
         'tombstones',
         afterRevision,
-        where('table', '==', table),
+        lite.where('table', '==', table),
       );
       return tombstones.map(({ id, revision }) => ({ id, revision }));
     },
     fetchChunk: async (scope, chunkId) =>
       (await getDocFromServer(getReference(scope, `chunks/${chunkId}`))).get('data'),
     watchCounter: (scope, onCounter, onError) =>
-      onSnapshot(
-        getReference(scope, 'counters/sequence'),
-        { includeMetadataChanges: true },
-        (snapshot) =>
-          snapshot.metadata.fromCache || onCounter(snapshot.data() as SequenceCounter | undefined),
+      watchDocuments(
+        collection(firestore, getScopePath(author.org_id, scope), 'counters'),
+        ([counter]) => onCounter(counter as SequenceCounter | undefined),
         onError,
       ),
     async reconnect() {
