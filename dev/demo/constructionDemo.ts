@@ -111,7 +111,7 @@ function buildPondSection(): DemoSave {
 function buildWaterMainSection(sectionIndex: number, firstStation: number): DemoSave {
   const section = new SectionBuilder(DEMO_SITES.waterworks, sectionIndex, ROAD_BEARING);
   const start = (firstStation - 3) * 20;
-  const locate = (distance: number, right: number, depth: number = 0): AxisOffset => {
+  const computeAxisOffset = (distance: number, right: number, depth: number = 0): AxisOffset => {
     const along = start + distance;
     return [along, right - along ** 2 / 900, along * 0.012 - depth];
   };
@@ -119,7 +119,7 @@ function buildWaterMainSection(sectionIndex: number, firstStation: number): Demo
     section.addFeature(
       { type: 'line', name, layer: '道路' },
       offsets.map(([distance, right], index) =>
-        section.addPoint(`${prefix}${index + 1}`, locate(distance, right)),
+        section.addPoint(`${prefix}${index + 1}`, computeAxisOffset(distance, right)),
       ),
     );
   addEdge('L', '道路端 西', [
@@ -143,24 +143,26 @@ function buildWaterMainSection(sectionIndex: number, firstStation: number): Demo
   ]);
 
   const main = [0, 20, 40, 60].map((distance, index) =>
-    section.addPoint(`No.${firstStation + index}`, locate(distance, 0, 1.2)),
+    section.addPoint(`No.${firstStation + index}`, computeAxisOffset(distance, 0, 1.2)),
   );
-  const tee = section.addPoint('T字管', locate(30, 0, 1.2));
+  const tee = section.addPoint('T字管', computeAxisOffset(30, 0, 1.2));
   main.splice(2, 0, tee);
   section.addFeature({ type: 'pipe', name: '配水本管 DIP-GX', layer: '上水', pipe_diameter_mm: 150 }, main);
-  const branch = [tee, section.addPoint('仕切弁', locate(30, 20, 0.9))];
+  const branch = [tee, section.addPoint('仕切弁', computeAxisOffset(30, 20, 0.9))];
   section.addFeature({ type: 'pipe', name: '配水支管 HPPE', layer: '上水', pipe_diameter_mm: 75 }, branch);
   const yard = [
     [4, 10],
     [19, 10],
     [19, 26],
     [4, 26],
-  ].map(([distance, right], index) => section.addPoint(`Y${index + 1}`, locate(distance, right), 'boundary'));
+  ].map(([distance, right], index) =>
+    section.addPoint(`Y${index + 1}`, computeAxisOffset(distance, right), 'boundary'),
+  );
   section.addFeature(
     { type: 'polygon', name: sectionIndex === 0 ? '資材置場' : '残土仮置場', layer: '仮設' },
     yard,
   );
-  section.addPoint(`T-${sectionIndex + 1}`, locate(48, 18), 'control');
+  section.addPoint(`T-${sectionIndex + 1}`, computeAxisOffset(48, 18), 'control');
   return section.buildSave();
 }
 

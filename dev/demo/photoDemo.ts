@@ -1,6 +1,6 @@
 import { projectToGeographic } from '@/domain/geodesy/planeProjection';
 import type { ShutterReading } from '@/domain/photos/photoSource';
-import { roundPosition } from '@/domain/measurement/reduction';
+import { roundReducedPosition } from '@/domain/measurement/reduction';
 import { PHOTO_VIEWS, type PhotoView } from '@/types/records/photo';
 import type { SurveyPointFields } from '@/types/records/surveyPoint';
 import type { RecordChange } from '@/types/records/tables';
@@ -52,7 +52,7 @@ function buildReading(
 ): ShutterReading {
   const direction = Math.atan2(point.y - origin.y, point.x - origin.x);
   const distance = CAMERA_DISTANCE_METERS[view];
-  const { x, y, h } = roundPosition({
+  const { x, y, h } = roundReducedPosition({
     x: point.x - distance * Math.cos(direction),
     y: point.y - distance * Math.sin(direction),
     h: point.h,

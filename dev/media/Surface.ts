@@ -1,4 +1,4 @@
-import { clampValue } from '@/domain/media/imageGeometry';
+import { clampValue } from '@/domain/math';
 import { computeNoise } from './Raster';
 
 /** In metres, along the axis of the works and to the right of it. */

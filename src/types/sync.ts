@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema, planeZoneSchema, timestampSchema } from './primitives';
+import { coordinateFrameSchema } from './records/coordinateSettings';
 import type { RecordEnvelope, RecordScope } from './records/table';
 import { TABLE_NAMES, type TableName } from './records/tables';
 
@@ -11,7 +12,7 @@ export type Fields = Record<string, unknown>;
 /** A record of any table. `change_id` is the change that wrote it. */
 export type SyncedRecord = RecordEnvelope & { change_id: string; format_version: number } & Fields;
 
-const coordinateSystemSchema = z.object({ zone: planeZoneSchema, frame: z.enum(['jgd', 'local']) });
+const coordinateSystemSchema = z.object({ zone: planeZoneSchema, frame: coordinateFrameSchema });
 export type CoordinateSystem = z.infer<typeof coordinateSystemSchema>;
 
 const sentChangeSchema = z.object({

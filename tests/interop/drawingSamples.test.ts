@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { describe, expect, it } from 'vitest';
 import type { PolylineEntity } from '@/domain/cad/drawing';
-import { computeEnclosedArea } from '@/domain/cad/paths';
+import { computePolylineArea } from '@/domain/cad/paths';
 import { tessellateEntity } from '@/domain/cad/tessellation';
 import { unpackVertices } from '@/domain/cad/vertices';
 import { decodeText } from '@/domain/text/encoding';
@@ -11,8 +11,8 @@ import { getTestDataPath, readTestData } from './testData';
 const sumValues = (values: number[]) => values.reduce((sum, value) => sum + value, 0);
 
 function computeNetArea(parcel: PolylineEntity) {
-  const holeAreas = (parcel.holes ?? []).map((vertices) => computeEnclosedArea({ ...parcel, vertices }));
-  return computeEnclosedArea(parcel) - sumValues(holeAreas);
+  const holeAreas = (parcel.holes ?? []).map((vertices) => computePolylineArea({ ...parcel, vertices }));
+  return computePolylineArea(parcel) - sumValues(holeAreas);
 }
 
 /**

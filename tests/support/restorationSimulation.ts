@@ -71,7 +71,7 @@ export function simulateRestorations(options: SimulationOptions): SimulationResu
     y: random() * SQUARE_SIZE_METERS,
   });
 
-  function displace({ x, y }: PlanePosition, distance: number): PlanePosition {
+  function displacePosition({ x, y }: PlanePosition, distance: number): PlanePosition {
     const angle = 2 * Math.PI * random();
     return { x: x + distance * Math.cos(angle), y: y + distance * Math.sin(angle) };
   }
@@ -85,15 +85,15 @@ export function simulateRestorations(options: SimulationOptions): SimulationResu
     }
     positions.push(...Array.from({ length: LOST_CORNER_COUNT }, drawPosition));
     const points = positions.map((position, index) => ({ name: `K${index}`, ...position }));
-    const { x: a, y: b } = displace({ x: 0, y: 0 }, 1 + scalePpm / 1e6);
+    const { x: a, y: b } = displacePosition({ x: 0, y: 0 }, 1 + scalePpm / 1e6);
     const truth = { a, b, tx: -35_000, ty: -8_000 };
     const pairs = points.slice(0, pairCount).map(({ name, ...recorded }) => {
       // Box–Muller: a Rayleigh distance in a uniform direction is normal on each axis.
-      const noisy = displace(
+      const noisy = displacePosition(
         applyTransform(truth, recorded),
         (noiseMm / 1000) * Math.sqrt(-2 * Math.log(random())),
       );
-      const measured = displace(noisy, name === MOVED_NAME ? displacementMm / 1000 : 0);
+      const measured = displacePosition(noisy, name === MOVED_NAME ? displacementMm / 1000 : 0);
       return {
         recorded_id: name,
         measured_id: name,

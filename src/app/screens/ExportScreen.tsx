@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { ExportFormatCard } from '@/components/exchange/export/ExportFormatCard';
 import { ExportLayers } from '@/components/exchange/export/ExportLayers';
 import { ExportPreview } from '@/components/exchange/export/ExportPreview';
-import { TaskProgress } from '@/components/exchange/TaskProgress';
 import {
   Button,
   ChoiceChips,
@@ -12,6 +11,7 @@ import {
   LoadingState,
   Page,
   SplitColumns,
+  TaskProgress,
 } from '@/components/ui';
 import { type ExportScope, useExportContent } from '@/hooks/exchange/useExportContent';
 import { useExportFile } from '@/hooks/exchange/useExportFile';

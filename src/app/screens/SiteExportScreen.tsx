@@ -1,7 +1,16 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TaskProgress } from '@/components/exchange/TaskProgress';
-import { Banner, Button, Card, DetailRow, ErrorBanner, Page, SwitchRow, Text } from '@/components/ui';
+import {
+  Banner,
+  Button,
+  Card,
+  DetailRow,
+  ErrorBanner,
+  Page,
+  SwitchRow,
+  TaskProgress,
+  Text,
+} from '@/components/ui';
 import { useSiteExport } from '@/hooks/archive/useSiteExport';
 import { useSiteRecords } from '@/hooks/records/useRecords';
 import { useOpenSite } from '@/hooks/site/useOpenSite';

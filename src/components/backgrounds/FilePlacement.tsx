@@ -1,6 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { COORDINATE_SYSTEMS, type CoordinateSystem, TOKYO_EPSG_CODE } from '@/domain/backgrounds/epsgCodes';
+import {
+  COORDINATE_SYSTEMS,
+  type CoordinateSystem,
+  findCoordinateSystem,
+  TOKYO_EPSG_CODE,
+} from '@/domain/backgrounds/epsgCodes';
 import { placeByGeoreference } from '@/domain/backgrounds/placement';
 import { captureAppError } from '@/domain/captureAppError';
 import { useOpenSite } from '@/hooks/site/useOpenSite';
@@ -18,7 +23,7 @@ export function FilePlacement({ draft, onUseKnownPoints }: FilePlacementProps): 
   const siteZone = useOpenSite().site.plane_zone;
   const { image } = draft;
   const [epsgCode, setEpsgCode] = useState(image.epsgCode);
-  const system = COORDINATE_SYSTEMS.find((candidate) => candidate.epsgCode === epsgCode);
+  const system = findCoordinateSystem(epsgCode);
   const needsChoice = image.transform !== undefined && image.epsgCode === undefined;
   const placement =
     needsChoice && !system

@@ -11,8 +11,7 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useServices } from '@/hooks/useServices';
 import type { PickedFile } from '@/services/files/FileService';
 import type { DecodedImage, ImageryEvent } from '@/types/filePageProtocol';
-import { TaskProgress } from '../exchange/TaskProgress';
-import { Button, Card, EmptyState, ErrorBanner, Page, Text } from '../ui';
+import { Button, Card, EmptyState, ErrorBanner, Page, TaskProgress, Text } from '../ui';
 import { FilePage } from '../webview/FilePage';
 import { loadPageHtml } from '../webview/loadPageHtml';
 

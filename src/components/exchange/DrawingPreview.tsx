@@ -21,7 +21,7 @@ interface DrawingPreviewProps {
 const HEIGHTS = { phone: 220, tablet: 280, desktop: 360 };
 const MAX_SPARSE_POINT_COUNT = 200;
 
-function formatLength(meters: number): string {
+function formatExtent(meters: number): string {
   return `${formatFixed(meters, meters < 10 ? 3 : 1)} m`;
 }
 
@@ -39,8 +39,8 @@ export function DrawingPreview({ drawing, bounds, sitePositions }: DrawingPrevie
     [drawing, bounds, width, height, sitePositions],
   );
   const size = t('preview.size', {
-    width: formatLength(bounds.max_y - bounds.min_y),
-    height: formatLength(bounds.max_x - bounds.min_x),
+    width: formatExtent(bounds.max_y - bounds.min_y),
+    height: formatExtent(bounds.max_x - bounds.min_x),
   });
   const dotSize = paths && paths.pointCount > MAX_SPARSE_POINT_COUNT ? 1.5 : 6;
   return (

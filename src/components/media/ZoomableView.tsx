@@ -10,7 +10,7 @@ import {
   toContentPosition,
   type Zoom,
 } from '@/domain/media/zoom';
-import { useMeasuredSize } from '@/hooks/media/useMeasuredSize';
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { spacing } from '@/theme/metrics';
 import { IconButton, Row } from '../ui';
 

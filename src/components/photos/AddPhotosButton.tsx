@@ -1,16 +1,15 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { useCancellableAction } from '@/hooks/exchange/useCancellableAction';
 import { useFileDrop } from '@/hooks/files/useFileDrop';
 import { usePhotoDestination } from '@/hooks/photos/usePhotoDestination';
 import { useOpenSite } from '@/hooks/site/useOpenSite';
+import { useCancellableAction } from '@/hooks/useCancellableAction';
 import { useNotifications } from '@/hooks/useNotifications';
 import { useServices } from '@/hooks/useServices';
 import type { PickedFile } from '@/services/files/FileService';
 import { type BatchReport, storePickedFiles } from '@/services/photos/storePhotos';
-import { TaskProgress } from '../exchange/TaskProgress';
-import { Banner, Button, Dialog, ListRow } from '../ui';
+import { Banner, Button, Dialog, ListRow, TaskProgress } from '../ui';
 import { FailureList } from './FailureList';
 import { ToolbarAction } from './ToolbarAction';
 

@@ -6,8 +6,7 @@ import { formatDate } from '@/domain/text/dates';
 import { useExportPhotos } from '@/hooks/photos/useExportPhotos';
 import type { BatchReport } from '@/services/photos/storePhotos';
 import type { Photo } from '@/types/records/photo';
-import { TaskProgress } from '../exchange/TaskProgress';
-import { Banner, Button, ChoiceChips, Column, Dialog, ErrorBanner, ListRow, Text } from '../ui';
+import { Banner, Button, ChoiceChips, Column, Dialog, ErrorBanner, ListRow, TaskProgress, Text } from '../ui';
 import { FailureList } from './FailureList';
 import { ToolbarAction } from './ToolbarAction';
 

@@ -8,6 +8,7 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
+import { clampValue } from '@/domain/math';
 
 /** Items that are rendered beyond each edge of the viewport. */
 const OVERSCAN_COUNT = 3;
@@ -55,7 +56,7 @@ export function VirtualGrid<RowItem extends { id: string }, ColumnItem extends {
   const [firstColumnIndex, setFirstColumnIndex] = useState(0);
   const [scrollX] = useState(() => new Animated.Value(0));
   const sharedWidth = Math.floor((viewport.width - rowHeaderWidth) / columns.length);
-  const columnWidth = Math.min(maxColumnWidth, Math.max(minColumnWidth, sharedWidth));
+  const columnWidth = clampValue(sharedWidth, minColumnWidth, maxColumnWidth);
   const handleHorizontalScroll = useMemo(
     () =>
       Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppError } from '@/domain/AppError';
+import { groupByKey } from '@/domain/collections';
 import { getScopeKey, getSiteScope } from '@/domain/records/scopes';
 import { formatDateTime } from '@/domain/text/dates';
 import { useDirectory } from '@/hooks/directory/useDirectory';
@@ -17,11 +18,11 @@ import { useChangeText } from './useChangeText';
 
 /** A day's points that were refused for one reason are retried or exported with one tap. */
 function groupRefusals(refusals: readonly RefusalNotice[]): RefusalNotice[][] {
-  const groups: Record<string, RefusalNotice[]> = {};
-  for (const refusal of refusals) {
-    (groups[getScopeKey(refusal.change.scope) + JSON.stringify(refusal.reason)] ??= []).push(refusal);
-  }
-  return Object.values(groups);
+  const groups = groupByKey(
+    refusals,
+    ({ change, reason }) => getScopeKey(change.scope) + JSON.stringify(reason),
+  );
+  return [...groups.values()];
 }
 
 function RefusedChanges({ refusals }: { refusals: RefusalNotice[] }): ReactElement {

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { clampValue } from '@/domain/math';
 import { createStylesHook } from '@/theme/usePalette';
 
 interface ProgressBarProps {
@@ -11,7 +12,7 @@ interface ProgressBarProps {
 
 export function ProgressBar({ label, fraction }: ProgressBarProps): ReactElement {
   const styles = useStyles();
-  const percent = Math.round(Math.min(1, Math.max(0, fraction)) * 100);
+  const percent = Math.round(clampValue(fraction, 0, 1) * 100);
   return (
     <View
       role="progressbar"

@@ -21,6 +21,7 @@ export type { Severity } from './severity';
 export { SplitColumns } from './SplitColumns';
 export { Column, Row } from './Stack';
 export { StatusChip } from './StatusChip';
+export { TaskProgress } from './TaskProgress';
 export { Text } from './Text';
 export { NumberField, TextField } from './TextField';
 export { CheckboxRow, SwitchRow } from './ToggleRows';

@@ -23,9 +23,9 @@ export function EmbeddedPage<Command, PageEvent>({
     if (source === frameRef.current?.contentWindow && typeof data === 'string') onMessage(JSON.parse(data));
   });
   useLayoutEffect(() => {
-    const listener = (event: MessageEvent): void => receiveMessage(event);
-    window.addEventListener('message', listener);
-    return () => window.removeEventListener('message', listener);
+    const handleMessage = (event: MessageEvent): void => receiveMessage(event);
+    window.addEventListener('message', handleMessage);
+    return () => window.removeEventListener('message', handleMessage);
   }, []);
   return (
     <iframe

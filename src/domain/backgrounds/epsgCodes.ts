@@ -38,6 +38,10 @@ export const COORDINATE_SYSTEMS: readonly CoordinateSystem[] = CODE_RANGES.flatM
     })),
 );
 
+export function findCoordinateSystem(epsgCode: number | undefined): CoordinateSystem | undefined {
+  return COORDINATE_SYSTEMS.find((system) => system.epsgCode === epsgCode);
+}
+
 const ESRI_NAME = /(?:^|= )PROJCS\["(JGD_2011|JGD_2000|WGS_1984)_(Japan|UTM)_Zone_(\d+)N?"/;
 const ESRI_DATUMS: Record<string, Datum> = { JGD_2011: 'JGD2011', JGD_2000: 'JGD2000', WGS_1984: 'WGS 84' };
 

@@ -15,7 +15,7 @@ import {
 } from '../geometry/vector';
 import { checkSiteDistance } from '../measurement/siteDistance';
 import type { Size } from '../media/imageGeometry';
-import { COORDINATE_SYSTEMS, type CoordinateSystem } from './epsgCodes';
+import { type CoordinateSystem, findCoordinateSystem } from './epsgCodes';
 
 /** Fractions of an image's width and height, from its outer upper left corner. */
 export interface ImagePosition {
@@ -49,8 +49,8 @@ const MAX_WARP_ERROR_PIXELS = 0.5;
 const MIN_BASELINE_FRACTION = 0.05;
 const MIN_BASELINE_METERS = 0.1;
 
-function getCoordinateSystem(epsgCode: number): CoordinateSystem {
-  const system = COORDINATE_SYSTEMS.find((candidate) => candidate.epsgCode === epsgCode);
+function requireSupportedSystem(epsgCode: number): CoordinateSystem {
+  const system = findCoordinateSystem(epsgCode);
   if (!system) throw new AppError('backgrounds:unsupportedSystem', { epsgCode });
   if (system.datum === 'Tokyo') throw new AppError('backgrounds:tokyoDatum');
   return system;
@@ -95,7 +95,7 @@ export function placeByGeoreference(
   siteZone: number,
 ): RasterCorners {
   if (!transform || epsgCode === undefined) throw new AppError('backgrounds:noGeoreference');
-  const system = getCoordinateSystem(epsgCode);
+  const system = requireSupportedSystem(epsgCode);
   const mapPosition: PositionMapper = ({ left, top }) => {
     const [column, row] = [left * sourceSize.width, top * sourceSize.height];
     const east = transform.originEast + column * transform.eastPerColumn + row * transform.eastPerRow;

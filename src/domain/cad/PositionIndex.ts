@@ -1,15 +1,13 @@
 import { toMillimeters } from '../text/numbers';
 import type { Vertex } from './vertices';
 
-function getPositionKey({ x, y }: Vertex, h: number | undefined): string {
+function getVertexKey({ x, y }: Vertex, h: number | undefined): string {
   return `${toMillimeters(x)} ${toMillimeters(y)} ${h === undefined ? '' : toMillimeters(h)}`;
 }
 
 /** Whether `point` lies at `vertex` to the millimetre. A vertex without a height matches any height. */
 export function isAtVertex(point: Vertex, vertex: Vertex): boolean {
-  return (
-    getPositionKey(point, vertex.h === undefined ? undefined : point.h) === getPositionKey(vertex, vertex.h)
-  );
+  return getVertexKey(point, vertex.h === undefined ? undefined : point.h) === getVertexKey(vertex, vertex.h);
 }
 
 /** Finds, in O(1), the first added point for which `isAtVertex` holds. */
@@ -21,12 +19,12 @@ export class PositionIndex<Point extends Vertex> {
   }
 
   add(point: Point): void {
-    for (const key of [getPositionKey(point, undefined), getPositionKey(point, point.h)]) {
+    for (const key of [getVertexKey(point, undefined), getVertexKey(point, point.h)]) {
       if (!this.pointsByKey.has(key)) this.pointsByKey.set(key, point);
     }
   }
 
   find(vertex: Vertex): Point | undefined {
-    return this.pointsByKey.get(getPositionKey(vertex, vertex.h));
+    return this.pointsByKey.get(getVertexKey(vertex, vertex.h));
   }
 }

@@ -1,4 +1,4 @@
-import { RADIANS_PER_DEGREE } from '../geometry/plane';
+import { normalizeDegrees, RADIANS_PER_DEGREE } from '../geometry/plane';
 import type { ArcEntity, DrawingEntity, PointEntity, PolylineEntity, TextEntity, Vertices } from './drawing';
 import { isEntityClosed, tessellateEntity } from './tessellation';
 import type { PlanePosition } from '@/types/primitives';
@@ -53,11 +53,6 @@ export function composeTransforms(outer: AffineTransform, inner: AffineTransform
     offset: x * inner.x.offset + y * inner.y.offset + h * inner.h.offset + offset,
   });
   return { x: composeRow(outer.x), y: composeRow(outer.y), h: composeRow(outer.h) };
-}
-
-/** Maps degrees into [0, 360). */
-export function normalizeDegrees(degrees: number): number {
-  return degrees >= 0 && degrees < 360 ? degrees : ((degrees % 360) + 360) % 360;
 }
 
 /** Returns a copy of `position`, with its other properties, at the transformed coordinates. */

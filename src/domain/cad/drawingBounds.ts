@@ -1,7 +1,6 @@
 import type { PlaneBounds } from '@/types/primitives';
-import { RADIANS_PER_DEGREE } from '../geometry/plane';
+import { normalizeDegrees, RADIANS_PER_DEGREE } from '../geometry/plane';
 import type { Task } from '../task';
-import { normalizeDegrees } from './affineTransform';
 import { visitInBatches } from './batches';
 import type { DrawingEntity } from './drawing';
 

@@ -73,7 +73,7 @@ export function convertPathToPolyline(path: Path, layer: string, name?: string):
 }
 
 /** Plan area inside the outer ring. */
-export function computeEnclosedArea(polyline: PolylineEntity): number {
+export function computePolylineArea(polyline: PolylineEntity): number {
   const vertices = tessellateEntity(polyline);
   let doubleArea = 0;
   for (let offset = 3; offset + 3 < vertices.length; offset += 3) {

@@ -1,4 +1,5 @@
 import { RADIANS_PER_DEGREE } from '../geometry/plane';
+import { clampValue } from '../math';
 import type { ArcEntity, PolylineEntity, Vertices } from './drawing';
 import type { PlanePosition } from '@/types/primitives';
 
@@ -21,7 +22,7 @@ export interface BulgeArc {
 /** Number of chords that approximate an arc. */
 export function countArcSegments(radius: number, sweepRadians: number): number {
   const toleranceStep = Math.sqrt((8 * CHORD_TOLERANCE_METERS) / Math.abs(radius));
-  const step = Math.min(MAX_STEP_RADIANS, Math.max(MIN_STEP_RADIANS, toleranceStep));
+  const step = clampValue(toleranceStep, MIN_STEP_RADIANS, MAX_STEP_RADIANS);
   return Math.max(2, Math.ceil(Math.min(Math.abs(sweepRadians), 2 * Math.PI) / step));
 }
 

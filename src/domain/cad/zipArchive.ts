@@ -2,6 +2,7 @@ import { Inflate } from 'fflate';
 import { AppError } from '../AppError';
 import { scaleProgress, type Task } from '../task';
 import { decodeText } from '../text/encoding';
+import { createCrc32 } from '../zip/crc32';
 
 const MAX_FILE_MEGABYTES = 50;
 export const MAX_FILE_BYTE_COUNT = MAX_FILE_MEGABYTES * 1024 * 1024;
@@ -16,12 +17,6 @@ const LOCAL_HEADER_BYTE_COUNT = 30;
 const ENCRYPTED_FLAG = 1;
 const Method = { Stored: 0, Deflated: 8 };
 const NON_FILE_NAME = /\/$|(?:^|\/)(?:__MACOSX\/|\.DS_Store$)/;
-
-const CRC_TABLE = Int32Array.from({ length: 256 }, (_, byte) => {
-  let crc = byte;
-  for (let bit = 0; bit < 8; bit += 1) crc = crc & 1 ? 0xedb88320 ^ (crc >>> 1) : crc >>> 1;
-  return crc;
-});
 
 export interface ZipEntry {
   name: string;
@@ -116,11 +111,11 @@ function readDirectory(archive: Uint8Array): CompressedEntry[] {
 function* decompressEntry({ bytes, isDeflated, originalByteCount, crc }: CompressedEntry): Task<Uint8Array> {
   const output = new Uint8Array(originalByteCount);
   let byteCount = 0;
-  let actualCrc = 0;
+  const checksum = createCrc32();
   const appendChunk = (chunk: Uint8Array): void => {
     output.set(chunk, byteCount);
     byteCount += chunk.length;
-    actualCrc = updateCrc(actualCrc, chunk);
+    checksum.update(chunk);
   };
   const inflater = isDeflated ? new Inflate(appendChunk) : undefined;
   for (let start = 0; start < bytes.length; start += CHUNK_BYTE_COUNT) {
@@ -129,13 +124,7 @@ function* decompressEntry({ bytes, isDeflated, originalByteCount, crc }: Compres
     else appendChunk(chunk);
     yield start / bytes.length;
   }
-  if (byteCount !== originalByteCount || actualCrc !== crc) throw new AppError('formats:damagedArchive');
+  if (byteCount !== originalByteCount || checksum.digest() !== crc)
+    throw new AppError('formats:damagedArchive');
   return output;
-}
-
-function updateCrc(previousCrc: number, bytes: Uint8Array): number {
-  let crc = ~previousCrc;
-  for (let index = 0; index < bytes.length; index += 1)
-    crc = CRC_TABLE[(crc ^ bytes[index]) & 0xff] ^ (crc >>> 8);
-  return ~crc >>> 0;
 }

@@ -1,5 +1,12 @@
 import { AppError } from '@/domain/AppError';
 import { computeBearing, computeDistance, RADIANS_PER_DEGREE } from '@/domain/geometry/plane';
+import {
+  addScaledVector,
+  computeCrossProduct,
+  computeDirection,
+  rotateRight,
+  subtractVectors,
+} from '@/domain/geometry/vector';
 import type { PlanePosition } from '@/types/primitives';
 
 export type Line = readonly [start: PlanePosition, end: PlanePosition];
@@ -14,14 +21,9 @@ export const MIN_RELIABLE_CROSSING_ANGLE = 30;
 const MIN_CROSSING_ANGLE = 0.1;
 const MIN_LINE_LENGTH_METERS = 0.001;
 
-function computeDirection([start, end]: Line): PlanePosition {
-  const length = computeDistance(start, end);
-  if (length < MIN_LINE_LENGTH_METERS) throw new AppError('points:coincidentPoints');
-  return { x: (end.x - start.x) / length, y: (end.y - start.y) / length };
-}
-
-function computeCrossProduct(left: PlanePosition, right: PlanePosition): number {
-  return left.x * right.y - left.y * right.x;
+function computeLineDirection([start, end]: Line): PlanePosition {
+  if (computeDistance(start, end) < MIN_LINE_LENGTH_METERS) throw new AppError('points:coincidentPoints');
+  return computeDirection(start, end);
 }
 
 function toCrossingAngle(sine: number): number {
@@ -30,20 +32,18 @@ function toCrossingAngle(sine: number): number {
 
 /** The point `along` metres from the start of `line` towards its end, and `right` metres to the right of it. */
 export function computeOffsetPoint(line: Line, along: number, right: number): PlanePosition {
-  const direction = computeDirection(line);
-  return {
-    x: line[0].x + along * direction.x - right * direction.y,
-    y: line[0].y + along * direction.y + right * direction.x,
-  };
+  const direction = computeLineDirection(line);
+  const positionOnLine = addScaledVector(line[0], direction, along);
+  return addScaledVector(positionOnLine, rotateRight(direction), right);
 }
 
 /** The intersection of two lines, each extended as far as needed. */
 export function intersectLines(first: Line, second: Line): Intersection {
-  const secondDirection = computeDirection(second);
-  const sine = computeCrossProduct(computeDirection(first), secondDirection);
+  const secondDirection = computeLineDirection(second);
+  const sine = computeCrossProduct(computeLineDirection(first), secondDirection);
   const crossingAngle = toCrossingAngle(sine);
   if (crossingAngle < MIN_CROSSING_ANGLE) throw new AppError('points:parallelLines');
-  const startOffset = { x: second[0].x - first[0].x, y: second[0].y - first[0].y };
+  const startOffset = subtractVectors(second[0], first[0]);
   return {
     ...computeOffsetPoint(first, computeCrossProduct(startOffset, secondDirection) / sine, 0),
     crossingAngle,

@@ -3,9 +3,7 @@ import { computeBulgeArc } from '../cad/tessellation';
 import { unpackVertices } from '../cad/vertices';
 import { computeDistance, RADIANS_PER_DEGREE } from '../geometry/plane';
 import { listRingSides } from '../geometry/ring';
-import { computeSignedDoubleArea } from '../parcel/area';
-
-const DOUBLE_MM2_PER_M2 = 2_000_000;
+import { computeSignedDoubleArea, DOUBLE_MM2_PER_M2 } from '../parcel/area';
 
 function computeDoubleArea(ring: Vertices): number {
   return Math.abs(computeSignedDoubleArea(unpackVertices(ring)));

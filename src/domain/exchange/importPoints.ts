@@ -4,6 +4,7 @@ import { visitInBatches } from '../cad/batches';
 import type { DrawingEntity, PointEntity } from '../cad/drawing';
 import { isAtVertex } from '../cad/PositionIndex';
 import { createSerialNamer } from '../cad/serialNames';
+import { groupByKey } from '../collections';
 import type { Task } from '../task';
 import { createRenamer, fitName } from './entityRecords';
 
@@ -45,10 +46,7 @@ export function findDuplicates(
   points: readonly PointEntity[],
   existingPoints: readonly SurveyPoint[],
 ): DuplicatePoint[] {
-  const existingByName = new Map<string, SurveyPoint[]>();
-  for (const existing of existingPoints) {
-    if (!existingByName.get(existing.name)?.push(existing)) existingByName.set(existing.name, [existing]);
-  }
+  const existingByName = groupByKey(existingPoints, ({ name }) => name);
   return points.flatMap((point) => {
     const candidates = existingByName.get(fitName(point.name));
     return candidates

@@ -1,12 +1,9 @@
 import type { PlaneBounds, PlanePosition } from '@/types/primitives';
 import type { DrawingEntity, Vertices } from '../cad/drawing';
 import { isEntityClosed, tessellateEntity } from '../cad/tessellation';
-import { sampleEvenly } from './sampleEvenly';
-
-interface PreviewSize {
-  width: number;
-  height: number;
-}
+import { sampleEvenly } from '../collections';
+import type { Size } from '../media/imageGeometry';
+import { createPixelProjection } from '../sketch/pixelProjection';
 
 interface PreviewLabel {
   text: string;
@@ -29,7 +26,7 @@ const MARGIN_PIXELS = 28;
 const MAX_ENTITY_COUNT = 12_000;
 const MAX_FACE_COUNT = 4_000;
 const MAX_VERTEX_COUNT = 2_000;
-const MAX_LABELED_POINT_COUNT = 40;
+const MAX_LABELLED_POINT_COUNT = 40;
 const MAX_LABEL_LENGTH = 10;
 const LABEL_SIZE_PIXELS = { characterWidth: 8, height: 14 };
 
@@ -51,24 +48,40 @@ function omitOverlappingLabels(labels: PreviewLabel[]): PreviewLabel[] {
 
 export function buildPreviewPaths(
   entities: readonly DrawingEntity[],
-  { min_x, min_y, max_x, max_y }: PlaneBounds,
-  { width, height }: PreviewSize,
+  bounds: PlaneBounds,
+  { width, height }: Size,
   sitePositions: readonly PlanePosition[],
 ): PreviewPaths {
   const scale = Math.min(
-    (width - 2 * MARGIN_PIXELS) / (max_y - min_y || 1),
-    (height - 2 * MARGIN_PIXELS) / (max_x - min_x || 1),
+    (width - 2 * MARGIN_PIXELS) / (bounds.max_y - bounds.min_y || 1),
+    (height - 2 * MARGIN_PIXELS) / (bounds.max_x - bounds.min_x || 1),
   );
-  const toLeft = (y: number): number => Math.round(2 * (width / 2 + (y - (min_y + max_y) / 2) * scale)) / 2;
-  const toTop = (x: number): number => Math.round(2 * (height / 2 - (x - (min_x + max_x) / 2) * scale)) / 2;
-  const formatDots = (positions: readonly PlanePosition[]): string =>
-    [...new Set(positions.map(({ x, y }) => `M${toLeft(y)} ${toTop(x)}h.01`))].join('');
+  const toPixel = createPixelProjection(bounds, { width, height }, scale);
+
+  function toRoundedPixel(position: PlanePosition): { left: number; top: number } {
+    const { x, y } = toPixel(position);
+    return { left: Math.round(2 * x) / 2, top: Math.round(2 * y) / 2 };
+  }
+
+  function formatPixel(position: PlanePosition): string {
+    const { left, top } = toRoundedPixel(position);
+    return `${left} ${top}`;
+  }
+
+  function formatDots(positions: readonly PlanePosition[]): string {
+    return [...new Set(positions.map((position) => `M${formatPixel(position)}h.01`))].join('');
+  }
+
+  function isInView(position: PlanePosition): boolean {
+    const { left, top } = toRoundedPixel(position);
+    return left > 0 && left < width && top > 0 && top < height;
+  }
 
   function formatPath(vertices: Vertices, isClosed: boolean): string {
     const pixels: string[] = [];
     const stride = 3 * computeStride(vertices.length / 3, MAX_VERTEX_COUNT);
     for (let offset = 0; offset < vertices.length; offset += stride) {
-      const pixel = `${toLeft(vertices[offset + 1])} ${toTop(vertices[offset])}`;
+      const pixel = formatPixel({ x: vertices[offset], y: vertices[offset + 1] });
       if (pixel !== pixels[pixels.length - 1]) pixels.push(pixel);
     }
     return `M${pixels.join('L')}${isClosed ? 'Z' : ''}`;
@@ -105,10 +118,8 @@ export function buildPreviewPaths(
     faceOffset -= surface.faces.length;
   }
 
-  const isInView = ({ x, y }: PlanePosition): boolean =>
-    Math.abs(toLeft(y) * 2 - width) < width && Math.abs(toTop(x) * 2 - height) < height;
-  const labels = (points.length <= MAX_LABELED_POINT_COUNT ? points : []).flatMap(({ name, x, y }) =>
-    name ? { text: name.slice(0, MAX_LABEL_LENGTH), left: toLeft(y), top: toTop(x) } : [],
+  const labels = (points.length <= MAX_LABELLED_POINT_COUNT ? points : []).flatMap(({ name, x, y }) =>
+    name ? { text: name.slice(0, MAX_LABEL_LENGTH), ...toRoundedPixel({ x, y }) } : [],
   );
   return {
     lines: [...lines].join(''),

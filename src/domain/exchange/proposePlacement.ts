@@ -1,16 +1,16 @@
 import type { PlanePosition } from '@/types/primitives';
 import type { DrawingEntity } from '../cad/drawing';
 import { computeExtent } from '../cad/drawingBounds';
-import { computeMedian } from '../cad/median';
 import { getVertex } from '../cad/vertices';
+import { sampleEvenly } from '../collections';
 import { computeBounds, computeDistance } from '../geometry/plane';
+import { computeMedian } from '../math';
 import { checkSiteDistance, type SiteDistanceWarning } from '../measurement/siteDistance';
 import type { Task } from '../task';
 import { MAX_PLANE_COORDINATE_METERS, type Placement, placePosition } from './placeDrawing';
 import type { LengthUnit, SourceDrawing } from './readSource';
-import { sampleEvenly } from './sampleEvenly';
 
-/** What an import knows about where it goes. */
+/** The destination of an import. */
 export interface ImportSite {
   /** Absent when converting a file without a site. */
   zone?: number;

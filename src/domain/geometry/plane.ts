@@ -25,6 +25,19 @@ export function computeBounds(positions: readonly PlanePosition[]): PlaneBounds 
   return bounds;
 }
 
+export function computeBoundsCenter({ min_x, min_y, max_x, max_y }: PlaneBounds): PlanePosition {
+  return { x: (min_x + max_x) / 2, y: (min_y + max_y) / 2 };
+}
+
+/** Positive when `apex` is to the right of the line from `start` to `end` on the map. */
+export function computeTriangleDoubleArea(
+  start: PlanePosition,
+  end: PlanePosition,
+  apex: PlanePosition,
+): number {
+  return (end.x - start.x) * (apex.y - start.y) - (end.y - start.y) * (apex.x - start.x);
+}
+
 /** Mean of at least one position. */
 export function computeCentroid(positions: readonly PlanePosition[]): PlanePosition {
   let sumX = 0;
@@ -34,4 +47,9 @@ export function computeCentroid(positions: readonly PlanePosition[]): PlanePosit
     sumY += y;
   }
   return { x: sumX / positions.length, y: sumY / positions.length };
+}
+
+/** Maps degrees into [0, 360). */
+export function normalizeDegrees(degrees: number): number {
+  return degrees >= 0 && degrees < 360 ? degrees : ((degrees % 360) + 360) % 360;
 }

@@ -1,5 +1,6 @@
 import type { PlanePosition } from '@/types/primitives';
 import { toMillimeters } from '../text/numbers';
+import { computeTriangleDoubleArea } from './plane';
 
 // A ring is a closed outline that does not repeat its first vertex.
 
@@ -17,8 +18,8 @@ export function toMillimeterGrid(positions: readonly PlanePosition[]): PlanePosi
   return positions.map(({ x, y }) => ({ x: toMillimeters(x) - originX, y: toMillimeters(y) - originY }));
 }
 
-function computeOrientation([start, end]: Side, { x, y }: PlanePosition): number {
-  return Math.sign((end.x - start.x) * (y - start.y) - (end.y - start.y) * (x - start.x));
+function computeOrientation([start, end]: Side, position: PlanePosition): number {
+  return Math.sign(computeTriangleDoubleArea(start, end, position));
 }
 
 function isOnSide(side: Side, position: PlanePosition): boolean {

@@ -10,7 +10,7 @@ export function buildManualPointFields(
   return { name, x, y, ...(h !== undefined && { h }), kind, fix: 'manual', epochs: 0, measured_at: now };
 }
 
-/** A new position no longer includes the point's TIN correction, and no restoration vouches for it. */
+/** A new position includes no TIN correction and is not the result of a restoration. */
 export function buildPositionPatch(
   point: SurveyPointFields,
   { x, y, h }: Omit<NamedPosition, 'name'>,

@@ -3,7 +3,7 @@ import type { ObservationSet, RawObservation, Tolerances } from '@/types/records
 import type { SurveyPointFields } from '@/types/records/surveyPoint';
 import { isWorseStatus, type PositionedEpoch } from './acceptance';
 import { computeMeanPosition, findExtreme, summarizeQuality } from './epochStatistics';
-import { applyReduction, buildReduction, type ReductionContext, roundPosition } from './reduction';
+import { applyReduction, buildReduction, type ReductionContext, roundReducedPosition } from './reduction';
 
 export interface InstrumentSetup {
   /** Metres from the ground mark to the antenna's phase centre. */
@@ -37,7 +37,7 @@ export function buildMeasurement(
   const observation = buildRawObservation(epochs, setup);
   const reduction = buildReduction(observation, measured_at, context);
   return {
-    ...roundPosition(applyReduction(observation, reduction)),
+    ...roundReducedPosition(applyReduction(observation, reduction)),
     fix: epochs
       .map(({ status }) => status)
       .reduce((worst, status) => (isWorseStatus(status, worst) ? status : worst)),

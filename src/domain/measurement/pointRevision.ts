@@ -1,7 +1,7 @@
 import { roundToMillimeter } from '@/domain/text/numbers';
 import type { ObservationSet } from '@/types/records/pointObservation';
 import type { SurveyPointFields } from '@/types/records/surveyPoint';
-import { applyReduction, roundHeight, roundPosition } from './reduction';
+import { applyReduction, roundHeight, roundReducedPosition } from './reduction';
 
 type Derivation = Required<Pick<SurveyPointFields, 'observation' | 'reduction'>>;
 export type Observed<Point extends SurveyPointFields> = Point & Derivation;
@@ -17,8 +17,8 @@ export function recomputePoint<Point extends Observed<SurveyPointFields>>(
   revision: Partial<Derivation>,
 ): Point {
   const { observation, reduction } = { ...point, ...revision };
-  const before = roundPosition(applyReduction(point.observation, point.reduction));
-  const after = roundPosition(applyReduction(observation, reduction));
+  const before = roundReducedPosition(applyReduction(point.observation, point.reduction));
+  const after = roundReducedPosition(applyReduction(observation, reduction));
   const moveSet = (set: ObservationSet): ObservationSet => ({
     ...set,
     x: roundToMillimeter(set.x + after.x - before.x),

@@ -134,6 +134,6 @@ export function roundHeight(meters: number | undefined): number | undefined {
 }
 
 /** Points are stored to the millimetre, so that every distance and area follows from the printed coordinates. */
-export function roundPosition({ x, y, ell_h, h }: ReducedPosition): ReducedPosition {
+export function roundReducedPosition({ x, y, ell_h, h }: ReducedPosition): ReducedPosition {
   return { x: roundToMillimeter(x), y: roundToMillimeter(y), ell_h: roundHeight(ell_h), h: roundHeight(h) };
 }

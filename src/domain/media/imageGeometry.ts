@@ -13,10 +13,6 @@ export interface EncodedImage extends Size {
   bytes: Uint8Array;
 }
 
-export function clampValue(value: number, minimum: number, maximum: number): number {
-  return Math.min(maximum, Math.max(minimum, value));
-}
-
 /** The largest size with the proportions of `content` that fits in `frame`. */
 export function fitSize(content: Size, frame: Size): Size {
   const scale = Math.min(frame.width / content.width, frame.height / content.height);

@@ -1,4 +1,5 @@
-import { clampValue, type Size } from './imageGeometry';
+import { clampValue } from '../math';
+import type { Size } from './imageGeometry';
 
 export const MAX_ZOOM_SCALE = 12;
 

@@ -17,9 +17,9 @@ const MEAN_EARTH_RADIUS_KM = 6371;
 
 /** Haversine distance. A table gives positions to 0.01°, so a sphere is accurate enough. */
 function computeDistanceKm(from: GeographicPosition, to: GeographicPosition): number {
-  const haversine = (degrees: number): number => Math.sin((degrees * RADIANS_PER_DEGREE) / 2) ** 2;
+  const computeHaversine = (degrees: number): number => Math.sin((degrees * RADIANS_PER_DEGREE) / 2) ** 2;
   const latitudeFactor = Math.cos(from.lat * RADIANS_PER_DEGREE) * Math.cos(to.lat * RADIANS_PER_DEGREE);
-  const sum = haversine(to.lat - from.lat) + latitudeFactor * haversine(to.lon - from.lon);
+  const sum = computeHaversine(to.lat - from.lat) + latitudeFactor * computeHaversine(to.lon - from.lon);
   return 2 * MEAN_EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(sum)));
 }
 

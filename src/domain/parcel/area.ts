@@ -1,7 +1,7 @@
 import type { PlanePosition } from '@/types/primitives';
 import { toMillimeterGrid } from '../geometry/ring';
 
-const DOUBLE_MM2_PER_M2 = 2_000_000;
+export const DOUBLE_MM2_PER_M2 = 2_000_000;
 
 /** 地目 whose area is registered to 0.01 m² at any size (不動産登記規則 第100条). */
 const FINE_LAND_CATEGORIES = ['宅地', '鉱泉地'];

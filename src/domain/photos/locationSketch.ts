@@ -1,6 +1,7 @@
 import type { NamedPosition, PlanePosition } from '@/types/primitives';
-import { computeDistance } from '../geometry/plane';
+import { computeBounds, computeDistance, RADIANS_PER_DEGREE } from '../geometry/plane';
 import { layoutSketch } from '../sketch/layoutSketch';
+import { createPixelProjection } from '../sketch/pixelProjection';
 import type { Sketch, SketchViewport } from '../sketch/sketch';
 import { drawArrow, drawPath, drawText, formatSvg, type Pixel } from '../sketch/sketchElements';
 import type { PhotoPosition } from './photoPosition';
@@ -65,21 +66,14 @@ export function renderLocationSketch(
     })),
     { name: '', x: position.x, y: position.y, tone: 'danger' },
   ];
-  const [north, east] = (['x', 'y'] as const).map((axis) => {
-    const values = points.map((point) => point[axis]);
-    const [minimum, maximum] = [Math.min(...values), Math.max(...values)];
-    return { center: (minimum + maximum) / 2, extent: maximum - minimum };
-  });
+  const bounds = computeBounds(points)!;
   const pixelsPerMeter = Math.min(
     MAX_PIXELS_PER_METER,
-    (VIEWPORT.width - 2 * MARGIN_PIXELS.horizontal) / east.extent,
-    (VIEWPORT.height - 2 * MARGIN_PIXELS.vertical) / north.extent,
+    (VIEWPORT.width - 2 * MARGIN_PIXELS.horizontal) / (bounds.max_y - bounds.min_y),
+    (VIEWPORT.height - 2 * MARGIN_PIXELS.vertical) / (bounds.max_x - bounds.min_x),
   );
   // `layoutSketch` centres all of its content, so the lines, which run off the sketch, are drawn separately.
-  const toPixel = ({ x, y }: PlanePosition): Pixel => ({
-    x: VIEWPORT.width / 2 + (y - east.center) * pixelsPerMeter,
-    y: VIEWPORT.height / 2 - (x - north.center) * pixelsPerMeter,
-  });
+  const toPixel = createPixelProjection(bounds, VIEWPORT, pixelsPerMeter);
   const isInView = ([from, to]: Pixel[]): boolean =>
     Math.max(from.x, to.x) > 0 &&
     Math.max(from.y, to.y) > 0 &&
@@ -93,7 +87,7 @@ export function renderLocationSketch(
     .map((side) => drawPath(side, LINE_COLOR, { strokeWidth: 1 }));
 
   const camera = toPixel(position);
-  const radians = ((position.bearing ?? 0) * Math.PI) / 180;
+  const radians = (position.bearing ?? 0) * RADIANS_PER_DEGREE;
   const tip = {
     x: camera.x + ARROW_PIXELS * Math.sin(radians),
     y: camera.y - ARROW_PIXELS * Math.cos(radians),

@@ -1,5 +1,6 @@
 import type { PhotoEdits } from '@/types/records/photo';
-import { clampValue, fitSize, type Rectangle, type Size } from '../media/imageGeometry';
+import { clampValue } from '../math';
+import { fitSize, type Rectangle, type Size } from '../media/imageGeometry';
 
 // A crop is in fractions of the picture. Its `ratio` is the quotient of its fractional width and height.
 

@@ -52,7 +52,7 @@ function joinParts(parts: (string | false | undefined)[], separator: string): st
   return parts.filter(Boolean).join(separator) || '—';
 }
 
-function formatPosition(position: PhotoPosition | undefined): string {
+function formatPhotoPosition(position: PhotoPosition | undefined): string {
   if (!position) return '—';
   const { h, isApproximate } = position;
   return joinParts(
@@ -77,7 +77,7 @@ function renderEntry(
     ['撮影日時', formatTakenAt(photo) ?? '不明'],
     ['工区・工程', joinParts([sectionName, processName], '／')],
     ['測点', joinParts([pointName, photo.view && VIEW_LABELS[photo.view]], '\u2002')],
-    ['撮影位置', formatPosition(position)],
+    ['撮影位置', formatPhotoPosition(position)],
     [
       '測位',
       joinParts(

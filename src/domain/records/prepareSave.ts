@@ -39,7 +39,7 @@ export interface SaveContext {
 /** A retry passes the refused change as `original`, whose base version and coordinate system still apply. */
 export type SaveRequest = RecordChange & { original?: Partial<PendingChange> };
 
-function getCoordinateSystem(
+function resolveCoordinateSystem(
   { table, scope, id, original }: SaveRequest,
   { directory, records }: SaveContext,
 ): CoordinateSystem | undefined {
@@ -83,7 +83,7 @@ function buildPendingChange(
     payload,
     base_revision: original?.base_revision ?? current?.revision ?? 0,
     base_change_id: original?.base_revision !== undefined ? original.base_change_id : current?.change_id,
-    coordinate_system: hasCoordinates(request) ? getCoordinateSystem(request, context) : undefined,
+    coordinate_system: hasCoordinates(request) ? resolveCoordinateSystem(request, context) : undefined,
     created_at: context.time.timestamp,
     monotonic_time: context.time.monotonic,
     scope: { site_id: scope.site_id, section_id: scope.section_id },
@@ -93,7 +93,7 @@ function buildPendingChange(
   };
 }
 
-/** Validates one save against what the device knows, and returns its changes in sending order. */
+/** Validates one save against the device's cached state, and returns its changes in sending order. */
 export function prepareSave(requests: SaveRequest[], context: SaveContext): PendingChange[] {
   const { directory, records } = context;
   const saveId = context.createId();

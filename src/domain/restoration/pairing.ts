@@ -1,6 +1,7 @@
 import type { NamedPosition } from '@/types/primitives';
 import { type ControlPair, MAX_PAIR_COUNT } from '@/types/records/restorationJob';
 import type { SurveyPoint } from '@/types/records/surveyPoint';
+import { groupByKey } from '../collections';
 import { computeDistance } from '../geometry/plane';
 import { toMillimeters } from '../text/numbers';
 import { normalizeForSearch } from '../text/search';
@@ -26,13 +27,8 @@ function getNameKey(name: string): string {
 
 /** The latest point of each name comes first. */
 function groupByName(points: readonly SurveyPoint[]): Map<string, SurveyPoint[]> {
-  const groups = new Map<string, SurveyPoint[]>();
-  for (const point of [...points].sort((left, right) => right.measured_at - left.measured_at)) {
-    const key = getNameKey(point.name);
-    if (groups.has(key)) groups.get(key)!.push(point);
-    else groups.set(key, [point]);
-  }
-  return groups;
+  const latestFirst = [...points].sort((left, right) => right.measured_at - left.measured_at);
+  return groupByKey(latestFirst, ({ name }) => getNameKey(name));
 }
 
 /** A plan that was also imported as points would otherwise be fitted to itself, and pass. */

@@ -4,6 +4,7 @@ import { findLabelPosition, listRingSides, type Side } from '../geometry/ring';
 import { computeVectorLength } from '../geometry/vector';
 import { computeSideLength } from '../parcel/lot';
 import { formatMeters } from '../text/numbers';
+import { createPixelProjection } from './pixelProjection';
 import type { Sketch, SketchElement, SketchViewport } from './sketch';
 import {
   drawArrow,
@@ -50,17 +51,13 @@ export function computeSketchHeight(sketch: Sketch, pixelsPerMeter: number): num
 }
 
 function createCanvas(sketch: Sketch, viewport: SketchViewport): Canvas {
-  const { min_x, min_y, max_x, max_y } = getSketchBounds(sketch);
-  const { width, height, pixelsPerMeter = computeFittingScale(sketch, viewport) } = viewport;
+  const { pixelsPerMeter = computeFittingScale(sketch, viewport) } = viewport;
   const vectorLengths = (sketch.vectors ?? []).map(({ vector }) => computeVectorLength(vector));
   return {
     ...viewport,
     pixelsPerMeter,
     vectorPixelsPerMeter: MAX_VECTOR_LENGTH / Math.max(MIN_VECTOR_RANGE_METERS, ...vectorLengths),
-    toPixel: ({ x, y }) => ({
-      x: width / 2 + (y - (min_y + max_y) / 2) * pixelsPerMeter,
-      y: height / 2 - (x - (min_x + max_x) / 2) * pixelsPerMeter,
-    }),
+    toPixel: createPixelProjection(getSketchBounds(sketch), viewport, pixelsPerMeter),
   };
 }
 

@@ -1,8 +1,10 @@
 import Delaunator from 'delaunator';
 import Flatbush from 'flatbush';
 import type { PlanePosition } from '@/types/primitives';
-import { computeBounds, computeDistance } from '../geometry/plane';
+import { computeBounds, computeDistance, computeTriangleDoubleArea } from '../geometry/plane';
 import { listRingSides, toMillimeterGrid } from '../geometry/ring';
+import { computeDotProduct, interpolatePosition, subtractVectors } from '../geometry/vector';
+import { clampValue } from '../math';
 
 /** Rounding to millimetres moves a point and the ends of its line by up to 0.71 mm each. */
 const ON_LINE_TOLERANCE_METERS = 0.0015;
@@ -12,10 +14,6 @@ export function triangulatePositions(positions: readonly PlanePosition[]): numbe
   if (positions.length < 3) return [];
   const coordinates = toMillimeterGrid(positions).flatMap(({ x, y }) => [x, y]);
   return Array.from(new Delaunator(coordinates).triangles);
-}
-
-function computeDoubleArea(start: PlanePosition, end: PlanePosition, { x, y }: PlanePosition): number {
-  return (end.x - start.x) * (y - start.y) - (end.y - start.y) * (x - start.x);
 }
 
 function findFarthest(origin: PlanePosition, positions: readonly PlanePosition[]): PlanePosition {
@@ -29,7 +27,9 @@ export function isCollinear(positions: readonly PlanePosition[]): boolean {
   const start = findFarthest(positions[0], positions);
   const end = findFarthest(start, positions);
   const maxDoubleArea = computeDistance(start, end) * ON_LINE_TOLERANCE_METERS;
-  return positions.every((position) => Math.abs(computeDoubleArea(start, end, position)) <= maxDoubleArea);
+  return positions.every(
+    (position) => Math.abs(computeTriangleDoubleArea(start, end, position)) <= maxDoubleArea,
+  );
 }
 
 export interface Sample extends PlanePosition {
@@ -43,9 +43,9 @@ function interpolateInTriangle(
   position: PlanePosition,
   [first, second, third]: Sample[],
 ): number | undefined {
-  const doubleArea = computeDoubleArea(first, second, third);
-  const firstWeight = computeDoubleArea(second, third, position) / doubleArea;
-  const secondWeight = computeDoubleArea(third, first, position) / doubleArea;
+  const doubleArea = computeTriangleDoubleArea(first, second, third);
+  const firstWeight = computeTriangleDoubleArea(second, third, position) / doubleArea;
+  const secondWeight = computeTriangleDoubleArea(third, first, position) / doubleArea;
   const thirdWeight = 1 - firstWeight - secondWeight;
   if (!(Math.min(firstWeight, secondWeight, thirdWeight) >= 0)) return undefined;
   return firstWeight * first.value + secondWeight * second.value + thirdWeight * third.value;
@@ -54,13 +54,10 @@ function interpolateInTriangle(
 function interpolateOnNearestSide(position: PlanePosition, triangles: Sample[][]): number | undefined {
   let nearest: { distance: number; value?: number } = { distance: ON_LINE_TOLERANCE_METERS };
   for (const [start, end] of triangles.flatMap(listRingSides)) {
-    const [deltaX, deltaY] = [end.x - start.x, end.y - start.y];
-    const projection = (position.x - start.x) * deltaX + (position.y - start.y) * deltaY;
-    const fraction = Math.min(1, Math.max(0, projection / (deltaX ** 2 + deltaY ** 2)));
-    const distance = computeDistance(position, {
-      x: start.x + fraction * deltaX,
-      y: start.y + fraction * deltaY,
-    });
+    const side = subtractVectors(end, start);
+    const projection = computeDotProduct(subtractVectors(position, start), side);
+    const fraction = clampValue(projection / computeDotProduct(side, side), 0, 1);
+    const distance = computeDistance(position, interpolatePosition(start, end, fraction));
     if (distance <= nearest.distance)
       nearest = { distance, value: start.value + fraction * (end.value - start.value) };
   }

@@ -1,5 +1,6 @@
 import { deflateSync, strToU8 } from 'fflate';
 import { concatBytes } from '../bytes';
+import { clampValue } from '../math';
 import { computeCrc32 } from './crc32';
 
 // PKWARE APPNOTE 6.3.10, section 4.3. fflate's writer has no ZIP64, and 1,000 photos exceed its 4 GiB.
@@ -35,7 +36,7 @@ function encodeFields(...fields: Field[]): Uint8Array {
 /** MS-DOS time and date, in the device's time zone. */
 function listTimeFields(timestamp: number): Field[] {
   const date = new Date(timestamp);
-  const yearOffset = Math.min(127, Math.max(0, date.getFullYear() - 1980));
+  const yearOffset = clampValue(date.getFullYear() - 1980, 0, 127);
   return [
     [2, (date.getHours() << 11) | (date.getMinutes() << 5) | (date.getSeconds() >> 1)],
     [2, (yearOffset << 9) | ((date.getMonth() + 1) << 5) | date.getDate()],

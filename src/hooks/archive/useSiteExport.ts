@@ -12,12 +12,12 @@ import { TaskCancelledError, type TaskOptions } from '@/domain/task';
 import { streamZip, type ZipEntry } from '@/domain/zip/streamZip';
 import { useChatSession } from '../chat/useChatSession';
 import { useDirectory } from '../directory/useDirectory';
-import { type CancellableAction, useCancellableAction } from '../exchange/useCancellableAction';
 import { useDrawingLoader, useStoredDrawings } from '../exchange/useStoredDrawings';
 import { useMediaLibrary } from '../media/useMediaLibrary';
 import { useRecordsGetter } from '../records/useRecords';
 import { useOpenSite } from '../site/useOpenSite';
 import { useMemberSession } from '../sync/useMemberSession';
+import { type CancellableAction, useCancellableAction } from '../useCancellableAction';
 import { useObservable } from '../useObservable';
 import { useServices } from '../useServices';
 

@@ -7,8 +7,8 @@ import { useCanChange } from '../directory/useDirectory';
 import { useRecordsGetter } from '../records/useRecords';
 import { useSaveChanges } from '../records/useSaveChanges';
 import { useOpenSite } from '../site/useOpenSite';
+import { type CancellableAction, useCancellableAction } from '../useCancellableAction';
 import { useNotifications } from '../useNotifications';
-import { type CancellableAction, useCancellableAction } from './useCancellableAction';
 import type { ImportReview } from './useImportReview';
 
 export interface CompletedImport {

@@ -3,8 +3,8 @@ import type { Drawing } from '@/domain/cad/drawing';
 import { buildExportContent, type ExportContent } from '@/domain/exchange/exportDrawing';
 import { useSectionRecords, useSiteRecords } from '../records/useRecords';
 import { useOpenSite } from '../site/useOpenSite';
+import { type TaskValue, useTaskValue } from '../useTaskValue';
 import { type StoredDrawing, useDrawingLoader, useStoredDrawings } from './useStoredDrawings';
-import { type TaskValue, useTaskValue } from './useTaskValue';
 
 export type ExportScope = 'section' | 'site';
 

@@ -9,8 +9,8 @@ import { useOpenSite } from '../site/useOpenSite';
 import { type AsyncAction, useAsyncAction } from '../useAsyncAction';
 import { usePreference } from '../usePreference';
 import { useServices } from '../useServices';
+import { type TaskValue, useTaskValue } from '../useTaskValue';
 import type { ExportScope } from './useExportContent';
-import { type TaskValue, useTaskValue } from './useTaskValue';
 
 export interface ExportFile {
   /** `unit` is one that `format` allows. */

@@ -24,7 +24,7 @@ import { useCoordinateSettings } from '../measurement/useCoordinateSettings';
 import { useSitePointsGetter } from '../points/useSitePointsGetter';
 import { useSectionRecords } from '../records/useRecords';
 import { useOpenSite } from '../site/useOpenSite';
-import { useTaskValue } from './useTaskValue';
+import { useTaskValue } from '../useTaskValue';
 
 export interface ImportReview {
   site: ImportSite;

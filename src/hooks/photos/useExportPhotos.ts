@@ -12,10 +12,10 @@ import {
 } from '@/services/photos/photoExport';
 import type { BatchReport, FileFailure } from '@/services/photos/storePhotos';
 import type { Photo } from '@/types/records/photo';
-import { type CancellableAction, useCancellableAction } from '../exchange/useCancellableAction';
 import { useMediaLibrary } from '../media/useMediaLibrary';
 import { useRecordLookup, useSiteRecords } from '../records/useRecords';
 import { useReportContext } from '../sheets/useReportContext';
+import { type CancellableAction, useCancellableAction } from '../useCancellableAction';
 import { useServices } from '../useServices';
 import { useCoordinateSystem, usePhotoDescriber } from './usePhotoDescriber';
 

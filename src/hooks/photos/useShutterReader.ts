@@ -1,6 +1,6 @@
 import { useCallback, useSyncExternalStore } from 'react';
 import { computeLivePosition } from '@/domain/measurement/livePosition';
-import { roundPosition } from '@/domain/measurement/reduction';
+import { roundReducedPosition } from '@/domain/measurement/reduction';
 import { selectSolution, type ShutterReading } from '@/domain/photos/photoSource';
 import type { AppServices } from '@/services/appServices';
 import { useLivePositionGetter } from '../measurement/useLivePosition';
@@ -44,6 +44,10 @@ export function useShutterReader(): () => ShutterReading {
       { antennaHeight: 0, coordinateEpoch: 'reference' },
       { ...context, settings: { ...context.settings, frame: 'jgd' } },
     );
-    return { ...reading, plane: live && { ...roundPosition(live), ...system }, antennaAltitude: antenna?.h };
+    return {
+      ...reading,
+      plane: live && { ...roundReducedPosition(live), ...system },
+      antennaAltitude: antenna?.h,
+    };
   };
 }

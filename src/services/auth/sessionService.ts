@@ -1,5 +1,6 @@
 import { AppError } from '@/domain/AppError';
 import { FORMAT_VERSION } from '@/types/directory';
+import { createEmitter } from '../observable';
 import type { KeyValueStore } from '../storage/KeyValueStore';
 
 export type Session =
@@ -41,7 +42,7 @@ export function createSessionService(
   storage: KeyValueStore,
   credentials: CredentialProvider,
 ): SessionService {
-  const listeners = new Set<() => void>();
+  const { subscribe, emit } = createEmitter();
   let session: Session = { status: 'loading' };
   let credentialUid: string | null | undefined;
   let lastUpdate: Promise<unknown> = Promise.resolve();
@@ -60,7 +61,7 @@ export function createSessionService(
   function updateSession(resolveMemberId: () => Promise<string | undefined>): Promise<void> {
     const update = lastUpdate.then(resolveMemberId).then((memberId) => {
       session = buildSession(memberId);
-      [...listeners].forEach((listener) => listener());
+      emit();
     });
     lastUpdate = update.catch(() => undefined);
     return update;
@@ -68,11 +69,6 @@ export function createSessionService(
 
   function reloadSession(): void {
     void updateSession(() => storage.getMany([MEMBER_ID_KEY]).then(([memberId]) => memberId, getMemberId));
-  }
-
-  function subscribe(listener: () => void): () => void {
-    listeners.add(listener);
-    return () => listeners.delete(listener);
   }
 
   function hasCredentials(memberId: string): boolean {

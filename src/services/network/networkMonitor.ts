@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { createEmitter } from '../observable';
 
 /** Whether the device has a link. A link does not prove that the backend is reachable. */
 export interface NetworkMonitor {
@@ -10,16 +11,10 @@ export function createNetworkMonitor(): NetworkMonitor {
   // The default reachability probe contacts a third party's host.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   let isConnected = true;
-  const listeners = new Set<(isConnected: boolean) => void>();
+  const { subscribe, emit } = createEmitter<boolean>();
   NetInfo.addEventListener((state) => {
     isConnected = state.isConnected !== false;
-    listeners.forEach((listener) => listener(isConnected));
+    emit(isConnected);
   });
-  return {
-    isConnected: () => isConnected,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-  };
+  return { isConnected: () => isConnected, subscribe };
 }

@@ -15,7 +15,7 @@ export const NETWORK_FAULTS = [
 
 /** One device's storage and connection, which fail on demand. */
 export class FaultInjector {
-  /** The process dies at the storage write after this many. */
+  /** The process terminates at the storage write after this many. */
   remainingWriteCount = Infinity;
   networkFault: (typeof NETWORK_FAULTS)[number] | undefined;
   /** Requests that timed out on the device, and that the server has yet to receive. */

@@ -5,11 +5,10 @@ import { type CompletedImport, useConfirmImport } from '@/hooks/exchange/useConf
 import { useImportReview } from '@/hooks/exchange/useImportReview';
 import { useOpenSite } from '@/hooks/site/useOpenSite';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
-import { Banner, Button, Card, Column, ErrorBanner, Page } from '../../ui';
+import { Banner, Button, Card, Column, ErrorBanner, Page, TaskProgress } from '../../ui';
 import { DiagnosticsBanner } from '../DiagnosticsBanner';
 import { LayerChecklist } from '../LayerChecklist';
 import { ScrollPanes } from '../ScrollPanes';
-import { TaskProgress } from '../TaskProgress';
 import { ColumnMappingCard } from './ColumnMappingCard';
 import { DuplicatesCard } from './DuplicatesCard';
 import { ImportSummaryCard } from './ImportSummaryCard';

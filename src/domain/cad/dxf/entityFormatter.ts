@@ -1,6 +1,6 @@
+import { normalizeDegrees } from '../../geometry/plane';
 import { findLabelPosition } from '../../geometry/ring';
 import { findUnencodableCharacters, truncateToCp932Bytes } from '../../text/encoding';
-import { normalizeDegrees } from '../affineTransform';
 import type { DiagnosticCounter } from '../diagnosticCounter';
 import type {
   ArcEntity,

@@ -1,4 +1,4 @@
-import { normalizeDegrees } from '../affineTransform';
+import { normalizeDegrees } from '../../geometry/plane';
 import type { ArcEntity } from '../drawing';
 import { countArcSegments } from '../tessellation';
 import { SplineFlag } from './dxfFlags';

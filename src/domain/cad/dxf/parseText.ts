@@ -1,5 +1,4 @@
-import { RADIANS_PER_DEGREE } from '../../geometry/plane';
-import { normalizeDegrees } from '../affineTransform';
+import { normalizeDegrees, RADIANS_PER_DEGREE } from '../../geometry/plane';
 import type { TextEntity } from '../drawing';
 import { decodeMtextValue, decodeTextValue } from './dxfText';
 import type { EntityParser } from './entityStyles';

@@ -1,11 +1,11 @@
 import { AppError } from '../../AppError';
+import { computeMedian } from '../../math';
 import { scaleProgress, type Task } from '../../task';
 import { BATCH_SIZE, visitInBatches } from '../batches';
 import type { DrawingEntity, ReadResult } from '../drawing';
 import { DrawingBuilder } from '../drawingBuilder';
 import { parseFrameLabel } from '../frameLabel';
 import { METERS_PER_UNIT } from '../lengthUnits';
-import { computeMedian } from '../median';
 import { identifySurveyPoints } from '../pointSymbols';
 import { createBlock, readEntity, type DxfBlock, type DxfDocument } from './dxfBlock';
 import { BlockFlag } from './dxfFlags';

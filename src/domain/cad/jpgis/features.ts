@@ -2,7 +2,7 @@ import type { Task } from '../../task';
 import { visitInBatches } from '../batches';
 import type { PolylineEntity } from '../drawing';
 import type { DrawingBuilder } from '../drawingBuilder';
-import { computeEnclosedArea, convertPathToPolyline } from '../paths';
+import { computePolylineArea, convertPathToPolyline } from '../paths';
 import { tessellateEntity } from '../tessellation';
 import type { GeometryTable } from './geometryTable';
 
@@ -52,7 +52,7 @@ export function addFeatures(
       const paths = [exterior, ...interiors].map((curveIds) => geometry.resolvePath(curveIds));
       if (!paths.every((path) => path !== undefined)) return skipFeature(feature);
       const allRings = paths.map((path) => convertPathToPolyline(path, layer, name));
-      const rings = allRings.filter((ring) => computeEnclosedArea(ring) >= MIN_RING_AREA);
+      const rings = allRings.filter((ring) => computePolylineArea(ring) >= MIN_RING_AREA);
       if (rings.some(({ isClosed }) => !isClosed)) return skipFeature(feature);
       if (rings.length < allRings.length)
         builder.diagnostics.add('formats:zeroAreaRing', { name: name ?? typeName });

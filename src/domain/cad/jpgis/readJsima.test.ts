@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { runTaskSync } from '../../task';
 import type { PolylineEntity } from '../drawing';
-import { computeEnclosedArea } from '../paths';
+import { computePolylineArea } from '../paths';
 import { readJsima } from './readJsima';
 
 const readBody = (body: string) => runTaskSync(readJsima(`<j:GI>${body}</j:GI>`));
@@ -21,7 +21,7 @@ it('reads a nested parcel with a reversed arc, and keeps no name of a person', (
     <Chiban><Owner><Name>山田</Name></Owner><RefKakuchi><Kakuchi><Name>3-1</Name><RefSurface idref="s"/></Kakuchi></RefKakuchi></Chiban>`);
   const [parcel] = result.drawings[0].entities as PolylineEntity[];
   expect(parcel.name).toBe('3-1');
-  expect(computeEnclosedArea(parcel)).toBeCloseTo(100 + 50 * Math.PI, 1);
+  expect(computePolylineArea(parcel)).toBeCloseTo(100 + 50 * Math.PI, 1);
   expect(JSON.stringify(result)).not.toContain('山田');
 });
 

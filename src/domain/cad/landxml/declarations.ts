@@ -19,7 +19,7 @@ const EPSG_RANGES = [
   { firstCode: 30161, lastCode: 30179, datum: 'tokyo' },
 ] as const;
 const J_LANDXML_ZONE = /^\s*(0?[1-9]|1\d)\s*\(\s*X\s*,\s*Y\s*\)/i;
-const TOKYO_DATUM = /^\s*(?:TD|Tokyo)\b/i;
+const TOKYO_DATUM_ATTRIBUTE = /^\s*(?:TD|Tokyo)\b/i;
 const RIVER_DATUM = /^(?:[AKOSY]\.?P|B\.?S\.?L)/i;
 
 /** These elements can follow the geometry, so they are applied after the whole file is read. */
@@ -49,7 +49,7 @@ export function readFrame({ coordinateSystem }: Declarations, diagnostics: Diagn
   const range = EPSG_RANGES.find(({ firstCode, lastCode }) => code >= firstCode && code <= lastCode);
   if (code > 0 && !range) diagnostics.add('formats:unknownDatum', { name: `EPSG:${code}` });
   const namedZone = Number(J_LANDXML_ZONE.exec(horizontalCoordinateSystemName.normalize('NFKC'))?.[1]);
-  const isTokyoDatum = TOKYO_DATUM.test(horizontalDatum) || range?.datum === 'tokyo';
+  const isTokyoDatum = TOKYO_DATUM_ATTRIBUTE.test(horizontalDatum) || range?.datum === 'tokyo';
   return {
     declaredZone: range ? code - range.firstCode + 1 : namedZone || frame.declaredZone,
     declaredDatum: isTokyoDatum ? 'tokyo' : (frame.declaredDatum ?? range?.datum),

@@ -2,7 +2,7 @@ import { isPointInRing } from '../../geometry/ring';
 import type { PolylineEntity } from '../drawing';
 import type { DrawingBuilder } from '../drawingBuilder';
 import { checkDrawingSize } from '../limits';
-import { computeEnclosedArea, convertPathToPolyline, joinPaths, type Path } from '../paths';
+import { computePolylineArea, convertPathToPolyline, joinPaths, type Path } from '../paths';
 import { tessellateEntity } from '../tessellation';
 import { getVertex, unpackVertices } from '../vertices';
 import { findDescendants, type XmlElement } from '../xmlRecords';
@@ -69,7 +69,7 @@ function groupParcelRings(rings: PolylineEntity[]): PolylineEntity[] {
   for (const ring of rings) ring.role = 'parcel';
   if (rings.length === 1) return rings;
   const [largest, ...others] = rings
-    .map((ring) => ({ ring, area: computeEnclosedArea(ring) }))
+    .map((ring) => ({ ring, area: computePolylineArea(ring) }))
     .sort((left, right) => right.area - left.area)
     .map(({ ring }) => ring);
   const parcels = [largest];

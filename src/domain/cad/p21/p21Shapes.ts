@@ -1,5 +1,4 @@
-import { RADIANS_PER_DEGREE } from '../../geometry/plane';
-import { normalizeDegrees } from '../affineTransform';
+import { normalizeDegrees, RADIANS_PER_DEGREE } from '../../geometry/plane';
 import { computeSweep, type SxfPath } from '../sxf/curves';
 import { FULL_SWEEP, type SxfPosition, type SxfShape, type SxfSweep, type SxfText } from '../sxf/sxfModel';
 import type { StepEntity } from './stepGraph';

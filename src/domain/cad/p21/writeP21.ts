@@ -1,6 +1,5 @@
-import { RADIANS_PER_DEGREE } from '../../geometry/plane';
+import { normalizeDegrees, RADIANS_PER_DEGREE } from '../../geometry/plane';
 import { scaleProgress, type Task } from '../../task';
-import { normalizeDegrees } from '../affineTransform';
 import { visitInBatches } from '../batches';
 import type { Drawing, WriteOptions, WriteResult } from '../drawing';
 import { convertDrawingToSxf } from '../sxf/drawingToSxf';

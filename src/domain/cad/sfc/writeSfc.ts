@@ -1,5 +1,5 @@
+import { normalizeDegrees } from '../../geometry/plane';
 import { scaleProgress, type Task } from '../../task';
-import { normalizeDegrees } from '../affineTransform';
 import { visitInBatches } from '../batches';
 import type { Drawing, WriteOptions, WriteResult } from '../drawing';
 import { convertDrawingToSxf } from '../sxf/drawingToSxf';

@@ -1,5 +1,4 @@
-import { RADIANS_PER_DEGREE } from '../../geometry/plane';
-import { normalizeDegrees } from '../affineTransform';
+import { normalizeDegrees, RADIANS_PER_DEGREE } from '../../geometry/plane';
 import { countArcSegments } from '../tessellation';
 import type { SxfClothoid, SxfEllipse, SxfPosition, SxfSpline, SxfSweep } from './sxfModel';
 

@@ -1,4 +1,5 @@
 import type { PlaneBounds } from '@/types/primitives';
+import { computeBoundsCenter } from '../../geometry/plane';
 import { scaleProgress, type Task } from '../../task';
 import { BATCH_SIZE } from '../batches';
 import { DiagnosticCounter } from '../diagnosticCounter';
@@ -37,8 +38,8 @@ function chooseScaleDenominator({ min_x, min_y, max_x, max_y }: PlaneBounds): nu
   return decade * (SCALE_STEPS.find((step) => decade * step >= minimum) ?? 10);
 }
 
-function centerOnSheet({ min_x, min_y, max_x, max_y }: PlaneBounds, scale: number): SxfPlacement {
-  const center = toSxfPosition({ x: (min_x + max_x) / 2, y: (min_y + max_y) / 2 });
+function centerOnSheet(bounds: PlaneBounds, scale: number): SxfPlacement {
+  const center = toSxfPosition(computeBoundsCenter(bounds));
   const x = A3_SHEET.width / 2 - scale * center.x;
   const y = A3_SHEET.height / 2 - scale * center.y;
   return { type: 'placement', name: PARTIAL_DRAWING_NAME, x, y, angle: 0, scaleX: scale, scaleY: scale };

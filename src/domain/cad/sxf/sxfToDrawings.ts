@@ -1,9 +1,10 @@
+import { normalizeDegrees } from '../../geometry/plane';
+import { clampValue } from '../../math';
 import { scaleProgress, type Task } from '../../task';
 import {
   type AffineTransform,
   composeTransforms,
   createTransform,
-  normalizeDegrees,
   transformEntity,
 } from '../affineTransform';
 import { BATCH_SIZE } from '../batches';
@@ -96,7 +97,7 @@ function convertShape(shape: Exclude<SxfShape, SxfPlacement>, style: Style): Dra
         text: shape.isVertical ? [...shape.text].join('\n') : shape.text,
         height: toMeters(Math.abs(shape.isVertical ? shape.width : shape.height)),
         angle: normalizeDegrees(shape.angle),
-        anchor: Math.min(9, Math.max(1, Math.round(shape.anchor))),
+        anchor: clampValue(Math.round(shape.anchor), 1, 9),
       };
   }
 }

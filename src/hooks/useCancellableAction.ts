@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import type { TaskOptions } from '@/domain/task';
-import { type AsyncAction, useAsyncAction } from '../useAsyncAction';
+import { type AsyncAction, useAsyncAction } from './useAsyncAction';
 
 export interface CancellableAction<Arguments extends unknown[]> extends AsyncAction<Arguments> {
   /** Undefined until the running action reports progress. */

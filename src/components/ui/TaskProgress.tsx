@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
-import { Column, ProgressBar, Row, Text } from '../ui';
+import { ProgressBar } from './ProgressBar';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
 
 /** Takes a whole row of its parent. Shows nothing without a `fraction`. */
 export function TaskProgress({

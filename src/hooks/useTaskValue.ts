@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 import { runTask, type Task } from '@/domain/task';
-import { type AsyncValue, useAsyncValue } from '../useAsyncValue';
+import { type AsyncValue, useAsyncValue } from './useAsyncValue';
 
 export interface TaskValue<Value> extends AsyncValue<Value> {
   /** The result of the last run that finished. Display it to avoid flicker; act only on `value`. */
