@@ -1,7 +1,7 @@
 import { AppError } from '@/domain/AppError';
 import type { Segment } from '@/domain/records/segments';
 import { FORMAT_VERSION } from '@/types/directory';
-import type { RecordVersion, SequenceCounter } from '@/types/sync';
+import type { RecordVersion, SequenceCounter, SyncedRecord } from '@/types/sync';
 import type { TableAddress } from './RecordCache';
 import type { Replica } from './Replica';
 import type { SyncBackend } from './SyncBackend';
@@ -22,9 +22,16 @@ async function fetchTable(
   { replica, backend, pageSize = DEFAULT_PAGE_SIZE, signal }: PullContext,
 ): Promise<TableAddress & { segment: Segment }> {
   const { table, scope } = address;
+  // A response that fails midway looks like a short page, so a page ends only at the target or at an empty response.
+  const fetchPage = async (revision: number): Promise<SyncedRecord[]> => {
+    const page = await backend.fetchRecords(table, scope, revision, pageSize);
+    const lastRevision = page.at(-1)?.revision ?? targetRevision;
+    const isComplete = page.length >= pageSize || lastRevision >= targetRevision;
+    return isComplete ? page : page.concat(await fetchPage(lastRevision));
+  };
   let afterRevision = replica.records.getCursor(address);
   let [records, tombstones] = await Promise.all([
-    backend.fetchRecords(table, scope, afterRevision, pageSize),
+    fetchPage(afterRevision),
     backend.fetchTombstones(table, scope, afterRevision),
   ]);
   for (;;) {
@@ -41,7 +48,7 @@ async function fetchTable(
     const page = { table, scope, segment: { from, to: Math.min(afterRevision, targetRevision), versions } };
     if (isLastPage || signal?.aborted) return page;
     await replica.addSegments([page]);
-    records = await backend.fetchRecords(table, scope, afterRevision, pageSize);
+    records = await fetchPage(afterRevision);
     tombstones = [];
   }
 }

@@ -98,7 +98,7 @@ it('reads only what changed when a site is reopened', async () => {
     await tablet.restartApp();
     await tablet.pullChanges();
   }
-  expect(fetchRecords.mock.settledResults).toMatchObject([{ value: [{ name: 'K1' }] }]);
+  expect(fetchRecords.mock.settledResults).toMatchObject([{ value: [{ name: 'K1' }] }, { value: [] }]);
   expect(tablet.listRecords('points')).toMatchObject([{ x: 1 }, { name: 'K3' }]);
 });
 
@@ -169,4 +169,16 @@ it('stores a large directory in values under 1 MB, and keeps nothing of it after
   await cache.writeDirectory(smallDirectory);
   expect(await cache.readDirectory()).toEqual(smallDirectory);
   expect([...values.values()].join()).not.toContain('田');
+});
+
+it('misses no record when the response to a query is truncated', async () => {
+  const { phone, colleague } = await setUpDevices();
+  await phone.syncChanges(...['K1', 'K2', 'K3'].map((name) => buildPointInsert(name)));
+  const { backend } = colleague.options;
+  const { fetchRecords } = backend;
+  vi.spyOn(backend, 'fetchRecords').mockImplementationOnce(async (...args) =>
+    (await fetchRecords(...args)).slice(0, 1),
+  );
+  await colleague.pullChanges();
+  expect(colleague.listRecords('points')).toHaveLength(3);
 });
