@@ -11,7 +11,7 @@ import { signInAt } from './support/navigation';
 import { readServerFile } from './support/photos';
 import { connectSimulator } from './support/simulator';
 
-/** A tenth of a day's work. The test also passes with 200 points and 30 photos, which takes several minutes. */
+/** Small enough for CI. The test also passes with 200 points and 30 photos, which takes several minutes. */
 const POINT_COUNT = 20;
 const PHOTO_COUNT = 4;
 const SERVER_URL = new RegExp(`:(${PORTS.auth}|${PORTS.firestore}|${PORTS.functions})/|^${FILE_SERVER_URL}/`);

@@ -12,6 +12,8 @@ type ShapeLabel = Omit<Label, 'color' | 'opacity'>;
 const SIDE_LABEL_OFFSET = 13;
 /** Room for the symbols at both ends of a side. */
 const SIDE_END_CLEARANCE = 16;
+/** In pixels. The label of a shorter arrow would cover the names at its ends. */
+const MIN_LABELLED_ARROW_LENGTH = 64;
 
 /**
  * Along the visible part of `side` and never upside down; empty when the side is out of view. The label is above the
@@ -45,6 +47,8 @@ export function listShapeLabels(shape: MapShape, viewport: Viewport): ShapeLabel
     return text ? [{ text, ...viewport.toScreen({ x: center.x + radius, y: center.y }) }] : [];
   }
   if (shape.type === 'arrow') {
+    if (computeDistance(shape.from, shape.to) * viewport.pixelsPerMeter < MIN_LABELLED_ARROW_LENGTH)
+      return [];
     const segment = clipSegment(viewport.toScreen(shape.from), viewport.toScreen(shape.to), viewport, 0);
     return text && segment ? [{ text, ...interpolatePoint(...segment, 0.5), symbolRadius: 8 }] : [];
   }
