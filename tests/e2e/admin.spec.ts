@@ -5,7 +5,7 @@ import { readMail } from '../support/readMail';
 import { runProvisioning } from '../support/runProvisioning';
 import { checkScreen, expect, getButton, getVisibleText, test } from './support/fixtures';
 import { fillFields, measurePoint, setAntennaHeight } from './support/measurement';
-import { signInAt } from './support/navigation';
+import { getSyncIndicator, signInAt } from './support/navigation';
 import { connectSimulator } from './support/simulator';
 
 async function pressButtons(page: Page, ...names: (string | RegExp)[]) {
@@ -47,7 +47,7 @@ test('a provisioned admin creates a site, invites a member and measures a first 
   await setAntennaHeight(page);
   await connectSimulator(page);
   await measurePoint(page, 'P1');
-  await expect(page.getByTestId('sync-indicator').last()).toContainText('Synced');
+  await expect(getSyncIndicator(page)).toContainText('Synced');
 
   await pressButtons(page, 'Menu', /^Edit site and sections/, 'Edit site');
   await expect(getVisibleText(page, 'The zone is locked because')).toBeVisible();

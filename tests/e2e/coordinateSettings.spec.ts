@@ -5,6 +5,7 @@ import { buildManualPointFields } from '@/domain/measurement/manualPoint';
 import { buildInsert } from '@/domain/records/recordChanges';
 import { encodeCp932 } from '@/domain/text/encoding';
 import { buildEpoch, buildSemiDynaText, OBSERVED_AT, ORIGIN_RECORDS } from '../support/measurementFixtures';
+import { chooseFiles } from './support/chooseFiles';
 import { checkScreen, expect, getButton, getVisibleText, openMenuEntry, test } from './support/fixtures';
 import {
   expectStoredPoint,
@@ -26,11 +27,7 @@ function buildLog() {
 }
 
 async function importParameterFile(page: Page, text: string) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Import parameter file').click();
-  await (
-    await fileChooser
-  ).setFiles({ name: 'SemiDyna2025.par', mimeType: 'text/plain', buffer: Buffer.from(encodeCp932(text)) });
+  await chooseFiles(page, 'Import parameter file', { 'SemiDyna2025.par': encodeCp932(text) }, 'text/plain');
 }
 
 test('a parameter file corrects CLAS positions, also for a colleague who is offline', async ({

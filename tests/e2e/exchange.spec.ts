@@ -1,8 +1,9 @@
-import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import { zipSync } from 'fflate';
 import { buildManualPointFields } from '@/domain/measurement/manualPoint';
 import { buildInsert } from '@/domain/records/recordChanges';
+import { chooseFiles } from './support/chooseFiles';
+import { downloadFile } from './support/downloadFile';
 import { checkScreen, expect, getButton, getVisibleText, openMenuEntry, test } from './support/fixtures';
 import { expectMapColor, mapColors, pressMapAt, startMapTool } from './support/map';
 
@@ -51,11 +52,7 @@ function createParcelMap(coordinateSystem: string) {
 }
 
 async function pickFile(page: Page, name: string, content: string | Uint8Array) {
-  const chooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Choose a file').click();
-  await (
-    await chooser
-  ).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+  await chooseFiles(page, 'Choose a file', { [name]: content });
 }
 
 /** The file holds `text`, `repeatCount` times. */
@@ -71,9 +68,7 @@ async function dropFile(page: Page, name: string, text: string, repeatCount = 1)
 }
 
 async function downloadExport(page: Page) {
-  const download = page.waitForEvent('download');
-  await page.getByTestId('confirm-export').click();
-  return new TextDecoder('shift_jis').decode(readFileSync(await (await download).path()));
+  return new TextDecoder('shift_jis').decode(await downloadFile(page.getByTestId('confirm-export')));
 }
 
 const getRadio = (page: Page, name: string) => page.getByRole('radio', { name, exact: true });

@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import { buildManualPointFields } from '@/domain/measurement/manualPoint';
 import { buildInsert } from '@/domain/records/recordChanges';
 import type { NamedPosition } from '@/types/primitives';
@@ -7,9 +6,8 @@ import { checkScreen, expect, getButton, getVisibleText, openMenuEntry, test } f
 import { pressMapAt, startMapTool } from './support/map';
 import { seedMap } from './support/mapSeed';
 import { expectStoredPoint, fillFields, selectOption } from './support/measurement';
+import { getPointRows } from './support/navigation';
 import type { MemberKey, TestOrganization } from './support/testOrganization';
-
-const getRows = (page: Page) => page.getByTestId('point-row').filter({ visible: true });
 
 function seedMeasuredPoints(organization: TestOrganization, member: MemberKey, numbers: number[]) {
   const changes = numbers.map((number) => {
@@ -52,7 +50,7 @@ test('finds, edits, duplicates and deletes points by their ownership', async ({ 
     }),
   ]);
   const page = await openApp('editor', 'points');
-  await expect(getRows(page)).toHaveText([/K1/, /K2.*Float/, /K3/, /K10/]);
+  await expect(getPointRows(page)).toHaveText([/K1/, /K2.*Float/, /K3/, /K10/]);
 
   await getButton(page, 'Name, ascending').click();
   await checkScreen(page, 'point-sort');
@@ -64,7 +62,7 @@ test('finds, edits, duplicates and deletes points by their ownership', async ({ 
   await fillFields(page, { 'Correct height': '1.8' });
   await checkScreen(page, 'antenna-correction');
   await getButton(page, 'Recompute').click();
-  await expect(getRows(page)).toHaveText([/13\.600/, /13\.500/, /13\.200/, /12\.700/]);
+  await expect(getPointRows(page)).toHaveText([/13\.600/, /13\.500/, /13\.200/, /12\.700/]);
   await getButton(page, 'Clear selection').click();
 
   await getButton(page, /^K1 /).click();
@@ -86,7 +84,7 @@ test('finds, edits, duplicates and deletes points by their ownership', async ({ 
   await getButton(page, 'Back').click();
 
   await page.getByRole('searchbox').fill('ｃｈｉｂａ');
-  await expect(getRows(page)).toHaveText([/K3/]);
+  await expect(getPointRows(page)).toHaveText([/K3/]);
   await getButton(page, /^K3 /).click();
   await expect(getVisibleText(page, 'Only Chiba can change this point')).toBeVisible();
   await expect(getButton(page, 'Edit')).toBeHidden();
@@ -99,7 +97,7 @@ test('finds, edits, duplicates and deletes points by their ownership', async ({ 
   await getButton(page, /^K3-copy1 /).click();
   await getButton(page, 'Delete').click();
   await page.getByTestId('confirmation-dialog').getByRole('button', { name: 'Delete' }).click();
-  await expect(getRows(page)).toHaveText([/K3/]);
+  await expect(getPointRows(page)).toHaveText([/K3/]);
 });
 
 test('a viewer sorts and selects in a long table on a PC', async ({ page, openApp, organization }) => {
@@ -113,8 +111,8 @@ test('a viewer sorts and selects in a long table on a PC', async ({ page, openAp
   );
   await page.setViewportSize({ width: 1440, height: 900 });
   await openApp('viewer', 'points');
-  await expect(getRows(page).first()).toContainText('B1');
-  expect(await getRows(page).count()).toBeLessThan(100);
+  await expect(getPointRows(page).first()).toContainText('B1');
+  expect(await getPointRows(page).count()).toBeLessThan(100);
 
   await getButton(page, 'X (north)').click();
   await getButton(page, 'X (north), ascending').click();

@@ -4,6 +4,7 @@ import { buildInsert } from '@/domain/records/recordChanges';
 import { createFirestoreBackend } from '@/services/sync/firestoreBackend';
 import { connectTestClient } from '../../dev/backend/connectTestClient';
 import { checkScreen, expect, getButton, getVisibleText, test } from './support/fixtures';
+import { getSyncIndicator } from './support/navigation';
 
 const getCell = (page, name) => page.getByRole('button', { name: `${name}:` });
 
@@ -173,12 +174,12 @@ test('an offline edit that loses to a later one is reported with both values', a
   const office = await openApp('colleague', 'progress', await createDevice());
   await setPercent(office, 'Staking, Section A', '80');
   await expect(getCell(office, 'Staking, Section A')).toHaveAccessibleName(/80%/);
-  await expect(office.getByTestId('sync-indicator').last()).toHaveAccessibleName(/Synced/);
+  await expect(getSyncIndicator(office)).toHaveAccessibleName(/Synced/);
   await page.context().setOffline(false);
   await expect(getCell(page, 'Staking, Section A')).toHaveAccessibleName(/80%/);
   await expect(page.getByTestId('toast')).toContainText('Staking');
   await getButton(page, 'Close').click();
-  await page.getByTestId('sync-indicator').last().click();
+  await getSyncIndicator(page).click();
   for (const text of [/Staking/, /^35%?$/, /^80%?$/]) await expect(getVisibleText(page, text)).toBeVisible();
 });
 

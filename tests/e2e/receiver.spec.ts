@@ -1,5 +1,5 @@
-import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
+import { downloadFile } from './support/downloadFile';
 import { checkScreen, expect, getButton, getVisibleText, test } from './support/fixtures';
 import { connectSimulator, getSimulator } from './support/simulator';
 
@@ -90,11 +90,11 @@ test('reports too few decimals, and shares a raw log that replays', async ({ ope
   await getButton(page, 'Pause').click();
   await checkScreen(page, 'receiver-log');
 
-  const [download] = await Promise.all([page.waitForEvent('download'), getButton(page, 'Share log').click()]);
+  const logBytes = await downloadFile(getButton(page, 'Share log'));
   await getButton(page, 'Back').click();
   await simulator.setFix('dgps');
   await expect(page.getByTestId('solution-card')).toContainText('DGPS');
-  await simulator.replayLog(readFileSync(await download.path()));
+  await simulator.replayLog(logBytes);
   await expect(page.getByTestId('solution-card')).toContainText(/Float.*0\.200 m/);
 });
 

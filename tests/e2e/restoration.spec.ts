@@ -1,6 +1,7 @@
 import { buildInsert } from '@/domain/records/recordChanges';
 import { encodeCp932 } from '@/domain/text/encoding';
 import { buildPointInserts, readPosition, readRadiusMm } from './support/boundaries';
+import { chooseFiles } from './support/chooseFiles';
 import { checkScreen, expect, getButton, getVisibleText, test } from './support/fixtures';
 import { expectMapColor, mapColors, moveMapCamera } from './support/map';
 import { selectOption } from './support/measurement';
@@ -77,15 +78,7 @@ test('reads a plan from a Shift_JIS file, checks its outline and corrects swappe
   await expect(getVisibleText(page, /Line 3.*1O/)).toBeVisible();
 
   const table = ['点名,X,Y', ...PLAN_POINTS.map(({ name, x, y }) => `${name},${y},${x}`)].join('\r\n');
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    getButton(page, 'Read CSV or SIMA').click(),
-  ]);
-  await fileChooser.setFiles({
-    name: '旧図面.csv',
-    mimeType: 'text/csv',
-    buffer: Buffer.from(encodeCp932(table)),
-  });
+  await chooseFiles(page, 'Read CSV or SIMA', { '旧図面.csv': encodeCp932(table) }, 'text/csv');
   await getButton(page, 'Replace').click();
   await expect(page.getByLabel('Plan name')).toHaveValue('旧図面');
   await expect(page.getByTestId('plan-outlines')).toContainText('900.00 m²');

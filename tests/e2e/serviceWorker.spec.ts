@@ -4,7 +4,7 @@ import { cpSync } from 'node:fs';
 import { createServer } from 'node:http';
 import sirv from 'sirv';
 import { expect, getVisibleText, test } from './support/fixtures';
-import { signInAt } from './support/navigation';
+import { getSyncIndicator, signInAt } from './support/navigation';
 
 test('the web build opens a site with neither its web server nor a network', async ({
   page,
@@ -22,7 +22,7 @@ test('the web build opens a site with neither its web server nor a network', asy
     `http://127.0.0.1:${server.address().port}/sites/${organization.siteId}/progress`,
     organization.getMemberId('editor'),
   );
-  await expect(page.getByTestId('sync-indicator').last()).toHaveAccessibleName(/Synced/);
+  await expect(getSyncIndicator(page)).toHaveAccessibleName(/Synced/);
   await page.evaluate(() => navigator.serviceWorker.ready);
 
   server.close().closeAllConnections();
@@ -30,7 +30,7 @@ test('the web build opens a site with neither its web server nor a network', asy
   const response = await page.reload();
   expect(response.fromServiceWorker()).toBe(true);
   await expect(getVisibleText(page, 'No processes yet')).toBeVisible();
-  await expect(page.getByTestId('sync-indicator').last()).toHaveAccessibleName(/Offline/);
+  await expect(getSyncIndicator(page)).toHaveAccessibleName(/Offline/);
   expect(await page.evaluate(async () => (await document.fonts.load('16px RobotoSlab_700Bold')).length)).toBe(
     1,
   );

@@ -1,10 +1,11 @@
-import { readFileSync } from 'node:fs';
 import { strFromU8, unzipSync } from 'fflate';
 import jpeg from 'jpeg-js';
 import { packDrawing } from '@/domain/exchange/packedDrawing';
 import { buildChunkInserts } from '@/domain/records/chunks';
 import { buildInsert } from '@/domain/records/recordChanges';
 import { runTaskSync } from '@/domain/task';
+import { chooseFiles } from './support/chooseFiles';
+import { downloadFile } from './support/downloadFile';
 import { checkScreen, expect, getButton, getVisibleText, openMenuEntry, test } from './support/fixtures';
 
 test('a chat image reaches another member, whose site export holds every record and file', async ({
@@ -30,14 +31,12 @@ test('a chat image reaches another member, whose site export holds every record 
   ]);
 
   const sender = await openApp('editor', 'chat');
-  const fileChooser = sender.waitForEvent('filechooser');
-  await getButton(sender, 'Attach an image').click();
   const { data: buffer } = jpeg.encode({
     width: 64,
     height: 48,
     data: Buffer.alloc(64 * 48 * 4, Buffer.from([40, 120, 200, 255])),
   });
-  await (await fileChooser).setFiles({ name: 'marker.jpg', mimeType: 'image/jpeg', buffer });
+  await chooseFiles(sender, 'Attach an image', { 'marker.jpg': buffer }, 'image/jpeg');
   await expect(getButton(sender, 'Remove the image')).toBeVisible();
   await getButton(sender, 'Send').click();
 
@@ -47,9 +46,7 @@ test('a chat image reaches another member, whose site export holds every record 
   await checkScreen(page, 'chat-image');
   await getButton(page, 'Back').click();
   await openMenuEntry(page, 'SiteExport');
-  const download = page.waitForEvent('download');
-  await getButton(page, 'Export ZIP').click();
-  const files = unzipSync(readFileSync(await (await download).path()));
+  const files = unzipSync(await downloadFile(getButton(page, 'Export ZIP')));
   const readJson = (name) => JSON.parse(strFromU8(files[name]));
 
   expect(readJson('site.json')).toMatchObject({

@@ -1,10 +1,10 @@
-import { readFile } from 'node:fs/promises';
 import type { Page, Route } from '@playwright/test';
 import { buildInsert } from '@/domain/records/recordChanges';
 import { callFunction } from '@/services/firebase/callFunction';
 import { PORTS } from '../../dev/backend/addresses';
 import { connectTestClient } from '../../dev/backend/connectTestClient';
 import { buildPointFields, buildPointInsert } from '../support/sync/fixtures';
+import { downloadFile } from './support/downloadFile';
 import { checkScreen, expect, getButton, getVisibleText, openMenuEntry, test } from './support/fixtures';
 import {
   expectStoredPoint,
@@ -13,6 +13,7 @@ import {
   selectOption,
   setAntennaHeight,
 } from './support/measurement';
+import { getPointRows, getSyncIndicator } from './support/navigation';
 import { connectSimulator } from './support/simulator';
 import type { TestOrganization } from './support/testOrganization';
 
@@ -23,8 +24,6 @@ const OUTAGES = {
   captivePortal: (route: Route) => route.fulfill({ contentType: 'text/html', body: '<h1>Free Wi-Fi</h1>' }),
 };
 
-const getIndicator = (page: Page) => page.getByTestId('sync-indicator').last();
-const getRows = (page: Page) => page.getByTestId('point-row').filter({ visible: true });
 const getConfirmation = (page: Page) => page.getByTestId('confirmation-dialog');
 
 async function reloadDuringOutage(page: Page, outage: keyof typeof OUTAGES) {
@@ -48,7 +47,7 @@ async function fillManualPoint(page: Page, name: string) {
 async function addManualPoint(page: Page, name: string) {
   await fillManualPoint(page, name);
   await getButton(page, 'Save').click();
-  await expect(getRows(page).filter({ hasText: name })).toBeVisible();
+  await expect(getPointRows(page).filter({ hasText: name })).toBeVisible();
 }
 
 function readStoredText(page: Page) {
@@ -79,11 +78,11 @@ test('a point measured offline survives reloads and reaches a second browser', a
   const page = await openApp('editor');
   await setAntennaHeight(page);
   await connectSimulator(page, { position: { x: 12, y: -34, h: 5 } });
-  await expect(getIndicator(page)).toContainText('Synced');
+  await expect(getSyncIndicator(page)).toContainText('Synced');
   await page.context().setOffline(true);
   await measurePoint(page, 'P1');
-  await expect(getIndicator(page)).toContainText('Offline, 1 pending');
-  await getIndicator(page).click();
+  await expect(getSyncIndicator(page)).toContainText('Offline, 1 pending');
+  await getSyncIndicator(page).click();
   await expect(page.getByTestId('pending-changes')).toContainText('Add: Point “P1”');
   await checkScreen(page, 'sync-pending');
   await getButton(page, 'Back').click();
@@ -91,16 +90,16 @@ test('a point measured offline survives reloads and reaches a second browser', a
 
   for (const outage of ['stalled', 'captivePortal', 'refused'] as const) {
     await reloadDuringOutage(page, outage);
-    await expect(getRows(page), outage).toHaveText([/Cached/, /P1/]);
-    await expect(getIndicator(page)).toContainText('1 pending');
+    await expect(getPointRows(page), outage).toHaveText([/Cached/, /P1/]);
+    await expect(getSyncIndicator(page)).toContainText('1 pending');
   }
   // The Firestore SDK throws in its own event handler when it parses the portal's page.
   browserErrors.splice(0, Infinity, ...browserErrors.filter((error) => !error.includes('Free Wi-Fi')));
   const office = await openApp('viewer', 'points', await createDevice());
-  await expect(getRows(office)).toHaveText([/Cached/]);
+  await expect(getPointRows(office)).toHaveText([/Cached/]);
   await restoreConnection(page);
-  await expect(getRows(office)).toHaveText([/Cached/, /P1.*12\.000.*-34\.000/], { timeout: 90_000 });
-  await expect(getIndicator(page)).toContainText('Synced');
+  await expect(getPointRows(office)).toHaveText([/Cached/, /P1.*12\.000.*-34\.000/], { timeout: 90_000 });
+  await expect(getSyncIndicator(page)).toContainText('Synced');
 });
 
 test('a site that was only listed opens offline with its points', async ({ openApp, organization }) => {
@@ -108,10 +107,10 @@ test('a site that was only listed opens offline with its points', async ({ openA
     buildPointInsert('Prefetched', {}, organization.sectionScope),
   ]);
   const page = await openApp('editor', '/');
-  await expect(getIndicator(page)).toHaveAccessibleName(/Synced/);
+  await expect(getSyncIndicator(page)).toHaveAccessibleName(/Synced/);
   await page.context().route(BACKEND_URL, OUTAGES.refused);
   await page.goto(`/sites/${organization.siteId}/points`);
-  await expect(getRows(page)).toHaveText([/Prefetched/]);
+  await expect(getPointRows(page)).toHaveText([/Prefetched/]);
 });
 
 test('two tabs lose nothing, and a full disk fails the save', async ({ openApp, organization }) => {
@@ -127,10 +126,10 @@ test('two tabs lose nothing, and a full disk fails the save', async ({ openApp, 
   });
   await getButton(page, 'Save').click();
   await expect(page.getByRole('alert')).toContainText(/storage|space/i);
-  await expect(getRows(page)).toHaveCount(0);
+  await expect(getPointRows(page)).toHaveCount(0);
   await getButton(page, 'Save').click();
   await expectStoredPoint(organization, 'A0', { x: 12.345 });
-  await expect(getIndicator(page)).toContainText('Synced');
+  await expect(getSyncIndicator(page)).toContainText('Synced');
 
   await reloadDuringOutage(page, 'refused');
   const secondTab = await page.context().newPage();
@@ -138,10 +137,10 @@ test('two tabs lose nothing, and a full disk fails the save', async ({ openApp, 
   for (const number of [1, 2]) {
     await Promise.all([addManualPoint(page, `A${number}`), addManualPoint(secondTab, `B${number}`)]);
   }
-  for (const tab of [page, secondTab]) await expect(getRows(tab)).toHaveCount(5);
+  for (const tab of [page, secondTab]) await expect(getPointRows(tab)).toHaveCount(5);
   await restoreConnection(page);
   for (const name of ['A1', 'A2', 'B1', 'B2']) await expectStoredPoint(organization, name, { x: 12.345 });
-  for (const tab of [page, secondTab]) await expect(getIndicator(tab)).toContainText('Synced');
+  for (const tab of [page, secondTab]) await expect(getSyncIndicator(tab)).toContainText('Synced');
 });
 
 test('a conflict names the record and both values, and can be reversed', async ({
@@ -158,7 +157,7 @@ test('a conflict names the record and both values, and can be reversed', async (
   await page.context().setOffline(true);
   await fillFields(page, { Note: 'Leaning' });
   await getButton(page, 'Save').click();
-  await expect(getIndicator(page)).toContainText('1 pending');
+  await expect(getSyncIndicator(page)).toContainText('1 pending');
   await page.context().route(BACKEND_URL, OUTAGES.refused);
   await page.context().setOffline(false);
   await page.goto('/sync');
@@ -183,8 +182,8 @@ test('unsent work outlasts sign-out, revocation and removal, and cached records 
 }) => {
   await organization.seedRecords('colleague', [buildPointInsert('Private', {}, organization.sectionScope)]);
   const page = await openApp('editor', 'points');
-  await expect(getRows(page)).toHaveText([/Private/]);
-  await expect(getIndicator(page)).toContainText('Synced');
+  await expect(getPointRows(page)).toHaveText([/Private/]);
+  await expect(getSyncIndicator(page)).toContainText('Synced');
   await reloadDuringOutage(page, 'refused');
   await addManualPoint(page, 'Unsent');
 
@@ -198,8 +197,8 @@ test('unsent work outlasts sign-out, revocation and removal, and cached records 
   await signOut('unsent work (Point: 1)');
   await restoreConnection(page);
   await openApp('colleague', 'points');
-  await expect(getRows(page)).toHaveText([/Private/]);
-  await expect(getIndicator(page)).toContainText('Synced');
+  await expect(getPointRows(page)).toHaveText([/Private/]);
+  await expect(getSyncIndicator(page)).toContainText('Synced');
   await signOut('needs a connection');
 
   const member_id = organization.getMemberId('editor');
@@ -209,7 +208,7 @@ test('unsent work outlasts sign-out, revocation and removal, and cached records 
   await setRole('viewer');
   await openApp('editor', 'points');
   await expect(getVisibleText(page, 'A change was refused (Add: Point “Unsent”)')).toBeVisible();
-  await expect(getRows(page)).toHaveText([/Private/]);
+  await expect(getPointRows(page)).toHaveText([/Private/]);
   await page.goto('/sync');
   await expect(page.getByTestId('sync-summary')).toContainText('Sync failed');
   await checkScreen(page, 'sync-refused');
@@ -219,11 +218,8 @@ test('unsent work outlasts sign-out, revocation and removal, and cached records 
   await changeDirectory(organization, { type: 'remove_member', member_id });
   await expect(getVisibleText(page, 'This account was removed')).toBeVisible();
   await checkScreen(page, 'sync-removed');
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    getButton(page, 'Points CSV').click(),
-  ]);
-  expect(await readFile(await download.path(), 'utf8')).toContain('Unsent,12.345,-6.789,,manual,9,jgd');
+  const csvBytes = await downloadFile(getButton(page, 'Points CSV'));
+  expect(csvBytes.toString()).toContain('Unsent,12.345,-6.789,,manual,9,jgd');
   await getButton(page, 'Discard').click();
   await getConfirmation(page).getByRole('button', { name: 'Discard' }).click();
   await expect(page.getByTestId('refused-changes')).toBeHidden();

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MainButton } from '@/components/records/MainButton';
 import { JobList, PlanList } from '@/components/restoration/RestorationLists';
-import { EmptyState, Page, SplitColumns } from '@/components/ui';
+import { EmptyState, MainButton, Page, SplitColumns } from '@/components/ui';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useSectionRecords } from '@/hooks/records/useRecords';
 import { useOpenSite } from '@/hooks/site/useOpenSite';

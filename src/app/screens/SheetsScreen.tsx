@@ -1,9 +1,17 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { MainButton } from '@/components/records/MainButton';
 import { SheetPreview } from '@/components/sheets/SheetPreview';
-import { ChoiceChips, Column, EmptyState, ErrorBanner, Page, SelectField, Text } from '@/components/ui';
+import {
+  ChoiceChips,
+  Column,
+  EmptyState,
+  ErrorBanner,
+  MainButton,
+  Page,
+  SelectField,
+  Text,
+} from '@/components/ui';
 import { SHEET_KINDS } from '@/domain/reports/sheet';
 import { useRouteParams } from '@/hooks/navigation/useAppNavigation';
 import { useReportContext } from '@/hooks/sheets/useReportContext';

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MainButton } from '@/components/records/MainButton';
 import { SheetButton } from '@/components/sheets/SheetButton';
 import { StakeoutCard } from '@/components/stakeout/StakeoutCard';
 import { StartStakeoutButton } from '@/components/stakeout/StartStakeoutButton';
-import { EmptyState, Page, Row, SplitColumns } from '@/components/ui';
+import { EmptyState, MainButton, Page, Row, SplitColumns } from '@/components/ui';
 import { useOpenSite } from '@/hooks/site/useOpenSite';
 import { useSectionStakeoutList } from '@/hooks/stakeout/useStakeoutEntries';
 import { useStartStakeout } from '@/hooks/stakeout/useStartStakeout';

@@ -21,8 +21,7 @@ import { createStylesHook } from '@/theme/usePalette';
 import type { DecodedImage } from '@/types/filePageProtocol';
 import type { RasterCorners } from '@/types/mapContent';
 import { MAX_NAME_LENGTH, type PlanePosition } from '@/types/primitives';
-import { MainButton } from '../records/MainButton';
-import { Banner, Column, DetailRow, ErrorBanner, Page, Text, TextField } from '../ui';
+import { Banner, Column, DetailRow, ErrorBanner, MainButton, Page, Text, TextField } from '../ui';
 import { type PictureMark, PlacementPicture } from './PlacementPicture';
 
 export interface BackgroundDraft {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { computeInverse } from '@/domain/cogo/constructions';
-import { formatLength } from '@/domain/measurement/pointText';
+import { formatOptionalLength } from '@/domain/measurement/pointText';
 import { formatDms } from '@/domain/text/angles';
 import { formatSigned } from '@/domain/text/numbers';
 import type { NamedPosition } from '@/types/primitives';
@@ -12,13 +12,13 @@ export function InverseSummary({ from, to }: { from: NamedPosition; to: NamedPos
   const { t } = useTranslation('points', { keyPrefix: 'cogo.inverse' });
   const { distance, bearing, heightDifference, slopeDistance } = computeInverse(from, to);
   const readouts = [
-    [t('distance'), formatLength(distance)],
+    [t('distance'), formatOptionalLength(distance)],
     [t('bearing'), bearing === undefined ? undefined : formatDms(bearing)],
     [
       t('heightDifference'),
       heightDifference === undefined ? undefined : `${formatSigned(heightDifference, 3)} m`,
     ],
-    [t('slopeDistance'), formatLength(slopeDistance)],
+    [t('slopeDistance'), formatOptionalLength(slopeDistance)],
   ];
   return (
     <>

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { formatLength, formatMetersForInput } from '@/domain/measurement/pointText';
+import { formatOptionalLength, formatMetersForInput } from '@/domain/measurement/pointText';
 import { createNumberInputSchema } from '@/hooks/forms/inputSchemas';
 import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
 import { useCoordinateSettings } from '@/hooks/measurement/useCoordinateSettings';
@@ -43,7 +43,7 @@ export function HeightsCard(): ReactElement {
       <DetailRow label={t('heights.geoid')} value={site.geoid_model} />
       <DetailRow
         label={t('heights.offset')}
-        value={formatLength(settings.height_datum_offset) ?? t('heights.notSet')}
+        value={formatOptionalLength(settings.height_datum_offset) ?? t('heights.notSet')}
       />
       <Text variant="secondary" color="mutedText">
         {t('heights.offsetHint')}

@@ -9,6 +9,7 @@ import { useRecords } from '@/hooks/records/useRecords';
 import { useSaveChanges } from '@/hooks/records/useSaveChanges';
 import { useOpenSite } from '@/hooks/site/useOpenSite';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useDeleteConfirmation } from '@/hooks/useDeleteConfirmation';
 import { useNotifications } from '@/hooks/useNotifications';
 import { useObservable } from '@/hooks/useObservable';
 import { useServices } from '@/hooks/useServices';
@@ -17,8 +18,9 @@ import type { DeformationFile } from '@/types/records/deformationFile';
 import { Button, Card, Column, ErrorBanner, IconButton, Row, StatusChip, Text } from '../ui';
 
 function ParameterFileRow({ file }: { file: DeformationFile }): ReactElement {
-  const { t } = useTranslation(['coordinates', 'common']);
-  const { requestConfirmation, showError } = useNotifications();
+  const { t } = useTranslation('coordinates');
+  const { showError } = useNotifications();
+  const confirmDelete = useDeleteConfirmation();
   const isOnDevice = useObservable(useServices().parameterFiles.filesById).has(file.id);
   const canChange = useCanChange();
   const saveChanges = useSaveChanges();
@@ -27,11 +29,9 @@ function ParameterFileRow({ file }: { file: DeformationFile }): ReactElement {
   const isValid = valid_from <= now && now < valid_until;
 
   async function deleteFile(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+    const isConfirmed = await confirmDelete({
       title: t('files.deleteTitle', { name }),
       message: t('files.deleteMessage'),
-      confirmLabel: t('common:actions.delete'),
-      isDestructive: true,
     });
     if (isConfirmed) await saveChanges([buildDelete('deformation_files', file)]);
   }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BYTES_PER_MEGABYTE } from '@/domain/media/fileLimits';
+import { BYTES_PER_MEGABYTE } from '@/domain/bytes';
 import { formatDate } from '@/domain/text/dates';
 import { useMemberName } from '@/hooks/directory/useDirectory';
 import { useMediaLibrary } from '@/hooks/media/useMediaLibrary';

@@ -9,12 +9,22 @@ import type { SectionLot } from '@/hooks/parcel/useLots';
 import { useRecord } from '@/hooks/records/useRecords';
 import { useOpenSite } from '@/hooks/site/useOpenSite';
 import { DeleteRecordButton } from '../records/DeleteRecordButton';
-import { MainButton } from '../records/MainButton';
 import { SheetButton } from '../sheets/SheetButton';
 import { PlanSketch } from '../sketch/PlanSketch';
 import { FitWarningChip } from '../stakeout/FitWarningChip';
 import { FeatureStakeoutSection } from '../stakeout/StakeoutEntryPoints';
-import { Card, Column, DetailRow, ErrorBanner, IconButton, Page, Row, SplitColumns, Text } from '../ui';
+import {
+  Card,
+  Column,
+  DetailRow,
+  ErrorBanner,
+  IconButton,
+  MainButton,
+  Page,
+  Row,
+  SplitColumns,
+  Text,
+} from '../ui';
 import { LotDialog } from './LotDialog';
 import { LotList } from './LotList';
 import { ToleranceCard } from './ToleranceCard';

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { formatLegalArea } from '@/domain/parcel/area';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import type { SectionLot } from '@/hooks/parcel/useLots';
-import { PagedRows } from '../records/PagedRows';
-import { Icon, ListRow, StatusChip } from '../ui';
+import { Icon, ListRow, PagedRows, StatusChip } from '../ui';
 import { ToleranceChip } from './ToleranceCard';
 
 function LotStatus({ survey, pieces }: SectionLot): ReactElement {

@@ -16,11 +16,20 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useNotifications } from '@/hooks/useNotifications';
 import { CONTROL_HEIGHT } from '@/theme/metrics';
 import { MAX_NAME_LENGTH } from '@/types/primitives';
-import { MainButton } from '../records/MainButton';
-import { PagedRows } from '../records/PagedRows';
 import { PlanSketch } from '../sketch/PlanSketch';
 import { FitWarningChip } from '../stakeout/FitWarningChip';
-import { Banner, Card, ListRow, Page, Row, SplitColumns, Text, TextField } from '../ui';
+import {
+  Banner,
+  Card,
+  ListRow,
+  MainButton,
+  Page,
+  PagedRows,
+  Row,
+  SplitColumns,
+  Text,
+  TextField,
+} from '../ui';
 import { DividingLineFields } from './DividingLineFields';
 
 export function SubdivisionForm({ survey }: { survey: LotSurvey }): ReactElement {

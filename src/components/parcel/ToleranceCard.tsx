@@ -17,8 +17,7 @@ import { createNumberInputSchema } from '@/hooks/forms/inputSchemas';
 import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
 import { useSaveChanges } from '@/hooks/records/useSaveChanges';
 import { sideLengthSchema } from '@/types/records/lot';
-import { PagedRows } from '../records/PagedRows';
-import { Card, Column, FormDialog, FormNumberField, ListRow, StatusChip } from '../ui';
+import { Card, Column, FormDialog, FormNumberField, ListRow, PagedRows, StatusChip } from '../ui';
 import { AccuracyClassField } from './AccuracyClassField';
 
 const lengthFormSchema = z.object({ recordedLength: createNumberInputSchema(sideLengthSchema.optional()) });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BYTES_PER_MEGABYTE } from '@/domain/media/fileLimits';
+import { BYTES_PER_MEGABYTE } from '@/domain/bytes';
 import { formatTakenAt, type PhotoDescription } from '@/domain/photos/photoDescription';
 import { listPhotoPaths } from '@/domain/photos/photoFiles';
 import { DEGREE_DECIMAL_COUNT } from '@/domain/photos/photoIndex';

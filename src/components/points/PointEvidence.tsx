@@ -2,7 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { compareWithCheckedPoint } from '@/domain/measurement/pointQuality';
 import { isReceiverPoint, type Observed } from '@/domain/measurement/pointRevision';
-import { formatDeviations, formatLength, formatPosition, formatShift } from '@/domain/measurement/pointText';
+import {
+  formatDeviations,
+  formatOptionalLength,
+  formatPosition,
+  formatShift,
+} from '@/domain/measurement/pointText';
 import { compareSets } from '@/domain/measurement/positionDifference';
 import type { SurveyPoint } from '@/types/records/surveyPoint';
 import { DifferenceSummary } from '../measurement/DifferenceSummary';
@@ -61,14 +66,17 @@ function ReductionSection({
       <ValueRow label={t('details.longitude')} value={`${observation.lon.toFixed(DEGREE_DECIMAL_COUNT)}°`} />
       <ValueRow
         label={t('details.antennaEllipsoidalHeight')}
-        value={formatLength(observation.antenna_ell_h)}
+        value={formatOptionalLength(observation.antenna_ell_h)}
       />
-      <ValueRow label={t('measure:antenna.label')} value={formatLength(observation.antenna_height)} />
+      <ValueRow label={t('measure:antenna.label')} value={formatOptionalLength(observation.antenna_height)} />
       <DetailRow label={t('details.epochCorrection')} value={correction?.name ?? t('details.noCorrection')} />
       <ValueRow label={t('coordinates:shift.value')} value={correction && formatShift(correction)} />
-      <ValueRow label={t('details.ellipsoidalHeight')} value={formatLength(ell_h)} />
-      <ValueRow label={t('details.geoidHeight')} value={formatLength(reduction.geoid_height)} />
-      <ValueRow label={t('coordinates:heights.offset')} value={formatLength(reduction.height_datum_offset)} />
+      <ValueRow label={t('details.ellipsoidalHeight')} value={formatOptionalLength(ell_h)} />
+      <ValueRow label={t('details.geoidHeight')} value={formatOptionalLength(reduction.geoid_height)} />
+      <ValueRow
+        label={t('coordinates:heights.offset')}
+        value={formatOptionalLength(reduction.height_datum_offset)}
+      />
     </Section>
   );
 }

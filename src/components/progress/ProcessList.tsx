@@ -6,7 +6,7 @@ import { useCanChange } from '@/hooks/directory/useDirectory';
 import { useSiteRecords } from '@/hooks/records/useRecords';
 import { useSaveChanges } from '@/hooks/records/useSaveChanges';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useNotifications } from '@/hooks/useNotifications';
+import { useDeleteConfirmation } from '@/hooks/useDeleteConfirmation';
 import type { RecordScope } from '@/types/records/table';
 import type { WorkProcess } from '@/types/records/workProcess';
 import { Button, Card, Column, ErrorBanner, Icon, IconButton, ListRow, NameDialog } from '../ui';
@@ -20,7 +20,7 @@ interface ProcessListProps {
 
 export function ProcessList({ title, scope, processes }: ProcessListProps): ReactElement {
   const { t } = useTranslation(['progress', 'common']);
-  const { requestConfirmation } = useNotifications();
+  const confirmDelete = useDeleteConfirmation();
   const cells = useSiteRecords('progress_cells');
   const canChange = useCanChange();
   const saveChanges = useSaveChanges();
@@ -28,11 +28,9 @@ export function ProcessList({ title, scope, processes }: ProcessListProps): Reac
   const [editing, setEditing] = useState<{ process?: WorkProcess }>();
 
   async function deleteProcess(process: WorkProcess): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+    const isConfirmed = await confirmDelete({
       title: t('processes.deleteTitle', { name: process.name }),
       message: t('processes.deleteMessage'),
-      confirmLabel: t('common:actions.delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     const processCells = cells.filter((cell) => cell.process_id === process.id && canChange(cell));

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Constellation, Satellite } from '@/domain/gnss/satellites';
+import { clampValue } from '@/domain/math';
 import { brandColors } from '@/theme/colors';
 import { fontFamilies } from '@/theme/metrics';
 import { Column, Row, Text } from '../ui';
@@ -20,7 +21,7 @@ function SignalBar({ satellite }: { satellite: Satellite }): ReactElement {
   const { constellation, signalDbHz, isUsed } = satellite;
   const { color } = CONSTELLATION_APPEARANCE[constellation];
   const fraction = ((signalDbHz ?? 0) - MIN_SIGNAL_DB_HZ) / (MAX_SIGNAL_DB_HZ - MIN_SIGNAL_DB_HZ);
-  const height = BAR_HEIGHT * Math.min(1, Math.max(0, fraction));
+  const height = BAR_HEIGHT * clampValue(fraction, 0, 1);
   return (
     <Column gap="none" align="center" style={styles.column}>
       <Text variant="caption" style={styles.number}>

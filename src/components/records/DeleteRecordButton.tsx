@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { buildDelete } from '@/domain/records/recordChanges';
 import { useCanChange } from '@/hooks/directory/useDirectory';
 import { useSaveChanges } from '@/hooks/records/useSaveChanges';
+import { useDeleteConfirmation } from '@/hooks/useDeleteConfirmation';
 import { useNotifications } from '@/hooks/useNotifications';
 import type { RecordEnvelope } from '@/types/records/table';
 import type { TableName } from '@/types/records/tables';
@@ -26,16 +27,14 @@ export function DeleteRecordButton({
   onDeleted,
 }: DeleteRecordButtonProps): ReactElement | null {
   const { t } = useTranslation();
-  const { requestConfirmation, showError } = useNotifications();
+  const { showError } = useNotifications();
+  const confirmDelete = useDeleteConfirmation();
   const canChange = useCanChange();
   const saveChanges = useSaveChanges();
   if (!canChange(record)) return null;
 
   async function deleteRecord(): Promise<void> {
-    if (
-      !(await requestConfirmation({ title, message, confirmLabel: t('actions.delete'), isDestructive: true }))
-    )
-      return;
+    if (!(await confirmDelete({ title, message }))) return;
     await saveChanges([buildDelete(table, record)]);
     onDeleted();
   }

@@ -5,9 +5,8 @@ import { buildRestorationSketch } from '@/domain/sketch/sketches';
 import { formatPosition } from '@/domain/measurement/pointText';
 import { formatMeters, formatSigned } from '@/domain/text/numbers';
 import type { RestorationSolution } from '@/types/records/restorationJob';
-import { PagedRows } from '../records/PagedRows';
 import { PlanSketch } from '../sketch/PlanSketch';
-import { Card, DataTable, ListRow, Text } from '../ui';
+import { Card, DataTable, ListRow, PagedRows, Text } from '../ui';
 
 interface SolutionProps {
   solution: RestorationSolution;

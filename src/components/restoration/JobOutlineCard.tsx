@@ -12,8 +12,7 @@ import { useOpenSite } from '@/hooks/site/useOpenSite';
 import type { PlanePosition } from '@/types/primitives';
 import type { RestorationJob } from '@/types/records/restorationJob';
 import { LotDialog } from '../parcel/LotDialog';
-import { PagedRows } from '../records/PagedRows';
-import { Button, Card, ListRow } from '../ui';
+import { Button, Card, ListRow, PagedRows } from '../ui';
 
 function getRingKey(ring: readonly PlanePosition[] = []): string {
   return ring.map(getPositionKey).join(' ');

@@ -11,8 +11,17 @@ import type { PlanEditor } from '@/hooks/restoration/usePlanEditor';
 import { type NamedPosition, nameSchema } from '@/types/primitives';
 import { MAX_RING_COUNT } from '@/types/records/coordinateSet';
 import { CornerField } from '../parcel/CornerField';
-import { PagedRows } from '../records/PagedRows';
-import { Banner, Button, Card, ErrorBanner, FormDialog, FormTextField, IconButton, ListRow } from '../ui';
+import {
+  Banner,
+  Button,
+  Card,
+  ErrorBanner,
+  FormDialog,
+  FormTextField,
+  IconButton,
+  ListRow,
+  PagedRows,
+} from '../ui';
 
 const outlineSchema = z.object({ name: nameSchema, pointNames: z.array(z.string()) });
 

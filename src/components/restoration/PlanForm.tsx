@@ -17,8 +17,7 @@ import { translateDiagnostic, translateError } from '@/i18n/messages';
 import { MAX_NAME_LENGTH, nameSchema } from '@/types/primitives';
 import type { CoordinateSet } from '@/types/records/coordinateSet';
 import { DeleteRecordButton } from '../records/DeleteRecordButton';
-import { MainButton } from '../records/MainButton';
-import { Banner, Button, FormTextField, Page, Row, SplitColumns, TextField } from '../ui';
+import { Banner, Button, FormTextField, MainButton, Page, Row, SplitColumns, TextField } from '../ui';
 import { OutlineCard } from './OutlineCard';
 import { PlanCard } from './PlanCard';
 

@@ -7,8 +7,7 @@ import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useCurrentJobs } from '@/hooks/restoration/useCurrentJobs';
 import type { CoordinateSet } from '@/types/records/coordinateSet';
 import type { RestorationJob } from '@/types/records/restorationJob';
-import { PagedRows } from '../records/PagedRows';
-import { Card, ListRow, StatusChip, Text } from '../ui';
+import { Card, ListRow, PagedRows, StatusChip, Text } from '../ui';
 import { FitStatusChip } from './FitStatusChip';
 
 export function PlanList({ plans }: { plans: readonly CoordinateSet[] }): ReactElement {

@@ -10,8 +10,18 @@ import { useUncertaintyRadiusMm } from '@/hooks/stakeout/useStakeoutEntries';
 import { useStartStakeout } from '@/hooks/stakeout/useStartStakeout';
 import { spacing, TOUCH_TARGET_SIZE } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/usePalette';
-import { PagedRows } from '../records/PagedRows';
-import { Card, Column, Icon, IconButton, ProgressBar, Row, StatusChip, Text, Touchable } from '../ui';
+import {
+  Card,
+  Column,
+  Icon,
+  IconButton,
+  PagedRows,
+  ProgressBar,
+  Row,
+  StatusChip,
+  Text,
+  Touchable,
+} from '../ui';
 import { FitWarningChip } from './FitWarningChip';
 
 function StakeoutRow({ entry, onGuide }: { entry: StakeoutEntry; onGuide: () => void }): ReactElement {

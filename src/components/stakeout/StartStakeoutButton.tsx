@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { findNearestUnstaked, type StakeoutEntry } from '@/domain/stakeout/stakeoutList';
 import { useLivePositionGetter } from '@/hooks/measurement/useLivePosition';
 import { useStartStakeout } from '@/hooks/stakeout/useStartStakeout';
-import { MainButton } from '../records/MainButton';
+import { MainButton } from '../ui';
 
 /** Starts with the unstaked point that is nearest to the pole. */
 export function StartStakeoutButton({ entries }: { entries: StakeoutEntry[] }): ReactElement {

@@ -6,6 +6,7 @@ import { useSectionRecords } from '@/hooks/records/useRecords';
 import { useOpenSite } from '@/hooks/site/useOpenSite';
 import { useCorrectionEditor } from '@/hooks/tin/useCorrectionEditor';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useDeleteConfirmation } from '@/hooks/useDeleteConfirmation';
 import { useNotifications } from '@/hooks/useNotifications';
 import { Button, ChoiceChips, IconButton, Page, SplitColumns } from '../ui';
 import { ControlList } from './ControlList';
@@ -18,9 +19,10 @@ interface CorrectionPageProps {
 }
 
 export function CorrectionPage({ correctionId, onOpenCorrection }: CorrectionPageProps): ReactElement {
-  const { t } = useTranslation(['tin', 'common']);
+  const { t } = useTranslation('tin');
   const { section, canEditSection } = useOpenSite();
-  const { requestConfirmation, showError } = useNotifications();
+  const { showError } = useNotifications();
+  const confirmDelete = useDeleteConfirmation();
   const confirmDiscard = useDiscardConfirmation();
   const corrections = useSectionRecords('tin_corrections');
   const editor = useCorrectionEditor(correctionId, () => onOpenCorrection(correctionId));
@@ -34,11 +36,9 @@ export function CorrectionPage({ correctionId, onOpenCorrection }: CorrectionPag
   }
 
   async function requestDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+    const isConfirmed = await confirmDelete({
       title: t('correction.deletionTitle'),
       message: [t('correction.deletionMessage'), unchangedNotice].filter(Boolean).join('\n'),
-      confirmLabel: t('common:actions.delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     await editor.deleteCorrection();

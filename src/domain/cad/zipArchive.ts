@@ -1,11 +1,12 @@
 import { Inflate } from 'fflate';
 import { AppError } from '../AppError';
+import { BYTES_PER_MEGABYTE } from '../bytes';
 import { scaleProgress, type Task } from '../task';
 import { decodeText } from '../text/encoding';
 import { createCrc32 } from '../zip/crc32';
 
 const MAX_FILE_MEGABYTES = 50;
-export const MAX_FILE_BYTE_COUNT = MAX_FILE_MEGABYTES * 1024 * 1024;
+export const MAX_FILE_BYTE_COUNT = MAX_FILE_MEGABYTES * BYTES_PER_MEGABYTE;
 const MAX_ARCHIVE_DEPTH = 3;
 /** Deflate expands at most 1032 times, so one chunk gives at most about 2 MB. */
 const CHUNK_BYTE_COUNT = 2048;

@@ -26,7 +26,10 @@ export function formatShift({ dx, dy, dh }: { dx: number; dy: number; dh?: numbe
 
 /** A horizontal and a vertical standard deviation, as the accuracy badge labels them. */
 export function formatDeviations(horizontal: number | undefined, vertical: number | undefined): string {
-  return joinLabelledValues({ H: formatLength(horizontal) ?? '—', V: formatLength(vertical) ?? '—' });
+  return joinLabelledValues({
+    H: formatOptionalLength(horizontal) ?? '—',
+    V: formatOptionalLength(vertical) ?? '—',
+  });
 }
 
 /** The initial text of a field. An imported coordinate keeps its further decimals, so saving does not move it. */
@@ -37,6 +40,6 @@ export function formatMetersForInput(meters: number | undefined): string {
 }
 
 /** With its unit. An unknown length stays undefined. */
-export function formatLength(meters: number | undefined): string | undefined {
+export function formatOptionalLength(meters: number | undefined): string | undefined {
   return meters === undefined ? undefined : `${formatMeters(meters)}\u00a0m`;
 }

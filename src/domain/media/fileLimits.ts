@@ -1,7 +1,6 @@
 import { AppError } from '../AppError';
+import { BYTES_PER_MEGABYTE } from '../bytes';
 import type { MediaKind } from './storagePath';
-
-export const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 export const MAX_FILE_MEGABYTES: Record<MediaKind, number> = {
   photos: 50,

@@ -57,10 +57,10 @@ it('follows a recomputed control point and keeps the copy of a deleted one', () 
 });
 
 it('is idempotent and reverts to exactly the measured height', () => {
-  const meters = (min: number, max: number) =>
+  const generateMeters = (min: number, max: number) =>
     fc.integer({ min: min * 1000, max: max * 1000 }).map((millimeters) => millimeters / 1000);
   fc.assert(
-    fc.property(meters(0, 50), meters(0, 50), meters(-10, 3776), (x, y, h) => {
+    fc.property(generateMeters(0, 50), generateMeters(0, 50), generateMeters(-10, 3776), (x, y, h) => {
       const [point] = applyCorrection([buildPoint(x, y, h)]);
       expect(Math.abs(point.h - (h + 0.01 + 0.0002 * x - 0.0004 * y))).toBeLessThan(0.00051);
       expect(planCorrection('first', CONTROLS, [point])[0].patch).toBeUndefined();

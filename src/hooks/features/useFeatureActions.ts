@@ -8,6 +8,7 @@ import { useMapTool } from '../map/useMapTool';
 import { useSectionRecords } from '../records/useRecords';
 import { useSaveChanges } from '../records/useSaveChanges';
 import { useStartTinTool } from '../tin/useStartTinTool';
+import { useDeleteConfirmation } from '../useDeleteConfirmation';
 import { useNotifications } from '../useNotifications';
 import { useFeatureDraft } from './useFeatureDraft';
 import { useSaveFeature } from './useSaveFeature';
@@ -19,6 +20,7 @@ type FeatureActions = Record<'editVertices' | 'duplicateFeature' | 'deleteFeatur
 export function useFeatureActions(feature: Feature): FeatureActions {
   const { t } = useTranslation(['drawing', 'common']);
   const { requestConfirmation, showToast } = useNotifications();
+  const confirmDelete = useDeleteConfirmation();
   const { startTool } = useMapTool();
   const { saveFeature } = useSaveFeature();
   const startTinTool = useStartTinTool();
@@ -48,11 +50,9 @@ export function useFeatureActions(feature: Feature): FeatureActions {
       return saveFeature({ name: copyName, type, vertex_ids, layer, pipe_diameter_mm, lot });
     },
     async deleteFeature() {
-      const isConfirmed = await requestConfirmation({
+      const isConfirmed = await confirmDelete({
         title: t('deletion.title', { name }),
         message: t('deletion.message'),
-        confirmLabel: t('common:actions.delete'),
-        isDestructive: true,
       });
       if (!isConfirmed) return;
       await saveChanges([buildDelete('features', feature)]);

@@ -11,6 +11,7 @@ import {
 } from '@/store/receiver/receiverProfiles';
 import type { ReceiverDevice, ReceiverProfile } from '@/types/receiverProfile';
 import { useMember } from '../directory/useDirectory';
+import { useDeleteConfirmation } from '../useDeleteConfirmation';
 import { useNotifications } from '../useNotifications';
 import { usePreference } from '../usePreference';
 import { useAppDispatch } from '../useStore';
@@ -48,9 +49,10 @@ function buildInput(profile: ReceiverProfile | undefined, password: string): Pro
 }
 
 export function useReceiverProfiles(): ReceiverProfiles {
-  const { t } = useTranslation(['receiver', 'common']);
+  const { t } = useTranslation('receiver');
   const dispatch = useAppDispatch();
-  const { requestConfirmation, showError } = useNotifications();
+  const { showError } = useNotifications();
+  const confirmDelete = useDeleteConfirmation();
   const memberId = useMember().id;
   const [profiles] = usePreference(receiverProfilesPreference, memberId);
   const [editor, setEditor] = useState<ProfileEditor>();
@@ -67,11 +69,9 @@ export function useReceiverProfiles(): ReceiverProfiles {
   }
 
   async function confirmAndDelete(profile: ReceiverProfile): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+    const isConfirmed = await confirmDelete({
       title: t('connection.forgetTitle', { name: profile.name }),
       message: t('connection.forgetMessage'),
-      confirmLabel: t('common:actions.delete'),
-      isDestructive: true,
     });
     if (isConfirmed) await dispatch(deleteReceiverProfile(memberId, profile));
   }

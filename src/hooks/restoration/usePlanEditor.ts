@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppError } from '@/domain/AppError';
+import { BYTES_PER_MEGABYTE } from '@/domain/bytes';
 import type { Diagnostic } from '@/domain/cad/drawing';
 import { captureAppError } from '@/domain/captureAppError';
 import { swapAxes } from '@/domain/restoration/findings';
@@ -59,7 +60,7 @@ export function usePlanEditor(initialPlan: Plan | undefined): PlanEditor {
   async function importFile(): Promise<string | undefined> {
     const [file] = await files.pickFiles();
     if (!file) return undefined;
-    if (file.sizeBytes > MAX_FILE_MEGABYTES * 2 ** 20)
+    if (file.sizeBytes > MAX_FILE_MEGABYTES * BYTES_PER_MEGABYTE)
       throw new AppError('restoration:planFileTooLarge', { limit: MAX_FILE_MEGABYTES });
     const fileInput = readPlanFile(await file.readBytes());
     const isConfirmed =

@@ -21,6 +21,7 @@ export const common: typeof japanese = {
   },
   loading: 'Loading',
   noMatches: 'No matches',
+  showMore: 'Show more ({{total}} left)',
   discard: {
     title: 'Discard your input?',
     message: 'What you have not saved will be lost.',

@@ -20,7 +20,6 @@ export const stakeout: typeof japanese = {
     emptyTitle: 'Nothing to stake yet',
     emptyMessage:
       'Corners from a restoration or a subdivision appear here. You can also pick any point or line on the map.',
-    showMore: 'Show more ({{total}} left)',
   },
   setup: {
     mode: 'Kind of stakeout',

@@ -17,7 +17,6 @@ export const stakeout = {
     openMarker: '{{name}} の詳細',
     emptyTitle: '杭打ちする点はまだありません',
     emptyMessage: '境界復元や分筆で求めた点がここに並びます。地図で任意の点や線を選ぶこともできます。',
-    showMore: '続きを表示（残り {{total}} 点）',
   },
   setup: {
     mode: '誘導の種類',

@@ -2,6 +2,7 @@ import type { MapLayerContent } from '@/domain/map/layerContent';
 import { computeLayerUpdates } from '@/domain/map/layerUpdates';
 import { runTask, type Task } from '@/domain/task';
 import type { CameraCommand, LayerOptions, MapCommand, MapEvent, StateCommand } from '@/types/mapProtocol';
+import { createEmitter } from '../observable';
 
 interface ChannelLayer {
   content: MapLayerContent;
@@ -16,7 +17,7 @@ export class MapChannel {
   private postMessage?: (command: MapCommand) => void;
   private readonly layers = new Map<string, ChannelLayer>();
   private readonly stateCommands = new Map<StateCommand['type'], StateCommand>();
-  private readonly listeners = new Set<(event: MapEvent) => void>();
+  private readonly events = createEmitter<MapEvent>();
   private initialCameraCommand?: CameraCommand;
 
   /** Call when the page reports that it is ready, which it does after each load. */
@@ -35,12 +36,11 @@ export class MapChannel {
 
   dispatchEvent(event: MapEvent): void {
     if (event.type === 'viewChange') this.initialCameraCommand = { type: 'centerOn', ...event.view };
-    [...this.listeners].forEach((listener) => listener(event));
+    this.events.emit(event);
   }
 
   subscribe(listener: (event: MapEvent) => void): () => void {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
+    return this.events.subscribe(listener);
   }
 
   setState(command: StateCommand): void {

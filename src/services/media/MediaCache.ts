@@ -1,4 +1,4 @@
-import { BYTES_PER_MEGABYTE } from '@/domain/media/fileLimits';
+import { BYTES_PER_MEGABYTE } from '@/domain/bytes';
 import { parseStoragePath } from '@/domain/media/storagePath';
 import type { JsonStore } from '../storage/memberStorage';
 import type { BlobStore } from './BlobStore';

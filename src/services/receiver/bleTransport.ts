@@ -1,6 +1,7 @@
 import { fromByteArray, toByteArray } from 'base64-js';
 import type { BleManager, Characteristic, Device } from 'react-native-ble-plx';
 import { AppError } from '@/domain/AppError';
+import { clampValue } from '@/domain/math';
 import { type ByteStream, runOnAbort, type StreamListener } from '../stream/byteStream';
 import { createTimer } from '../timer';
 import { findSerialCharacteristics } from './bleSerialProfiles';
@@ -38,7 +39,7 @@ function waitForAdapter(manager: BleManager): Promise<void> {
 async function negotiateLink(device: Device): Promise<number> {
   await device.requestConnectionPriority(HIGH_CONNECTION_PRIORITY).catch(() => undefined);
   const { mtu } = await device.requestMTU(PREFERRED_MTU).catch(() => device);
-  return Math.min(Math.max(mtu ?? 0, DEFAULT_MTU), PREFERRED_MTU);
+  return clampValue(mtu ?? 0, DEFAULT_MTU, PREFERRED_MTU);
 }
 
 async function writeCharacteristic(

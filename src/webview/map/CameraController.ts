@@ -1,4 +1,4 @@
-import { computeBounds } from '@/domain/geometry/plane';
+import { computeBounds, computeBoundsCenter } from '@/domain/geometry/plane';
 import type { CameraCommand } from '@/types/mapProtocol';
 import type { PlaneBounds, PlanePosition } from '@/types/primitives';
 import type { PlaneCamera } from './PlaneCamera';
@@ -128,13 +128,13 @@ export class CameraController {
     return 2 * Math.max(Math.abs(left - area.left) / area.width, Math.abs(top - area.top) / area.height);
   }
 
-  private fitBounds({ min_x, min_y, max_x, max_y }: PlaneBounds, minSizeMeters: number): void {
+  private fitBounds(bounds: PlaneBounds, minSizeMeters: number): void {
     const { width, height } = this.getClearArea();
     const pixelsPerMeter = Math.min(
-      width / Math.max(max_y - min_y, minSizeMeters),
-      height / Math.max(max_x - min_x, minSizeMeters),
+      width / Math.max(bounds.max_y - bounds.min_y, minSizeMeters),
+      height / Math.max(bounds.max_x - bounds.min_x, minSizeMeters),
     );
-    this.centerOn({ x: (min_x + max_x) / 2, y: (min_y + max_y) / 2 }, pixelsPerMeter);
+    this.centerOn(computeBoundsCenter(bounds), pixelsPerMeter);
   }
 
   private centerOn({ x, y }: PlanePosition, requestedScale?: number, isAnimated: boolean = false): void {

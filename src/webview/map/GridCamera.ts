@@ -1,3 +1,4 @@
+import { clampValue } from '@/domain/math';
 import type { MapSettings, MapView } from '@/types/mapProtocol';
 import type { PlanePosition } from '@/types/primitives';
 import { type CameraListener, type PlaneCamera, PRESS_TOLERANCE } from './PlaneCamera';
@@ -60,7 +61,7 @@ export class GridCamera implements PlaneCamera {
   }
 
   clampScale(pixelsPerMeter: number): number {
-    return Math.min(SCALE_RANGE.max, Math.max(SCALE_RANGE.min, pixelsPerMeter));
+    return clampValue(pixelsPerMeter, SCALE_RANGE.min, SCALE_RANGE.max);
   }
 
   isMoving(): boolean {

@@ -1,5 +1,6 @@
 import mapboxgl from 'mapbox-gl';
 import { computeConvergence, projectToGeographic, projectToPlane } from '@/domain/geodesy/planeProjection';
+import { clampValue } from '@/domain/math';
 import type { MapSettings, MapView } from '@/types/mapProtocol';
 import type { PlanePosition } from '@/types/primitives';
 import { createBasemapSwitch } from './mapboxMap';
@@ -16,7 +17,7 @@ function getPixelsPerMeterAtZoomZero(center: mapboxgl.LngLatLike): number {
 }
 
 function clampCoordinate(meters: number): number {
-  return Math.min(MAX_CENTER_METERS, Math.max(-MAX_CENTER_METERS, meters));
+  return clampValue(meters, -MAX_CENTER_METERS, MAX_CENTER_METERS);
 }
 
 /** The camera of a Mapbox map in the plane coordinates of `zone`. The basemap is turned so that grid north is up. */
@@ -102,7 +103,7 @@ export class MapboxCamera implements PlaneCamera {
   }
 
   private clampZoom(zoom: number): number {
-    return Math.min(this.map.getMaxZoom(), Math.max(this.map.getMinZoom(), zoom));
+    return clampValue(zoom, this.map.getMinZoom(), this.map.getMaxZoom());
   }
 
   private toLngLat({ x, y }: PlanePosition): mapboxgl.LngLat {

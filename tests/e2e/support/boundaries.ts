@@ -1,9 +1,9 @@
-import { readFile } from 'node:fs/promises';
 import { expect, type Locator, type Page } from '@playwright/test';
 import { buildManualPointFields } from '@/domain/measurement/manualPoint';
 import { buildInsert } from '@/domain/records/recordChanges';
 import type { NamedPosition } from '@/types/primitives';
 import type { RecordScope } from '@/types/records/table';
+import { downloadFile } from './downloadFile';
 import { getButton } from './navigation';
 
 /** Each point's id is its name. */
@@ -20,11 +20,7 @@ export async function readPosition(locator: Locator) {
 }
 
 export async function downloadSheetCsv(page: Page) {
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    getButton(page, 'Export CSV').click(),
-  ]);
-  return readFile(await download.path(), 'utf8');
+  return (await downloadFile(getButton(page, 'Export CSV'))).toString();
 }
 
 /** Returns the HTML that the app hands to the browser's print dialog. */

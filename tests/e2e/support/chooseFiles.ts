@@ -6,6 +6,7 @@ export async function chooseFiles(
   page: Page,
   buttonName: string,
   contentByName: Record<string, Uint8Array | string>,
+  mimeType = 'application/octet-stream',
 ) {
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),
@@ -14,7 +15,7 @@ export async function chooseFiles(
   await chooser.setFiles(
     Object.entries(contentByName).map(([name, content]) => ({
       name,
-      mimeType: 'application/octet-stream',
+      mimeType,
       buffer: Buffer.from(content),
     })),
   );

@@ -21,3 +21,11 @@ export function getButton(page: Page, name: string | RegExp) {
 export function getVisibleText(page: Page, text: string | RegExp) {
   return page.getByText(text).filter({ visible: true }).first();
 }
+
+export function getSyncIndicator(page: Page) {
+  return page.getByTestId('sync-indicator').last();
+}
+
+export function getPointRows(page: Page) {
+  return page.getByTestId('point-row').filter({ visible: true });
+}

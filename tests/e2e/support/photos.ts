@@ -1,9 +1,10 @@
-import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import { getScopePath } from '@/domain/records/scopes';
 import type { Photo } from '@/types/records/photo';
 import { firestore } from '../../../dev/backend/emulatorFirestore';
 import { FILE_SERVER_URL } from '../../../dev/media/fileServerAddress';
+import { chooseFiles } from './chooseFiles';
+import { downloadFile } from './downloadFile';
 import { getButton } from './navigation';
 import type { TestOrganization } from './testOrganization';
 
@@ -26,22 +27,11 @@ export async function readServerFile(path: string) {
 }
 
 export async function addPhotoFiles(page: Page, bytesByName: Record<string, Uint8Array>) {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    getButton(page, 'Add photos').click(),
-  ]);
-  await chooser.setFiles(
-    Object.entries(bytesByName).map(([name, bytes]) => ({
-      name,
-      mimeType: 'image/jpeg',
-      buffer: Buffer.from(bytes),
-    })),
-  );
+  await chooseFiles(page, 'Add photos', bytesByName, 'image/jpeg');
 }
 
 export async function downloadExport(page: Page, variant: 'Original' | 'Edited', format: RegExp) {
   await getButton(page, 'Export').click();
   await page.getByRole('radio', { name: variant }).click();
-  const [download] = await Promise.all([page.waitForEvent('download'), getButton(page, format).click()]);
-  return readFileSync(await download.path());
+  return downloadFile(getButton(page, format));
 }

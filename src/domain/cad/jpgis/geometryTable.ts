@@ -1,13 +1,7 @@
 import type { PointEntity } from '../drawing';
 import { checkDrawingSize } from '../limits';
-import {
-  computeSubtendedAngle,
-  createStraightPath,
-  joinPaths,
-  PointLocator,
-  reversePath,
-  type Path,
-} from '../paths';
+import { computeSubtendedAngle, createStraightPath, joinPaths, reversePath, type Path } from '../paths';
+import { PointLocator } from '../PointLocator';
 import type { Vertex } from '../vertices';
 import {
   findChild,

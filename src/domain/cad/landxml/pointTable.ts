@@ -1,5 +1,5 @@
 import type { PointEntity } from '../drawing';
-import { isPointAt, PointLocator } from '../paths';
+import { isPointAt, PointLocator } from '../PointLocator';
 import type { Vertex } from '../vertices';
 import { findChild, parsePosition, type XmlElement } from '../xmlRecords';
 

@@ -1,3 +1,4 @@
+import { clampValue } from '@/domain/math';
 import type { ScreenPoint, Viewport } from '../Viewport';
 
 /** A rectangle by its centre. */
@@ -40,7 +41,7 @@ export class OccupancyGrid {
 
   private getRows({ left, top, width, height }: ScreenBox): Uint8Array[] {
     const toCell = (pixel: number, count: number): number =>
-      Math.min(count, Math.max(0, Math.round(pixel / this.cellSize)));
+      clampValue(Math.round(pixel / this.cellSize), 0, count);
     const startColumn = toCell(left - width / 2, this.columnCount);
     const endColumn = toCell(left + width / 2, this.columnCount);
     const endRow = toCell(top + height / 2, this.rowCount);

@@ -1,4 +1,5 @@
 import type { DrawingEntity } from '@/domain/cad/drawing';
+import { groupByKey } from '@/domain/collections';
 import { decodeBatch } from '@/domain/map/drawingBatches';
 import type { LayerOptions } from '@/types/mapProtocol';
 import type { PlaneBounds } from '@/types/primitives';
@@ -39,11 +40,7 @@ export class DrawingRenderer {
   draw(frame: RenderFrame): void {
     const { context, viewport, options } = frame;
     const indexes = this.findVisibleIndexes(viewport.getBounds(2), options);
-    const indexesByColor = new Map<number | undefined, number[]>();
-    for (const index of indexes) {
-      const { color } = this.index.items[index];
-      if (!indexesByColor.get(color)?.push(index)) indexesByColor.set(color, [index]);
-    }
+    const indexesByColor = groupByKey(indexes, (index) => this.index.items[index].color);
     context.lineWidth = indexes.length > MAX_FULL_WIDTH_COUNT ? 1 / devicePixelRatio : 1.25;
     const painter = new EntityPainter(frame);
     for (const group of indexesByColor.values()) {

@@ -1,4 +1,5 @@
 import type { Vertices } from '@/domain/cad/drawing';
+import { clampValue } from '@/domain/math';
 import type { LayerHit } from '@/types/mapProtocol';
 import type { PlaneBounds, PlanePosition } from '@/types/primitives';
 
@@ -48,7 +49,7 @@ export function computeDistanceToLine(
     const relativeX = x - vertices[offset];
     const relativeY = y - vertices[offset + 1];
     const projection = (relativeX * deltaX + relativeY * deltaY) / (deltaX ** 2 + deltaY ** 2) || 0;
-    const fraction = Math.min(1, Math.max(0, projection));
+    const fraction = clampValue(projection, 0, 1);
     distance = Math.min(distance, Math.hypot(relativeX - fraction * deltaX, relativeY - fraction * deltaY));
   }
   return distance;

@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
-import { Button } from '../ui';
+import { Button } from './Button';
 
 /** A button of a page's action bar, which fills the bar on a phone. */
 export function MainButton(props: ComponentProps<typeof Button>): ReactElement {

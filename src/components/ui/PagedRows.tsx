@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Column } from '../ui';
+import { Button } from './Button';
+import { Column } from './Stack';
 
 const PAGE_SIZE = 50;
 
@@ -12,7 +13,7 @@ interface PagedRowsProps<Item> {
 
 /** Rows inside a scrolling page, where a virtualized list cannot nest. A button reveals each further page. */
 export function PagedRows<Item>({ items, renderRow }: PagedRowsProps<Item>): ReactElement | null {
-  const { t } = useTranslation('stakeout');
+  const { t } = useTranslation();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   if (items.length === 0) return null;
   return (
@@ -21,7 +22,7 @@ export function PagedRows<Item>({ items, renderRow }: PagedRowsProps<Item>): Rea
       {items.length > visibleCount && (
         <Button
           variant="text"
-          label={t('list.showMore', { total: items.length - visibleCount })}
+          label={t('showMore', { total: items.length - visibleCount })}
           onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
         />
       )}
