@@ -1,6 +1,8 @@
 import { createStore, del, delMany, get, getMany, promisifyRequest, set } from 'idb-keyval';
 import type { KeyValueStore, SecretStore } from './KeyValueStore';
 
+const PUT_BATCH_SIZE = 500;
+
 export function createKeyValueStore(): KeyValueStore {
   const store = createStore('kuimori', 'values');
   // Without this, a browser that is short of space can evict unsent work. The browser may decline.
@@ -15,7 +17,12 @@ export function createKeyValueStore(): KeyValueStore {
       const database = await store('readonly', (objectStore) => objectStore.transaction.db);
       // By default Chromium completes a transaction before the operating system has flushed it to disk.
       const transaction = database.transaction('values', 'readwrite', { durability: 'strict' });
-      for (const [key, value] of entries) transaction.objectStore('values').put(value, key);
+      const objectStore = transaction.objectStore('values');
+      for (const [index, [key, value]] of entries.entries()) {
+        const request = objectStore.put(value, key);
+        // Awaiting one of its own requests lets the page render and keeps the transaction open.
+        if ((index + 1) % PUT_BATCH_SIZE === 0) await promisifyRequest(request);
+      }
       await promisifyRequest(transaction);
     },
     removeMany: (keys) => delMany(keys, store),

@@ -15,6 +15,15 @@ export interface TableAddress {
   scope: RecordScope;
 }
 
+type ScopeId = string | null;
+type ViewsByTable = Map<TableName, TableView>;
+
+function getOrCreateValue<Key, Value>(map: Map<Key, Value>, key: Key, createValue: () => Value): Value {
+  let value = map.get(key);
+  if (value === undefined) map.set(key, (value = createValue()));
+  return value;
+}
+
 export function listTableAddresses(scopes: readonly RecordScope[]): TableAddress[] {
   const distinctScopes = new Map(scopes.map((scope) => [getScopeKey(scope), scope]));
   return [...distinctScopes.values()].flatMap((scope) =>
@@ -30,7 +39,8 @@ function getTableKey({ table, scope }: TableAddress): string {
 export class RecordCache implements LocalRecords {
   private readonly changes = createEmitter();
   readonly subscribe = this.changes.subscribe;
-  private readonly views = new Map<string, TableView>();
+  /** By site id, then section id, so that the lookup of each vertex of a feature builds no string key. */
+  private readonly views = new Map<ScopeId, Map<ScopeId, ViewsByTable>>();
   /** By table key. `segmentKeys` are the stored segments that the table's view already contains. */
   private readonly loadedTables = new Map<string, TableAddress & { segmentKeys: Set<string> }>();
   /** Segments that are in memory only, because their write failed. */
@@ -129,11 +139,10 @@ export class RecordCache implements LocalRecords {
     this.changes.emit();
   }
 
-  private getView(address: TableAddress): TableView {
-    const tableKey = getTableKey(address);
-    let view = this.views.get(tableKey);
-    if (!view) this.views.set(tableKey, (view = new TableView(this.author)));
-    return view;
+  private getView({ table, scope }: TableAddress): TableView {
+    const siteViews = getOrCreateValue(this.views, scope.site_id, () => new Map<ScopeId, ViewsByTable>());
+    const scopeViews = getOrCreateValue(siteViews, scope.section_id, (): ViewsByTable => new Map());
+    return getOrCreateValue(scopeViews, table, () => new TableView(this.author));
   }
 
   private buildEntries(address: TableAddress, segment: Segment): [string, Segment][] {
