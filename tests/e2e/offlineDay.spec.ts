@@ -7,7 +7,7 @@ import { computeSha256 } from '../support/photoFixtures';
 import { runProvisioning } from '../support/runProvisioning';
 import { expect, getButton, getVisibleText, openMenuEntry, test } from './support/fixtures';
 import { fillFields } from './support/measurement';
-import { signInAt } from './support/navigation';
+import { getSyncIndicator, signInAt } from './support/navigation';
 import { readServerFile } from './support/photos';
 import { connectSimulator } from './support/simulator';
 
@@ -16,7 +16,6 @@ const POINT_COUNT = 20;
 const PHOTO_COUNT = 4;
 const SERVER_URL = new RegExp(`:(${PORTS.auth}|${PORTS.firestore}|${PORTS.functions})/|^${FILE_SERVER_URL}/`);
 
-const getIndicator = (page: Page) => page.getByTestId('sync-indicator').last();
 const buildPoint = (index: number) => ({
   name: `P${index + 1}`,
   x: 5 * Math.floor(index / 10) + 1,
@@ -75,7 +74,7 @@ test('a day offline with a restart reaches a second device in full', async ({
     await page.getByTestId('measurement-summary').click();
     await fillFields(page, { アンテナ高: '２．０００' });
     await getButton(page, '保存').click();
-    await expect(getIndicator(page)).toContainText('同期済み');
+    await expect(getSyncIndicator(page)).toContainText('同期済み');
   });
 
   await test.step('work in airplane mode', async () => {
@@ -93,7 +92,7 @@ test('a day offline with a restart reaches a second device in full', async ({
     await measurePoints(page, POINTS.slice(POINT_COUNT / 2));
     await takePhotos(page, PHOTO_COUNT / 2);
     // A photo is sent as a record and a file.
-    await expect(getIndicator(page)).toContainText(`未送信 ${POINT_COUNT + 2 * PHOTO_COUNT}件`);
+    await expect(getSyncIndicator(page)).toContainText(`未送信 ${POINT_COUNT + 2 * PHOTO_COUNT}件`);
     expect(await readServerRecords(org_id, 'points', 'updated_at')).toEqual([]);
   });
 
@@ -101,7 +100,7 @@ test('a day offline with a restart reaches a second device in full', async ({
     await context.setOffline(true);
     await context.unroute(SERVER_URL);
     await context.setOffline(false);
-    await expect(getIndicator(page)).toContainText('同期済み', { timeout: 180_000 });
+    await expect(getSyncIndicator(page)).toContainText('同期済み', { timeout: 180_000 });
     expect(await readServerRecords(org_id, 'points', 'updated_at')).toMatchObject(POINTS);
     const photos = await readServerRecords(org_id, 'photos', 'taken_at');
     expect(photos).toHaveLength(PHOTO_COUNT);

@@ -15,6 +15,7 @@ import {
 } from './support/measurement';
 import { getPointRows, getSyncIndicator } from './support/navigation';
 import { connectSimulator } from './support/simulator';
+import { failNextSave } from './support/storage';
 import type { TestOrganization } from './support/testOrganization';
 
 const BACKEND_URL = new RegExp(`:(${PORTS.auth}|${PORTS.firestore}|${PORTS.functions})/`);
@@ -116,14 +117,7 @@ test('a site that was only listed opens offline with its points', async ({ openA
 test('two tabs lose nothing, and a full disk fails the save', async ({ openApp, organization }) => {
   const page = await openApp('editor', 'points');
   await fillManualPoint(page, 'A0');
-  await page.evaluate(() => {
-    const { put } = IDBObjectStore.prototype;
-    IDBObjectStore.prototype.put = function (value, key) {
-      if (!String(key).includes('/pending/')) return put.call(this, value, key);
-      IDBObjectStore.prototype.put = put;
-      throw new DOMException('The disk is full', 'QuotaExceededError');
-    };
-  });
+  await failNextSave(page);
   await getButton(page, 'Save').click();
   await expect(page.getByRole('alert')).toContainText(/storage|space/i);
   await expect(getPointRows(page)).toHaveCount(0);
