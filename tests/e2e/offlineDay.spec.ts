@@ -91,8 +91,7 @@ test('a day offline with a restart reaches a second device in full', async ({
     await expect(page.getByTestId('measurement-summary')).toContainText(`P${POINT_COUNT / 2 + 1}`);
     await measurePoints(page, POINTS.slice(POINT_COUNT / 2));
     await takePhotos(page, PHOTO_COUNT / 2);
-    // A photo is sent as a record and a file.
-    await expect(getSyncIndicator(page)).toContainText(`未送信 ${POINT_COUNT + 2 * PHOTO_COUNT}件`);
+    await expect(getSyncIndicator(page)).toContainText(`未送信 ${POINT_COUNT + PHOTO_COUNT}件`);
     expect(await readServerRecords(org_id, 'points', 'updated_at')).toEqual([]);
   });
 

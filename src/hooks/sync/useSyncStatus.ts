@@ -23,8 +23,11 @@ export interface SyncStatus {
   error: unknown;
 }
 
-function countRecords(changes: readonly PendingChange[]): number {
-  return changes.filter(({ table }) => table !== 'chunks').length;
+/** A record's chunks and files count as part of its change. */
+function countItems(changes: readonly PendingChange[], entries: readonly OutboxEntry[]): number {
+  const otherRecordIds = new Set(entries.map(({ recordId }) => recordId));
+  changes.forEach(({ record_id }) => otherRecordIds.delete(record_id));
+  return changes.filter(({ table }) => table !== 'chunks').length + otherRecordIds.size;
 }
 
 export function useSyncStatus(): SyncStatus {
@@ -42,9 +45,14 @@ export function useSyncStatus(): SyncStatus {
   return useMemo(() => {
     const refusals = notices.filter((notice) => notice.kind === 'refusal');
     const conflicts = notices.filter((notice) => notice.kind === 'conflict');
-    const refusedEntryCount = outboxEntries.filter((entry) => entry.error !== undefined).length;
-    const pendingCount = countRecords(pendingChanges) + outboxEntries.length - refusedEntryCount;
-    const refusedCount = countRecords(refusals.map(({ change }) => change)) + refusedEntryCount;
+    const pendingCount = countItems(
+      pendingChanges,
+      outboxEntries.filter((entry) => !entry.error),
+    );
+    const refusedCount = countItems(
+      refusals.map(({ change }) => change),
+      outboxEntries.filter((entry) => entry.error),
+    );
     const failures = [...errors.values()];
     const isOffline = connection === 'offline' || failures.some(isConnectionError);
     const [error] = connection === 'online' && !isOffline ? failures : [];

@@ -19,7 +19,7 @@ export const common = {
   },
   loading: '読み込み中',
   noMatches: '該当するものがありません',
-  showMore: '続きを表示（残り {{total}} 点）',
+  showMore: '続きを表示（残り {{total}} 件）',
   discard: {
     title: '入力内容を破棄しますか？',
     message: '保存していない入力は失われます。',

@@ -71,6 +71,7 @@ export class MessageOutbox implements Outbox {
   getItems(memberId: string): OutboxItem[] {
     return this.getMessages(memberId).map(({ id, body, site_id, created_at, is_refused }) => ({
       id,
+      recordId: id,
       kind: 'message',
       name: Array.from(body).slice(0, ITEM_NAME_LENGTH).join(''),
       siteId: site_id,

@@ -32,6 +32,7 @@ export class MediaOutbox implements Outbox {
       const address = parseStoragePath(path);
       items.set(id, {
         id,
+        recordId: address?.recordId ?? id,
         kind: address?.kind === 'photos' ? 'photo' : 'file',
         name,
         siteId: address?.scope.site_id ?? '',

@@ -4,6 +4,8 @@ import { createEmitter } from '../observable';
 
 export interface OutboxItem {
   id: string;
+  /** The record or message that the item is, or belongs to. */
+  recordId: string;
   kind: 'photo' | 'file' | 'message';
   /** A file name or the start of a message; can be empty. */
   name: string;
