@@ -40,7 +40,7 @@ export function ExportScreen(): ReactElement {
             isFlexible={isPhone}
             icon="ios-share"
             label={t('export.confirm')}
-            isDisabled={!writing.value}
+            isDisabled={!writing.value && !writing.isLoading && !content.isLoading}
             isBusy={sharing.isBusy}
             onPress={sharing.run}
             testID="confirm-export"

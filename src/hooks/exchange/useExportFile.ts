@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import type { Drawing } from '@/domain/cad/drawing';
 import { formatFrameLabel } from '@/domain/cad/frameLabel';
 import { EXPORT_FORMATS, type ExportedFile, writeExportFile } from '@/domain/exchange/exportFile';
@@ -45,9 +45,15 @@ export function useExportFile(drawing: Drawing | undefined, scope: ExportScope):
       return writeExportFile(drawing, format, { title, zone, isLocalFrame, unit, createdAt: new Date() });
     }, [drawing, format, title, zone, isLocalFrame, unit]),
   );
-  const sharing = useAsyncAction(
-    () => writing.value && files.shareFile({ name: fileName, mimeType, content: writing.value.bytes }),
-  );
+  // Any synced change starts the writing again, so a press in the meantime waits for the new file.
+  const isShareDeferredRef = useRef(false);
+  const sharing = useAsyncAction(() => {
+    isShareDeferredRef.current = !writing.value;
+    return writing.value && files.shareFile({ name: fileName, mimeType, content: writing.value.bytes });
+  });
+  useEffect(() => {
+    if (isShareDeferredRef.current && writing.value) void sharing.run();
+  });
   return {
     settings: { format, unit },
     updateSettings: (patch) => setPreferred({ ...preferred, ...patch }),
