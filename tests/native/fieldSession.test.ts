@@ -41,6 +41,8 @@ it('opens a cached site offline, connects a Bluetooth LE receiver and stores a m
     expect(screen.getByTestId('accuracy-badge')).toHaveTextContent(/Fix.*0\.010 m/);
   });
 
+  // The test renderer runs no layout, and the tool rail needs the map's height.
+  fireEvent(screen.getByTestId('map-page'), 'layout', { nativeEvent: { layout: { height: 600 } } });
   fireEvent.press(screen.getByTestId('measure-point'));
   fireEvent.changeText(await screen.findByLabelText('Antenna height'), '2');
   await sendEpoch();

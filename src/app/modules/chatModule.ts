@@ -1,4 +1,5 @@
 import { ChatProvider } from '@/components/chat/ChatProvider';
+import { MessageHistoryProvider } from '@/components/chat/MessageHistoryProvider';
 import { ChatTabBadge, SiteUnreadBadge } from '@/components/chat/UnreadBadge';
 import type { AppModule } from '@/components/modules/AppModule';
 import { ChatImageScreen } from '../screens/ChatImageScreen';
@@ -23,5 +24,6 @@ export const chatModule: AppModule = {
   ],
   siteScreens: [{ name: 'ChatImage', path: 'chat-image/:storagePath', component: ChatImageScreen }],
   memberProviders: [ChatProvider],
+  siteProviders: [MessageHistoryProvider],
   siteListBadges: [SiteUnreadBadge],
 };

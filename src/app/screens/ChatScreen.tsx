@@ -1,20 +1,18 @@
-import { type ReactElement, useCallback } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MessageComposer } from '@/components/chat/MessageComposer';
 import { MessageList } from '@/components/chat/MessageList';
 import { Banner, Column, ErrorBanner, LoadingState } from '@/components/ui';
-import { useChatSession } from '@/hooks/chat/useChatSession';
+import { useMessageHistory } from '@/hooks/chat/useMessageHistory';
 import { useOpenSite } from '@/hooks/site/useOpenSite';
 import { useMemberSession } from '@/hooks/sync/useMemberSession';
-import { useAsyncValue } from '@/hooks/useAsyncValue';
 import { useObservable } from '@/hooks/useObservable';
 
 export function ChatScreen(): ReactElement {
   const { t } = useTranslation('chat');
-  const chat = useChatSession();
-  const { site, canEditSite } = useOpenSite();
+  const { canEditSite } = useOpenSite();
   const isOffline = useObservable(useMemberSession().connection) === 'offline';
-  const history = useAsyncValue(useCallback((signal) => chat.openHistory(site.id, signal), [chat, site.id]));
+  const history = useMessageHistory();
   return (
     <Column gap="none" isFlexible>
       <Column gap="none" isFlexible>
