@@ -72,8 +72,8 @@ test('a point’s photo survives a restart and a refusal, is cropped, and is del
   await organization.seedRecords('editor', [buildPointInsert('K1', organization.sectionScope)]);
   await page.route(`${FILE_SERVER_URL}/**`, (route) => route.abort());
   await openApp('editor', 'points/K1');
-  await getButton(page, 'Photograph this point').click();
   await connectSimulator(page, { timeScale: 1 });
+  await getButton(page, 'Photograph this point').click();
   await page.getByRole('radio', { name: 'Wide' }).click();
   await getButton(page, 'K1').click();
   await page.getByRole('textbox', { name: 'Title' }).fill('既設境界標');
@@ -189,4 +189,15 @@ test('expo-camera follows the camera and location permissions', async ({
   const [unlocated, located] = await readServerPhotos(organization);
   expect([unlocated.lat, unlocated.location, unlocated.width]).toEqual([undefined, undefined, 480]);
   expect(located).toMatchObject({ lat: 36.1, lon: 140.1, location: { source: 'phone', sigma_h: 8 } });
+});
+
+test('a photo gets no location from the receiver once location is denied', async ({ page, openApp }) => {
+  await openApp('editor', 'photos');
+  // Without a receiver the camera asks for the location, which the automated browser denies.
+  await getButton(page, 'Take photo').click();
+  await expect(page.getByTestId('viewfinder')).toContainText('Location is denied');
+  await connectSimulator(page, { timeScale: 1 });
+  await takePhoto(page, 1);
+  await getButton(page, 'Done').click();
+  await expect(page.getByTestId('photo-tile')).toContainText('no location');
 });
