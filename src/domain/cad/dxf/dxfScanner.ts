@@ -49,6 +49,7 @@ export class DxfScanner {
     // Some programs leave other data after EOF.
     let offset = this.nextType === 'EOF' ? length : this.offset;
     let groupCount = 0;
+    let isEmbedded = false;
     this.type = this.nextType;
     this.firstGroupNumber = firstGroupNumber;
     this.isAtEnd = true;
@@ -75,11 +76,12 @@ export class DxfScanner {
         this.isAtEnd = false;
         break;
       }
-      if (groupCount === 0 || codes[groupCount - 1] !== EMBEDDED_OBJECT_CODE) {
+      if (!isEmbedded) {
+        isEmbedded = code === EMBEDDED_OBJECT_CODE;
         if (groupNumbers[code] < firstGroupNumber) groupNumbers[code] = firstGroupNumber + groupCount;
         codes[groupCount] = code;
         valueStarts[groupCount] = offset;
-        valueEnds[groupCount] = text.charCodeAt(end - 1) === CARRIAGE_RETURN ? end - 1 : end;
+        valueEnds[groupCount] = end;
         groupCount += 1;
       }
       offset = end + 1;
@@ -125,7 +127,8 @@ export class DxfScanner {
 
   /** The value of group `index`, with its spaces. */
   getLineAt(index: number): string {
-    return this.text.slice(this.valueStarts[index], this.valueEnds[index]);
+    const end = this.valueEnds[index];
+    return this.text.slice(this.valueStarts[index], this.text.charCodeAt(end - 1) === CARRIAGE_RETURN ? end - 1 : end);
   }
 
   getNumberAt(index: number): number {
