@@ -128,7 +128,10 @@ export class DxfScanner {
   /** The value of group `index`, with its spaces. */
   getLineAt(index: number): string {
     const end = this.valueEnds[index];
-    return this.text.slice(this.valueStarts[index], this.text.charCodeAt(end - 1) === CARRIAGE_RETURN ? end - 1 : end);
+    return this.text.slice(
+      this.valueStarts[index],
+      this.text.charCodeAt(end - 1) === CARRIAGE_RETURN ? end - 1 : end,
+    );
   }
 
   getNumberAt(index: number): number {
