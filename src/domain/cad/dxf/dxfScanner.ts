@@ -1,5 +1,6 @@
 import { AppError } from '../../AppError';
-import { createInvalidNumberError, parseNumberField } from '../numberFields';
+import { createInvalidNumberError } from '../numberFields';
+import { parseNumberRange } from './parseNumberRange';
 
 const GROUP_CODE_COUNT = 1072;
 /** Starts an embedded object (AutoCAD 2018), which reuses the group codes of its owner. */
@@ -135,7 +136,7 @@ export class DxfScanner {
   }
 
   getNumberAt(index: number): number {
-    const value = parseNumberField(this.text.slice(this.valueStarts[index], this.valueEnds[index]));
+    const value = parseNumberRange(this.text, this.valueStarts[index], this.valueEnds[index]);
     if (!Number.isNaN(value)) return value;
     if (this.valueEnds[index] === this.text.length) throw new AppError('formats:truncatedFile');
     throw createInvalidNumberError(this.getLineAt(index), this.getLineNumber(this.valueStarts[index]));
