@@ -12,6 +12,7 @@ import { spacing } from '@/theme/metrics';
 import { Button, Column, EmptyState, ErrorBanner, LoadingState } from '../ui';
 import { CHAT_COLUMN_STYLE } from './chatLayout';
 import { MessageItem } from './MessageItem';
+import { ListCell } from '../ui/ListCell';
 
 const SCROLL_ANCHORING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.3 };
 
@@ -58,6 +59,7 @@ export function MessageList({
   }
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       ref={listRef}
       testID="message-list"
       tabIndex={0}

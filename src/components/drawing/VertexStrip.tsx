@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { radii, spacing, TOUCH_TARGET_SIZE } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/usePalette';
 import { Text, Touchable } from '../ui';
+import { ListCell } from '../ui/ListCell';
 
 interface VertexStripProps {
   names: string[];
@@ -23,6 +24,7 @@ export function VertexStrip({ names, selectedIndex, onSelect }: VertexStripProps
   return (
     <View role="radiogroup" aria-label={t('vertices')} style={styles.strip}>
       <FlashList
+        CellRendererComponent={ListCell}
         ref={listRef}
         horizontal
         data={names}

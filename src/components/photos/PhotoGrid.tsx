@@ -11,6 +11,7 @@ import { Button, Row, Text } from '../ui';
 import { FilterSummary } from './FilterSummary';
 import { PhotoTile } from './PhotoTile';
 import { useDayFormatter } from './useDayFormatter';
+import { ListCell } from '../ui/ListCell';
 
 const MIN_COLUMN_COUNT = 3;
 const PREFERRED_TILE_SIZE = 170;
@@ -69,6 +70,7 @@ export function PhotoGrid({ photos, selectedIds, onSelect }: PhotoGridProps): Re
     <View style={styles.flexible} onLayout={handleLayout} testID="photo-grid">
       {frame && (
         <FlashList
+          CellRendererComponent={ListCell}
           data={rows}
           keyExtractor={({ key }) => key}
           getItemType={({ type }) => type}

@@ -12,6 +12,7 @@ import { Column, EmptyState, SearchField } from '../ui';
 import { PointTableHeader } from './PointTableHeader';
 import { type ModifierKeys, PointTableRow } from './PointTableRow';
 import { fitColumns, type PointSort, usePointColumns } from './usePointColumns';
+import { ListCell } from '../ui/ListCell';
 
 /** For the checkbox and a browser's scroll bar. */
 const RESERVED_WIDTH = TOUCH_TARGET_SIZE + spacing.lg;
@@ -106,6 +107,7 @@ export function PointTable({
       {rows.length === 0 && <EmptyState icon="search-off" title={t('common:noMatches')} />}
       {rows.length > 0 && width > 0 && (
         <FlashList
+          CellRendererComponent={ListCell}
           ref={listRef}
           data={rows}
           keyExtractor={({ id }) => id}
