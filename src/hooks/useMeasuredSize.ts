@@ -7,7 +7,10 @@ export function useMeasuredSize(): [Size | undefined, (event: LayoutChangeEvent)
   const [size, setSize] = useState<Size>();
   function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
     const { width, height } = nativeEvent.layout;
-    if (width > 0 && height > 0) setSize({ width, height });
+    if (width === 0 || height === 0) return;
+    setSize((current) =>
+      current?.width === width && current.height === height ? current : { width, height },
+    );
   }
   return [size, handleLayout];
 }

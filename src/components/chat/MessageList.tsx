@@ -1,4 +1,3 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -9,10 +8,17 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useObservable } from '@/hooks/useObservable';
 import type { MessageHistory } from '@/services/chat/MessageHistory';
 import { spacing } from '@/theme/metrics';
-import { Button, Column, EmptyState, ErrorBanner, LoadingState } from '../ui';
+import {
+  Button,
+  Column,
+  EmptyState,
+  ErrorBanner,
+  LoadingState,
+  VirtualList,
+  type VirtualListRef,
+} from '../ui';
 import { CHAT_COLUMN_STYLE } from './chatLayout';
 import { MessageItem } from './MessageItem';
-import { ListCell } from '../ui/ListCell';
 
 const SCROLL_ANCHORING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.3 };
 
@@ -44,7 +50,7 @@ export function MessageList({
   const member = useMember();
   const { messages: storedMessages, hasEarlierMessages, isCurrent } = useObservable(history.state);
   const messages = useChannelMessages(storedMessages);
-  const listRef = useRef<FlashListRef<(typeof messages)[number]>>(null);
+  const listRef = useRef<VirtualListRef<(typeof messages)[number]>>(null);
   useMarkRead(storedMessages.at(-1));
 
   const lastMessage = messages.at(-1);
@@ -58,8 +64,7 @@ export function MessageList({
     return isOffline ? <EmptyState icon="cloud-off" title={t('empty.offline')} /> : <LoadingState />;
   }
   return (
-    <FlashList
-      CellRendererComponent={ListCell}
+    <VirtualList
       ref={listRef}
       testID="message-list"
       tabIndex={0}
@@ -67,7 +72,6 @@ export function MessageList({
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <MessageItem message={item} />}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
-      keyboardShouldPersistTaps="handled"
       ListHeaderComponent={hasEarlierMessages ? <EarlierMessagesButton history={history} /> : null}
     />
   );

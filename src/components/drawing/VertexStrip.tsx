@@ -1,11 +1,9 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { radii, spacing, TOUCH_TARGET_SIZE } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/usePalette';
-import { Text, Touchable } from '../ui';
-import { ListCell } from '../ui/ListCell';
+import { Text, Touchable, VirtualList, type VirtualListRef } from '../ui';
 
 interface VertexStripProps {
   names: string[];
@@ -17,19 +15,17 @@ interface VertexStripProps {
 export function VertexStrip({ names, selectedIndex, onSelect }: VertexStripProps): ReactElement {
   const { t } = useTranslation('drawing');
   const styles = useStyles();
-  const listRef = useRef<FlashListRef<string>>(null);
+  const listRef = useRef<VirtualListRef<string>>(null);
   useEffect(() => {
     void listRef.current?.scrollToIndex({ index: Math.max(0, selectedIndex), viewPosition: 0.5 });
   }, [selectedIndex]);
   return (
     <View role="radiogroup" aria-label={t('vertices')} style={styles.strip}>
-      <FlashList
-        CellRendererComponent={ListCell}
+      <VirtualList
         ref={listRef}
         horizontal
         data={names}
         showsHorizontalScrollIndicator={false}
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item, index }) => (
           <Touchable
             role="radio"

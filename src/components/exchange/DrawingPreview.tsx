@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path, Text as SvgText } from 'react-native-svg';
@@ -6,6 +6,7 @@ import type { Drawing } from '@/domain/cad/drawing';
 import { buildPreviewPaths } from '@/domain/exchange/previewPaths';
 import { formatFixed } from '@/domain/text/numbers';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { radii, spacing } from '@/theme/metrics';
 import { createStylesHook, usePalette } from '@/theme/usePalette';
 import type { PlaneBounds, PlanePosition } from '@/types/primitives';
@@ -30,7 +31,8 @@ export function DrawingPreview({ drawing, bounds, sitePositions }: DrawingPrevie
   const palette = usePalette();
   const styles = useStyles();
   const height = HEIGHTS[useLayoutSize()];
-  const [width, setWidth] = useState(0);
+  const [frame, handleLayout] = useMeasuredSize();
+  const width = frame?.width ?? 0;
   const paths = useMemo(
     () =>
       width > 0
@@ -45,13 +47,7 @@ export function DrawingPreview({ drawing, bounds, sitePositions }: DrawingPrevie
   const dotSize = paths && paths.pointCount > MAX_SPARSE_POINT_COUNT ? 1.5 : 6;
   return (
     <View style={styles.frame} testID="drawing-preview">
-      <View
-        accessible
-        role="img"
-        aria-label={t('preview.label')}
-        style={{ height }}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      >
+      <View accessible role="img" aria-label={t('preview.label')} style={{ height }} onLayout={handleLayout}>
         {paths && (
           <Svg
             width={width}

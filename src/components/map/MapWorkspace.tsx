@@ -1,5 +1,5 @@
 import { Fragment, type ReactElement, useMemo } from 'react';
-import { type LayoutChangeEvent, View } from 'react-native';
+import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useOpenSite } from '@/hooks/site/useOpenSite';
 import { usePreference } from '@/hooks/usePreference';
@@ -28,14 +28,9 @@ export function MapWorkspace(): ReactElement {
   const layers = useModuleEntries('mapLayers');
   const { activeTool } = useAvailableTools();
   const [hasPointTable] = usePreference(pointTablePreference);
-  const { layout, insets, hasCard, hasOwnRail, setMapHeight, setToolRailHeight } = useMapMeasurements();
+  const { layout, insets, hasCard, hasOwnRail, handleMapLayout, setToolRailHeight } = useMapMeasurements();
   const { arrangement, isHandheld } = layout;
   const layerElements = useMemo(() => layers.map((Layer, index) => <Layer key={index} />), [layers]);
-
-  function handleMapLayout({ nativeEvent }: LayoutChangeEvent): void {
-    // In a browser the height is 0 while another screen is on top.
-    if (nativeEvent.layout.height > 0) setMapHeight(nativeEvent.layout.height);
-  }
 
   return (
     <MapLayoutContext value={layout}>

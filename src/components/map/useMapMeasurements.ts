@@ -1,6 +1,8 @@
 import { useCallback, useMemo, useState } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
 import { useIsLandscapePhone } from '@/hooks/useIsLandscapePhone';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { spacing } from '@/theme/metrics';
 import type { MapInsets } from '@/types/mapProtocol';
 import { MAIN_BUTTON_SIZE, type MapLayout } from './mapLayout';
@@ -14,7 +16,7 @@ interface MapMeasurements {
   insets: MapInsets;
   hasCard: boolean;
   hasOwnRail: boolean;
-  setMapHeight: (height: number) => void;
+  handleMapLayout: (event: LayoutChangeEvent) => void;
   setToolRailHeight: (height: number) => void;
 }
 
@@ -22,7 +24,8 @@ interface MapMeasurements {
 export function useMapMeasurements(): MapMeasurements {
   const layoutSize = useLayoutSize();
   const arrangement = useIsLandscapePhone() ? 'landscape' : layoutSize;
-  const [mapHeight, setMapHeight] = useState(0);
+  const [mapSize, handleMapLayout] = useMeasuredSize();
+  const mapHeight = mapSize?.height ?? 0;
   const [permanentRailHeight, setToolRailHeight] = useState(0);
   const [ownRailHeight, setOwnRailHeight] = useState(0);
   const [cardHeights, setCardHeights] = useState<Record<string, number>>({});
@@ -63,7 +66,7 @@ export function useMapMeasurements(): MapMeasurements {
     ),
     hasCard: cardHeight > 0,
     hasOwnRail: ownRailHeight > 0,
-    setMapHeight,
+    handleMapLayout,
     setToolRailHeight,
   };
 }

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,11 +6,10 @@ import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { spacing, TOUCH_TARGET_SIZE } from '@/theme/metrics';
 import type { Photo } from '@/types/records/photo';
-import { Button, Row, Text } from '../ui';
+import { Button, Row, Text, VirtualList } from '../ui';
 import { FilterSummary } from './FilterSummary';
 import { PhotoTile } from './PhotoTile';
 import { useDayFormatter } from './useDayFormatter';
-import { ListCell } from '../ui/ListCell';
 
 const MIN_COLUMN_COUNT = 3;
 const PREFERRED_TILE_SIZE = 170;
@@ -69,13 +67,10 @@ export function PhotoGrid({ photos, selectedIds, onSelect }: PhotoGridProps): Re
   return (
     <View style={styles.flexible} onLayout={handleLayout} testID="photo-grid">
       {frame && (
-        <FlashList
-          CellRendererComponent={ListCell}
+        <VirtualList
           data={rows}
           keyExtractor={({ key }) => key}
           getItemType={({ type }) => type}
-          // A new photo must appear at the top, not above the visible area.
-          maintainVisibleContentPosition={{ disabled: true }}
           ListHeaderComponent={FilterSummary}
           contentContainerStyle={styles.content}
           renderItem={({ item }) =>

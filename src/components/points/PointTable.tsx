@@ -1,18 +1,17 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { createPointSorter, extendSelection, toggleId } from '@/domain/measurement/pointList';
 import { usePointSearch } from '@/hooks/points/usePointSearch';
 import { useOpenSite } from '@/hooks/site/useOpenSite';
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import { spacing, TOUCH_TARGET_SIZE } from '@/theme/metrics';
 import type { SurveyPoint } from '@/types/records/surveyPoint';
-import { Column, EmptyState, SearchField } from '../ui';
+import { Column, EmptyState, SearchField, VirtualList, type VirtualListRef } from '../ui';
 import { PointTableHeader } from './PointTableHeader';
 import { type ModifierKeys, PointTableRow } from './PointTableRow';
 import { fitColumns, type PointSort, usePointColumns } from './usePointColumns';
-import { ListCell } from '../ui/ListCell';
 
 /** For the checkbox and a browser's scroll bar. */
 const RESERVED_WIDTH = TOUCH_TARGET_SIZE + spacing.lg;
@@ -35,8 +34,9 @@ export function PointTable({
 }: PointTableProps): ReactElement {
   const { t } = useTranslation(['points', 'common']);
   const { canEditSection } = useOpenSite();
-  const listRef = useRef<FlashListRef<SurveyPoint>>(null);
-  const [width, setWidth] = useState(0);
+  const listRef = useRef<VirtualListRef<SurveyPoint>>(null);
+  const [frame, handleLayout] = useMeasuredSize();
+  const width = frame?.width ?? 0;
   const [query, setQuery] = useState('');
   const [sort, setSort] = useState<PointSort>({ columnId: 'name', isDescending: false });
 
@@ -84,13 +84,7 @@ export function PointTable({
     );
   }
   return (
-    <Column
-      gap="none"
-      isFlexible
-      testID="point-table"
-      // A screen below the top one has no width; its table keeps its layout.
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
-    >
+    <Column gap="none" isFlexible testID="point-table" onLayout={handleLayout}>
       <View style={{ padding: spacing.sm }}>
         <SearchField label={t('table.search')} value={query} onChangeText={setQuery} />
       </View>
@@ -106,13 +100,10 @@ export function PointTable({
       />
       {rows.length === 0 && <EmptyState icon="search-off" title={t('common:noMatches')} />}
       {rows.length > 0 && width > 0 && (
-        <FlashList
-          CellRendererComponent={ListCell}
+        <VirtualList
           ref={listRef}
           data={rows}
           keyExtractor={({ id }) => id}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
           renderItem={({ item }) => (
             <PointTableRow
               point={item}

@@ -9,6 +9,7 @@ import {
   View,
 } from 'react-native';
 import { clampValue } from '@/domain/math';
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 
 /** Items that are rendered beyond each edge of the viewport. */
 const OVERSCAN_COUNT = 3;
@@ -51,7 +52,7 @@ export function VirtualGrid<RowItem extends { id: string }, ColumnItem extends {
   renderColumnHeader,
   renderCell,
 }: VirtualGridProps<RowItem, ColumnItem>): ReactElement {
-  const [viewport, setViewport] = useState({ width: 0, height: 0 });
+  const [viewport = { width: 0, height: 0 }, handleLayout] = useMeasuredSize();
   const [firstRowIndex, setFirstRowIndex] = useState(0);
   const [firstColumnIndex, setFirstColumnIndex] = useState(0);
   const [scrollX] = useState(() => new Animated.Value(0));
@@ -93,7 +94,7 @@ export function VirtualGrid<RowItem extends { id: string }, ColumnItem extends {
       bounces={false}
       scrollEventThrottle={16}
       onScroll={handleHorizontalScroll}
-      onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout)}
+      onLayout={handleLayout}
     >
       <View style={{ width: rowHeaderWidth + columns.length * columnWidth }}>
         <View style={{ height: columnHeaderHeight }}>{renderLine(corner, renderColumnHeader)}</View>

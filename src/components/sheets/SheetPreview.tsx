@@ -1,9 +1,10 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isPreviewTruncated, MAX_PREVIEW_ROW_COUNT, renderSheetPreview } from '@/domain/reports/renderSheet';
 import type { ReportContext } from '@/domain/reports/reportPage';
 import type { Sheet } from '@/domain/reports/sheet';
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { brandColors } from '@/theme/colors';
 import { createStylesHook } from '@/theme/usePalette';
 import { Column, Text } from '../ui';
@@ -13,11 +14,12 @@ import { EmbeddedPage } from '../webview/EmbeddedPage';
 export function SheetPreview({ sheet, context }: { sheet: Sheet; context: ReportContext }): ReactElement {
   const { t } = useTranslation('sheets');
   const styles = useStyles();
-  const [width, setWidth] = useState(0);
+  const [frame, handleLayout] = useMeasuredSize();
+  const width = frame?.width ?? 0;
   const html = useMemo(() => renderSheetPreview(sheet, context, width), [sheet, context, width]);
   return (
     <Column gap="sm" isFlexible>
-      <View style={styles.paper} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      <View style={styles.paper} onLayout={handleLayout}>
         {width > 0 && (
           <EmbeddedPage
             key={html}

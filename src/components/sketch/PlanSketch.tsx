@@ -1,9 +1,10 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import Svg, { Circle, Path, Text as SvgText } from 'react-native-svg';
 import { layoutSketch } from '@/domain/sketch/layoutSketch';
 import type { Sketch, SketchElement } from '@/domain/sketch/sketch';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { usePalette } from '@/theme/usePalette';
 
 const HEIGHTS = { phone: 300, tablet: 360, desktop: 420 };
@@ -25,15 +26,10 @@ function renderElement({ tag, attributes, text }: SketchElement, index: number):
 export function PlanSketch({ sketch, label }: { sketch: Sketch; label: string }): ReactElement {
   const colors = usePalette();
   const height = HEIGHTS[useLayoutSize()];
-  const [width, setWidth] = useState(0);
+  const [frame, handleLayout] = useMeasuredSize();
+  const width = frame?.width ?? 0;
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={label}
-      style={{ height }}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-    >
+    <View accessible role="img" aria-label={label} style={{ height }} onLayout={handleLayout}>
       {width > 0 && (
         <Svg width={width} height={height} style={{ position: 'absolute' }}>
           {layoutSketch(sketch, { width, height, fontSize: FONT_SIZE, colors }).map(renderElement)}

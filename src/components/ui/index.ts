@@ -29,3 +29,4 @@ export { NumberField, TextField } from './TextField';
 export { CheckboxRow, SwitchRow } from './ToggleRows';
 export { Toolbar } from './Toolbar';
 export { Touchable } from './Touchable';
+export { VirtualList, type VirtualListRef } from './VirtualList';
