@@ -1,16 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import type { Page } from '@playwright/test';
 import { buildPointInsert } from '../support/buildPointInsert';
 import { readMail } from '../support/readMail';
 import { runProvisioning } from '../support/runProvisioning';
 import { checkScreen, expect, getButton, getVisibleText, test } from './support/fixtures';
 import { fillFields, measurePoint, setAntennaHeight } from './support/measurement';
-import { getSyncIndicator, signInAt } from './support/navigation';
+import { getSyncIndicator, pressButtons, signInAt } from './support/navigation';
 import { connectSimulator } from './support/simulator';
-
-async function pressButtons(page: Page, ...names: (string | RegExp)[]) {
-  for (const name of names) await getButton(page, name).click();
-}
 
 test('a provisioned admin creates a site, invites a member and measures a first point', async ({ page }) => {
   const domain = `${randomUUID()}.example.com`;

@@ -4,11 +4,14 @@ import { promisify } from 'node:util';
 import { PROJECT_ID } from '../../dev/backend/addresses';
 
 /** Runs the provider's script against the emulator. */
-export async function runProvisioning(adminEmail: string): Promise<{ org_id: string; member_id: string }> {
+export async function runProvisioning(
+  adminEmail: string,
+  { organizationName = 'Aoki Survey Office', adminName = 'Aoki' } = {},
+): Promise<{ org_id: string; member_id: string }> {
   const options = {
     project: PROJECT_ID,
-    organization: 'Aoki Survey Office',
-    'admin-name': 'Aoki',
+    organization: organizationName,
+    'admin-name': adminName,
     'admin-email': adminEmail,
   };
   const optionArguments = Object.entries(options).map(([name, value]) => `--${name}=${value}`);

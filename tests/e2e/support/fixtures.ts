@@ -3,7 +3,7 @@ import { signInAt } from './navigation';
 import { createTestOrganization, type MemberKey, type TestOrganization } from './testOrganization';
 
 export { checkScreen } from './checkScreen';
-export { getButton, getVisibleText, openMenuEntry } from './navigation';
+export { getButton, getVisibleText, openMenuEntry, pressButtons } from './navigation';
 export { expect };
 
 /** What the browser and the Firestore SDK log by themselves for a request that fails or is refused. */

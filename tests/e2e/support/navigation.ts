@@ -17,6 +17,10 @@ export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).last();
 }
 
+export async function pressButtons(page: Page, ...names: (string | RegExp)[]) {
+  for (const name of names) await getButton(page, name).click();
+}
+
 /** Screens below the top one stay in the document, hidden. */
 export function getVisibleText(page: Page, text: string | RegExp) {
   return page.getByText(text).filter({ visible: true }).first();
