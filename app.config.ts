@@ -76,8 +76,8 @@ const config: ExpoConfig = {
     adaptiveIcon: { foregroundImage: './assets/brand/adaptive-icon.png', backgroundColor: NAVY },
     // A backup would copy land records to a cloud outside Japan.
     allowBackup: false,
-    // Android plays the warning sound without the microphone.
-    blockedPermissions: ['android.permission.RECORD_AUDIO'],
+    // The warning sound needs no microphone, and of expo-sensors only the step counter needs activity recognition.
+    blockedPermissions: ['android.permission.RECORD_AUDIO', 'android.permission.ACTIVITY_RECOGNITION'],
   },
   web: { output: 'single', favicon: './assets/brand/favicon.png', themeColor: NAVY },
   plugins: [

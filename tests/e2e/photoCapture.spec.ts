@@ -29,6 +29,12 @@ test(
     await context.setOffline(true);
     await getButton(page, 'Take photo').click();
     await expect(page.getByTestId('viewfinder')).toContainText(/Position from the receiver.*GST/s);
+    // In landscape with the top edge to the left and to magnetic north, the camera faces magnetic east.
+    await page.evaluate(() =>
+      dispatchEvent(
+        new DeviceOrientationEvent('deviceorientationabsolute', { alpha: 0, beta: 0, gamma: -90 }),
+      ),
+    );
     await takePhoto(page, 1);
     await getButton(page, 'Done').click();
     await expect(getTiles(page)).toHaveAccessibleName(/Waiting to upload/);
@@ -43,6 +49,7 @@ test(
     expect(tags).toMatchObject({
       Model: 'Simulated camera',
       FNumber: 1.8,
+      GPSImgDirection: 82,
       OffsetTimeOriginal: '+09:00',
       latitude: expect.closeTo(ANTENNA.lat, DEGREE_DIGITS),
       longitude: expect.closeTo(ANTENNA.lon, DEGREE_DIGITS),
@@ -54,6 +61,7 @@ test(
       lat: expect.closeTo(ANTENNA.lat, DEGREE_DIGITS),
       lon: expect.closeTo(ANTENNA.lon, DEGREE_DIGITS),
       location: { source: 'receiver', fix: 'fix', plane: { zone: 9 } },
+      heading: 82,
       sha256: computeSha256(file),
     });
 

@@ -66,6 +66,13 @@ it('requests the Android permissions of the receiver and the camera, and cannot 
   ]);
 });
 
+it('removes the Android permission that expo-sensors declares for its step counter', () => {
+  expect(readManifest()['uses-permission']).toContainEqual({
+    name: 'android.permission.ACTIVITY_RECOGNITION',
+    node: 'remove',
+  });
+});
+
 it('raises the Android storage limit', () => {
   expect(readProjectFile('android/gradle.properties')).toMatch(/^AsyncStorage_db_size_in_MB=\d{4}$/m);
 });

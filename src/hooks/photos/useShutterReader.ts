@@ -1,11 +1,11 @@
-import { useCallback, useSyncExternalStore } from 'react';
+import { useCallback, useEffect, useRef, useSyncExternalStore } from 'react';
 import { computeLivePosition } from '@/domain/measurement/livePosition';
 import { roundReducedPosition } from '@/domain/measurement/reduction';
 import { selectSolution, type ShutterReading } from '@/domain/photos/photoSource';
 import type { AppServices } from '@/services/appServices';
 import { useLivePositionGetter } from '../measurement/useLivePosition';
 import { useReductionContext } from '../measurement/useReductionContext';
-import { useHeading } from '../receiver/useHeading';
+import { useObservable } from '../useObservable';
 import { useServices } from '../useServices';
 import { useCoordinateSystem } from './usePhotoDescriber';
 
@@ -32,10 +32,16 @@ export function useShutterReader(): () => ShutterReading {
   const getLivePosition = useLivePositionGetter();
   const context = useReductionContext();
   const system = useCoordinateSystem();
-  const heading = useHeading();
+  const permission = useObservable(services.location.permission);
+  const headingRef = useRef<number>(undefined);
+  // True north needs the location permission, so the watch starts again when that changes.
+  useEffect(
+    () => services.location.watchCameraHeading((heading) => (headingRef.current = heading)),
+    [services, permission],
+  );
   return () => {
     const solution = readSolution(services);
-    const reading = { takenAt: Date.now(), solution, heading };
+    const reading = { takenAt: Date.now(), solution, heading: headingRef.current };
     if (solution?.source !== 'receiver') return reading;
     const live = getLivePosition();
     // With these settings no correction applies, so the altitude exists even where the site lacks one.

@@ -12,6 +12,8 @@ export interface LocationSensors {
   requestPermission(): Promise<LocationPermission>;
   /** Reports about once per second while a position is available. */
   watchLocation(listener: (location: PhoneLocation) => void): () => void;
-  /** Degrees clockwise from true north, or undefined while the compass has no reading. */
+  /** The direction of the device's top edge, in degrees clockwise from true north; undefined while unknown. */
   watchHeading(listener: (headingDegrees: number | undefined) => void): () => void;
+  /** The same for the direction in which the rear camera faces. */
+  watchCameraHeading(listener: (headingDegrees: number | undefined) => void): () => void;
 }

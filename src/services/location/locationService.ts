@@ -5,7 +5,8 @@ import { createTimer } from '../timer';
 import type { LocationPermission, LocationSensors, PhoneLocation } from './LocationSensors';
 
 /** The phone's position, which is the fallback without a receiver, and its compass. */
-export interface LocationService extends SolutionSource, Pick<LocationSensors, 'watchHeading'> {
+export interface LocationService
+  extends SolutionSource, Pick<LocationSensors, 'watchHeading' | 'watchCameraHeading'> {
   permission: Observable<LocationPermission>;
   /** Shows the system's prompt if the user has not answered it yet. Never rejects. */
   requestPermission: () => Promise<LocationPermission>;
@@ -72,6 +73,7 @@ export function createLocationService(sensors: LocationSensors): LocationService
     subscribe: (listener) => solution.subscribe(() => listener()),
     subscribeToEpochs: epochs.subscribe,
     watchHeading: sensors.watchHeading,
+    watchCameraHeading: sensors.watchCameraHeading,
     requestPermission: () => applyPermission(sensors.requestPermission()),
     setIsEnabled(nextIsEnabled) {
       isEnabled = nextIsEnabled;

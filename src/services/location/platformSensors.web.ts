@@ -1,3 +1,4 @@
+import { computeCameraHeading, convertEulerAngles } from '@/domain/photos/cameraHeading';
 import type { LocationPermission, LocationSensors } from './LocationSensors';
 
 const REPORT_INTERVAL_MS = 1000;
@@ -8,6 +9,11 @@ const MEAN_DECLINATION_DEGREES = -8;
 async function getPermission(): Promise<LocationPermission> {
   const { state } = await navigator.permissions.query({ name: 'geolocation' });
   return state === 'prompt' ? 'undetermined' : state;
+}
+
+function watchOrientation(listener: (event: DeviceOrientationEvent) => void): () => void {
+  window.addEventListener('deviceorientationabsolute', listener);
+  return () => window.removeEventListener('deviceorientationabsolute', listener);
 }
 
 /** expo-location's web module loses its callback when the browser's watch id differs from its own, and has no compass. */
@@ -42,10 +48,16 @@ export const locationSensors: LocationSensors = {
       clearInterval(intervalId);
     };
   },
-  watchHeading(listener) {
-    const handleOrientation = ({ alpha }: DeviceOrientationEvent): void =>
-      listener(alpha === null ? undefined : (720 - alpha + MEAN_DECLINATION_DEGREES) % 360);
-    window.addEventListener('deviceorientationabsolute', handleOrientation);
-    return () => window.removeEventListener('deviceorientationabsolute', handleOrientation);
-  },
+  watchHeading: (listener) =>
+    watchOrientation(({ alpha }) =>
+      listener(alpha === null ? undefined : (720 - alpha + MEAN_DECLINATION_DEGREES) % 360),
+    ),
+  watchCameraHeading: (listener) =>
+    watchOrientation(({ alpha, beta, gamma }) =>
+      listener(
+        alpha === null || beta === null || gamma === null
+          ? undefined
+          : computeCameraHeading(convertEulerAngles(alpha, beta, gamma), MEAN_DECLINATION_DEGREES),
+      ),
+    ),
 };

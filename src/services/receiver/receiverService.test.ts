@@ -28,6 +28,7 @@ async function connectReceiver(mode: CorrectionMode = 'internal', connect: 'acce
     requestPermission: async () => 'granted',
     watchLocation: phoneLocations.subscribe,
     watchHeading: () => () => undefined,
+    watchCameraHeading: () => () => undefined,
   });
   const gnss = createGnssService(receiver, location);
   const epochs: GnssEpoch[] = [];

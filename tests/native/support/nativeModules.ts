@@ -49,6 +49,7 @@ Object.assign(globalThis.expo.modules, {
       prepareToRecordAsync() {}
     },
   },
+  ExpoLightSensor: {},
   ExpoPrint: printModule,
   ExpoSharing: sharingModule,
   ExpoSecureStore: {
