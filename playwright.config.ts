@@ -9,7 +9,7 @@ export default defineConfig({
   workers: 2,
   retries: process.env.CI ? 2 : 0,
   forbidOnly: Boolean(process.env.CI),
-  timeout: 240_000,
+  timeout: process.env.KUIMORI_SCREENSHOT_DIRECTORY ? 900_000 : 240_000,
   expect: { timeout: 30_000 },
   reporter: 'list',
   use: {

@@ -115,7 +115,7 @@ test('a manager sets up processes, updates and assigns a cell, and sees the site
   await getButton(page, 'Save').click();
   await expect(getCell(page, 'Staking, Section A')).toHaveAccessibleName(/On hold 50% Endo/);
   await expect(getCell(page, 'Staking, Section A')).toContainText('Waiting for the neighbour');
-  await checkScreen(page, 'progress');
+  await checkScreen(page, 'progress', ['Waiting for the neighbour']);
 
   await page.getByTestId('leave-site').click();
   // (100 + 50) / 5 cells
