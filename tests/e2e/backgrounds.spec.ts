@@ -7,6 +7,7 @@ import { chooseFiles } from './support/chooseFiles';
 import { checkScreen, expect, getButton, getVisibleText, openMenuEntry, test } from './support/fixtures';
 import { countMapPixels, getMapPixel, moveMapCamera } from './support/map';
 import { seedMap } from './support/mapSeed';
+import { selectOption } from './support/measurement';
 
 const CLIP_RADIUS = 40;
 /** Of a 400 × 300 image with pixels of 0.1 m, whose upper left corner is at X −13300, Y 7600. */
@@ -27,11 +28,6 @@ async function expectMarkOnMap(page: Page, position: PlanePosition, pixelsPerMet
     const { left, top } = findColorRegion(PNG.sync.read(await page.screenshot({ clip })), 'red');
     expect(Math.hypot(x + left - expectedLeft, y + top - expectedTop)).toBeLessThan(1);
   }).toPass({ timeout: 60_000 });
-}
-
-async function selectOption(page: Page, fieldLabel: RegExp, optionLabel: string | RegExp) {
-  await getButton(page, fieldLabel).click();
-  await page.getByRole('dialog').getByText(optionLabel).click();
 }
 
 test('shows a GeoTIFF at its coordinates to every member, also offline after a restart', async ({
@@ -107,11 +103,11 @@ test('reduces a large image with a world file, and refuses Tokyo Datum', async (
     'Road.pgw': '0.05\n0\n0\n-0.05\n7600.025\n-13300.025',
   });
   await expect(getButton(page, 'Add to map')).toBeDisabled();
-  await selectOption(page, /^Coordinate system/, /Tokyo Datum/);
+  await selectOption(page, 'Coordinate system', 'Tokyo Datum');
   await expect(getVisibleText(page, /about 450 m off/)).toBeVisible();
   await expect(getButton(page, 'Add to map')).toBeDisabled();
   await checkScreen(page, 'background-refused');
-  await selectOption(page, /^Coordinate system/, 'Zone 9 (JGD2011/2024)');
+  await selectOption(page, 'Coordinate system', 'Zone 9');
   await expect(getVisibleText(page, '10.0 cm')).toBeVisible();
   await getButton(page, 'Add to map').click();
   await expect(page.getByRole('dialog')).toContainText('The nearest is 100 m from its centre');
@@ -132,7 +128,7 @@ test('places a site plan by a survey point and a typed point', async ({ organiza
   }
 
   await pressImage(40, 150, 'Point 1');
-  await selectOption(page, /^Survey point/, 'T1');
+  await selectOption(page, 'Survey point', 'T1');
   await getButton(page, 'Next: point 2').click();
   await getButton(page, 'Zoom in').click();
   await pressImage(290, 150, 'Point 2');

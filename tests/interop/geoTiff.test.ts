@@ -1,9 +1,10 @@
 import { execFileSync } from 'node:child_process';
 import { PNG } from 'pngjs';
 import { describe, expect, it } from 'vitest';
-import { COORDINATE_SYSTEMS, identifyWellKnownText } from '@/domain/backgrounds/epsgCodes';
+import { identifyWellKnownText } from '@/domain/backgrounds/identifySystem';
 import { locateInImage, placeByGeoreference } from '@/domain/backgrounds/placement';
 import { parseWorldFile } from '@/domain/backgrounds/worldFile';
+import { COORDINATE_SYSTEMS } from '@/domain/geodesy/epsgCodes';
 import { decodeTiff } from '@/webview/imagery/decodeTiff';
 import { drawMarkedImage, findColorRegion } from '../support/markedImage';
 import { runGdal } from './gdal';

@@ -1,13 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { placeByGeoreference } from '@/domain/backgrounds/placement';
+import { captureAppError } from '@/domain/captureAppError';
 import {
   COORDINATE_SYSTEMS,
   type CoordinateSystem,
   findCoordinateSystem,
   TOKYO_EPSG_CODE,
-} from '@/domain/backgrounds/epsgCodes';
-import { placeByGeoreference } from '@/domain/backgrounds/placement';
-import { captureAppError } from '@/domain/captureAppError';
+} from '@/domain/geodesy/epsgCodes';
 import { useOpenSite } from '@/hooks/site/useOpenSite';
 import { Banner, Button, DetailRow, ErrorBanner, SelectField, Text } from '../ui';
 import { type BackgroundDraft, PlacementPage } from './PlacementPage';

@@ -1,18 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { computeScalePpm } from '@/domain/restoration/helmert';
+import { abbreviateList } from '@/domain/text/abbreviation';
 import { formatSigned } from '@/domain/text/numbers';
 import type { RestorationSolution } from '@/types/records/restorationJob';
 import { Banner } from '../ui';
 import { FIT_SEVERITIES } from './FitStatusChip';
 
 const MAX_LISTED_NAME_COUNT = 12;
-
-function formatNames(names: string[]): string {
-  return (
-    names.slice(0, MAX_LISTED_NAME_COUNT).join(', ') + (names.length > MAX_LISTED_NAME_COUNT ? ' …' : '')
-  );
-}
 
 /** The overall result and every finding behind it. */
 export function FitVerdict({
@@ -27,7 +22,7 @@ export function FitVerdict({
   const ppm = formatSigned(computeScalePpm(fits.helmert.params), 0);
   const findingLines = findings.map(
     ({ code, names, distance_mm = 0 }) =>
-      `• ${t(`findings.${code}`, { names: formatNames(names), distance: Math.round(distance_mm), ppm })}`,
+      `• ${t(`findings.${code}`, { names: abbreviateList(names, MAX_LISTED_NAME_COUNT), distance: Math.round(distance_mm), ppm })}`,
   );
   return (
     <Banner

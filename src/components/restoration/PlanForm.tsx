@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { buildInsert, buildUpdate } from '@/domain/records/recordChanges';
+import { deriveRecordName } from '@/domain/text/fileNames';
 import { useCanChange, useMemberName } from '@/hooks/directory/useDirectory';
 import { useDiscardGuard } from '@/hooks/forms/useDiscardGuard';
 import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
@@ -14,7 +15,7 @@ import { useOpenSite } from '@/hooks/site/useOpenSite';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useNotifications } from '@/hooks/useNotifications';
 import { translateDiagnostic, translateError } from '@/i18n/messages';
-import { MAX_NAME_LENGTH, nameSchema } from '@/types/primitives';
+import { nameSchema } from '@/types/primitives';
 import type { CoordinateSet } from '@/types/records/coordinateSet';
 import { DeleteRecordButton } from '../records/DeleteRecordButton';
 import { Banner, Button, FormTextField, MainButton, Page, Row, SplitColumns, TextField } from '../ui';
@@ -54,8 +55,7 @@ export function PlanForm({ record }: { record?: CoordinateSet }): ReactElement {
 
   async function importFile(): Promise<void> {
     const fileName = await editor.importFile();
-    if (fileName && form.getValues('name') === '')
-      form.setValue('name', fileName.replace(/\.\w+$/, '').slice(0, MAX_NAME_LENGTH));
+    if (fileName && form.getValues('name') === '') form.setValue('name', deriveRecordName(fileName));
   }
 
   return (

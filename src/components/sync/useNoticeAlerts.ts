@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppError } from '@/domain/AppError';
+import { abbreviateValue } from '@/domain/text/abbreviation';
 import { useMemberSession } from '@/hooks/sync/useMemberSession';
 import { useNotifications } from '@/hooks/useNotifications';
 import { translateError } from '@/i18n/messages';
@@ -8,7 +9,6 @@ import type { SyncNotice } from '@/types/sync';
 import { useChangeText } from './useChangeText';
 
 const MAX_FIELD_COUNT = 3;
-const MAX_VALUE_LENGTH = 40;
 
 /** Tells the user of each new refusal or conflict, on whatever screen is open, without interrupting a measurement. */
 export function useNoticeAlerts(): void {
@@ -25,7 +25,7 @@ export function useNoticeAlerts(): void {
     }
     const rows = listConflictRows(notice).slice(0, MAX_FIELD_COUNT);
     const formatSide = (side: 'local' | 'remote'): string =>
-      rows.map((row) => `${row.label} ${row[side].slice(0, MAX_VALUE_LENGTH)}`).join(', ');
+      rows.map((row) => `${row.label} ${abbreviateValue(row[side])}`).join(', ');
     showError(
       new AppError('sync:conflictNotice', {
         record: formatRecord(change.table, change.record_name),

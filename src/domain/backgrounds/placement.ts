@@ -3,6 +3,7 @@ import type { DecodedImage } from '@/types/filePageProtocol';
 import type { RasterCorners } from '@/types/mapContent';
 import type { PlanePosition } from '@/types/primitives';
 import { AppError } from '../AppError';
+import { type CoordinateSystem, findCoordinateSystem } from '../geodesy/epsgCodes';
 import { projectToGeographic, projectToPlane } from '../geodesy/planeProjection';
 import { computeDistance } from '../geometry/plane';
 import {
@@ -15,7 +16,6 @@ import {
 } from '../geometry/vector';
 import { checkSiteDistance } from '../measurement/siteDistance';
 import type { Size } from '../media/imageGeometry';
-import { type CoordinateSystem, findCoordinateSystem } from './epsgCodes';
 
 /** Fractions of an image's width and height, from its outer upper left corner. */
 export interface ImagePosition {

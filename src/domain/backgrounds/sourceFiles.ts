@@ -1,9 +1,10 @@
 import type { DecodedImage, Georeference } from '@/types/filePageProtocol';
 import { AppError } from '../AppError';
 import { MARKERS, parseJpeg, serializeJpeg } from '../exif/jpegSegments';
+import { TOKYO_EPSG_CODE } from '../geodesy/epsgCodes';
 import { assertFileSize } from '../media/fileLimits';
 import { decodeText } from '../text/encoding';
-import { identifyWellKnownText, TOKYO_EPSG_CODE } from './epsgCodes';
+import { identifyWellKnownText } from './identifySystem';
 import { parseWorldFile } from './worldFile';
 
 interface SourceFile {

@@ -1,10 +1,10 @@
 import type { GeoTransform } from '@/types/filePageProtocol';
 import { AppError } from '../AppError';
+import { abbreviateValue } from '../text/abbreviation';
 import { decodeText } from '../text/encoding';
 import { parseDecimal } from '../text/numbers';
 
 const VALUE_COUNT = 6;
-const MAX_QUOTED_LENGTH = 30;
 
 /** Reads the values A, D, B, E, C, F. C and F locate the centre of the upper left pixel, not its corner. */
 export function parseWorldFile(bytes: Uint8Array): GeoTransform {
@@ -19,7 +19,7 @@ export function parseWorldFile(bytes: Uint8Array): GeoTransform {
     if (value !== undefined) return value;
     throw new AppError('backgrounds:worldFileValue', {
       line: index + 1,
-      text: text.slice(0, MAX_QUOTED_LENGTH),
+      text: abbreviateValue(text),
     });
   });
   if (values.length !== VALUE_COUNT)

@@ -1,7 +1,6 @@
 import { AppError } from '../AppError';
+import { abbreviateValue } from '../text/abbreviation';
 import { formatFixed } from '../text/numbers';
-
-const MAX_QUOTED_LENGTH = 40;
 
 /** Parses a number that a program wrote. Returns NaN for blank, infinite or non-numeric text. */
 export function parseNumberField(text: string): number {
@@ -11,7 +10,7 @@ export function parseNumberField(text: string): number {
 }
 
 export function createInvalidNumberError(text: string, line: number): AppError {
-  return new AppError('formats:invalidNumber', { line, value: text.trim().slice(0, MAX_QUOTED_LENGTH) });
+  return new AppError('formats:invalidNumber', { line, value: abbreviateValue(text) });
 }
 
 /** Six decimals: a micrometre in metres. */

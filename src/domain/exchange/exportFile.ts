@@ -6,6 +6,7 @@ import { writeP21 } from '../cad/p21/writeP21';
 import { writeSfc } from '../cad/sfc/writeSfc';
 import { writeSima } from '../cad/sima/writeSima';
 import { scaleProgress, type Task } from '../task';
+import { abbreviateList } from '../text/abbreviation';
 import { encodeTextInSlices } from '../text/slicedEncoding';
 import type { LengthUnit } from './readSource';
 
@@ -51,7 +52,7 @@ export function* writeExportFile(
   );
   const { bytes, unencodableCharacters } = yield* scaleProgress(encodeTextInSlices(text, encoding), 0.7, 1);
   if (unencodableCharacters.length === 0) return { bytes, diagnostics };
-  const characters = unencodableCharacters.slice(0, MAX_LISTED_CHARACTER_COUNT).join(' ');
+  const characters = abbreviateList(unencodableCharacters, MAX_LISTED_CHARACTER_COUNT, { separator: ' ' });
   return {
     bytes,
     diagnostics: [...diagnostics, { code: 'cad:unencodableCharacters', parameters: { characters } }],

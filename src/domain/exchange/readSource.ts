@@ -13,6 +13,7 @@ import { readSfc } from '../cad/sfc/readSfc';
 import { readSima } from '../cad/sima/readSima';
 import { extractZipEntries, isZipArchive, MAX_FILE_BYTE_COUNT } from '../cad/zipArchive';
 import { scaleProgress, type Task } from '../task';
+import { abbreviateList } from '../text/abbreviation';
 import { decodeTextInSlices } from '../text/slicedEncoding';
 import { detectFormat, type ImportFormat, isSxf } from './detectFormat';
 
@@ -105,7 +106,7 @@ function* readEntries(entries: { name?: string; bytes: Uint8Array }[]): Task<Sou
   if (entityCount > 0) return { drawings: drawings.filter(({ drawing }) => drawing.entities.length > 0) };
   const skippedTypes = drawings.flatMap(({ skippedCounts }) => Object.keys(skippedCounts));
   if (skippedTypes.length > 0)
-    throw new AppError('cad:onlySkippedEntities', { types: skippedTypes.slice(0, 5).join(', ') });
+    throw new AppError('cad:onlySkippedEntities', { types: abbreviateList(skippedTypes, 5) });
   if (drawings.length > 0 || (!refusal && tables.length === 0)) throw new AppError('cad:noEntities');
   if (refusal || tables.length > 1) throw refusal ?? new AppError('cad:severalTables');
   return yield* scaleProgress(readTableSource(yield* decodeFile(tables[0])), 0.4, 1);

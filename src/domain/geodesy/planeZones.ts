@@ -1,4 +1,5 @@
 import type { GeographicPosition } from '@/types/primitives';
+import { findEpsgCode } from './epsgCodes';
 
 export interface PlaneZone {
   zone: number;
@@ -8,8 +9,6 @@ export interface PlaneZone {
   /** Of the JGD2011 projected system, whose coordinates JGD2024 keeps. */
   epsgCode: number;
 }
-
-const EPSG_CODE_BASE = 6668;
 
 /** Numeral, latitude, and longitude in degrees and minutes (平成14年国土交通省告示第9号). */
 const ORIGINS = [
@@ -38,7 +37,7 @@ export const PLANE_ZONES: readonly PlaneZone[] = ORIGINS.map(([numeral, lat, deg
   zone: index + 1,
   numeral,
   origin: { lat, lon: degrees + minutes / 60 },
-  epsgCode: EPSG_CODE_BASE + index + 1,
+  epsgCode: findEpsgCode('JGD2011', 'plane', index + 1)!,
 }));
 
 export function getPlaneZone(zone: number): PlaneZone {

@@ -1,6 +1,7 @@
 import type { FitStatus, MarkerType, PointFix, PointKind, SurveyPoint } from '@/types/records/surveyPoint';
 import { getPointFitStatus } from '../parcel/lot';
 import type { Sketch } from '../sketch/sketch';
+import { abbreviateList } from '../text/abbreviation';
 import type { ReportField } from './reportPage';
 
 export const SHEET_KINDS = ['coordinates', 'area', 'restoration', 'observations', 'staking'] as const;
@@ -65,9 +66,7 @@ export function formatFitWarning(points: readonly SurveyPoint[]): string | undef
     const names = [
       ...new Set(points.filter((point) => getPointFitStatus(point) === status).map(({ name }) => name)),
     ];
-    const nameList =
-      names.slice(0, MAX_LISTED_NAME_COUNT).join('、') +
-      (names.length > MAX_LISTED_NAME_COUNT ? ' ほか' : '');
+    const nameList = abbreviateList(names, MAX_LISTED_NAME_COUNT, { separator: '、', omissionMark: ' ほか' });
     return names.length === 0
       ? []
       : `判定が「${FIT_STATUS_LABELS[status]}」の復元計算による点を含む：${nameList}。`;

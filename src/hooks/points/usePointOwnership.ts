@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { abbreviateList } from '@/domain/text/abbreviation';
 import type { SurveyPoint } from '@/types/records/surveyPoint';
 import { useCanChange, useMemberName } from '../directory/useDirectory';
 
@@ -17,10 +18,9 @@ export function usePointOwnership(points: readonly SurveyPoint[]): PointOwnershi
   const canChange = useCanChange();
   const getMemberName = useMemberName();
 
-  function listNames(listedPoints: SurveyPoint[], getName: (point: SurveyPoint) => string): string {
-    const names = listedPoints.slice(0, MAX_LISTED_NAME_COUNT).map(getName).join(', ');
-    const total = listedPoints.length - MAX_LISTED_NAME_COUNT;
-    return total > 0 ? t('moreNames', { names, total }) : names;
+  function listNames(listedPoints: SurveyPoint[], formatItem: (point: SurveyPoint) => string): string {
+    const omissionMark = t('moreNames', { total: listedPoints.length - MAX_LISTED_NAME_COUNT });
+    return abbreviateList(listedPoints, MAX_LISTED_NAME_COUNT, { formatItem, omissionMark });
   }
 
   const ownPoints = points.filter(canChange);

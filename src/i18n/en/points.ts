@@ -95,7 +95,7 @@ export const points: typeof japanese = {
   },
   othersUnchanged: 'Colleagues’ points stay unchanged: {{names}}',
   nameWithOwner: '{{name}} ({{owner}})',
-  moreNames: '{{names}} and {{total}} more',
+  moreNames: ' and {{total}} more',
   antennaCorrection: {
     title: 'Correct antenna height',
     label: 'Correct height',

@@ -93,7 +93,7 @@ export const points = {
   },
   othersUnchanged: '他のメンバーの点は変更されません：{{names}}',
   nameWithOwner: '{{name}}（{{owner}}）',
-  moreNames: '{{names}} ほか {{total}} 点',
+  moreNames: ' ほか {{total}} 点',
   antennaCorrection: {
     title: 'アンテナ高を修正',
     label: '正しいアンテナ高',

@@ -1,6 +1,6 @@
 import { fromArrayBuffer, type GeoTIFF, type GeoTIFFImage, registerTag } from 'geotiff';
 import { AppError } from '@/domain/AppError';
-import { identifyGeoKeys } from '@/domain/backgrounds/epsgCodes';
+import { identifyGeoKeys } from '@/domain/backgrounds/identifySystem';
 import type { DecodedImage, GeoTransform } from '@/types/filePageProtocol';
 import { ImageReducer } from './ImageReducer';
 import { readRows } from './readRows';

@@ -6,13 +6,9 @@ import {
   type ColumnRole,
   inferColumnMapping,
 } from '@/domain/cad/csv/columnMapping';
-import {
-  abbreviateValue,
-  type DelimitedTable,
-  isNumberLike,
-  type TableRow,
-} from '@/domain/cad/csv/delimitedTable';
+import { type DelimitedTable, isNumberLike, type TableRow } from '@/domain/cad/csv/delimitedTable';
 import type { TableSettings } from '@/domain/exchange/readSource';
+import { abbreviateValue } from '@/domain/text/abbreviation';
 import { Card, Column, DataTable, Row, SelectField, type TableColumn } from '../../ui';
 import { UnitChips } from '../UnitChips';
 

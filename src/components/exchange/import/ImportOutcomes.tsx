@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PointOutcome } from '@/domain/exchange/importPoints';
+import { abbreviateList } from '@/domain/text/abbreviation';
 import { useMemberName } from '@/hooks/directory/useDirectory';
 import type { CompletedImport } from '@/hooks/exchange/useConfirmImport';
 import { useOpenSite } from '@/hooks/site/useOpenSite';
@@ -28,8 +29,7 @@ export function ImportOutcomes({
 
   const pointRows = POINT_ACTIONS.map((action) => {
     const outcomes = result.outcomes.filter((outcome) => outcome.action === action);
-    const names = outcomes.slice(0, MAX_LISTED_NAME_COUNT).map(describePoint);
-    const description = names.join(', ') + (outcomes.length > names.length ? ', …' : '');
+    const description = abbreviateList(outcomes, MAX_LISTED_NAME_COUNT, { formatItem: describePoint });
     return {
       title: t(`report.points.${action}`),
       description: action === 'added' ? undefined : description,

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { abbreviateValue } from '@/domain/cad/csv/delimitedTable';
+import { abbreviateValue } from '@/domain/text/abbreviation';
 import { Card, DataTable } from '../../ui';
 
 const MAX_ROW_COUNT = 50;

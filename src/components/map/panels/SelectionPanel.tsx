@@ -1,5 +1,6 @@
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { abbreviateList } from '@/domain/text/abbreviation';
 import { useMapHost } from '@/hooks/map/useMapHost';
 import { useMapSelection } from '@/hooks/map/useMapSelection';
 import { useSelectedFeature, useSelectedPoints } from '@/hooks/map/useSelectedRecords';
@@ -42,7 +43,7 @@ export function SelectionPanel(): ReactElement | null {
   if (points.length === 0 && !isBoxSelecting) return null;
   if (points.length === 1 && !isBoxSelecting)
     return <PointPanel key={points[0].id} point={points[0]} onClose={closePanel} />;
-  const names = points.slice(0, MAX_LISTED_NAME_COUNT).map(({ name }) => name);
+  const names = abbreviateList(points, MAX_LISTED_NAME_COUNT, { formatItem: ({ name }) => name });
   return (
     <MapToolPanel
       title={t('selectedCount', { total: points.length })}
@@ -50,7 +51,7 @@ export function SelectionPanel(): ReactElement | null {
       testID="selection-panel"
     >
       <Text variant="secondary" color="mutedText" numberOfLines={2}>
-        {points.length > 0 ? names.join(', ') : t('boxSelectHint')}
+        {points.length > 0 ? names : t('boxSelectHint')}
       </Text>
       {points.length > 0 && <PointSelectionActions points={points} />}
     </MapToolPanel>

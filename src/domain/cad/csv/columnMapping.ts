@@ -42,7 +42,8 @@ const SAMPLE_ROW_COUNT = 200;
 /** Mount Fuji is 3,776 m. A larger third number is a coordinate, so the columns are not X, Y, H. */
 const MAX_PLAUSIBLE_HEIGHT_METERS = 4_000;
 
-function normalizeHeader(cell: string): string {
+/** Folds width and case, and removes a unit or remark in brackets. */
+export function normalizeHeader(cell: string): string {
   return cell
     .slice(0, 100)
     .normalize('NFKC')

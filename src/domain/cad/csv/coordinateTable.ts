@@ -1,11 +1,11 @@
 import { heightSchema, MAX_COORDINATE_METERS, MAX_NAME_LENGTH, type NamedPosition } from '@/types/primitives';
 import { AppError } from '../../AppError';
 import { runTaskSync, type Task } from '../../task';
+import { abbreviateValue } from '../../text/abbreviation';
 import type { Diagnostic } from '../drawing';
 import { type DeclaredFrame, parseFrameLabel } from '../frameLabel';
 import { type ColumnMapping, findHeaderRow, inferColumnMapping } from './columnMapping';
 import {
-  abbreviateValue,
   type DelimitedTable,
   isNumberLike,
   parseDelimitedTable,
@@ -27,7 +27,7 @@ interface CoordinateTable extends DeclaredFrame {
 
 const ROWS_PER_STEP = 200;
 /** The closing rows of a spreadsheet or of an area calculation sheet (求積表). */
-const SUMMARY_LABEL =
+export const SUMMARY_LABEL =
   /^(合\s*計|小\s*計|総\s*計|計|平\s*均|倍\s*面\s*積|面\s*積|地\s*積|(grand |sub)?totals?|sum|average):?$/i;
 /** Starts a title row whose other cells are numbers, such as 測量日,2026,10,1. */
 const TITLE_LABEL = /(日|日付|年度|座標系|系番号|縮尺|点数|\b(date|zone|scale))[:：]?$/i;
@@ -98,6 +98,25 @@ function requireInferredMapping(table: DelimitedTable, header: TableRow | undefi
   throw new AppError('tables:ambiguousColumns', { line: row.lineNumber, value });
 }
 
+function joinCells(rows: readonly TableRow[]): string {
+  return rows.flatMap(({ cells }) => cells).join(' ');
+}
+
+/** Units per metre of each column: by its own label in `labelRows`, else by `titleRows`, else `defaultUnit`. */
+export function readColumnUnits(
+  titleRows: readonly TableRow[],
+  labelRows: readonly TableRow[],
+  columnCount: number,
+  defaultUnit: 'm' | 'mm' = 'm',
+): number[] {
+  const tableUnit =
+    TITLE_UNIT_LABEL.exec(joinCells(titleRows).normalize('NFKC'))?.[1].toLowerCase() ?? defaultUnit;
+  return Array.from({ length: columnCount }, (_, index) => {
+    const label = labelRows.map(({ cells }) => cells[index]).join(' ');
+    return (UNIT_LABEL.exec(label.normalize('NFKC').toLowerCase())?.[1] ?? tableUnit) === 'mm' ? 1000 : 1;
+  });
+}
+
 /** `unit` applies to the columns for which neither the header nor the title states one. */
 export function* readCoordinateRows(
   table: DelimitedTable,
@@ -119,12 +138,7 @@ export function* readCoordinateRows(
   if (firstDataIndex === -1) throw new AppError('tables:noCoordinates');
   const titleRows = rows.slice(0, firstDataIndex);
   const labelRows = header ? titleRows.slice(headerIndex, headerIndex + 2) : [];
-  const title = titleRows.flatMap(({ cells }) => cells).join(' ');
-  const tableUnit = TITLE_UNIT_LABEL.exec(title.normalize('NFKC'))?.[1].toLowerCase() ?? unit;
-  const unitsPerMeter = Array.from({ length: table.columnCount }, (_, index) => {
-    const label = labelRows.map(({ cells }) => cells[index]).join(' ');
-    return (UNIT_LABEL.exec(label.normalize('NFKC').toLowerCase())?.[1] ?? tableUnit) === 'mm' ? 1000 : 1;
-  });
+  const unitsPerMeter = readColumnUnits(titleRows, labelRows, table.columnCount, unit);
 
   const points: CoordinateRow[] = [];
   const skippedRows = titleRows.slice(headerIndex + 1);
@@ -155,10 +169,10 @@ export function* readCoordinateRows(
     parameters: {
       total: skippedRows.length,
       line: lineNumber,
-      value: abbreviateValue(cells.join(' ').trim()),
+      value: abbreviateValue(cells.join(' ')),
     },
   }));
-  return { points, diagnostics, ...parseFrameLabel(title) };
+  return { points, diagnostics, ...parseFrameLabel(joinCells(titleRows)) };
 }
 
 /** Reads a typed, pasted or saved coordinate list. Throws AppError naming the line and value of anything ambiguous. */

@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 import { AppError } from '../../AppError';
 import { runTaskSync, type Task } from '../../task';
+import { abbreviateValue } from '../../text/abbreviation';
 import { parseDecimal } from '../../text/numbers';
 import { checkDrawingSize } from '../limits';
 
@@ -22,7 +23,6 @@ const SPACE = ' ';
 const DELIMITERS = ['\t', ';', '|', ',', '，', '、', SPACE];
 const SAMPLE_LENGTH = 8_000;
 const BLOCK_LENGTH = 32_000;
-const MAX_QUOTED_VALUE_LENGTH = 40;
 /** The formula by which a CSV file keeps a name such as 12-3 as text in Excel. */
 const TEXT_FORMULA = /^="([^"]*)"$/;
 /** Nearly every number of a large file, which then needs no normalization. */
@@ -32,11 +32,6 @@ const NUMBER_LIKE = /^[-+−‐‑‒–—―ー△▲(]?\s*\.?\d[\d\s.,]*(?:e[
 /** True for a number in any notation, including those that `readNumberCell` refuses as ambiguous. */
 export function isNumberLike(cell: string | undefined): boolean {
   return cell !== undefined && NUMBER_LIKE.test(cell.normalize('NFKC'));
-}
-
-/** Shortens a cell or a row for a message. */
-export function abbreviateValue(value: string): string {
-  return value.length > MAX_QUOTED_VALUE_LENGTH ? `${value.slice(0, MAX_QUOTED_VALUE_LENGTH)}…` : value;
 }
 
 /** Returns undefined for an empty cell. Throws AppError, naming the line and value, for any other non-number. */

@@ -2,7 +2,7 @@ import { scaleProgress, type Task } from '../../task';
 import type { DiagnosticCounter } from '../diagnosticCounter';
 import type { ReadResult } from '../drawing';
 import { DrawingBuilder } from '../drawingBuilder';
-import type { DeclaredFrame } from '../frameLabel';
+import { type DeclaredFrame, isTokyoDatumIdentifier } from '../frameLabel';
 import { getChildText, parseXmlNumber, readXmlRecords, type XmlElement, type XmlSchema } from '../xmlRecords';
 import { addFeatures, type JpgisFeature } from './features';
 import { GeometryTable, getReferencedId } from './geometryTable';
@@ -67,7 +67,7 @@ function readFrame(
   const zoneText = (site && getChildText(site, 'CoordinateSystem')) ?? crsIdentifier;
   const declaredZone = Number(ZONE.exec(zoneText)?.[1]) || undefined;
   const datumCode = (site && getChildText(site, 'Crs')) ?? '';
-  if (/:(?:TD|Tokyo)\b/i.test(crsIdentifier)) return { declaredZone, declaredDatum: 'tokyo' };
+  if (isTokyoDatumIdentifier(crsIdentifier)) return { declaredZone, declaredDatum: 'tokyo' };
   if (JGD_CODES.includes(datumCode) || crsIdentifier.includes('JGD'))
     return { declaredZone, declaredDatum: 'jgd' };
   if (datumCode) diagnostics.add('formats:unknownDatum', { name: `Crs ${datumCode}` });

@@ -1,7 +1,8 @@
 import { AppError } from '../../AppError';
+import { findCoordinateSystem } from '../../geodesy/epsgCodes';
 import { createTransform, type AffineTransform } from '../affineTransform';
 import type { DiagnosticCounter } from '../diagnosticCounter';
-import { parseFrameLabel, type DeclaredFrame } from '../frameLabel';
+import { type DeclaredFrame, isTokyoDatumIdentifier, parseFrameLabel } from '../frameLabel';
 import { METERS_PER_UNIT } from '../lengthUnits';
 import { findDescendants, parseNumberAttribute, type XmlElement } from '../xmlRecords';
 
@@ -11,15 +12,7 @@ const UNIT_LENGTHS = new Map(
 /** Without a declared unit, a smaller diameter is in metres and a larger one in millimetres. */
 const MAX_DIAMETER_METERS = 10;
 
-/** JGD2011, JGD2011 with heights, JGD2000 and the Tokyo Datum. */
-const EPSG_RANGES = [
-  { firstCode: 6669, lastCode: 6687, datum: 'jgd' },
-  { firstCode: 10162, lastCode: 10174, datum: 'jgd' },
-  { firstCode: 2443, lastCode: 2461, datum: 'jgd' },
-  { firstCode: 30161, lastCode: 30179, datum: 'tokyo' },
-] as const;
 const J_LANDXML_ZONE = /^\s*(0?[1-9]|1\d)\s*\(\s*X\s*,\s*Y\s*\)/i;
-const TOKYO_DATUM_ATTRIBUTE = /^\s*(?:TD|Tokyo)\b/i;
 const RIVER_DATUM = /^(?:[AKOSY]\.?P|B\.?S\.?L)/i;
 
 /** These elements can follow the geometry, so they are applied after the whole file is read. */
@@ -46,13 +39,14 @@ export function readFrame({ coordinateSystem }: Declarations, diagnostics: Diagn
   } = coordinateSystem.attributes;
   const frame = parseFrameLabel([name, desc, horizontalDatum, horizontalCoordinateSystemName].join(' '));
   const code = Number(epsgCode?.replace(/^EPSG:/i, ''));
-  const range = EPSG_RANGES.find(({ firstCode, lastCode }) => code >= firstCode && code <= lastCode);
-  if (code > 0 && !range) diagnostics.add('formats:unknownDatum', { name: `EPSG:${code}` });
+  const system = findCoordinateSystem(code);
+  const planeSystem = system?.projection === 'plane' ? system : undefined;
+  if (code > 0 && !planeSystem) diagnostics.add('formats:unknownDatum', { name: `EPSG:${code}` });
   const namedZone = Number(J_LANDXML_ZONE.exec(horizontalCoordinateSystemName.normalize('NFKC'))?.[1]);
-  const isTokyoDatum = TOKYO_DATUM_ATTRIBUTE.test(horizontalDatum) || range?.datum === 'tokyo';
+  const isTokyoDatum = isTokyoDatumIdentifier(horizontalDatum) || planeSystem?.datum === 'Tokyo';
   return {
-    declaredZone: range ? code - range.firstCode + 1 : namedZone || frame.declaredZone,
-    declaredDatum: isTokyoDatum ? 'tokyo' : (frame.declaredDatum ?? range?.datum),
+    declaredZone: planeSystem?.zone ?? (namedZone || frame.declaredZone),
+    declaredDatum: isTokyoDatum ? 'tokyo' : (frame.declaredDatum ?? (planeSystem && 'jgd')),
   };
 }
 

@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import { getPlaneZone } from '../../geodesy/planeZones';
 import { scaleProgress, type Task } from '../../task';
 import { concatenateTasks, formatInBatches } from '../batches';
 import type { Drawing, PolylineEntity, WriteOptions, WriteResult } from '../drawing';
@@ -15,8 +16,6 @@ import {
   type PointNames,
 } from './formatElements';
 
-/** The EPSG code of JGD2011 zone n is this plus n. */
-const JGD2011_EPSG_OFFSET = 6668;
 const METRIC_UNITS =
   'linearUnit="meter" areaUnit="squareMeter" volumeUnit="cubicMeter" temperatureUnit="celsius" pressureUnit="HPA"';
 const J_LANDXML_FEATURE =
@@ -60,7 +59,7 @@ function formatCoordinateSystem(options: WriteOptions, profile: Profile): string
   const name = formatAttribute('name', formatFrameLabel(options));
   if (isLocalFrame) return `<CoordinateSystem${name}/>`;
   if (zone === undefined) return '';
-  const epsgCode = profile === 'j-landxml' ? '' : ` epsgCode="${JGD2011_EPSG_OFFSET + zone}"`;
+  const epsgCode = profile === 'j-landxml' ? '' : ` epsgCode="${getPlaneZone(zone).epsgCode}"`;
   return `<CoordinateSystem${name}${epsgCode} horizontalDatum="JGD2011" verticalDatum="T.P" horizontalCoordinateSystemName="${zone}(X,Y)"/>`;
 }
 

@@ -1,9 +1,10 @@
 import { AppError } from '../../AppError';
 import { scaleProgress, type Task } from '../../task';
+import { abbreviateValue } from '../../text/abbreviation';
 import { BATCH_SIZE, visitInBatches } from '../batches';
 import { readPositionCells } from '../csv/coordinateTable';
 import { POINT_LAYER } from '../csv/csvDrawing';
-import { abbreviateValue, type TableRow } from '../csv/delimitedTable';
+import type { TableRow } from '../csv/delimitedTable';
 import type { PointEntity, ReadResult } from '../drawing';
 import { DrawingBuilder } from '../drawingBuilder';
 import { parseFrameLabel } from '../frameLabel';
@@ -104,7 +105,7 @@ function* parseSima(text: string, builder: DrawingBuilder): Task<SimaDocument> {
     // A route counts once. Joining its vertices would lose its curves.
     else if (code === 'F00') builder.countSkipped(code);
     else if (!RECORD_CODE.test(code)) {
-      const value = abbreviateValue(cells.join(' ').replace('\x1a', '').trim());
+      const value = abbreviateValue(cells.join(' ').replace('\x1a', ''));
       if (value) builder.diagnostics.add('tables:simaUnknownLines', { line: lineNumber, value });
     } else if (block?.record !== 'F99' && !NON_GEOMETRY_CODE.test(code)) builder.countSkipped(code);
     if (lineNumber % BATCH_SIZE === 0) yield offset / text.length;

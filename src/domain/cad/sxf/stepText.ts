@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import { AppError } from '../../AppError';
+import { abbreviateValue } from '../../text/abbreviation';
 import { formatFixed } from '../../text/numbers';
 import type { WriteOptions } from '../drawing';
 
@@ -72,5 +73,5 @@ export function checkStepFileEnd(text: string): void {
 
 export function createMalformedError(text: string, offset: number, value: string): AppError {
   const line = text.slice(0, offset).split(/\r\n?|\n/).length;
-  return new AppError('sxf:malformed', { line, value: value.trim().slice(0, 60) });
+  return new AppError('sxf:malformed', { line, value: abbreviateValue(value) });
 }

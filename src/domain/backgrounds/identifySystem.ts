@@ -1,46 +1,4 @@
-export type Datum = 'JGD2011' | 'JGD2000' | 'WGS 84' | 'Tokyo';
-export type Projection = 'plane' | 'utm' | 'geographic' | 'webMercator';
-
-export interface CoordinateSystem {
-  epsgCode: number;
-  datum: Datum;
-  projection: Projection;
-  /** Of `plane` and `utm`; otherwise 0. */
-  zone: number;
-}
-
-export const TOKYO_EPSG_CODE = 4301;
-
-const CODE_RANGES: [Datum, Projection, firstCode: number, firstZone?: number, lastZone?: number][] = [
-  ['JGD2011', 'plane', 6669, 1, 19],
-  ['JGD2011', 'utm', 6688, 51, 55],
-  ['JGD2011', 'geographic', 6668],
-  ['JGD2000', 'plane', 2443, 1, 19],
-  ['JGD2000', 'utm', 3097, 51, 55],
-  ['JGD2000', 'geographic', 4612],
-  ['WGS 84', 'utm', 32651, 51, 56],
-  ['WGS 84', 'geographic', 4326],
-  ['WGS 84', 'geographic', 4979],
-  ['WGS 84', 'webMercator', 3857],
-  ['Tokyo', 'plane', 30161, 1, 19],
-  ['Tokyo', 'utm', 3092, 51, 55],
-  ['Tokyo', 'geographic', TOKYO_EPSG_CODE],
-];
-
-/** JGD2024 has the horizontal coordinates of JGD2011. */
-export const COORDINATE_SYSTEMS: readonly CoordinateSystem[] = CODE_RANGES.flatMap(
-  ([datum, projection, firstCode, firstZone = 0, lastZone = 0]) =>
-    Array.from({ length: lastZone - firstZone + 1 }, (_, index) => ({
-      epsgCode: firstCode + index,
-      datum,
-      projection,
-      zone: firstZone + index,
-    })),
-);
-
-export function findCoordinateSystem(epsgCode: number | undefined): CoordinateSystem | undefined {
-  return COORDINATE_SYSTEMS.find((system) => system.epsgCode === epsgCode);
-}
+import { type Datum, findEpsgCode, TOKYO_EPSG_CODE } from '../geodesy/epsgCodes';
 
 const ESRI_NAME = /(?:^|= )PROJCS\["(JGD_2011|JGD_2000|WGS_1984)_(Japan|UTM)_Zone_(\d+)N?"/;
 const ESRI_DATUMS: Record<string, Datum> = { JGD_2011: 'JGD2011', JGD_2000: 'JGD2000', WGS_1984: 'WGS 84' };
@@ -52,12 +10,7 @@ export function identifyWellKnownText(wellKnownText: string): number | undefined
   const code = /"EPSG",\s*"?(\d+)"?\]\s*\]$/.exec(text)?.[1];
   if (code) return Number(code);
   const [, datumName, projectionName, zoneText] = ESRI_NAME.exec(text) ?? [];
-  return COORDINATE_SYSTEMS.find(
-    ({ datum, projection, zone }) =>
-      datum === ESRI_DATUMS[datumName] &&
-      projection === (projectionName === 'UTM' ? 'utm' : 'plane') &&
-      zone === Number(zoneText),
-  )?.epsgCode;
+  return findEpsgCode(ESRI_DATUMS[datumName], projectionName === 'UTM' ? 'utm' : 'plane', Number(zoneText));
 }
 
 const USER_DEFINED_CODE = 32767;
