@@ -37,9 +37,9 @@ export class DrawingBuilder {
   /** The drawing lists the layers that have entities, in order of first use. */
   buildResult({ name, layerColors, ...declarations }: Declarations): ReadResult {
     const layers = new Map<string, DrawingLayer>();
-    for (const { layer } of this.entities) {
+    this.entities.forEach(({ layer }) => {
       if (!layers.has(layer)) layers.set(layer, { name: layer, color: layerColors?.get(layer) });
-    }
+    });
     return {
       ...declarations,
       drawings: [{ name, layers: [...layers.values()], entities: this.entities }],
@@ -66,8 +66,12 @@ function isEntityInRange(entity: DrawingEntity): boolean {
     case 'point':
       return isInRange(entity.x) && isInRange(entity.y) && isInRange(entity.h);
     case 'arc':
-      return [entity.x, entity.y, entity.h, entity.radius, entity.startAngle, entity.sweepAngle].every(
-        isInRange,
+      return (
+        isInRange(entity.x) &&
+        isInRange(entity.y) &&
+        isInRange(entity.h) &&
+        isInRange(entity.radius) &&
+        isInRange(entity.startAngle + entity.sweepAngle)
       );
     case 'text':
       return (

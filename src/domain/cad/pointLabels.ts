@@ -2,8 +2,9 @@ import Flatbush from 'flatbush';
 import { MAX_NAME_LENGTH } from '@/types/primitives';
 import { computeDistance } from '../geometry/plane';
 import { scaleProgress, type Task } from '../task';
-import { visitInBatches } from './batches';
+import { filterInBatches, visitInBatches } from './batches';
 import type { DrawingEntity, PointEntity, TextEntity } from './drawing';
+import type { DrawingBuilder } from './drawingBuilder';
 import { measureTextDistances } from './textBox';
 
 /** From the label's box, since a label on the left of its point has its anchor at the far end. */
@@ -53,29 +54,32 @@ export function namePoint(point: PointEntity, label: TextEntity, consumedLabels:
   if (point.name === label.text) consumedLabels.add(label);
 }
 
+/** Adds `entity`, unless it is the name of the point just added. File order tells coincident points apart. */
+export function addEntityOrName(builder: DrawingBuilder, entity: DrawingEntity): void {
+  const { entities } = builder;
+  if (entity.type === 'text' && entities.length > 0) {
+    const previous = entities[entities.length - 1];
+    if (isUnnamedPoint(previous) && isCoincidentName(entity, previous)) {
+      previous.name = entity.text;
+      return;
+    }
+  }
+  builder.addEntity(entity);
+}
+
+function isUnnamedPoint(entity: DrawingEntity): entity is PointEntity {
+  return entity.type === 'point' && entity.name === undefined;
+}
+
 /** Gives each unnamed point, in place, the text of the label beside it. Returns `entities` without those labels. */
 export function* namePointsByLabels(entities: DrawingEntity[]): Task<DrawingEntity[]> {
-  const points: PointEntity[] = [];
-  const remaining: DrawingEntity[] = [];
-  const classifyEntity = (entity: DrawingEntity, index: number): void => {
-    if (entity.type === 'point' && entity.name === undefined) points.push(entity);
-    if (entity.type === 'text' && entity.text.length <= MAX_NAME_LENGTH && !entity.text.includes('\n')) {
-      const point = points[points.length - 1];
-      if (index > 0 && point === entities[index - 1] && isCoincidentName(entity, point)) {
-        point.name = entity.text;
-        points.pop();
-        return;
-      }
-    }
-    remaining.push(entity);
-  };
-  yield* scaleProgress(visitInBatches(entities, classifyEntity), 0, 0.2);
-  if (points.length === 0) return remaining;
-
+  const points = yield* scaleProgress(filterInBatches(entities, isUnnamedPoint), 0, 0.1);
+  if (points.length === 0) return entities;
+  const labels = yield* scaleProgress(filterInBatches(entities, isNameLabel), 0.1, 0.2);
   const consumedLabels = new Set<DrawingEntity>();
-  const matches = yield* scaleProgress(matchLabels(points, remaining.filter(isNameLabel)), 0.2, 1);
-  for (const { point, label } of matches) namePoint(point, label, consumedLabels);
-  return remaining.filter((entity) => entity.type !== 'text' || !consumedLabels.has(entity));
+  for (const { point, label } of yield* scaleProgress(matchLabels(points, labels), 0.2, 1))
+    namePoint(point, label, consumedLabels);
+  return entities.filter((entity) => entity.type !== 'text' || !consumedLabels.has(entity));
 }
 
 /**
@@ -97,11 +101,10 @@ export function* matchLabels<Point extends PointEntity>(
   return points.flatMap((point) => matchesByPoint.get(point) ?? []);
 }
 
-/** File order identifies such a label, even among coincident points. */
 function isCoincidentName(label: TextEntity, point: PointEntity): boolean {
-  return (
-    label.x === point.x && label.y === point.y && !(MEASUREMENT.test(label.text) && isHeightOf(label, point))
-  );
+  const { x, y, text } = label;
+  if (x !== point.x || y !== point.y || text.length > MAX_NAME_LENGTH || text.includes('\n')) return false;
+  return !(MEASUREMENT.test(text) && isHeightOf(label, point));
 }
 
 /** The label is in metres, and the point in metres or millimetres. */

@@ -1,6 +1,6 @@
 import { scaleProgress, type Task } from '../task';
-import { visitInBatches } from './batches';
-import type { DrawingEntity, PointEntity, TextEntity } from './drawing';
+import { filterInBatches, visitInBatches } from './batches';
+import type { ArcEntity, DrawingEntity, PointEntity, TextEntity } from './drawing';
 import type { DrawingBuilder } from './drawingBuilder';
 import { isNameLabel, type LabelMatch, matchLabels, namePoint, namePointsByLabels } from './pointLabels';
 import { PositionIndex } from './PositionIndex';
@@ -17,6 +17,14 @@ const MAX_RADIUS_IN_TEXT_HEIGHTS = 2;
 const MIN_NUMERIC_NAME_COUNT = 3;
 /** Ends in a number, as K1, 4-09 and No.7+10.5 do and map annotations such as M, 池 and φ600 do not. */
 const POINT_NAME = /^[^\n=＝:：/φΦø×]{0,15}[\d０-９][A-Z']?(?:\n|$)/i;
+
+function isPointName(entity: DrawingEntity): entity is TextEntity {
+  return entity.type === 'text' && POINT_NAME.test(entity.text) && isNameLabel(entity);
+}
+
+function isCircle(entity: DrawingEntity): entity is ArcEntity {
+  return entity.type === 'arc' && entity.sweepAngle >= 360;
+}
 
 /** True for a circled number, such as that of a lot. */
 function isLabelEnclosed(label: TextEntity, symbol: PointSymbol): boolean {
@@ -70,11 +78,11 @@ function findPointKinds(symbols: PointSymbol[], matches: LabelMatch<PointSymbol>
 
 function* addSymbolPoints(builder: DrawingBuilder, allSymbols: PointSymbol[]): Task<void> {
   if (allSymbols.length === 0) return;
-  const labels = builder.entities.filter(isNameLabel).filter(({ text }) => POINT_NAME.test(text));
+  const labels = yield* scaleProgress(filterInBatches(builder.entities, isPointName), 0, 0.1);
   const maxHeight = labels.reduce((maximum, { height }) => Math.max(maximum, height), 0);
   const smallSymbols = allSymbols.filter(({ radius }) => radius <= maxHeight * MAX_RADIUS_IN_TEXT_HEIGHTS);
   if (labels.length === 0 || smallSymbols.length === 0) return;
-  const symbols = yield* scaleProgress(listDistinctSymbols(smallSymbols, builder.entities), 0, 0.2);
+  const symbols = yield* scaleProgress(listDistinctSymbols(smallSymbols, builder.entities), 0.1, 0.2);
   const pointKinds = findPointKinds(symbols, yield* scaleProgress(matchSymbols(symbols, labels), 0.2, 0.6));
 
   // Matching again recovers the labels that were nearer to a symbol of another kind.
@@ -97,9 +105,8 @@ function* addSymbolPoints(builder: DrawingBuilder, allSymbols: PointSymbol[]): T
 export function* identifySurveyPoints(builder: DrawingBuilder, blockSymbols: PointSymbol[] = []): Task<void> {
   builder.entities = yield* scaleProgress(namePointsByLabels(builder.entities), 0, 0.6);
   yield* scaleProgress(addSymbolPoints(builder, blockSymbols), 0.6, 0.8);
-  const circleSymbols: PointSymbol[] = [];
-  for (const entity of builder.entities) {
-    if (entity.type === 'arc' && entity.sweepAngle >= 360) circleSymbols.push({ ...entity, type: 'point' });
-  }
+  const circleSymbols = builder.entities
+    .filter(isCircle)
+    .map<PointSymbol>((circle) => ({ ...circle, type: 'point' }));
   yield* scaleProgress(addSymbolPoints(builder, circleSymbols), 0.8, 1);
 }

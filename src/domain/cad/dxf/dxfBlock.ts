@@ -4,6 +4,7 @@ import { checkDrawingSize, countVertices, type DrawingSize } from '../limits';
 import type { Vertex } from '../vertices';
 import { AttributeFlag } from './dxfFlags';
 import type { DxfScanner } from './dxfScanner';
+import type { EntityPlacer } from './entityPlacer';
 import type { EntityParser, EntityStyle, LayerTable } from './entityStyles';
 import { parseArc, parseEllipse, parseSpline } from './parseCurves';
 import { parseInsert, type BlockReference } from './parseInsert';
@@ -22,7 +23,9 @@ export interface DxfBlock {
 export interface DxfDocument {
   builder: DrawingBuilder;
   layers: LayerTable;
+  placer: EntityPlacer;
   blocks: Map<string, DxfBlock>;
+  /** Holds only what later records can change. Its other entities are placed as they are read. */
   modelSpace: DxfBlock;
   /** Of all blocks together, before expansion. */
   parsedSize: DrawingSize;
@@ -84,6 +87,7 @@ export function readEntity(scanner: DxfScanner, block: DxfBlock, document: DxfDo
     return;
   }
   if (type === 'SPLINE' || type === 'ELLIPSE') builder.diagnostics.add('formats:curvesApproximated');
+  if (block === document.modelSpace) return document.placer.addEntity(entity);
   block.entities.push(entity);
   parsedSize.entityCount += 1;
   parsedSize.vertexCount += countVertices(entity);

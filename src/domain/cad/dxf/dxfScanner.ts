@@ -1,30 +1,32 @@
 import { AppError } from '../../AppError';
+import { createNameTable } from '../nameTable';
 import { createInvalidNumberError } from '../numberFields';
-import { parseNumberRange } from './parseNumberRange';
+import { findLineEnd, GroupBuffer } from './groupBuffer';
+import { scanGroups } from './scanGroups';
 
 const GROUP_CODE_COUNT = 1072;
 /** Starts an embedded object (AutoCAD 2018), which reuses the group codes of its owner. */
 const EMBEDDED_OBJECT_CODE = 101;
-const LINE_FEED = 10;
 const CARRIAGE_RETURN = 13;
-const SPACE = 32;
-const DIGIT_ZERO = 48;
-const DIGIT_NINE = 57;
+/** What can follow the last complete group: a code without a value, padding and the DOS end-of-file mark. */
+const UNFINISHED_LINE = /^[\0- \d]*$/;
 
 /**
  * A cursor over the records of an ASCII DXF file. A record is a group with code 0 and the groups up to the next.
- * Only offsets are recorded, so a value that nobody asks for is never copied or converted.
+ * Numbers are converted as they are scanned. Of other values only the offsets are kept until one is asked for.
  */
 export class DxfScanner {
   /** Type of the current record, such as `LINE`. Empty for the comments before the first record. */
   type = '';
   groupCount = 0;
-  /** Group codes of the current record in file order; valid below `groupCount`. */
-  readonly codes: number[] = [];
 
   private readonly text: string;
-  private readonly valueStarts: number[] = [];
-  private readonly valueEnds: number[] = [];
+  private readonly groups = new GroupBuffer();
+  /** Some programs leave other data after EOF, even on its line. */
+  private readonly getTypeName = createNameTable((line) => (line.startsWith('EOF') ? 'EOF' : line.trim()));
+  /** Where the current record starts in `groups`. */
+  private firstIndex = 0;
+  private nextIndex = 0;
   /** Per code: the file-wide number of its first group in the latest record that has the code. */
   private readonly groupNumbers = new Int32Array(GROUP_CODE_COUNT).fill(-1);
   private firstGroupNumber = 0;
@@ -44,50 +46,27 @@ export class DxfScanner {
   /** Advances to the next record. Returns false when the text has no more. */
   readRecord(): boolean {
     if (this.isAtEnd) return false;
-    const { text, codes, valueStarts, valueEnds, groupNumbers } = this;
+    const { groups, groupNumbers } = this;
     const firstGroupNumber = this.firstGroupNumber + this.groupCount;
-    const { length } = text;
-    // Some programs leave other data after EOF.
-    let offset = this.nextType === 'EOF' ? length : this.offset;
-    let groupCount = 0;
-    let isEmbedded = false;
     this.type = this.nextType;
     this.firstGroupNumber = firstGroupNumber;
-    this.isAtEnd = true;
+    this.firstIndex = this.nextIndex;
+    const endIndex = this.type === 'EOF' ? this.firstIndex : this.findRecordEnd();
+    this.isAtEnd = this.type === 'EOF' || endIndex === groups.count;
 
-    while (offset < length) {
-      // A code line has about four characters, for which a loop is cheaper than a substring.
-      const lineStart = offset;
-      let code = -1;
-      while (offset < length) {
-        const character = text.charCodeAt(offset++);
-        if (character === LINE_FEED) break;
-        if (character <= SPACE) continue;
-        if (character < DIGIT_ZERO || character > DIGIT_NINE) throw this.createCodeError(lineStart);
-        code = (code < 0 ? 0 : code * 10) + character - DIGIT_ZERO;
-      }
-      if (code < 0 && text.slice(offset).trim() !== '') throw this.createCodeError(lineStart);
-      if (code < 0 || offset >= length) break;
-
-      let end = text.indexOf('\n', offset);
-      if (end < 0) end = length;
-      if (code === 0) {
-        this.nextType = text.startsWith('EOF', offset) ? 'EOF' : text.slice(offset, end).trim();
-        this.offset = end + 1;
-        this.isAtEnd = false;
-        break;
-      }
-      if (!isEmbedded) {
-        isEmbedded = code === EMBEDDED_OBJECT_CODE;
-        if (groupNumbers[code] < firstGroupNumber) groupNumbers[code] = firstGroupNumber + groupCount;
-        codes[groupCount] = code;
-        valueStarts[groupCount] = offset;
-        valueEnds[groupCount] = end;
-        groupCount += 1;
-      }
-      offset = end + 1;
+    const { firstIndex } = this;
+    const { codes } = groups;
+    let index = firstIndex;
+    for (; index < endIndex; index += 1) {
+      const code = codes[index];
+      if (code === EMBEDDED_OBJECT_CODE) break;
+      if (groupNumbers[code] < firstGroupNumber) groupNumbers[code] = firstGroupNumber + index - firstIndex;
     }
-    this.groupCount = groupCount;
+    this.groupCount = index - firstIndex;
+    if (!this.isAtEnd) {
+      this.nextType = this.getTypeName(this.getLineAt(endIndex - firstIndex));
+      this.nextIndex = endIndex + 1;
+    }
     return true;
   }
 
@@ -126,32 +105,57 @@ export class DxfScanner {
     return this.findGroups(code).map((index) => this.getNumberAt(index));
   }
 
+  /** The code of group `index`, which is below `groupCount`. */
+  getCodeAt(index: number): number {
+    return this.groups.codes[this.firstIndex + index];
+  }
+
   /** The value of group `index`, with its spaces. */
   getLineAt(index: number): string {
-    const end = this.valueEnds[index];
+    const end = this.groups.valueEnds[this.firstIndex + index];
     return this.text.slice(
-      this.valueStarts[index],
+      this.groups.valueStarts[this.firstIndex + index],
       this.text.charCodeAt(end - 1) === CARRIAGE_RETURN ? end - 1 : end,
     );
   }
 
   getNumberAt(index: number): number {
-    const value = parseNumberRange(this.text, this.valueStarts[index], this.valueEnds[index]);
-    if (!Number.isNaN(value)) return value;
-    if (this.valueEnds[index] === this.text.length) throw new AppError('formats:truncatedFile');
-    throw createInvalidNumberError(this.getLineAt(index), this.getLineNumber(this.valueStarts[index]));
+    const value = this.groups.numbers[this.firstIndex + index];
+    if (Number.isNaN(value)) throw this.createNumberError(index);
+    return value;
+  }
+
+  /** The index in `groups` of the next code 0, or `groups.count` at the end of the text. */
+  private findRecordEnd(): number {
+    const { groups, text } = this;
+    let index = this.firstIndex;
+    for (;;) {
+      const { codes, count } = groups;
+      for (; index < count; index += 1) if (codes[index] === 0) return index;
+      groups.discardGroups(this.firstIndex);
+      index = groups.count;
+      this.firstIndex = 0;
+      this.offset = scanGroups(text, this.offset, groups);
+      if (groups.count > index) continue;
+      const lineEnd = findLineEnd(text, this.offset);
+      if (UNFINISHED_LINE.test(text.slice(this.offset, lineEnd)) && text.slice(lineEnd).trim() === '')
+        return index;
+      throw new AppError('formats:invalidGroupCode', { line: this.getLineNumber(this.offset) });
+    }
   }
 
   private findGroups(code: number): number[] {
     const indexes: number[] = [];
     for (let index = 0; index < this.groupCount; index += 1) {
-      if (this.codes[index] === code) indexes.push(index);
+      if (this.getCodeAt(index) === code) indexes.push(index);
     }
     return indexes;
   }
 
-  private createCodeError(offset: number): AppError {
-    return new AppError('formats:invalidGroupCode', { line: this.getLineNumber(offset) });
+  private createNumberError(index: number): AppError {
+    const end = this.groups.valueEnds[this.firstIndex + index];
+    if (end === this.text.length) return new AppError('formats:truncatedFile');
+    return createInvalidNumberError(this.getLineAt(index), this.getLineNumber(end));
   }
 
   private getLineNumber(offset: number): number {

@@ -16,31 +16,33 @@ export type EntityParser = (scanner: DxfScanner, style: EntityStyle) => DrawingE
 /** Layer names are case-insensitive; the first spelling in the file is kept. */
 export class LayerTable {
   readonly colors = new Map<string, number | undefined>();
-  private readonly namesByValue = new Map<string, string>();
+  private readonly stylesByValue = new Map<string, Readonly<EntityStyle>>();
   private readonly namesByUpperCase = new Map<string, string>();
 
   /** Reads a LAYER record. A layer that is switched off has a negated colour index. */
   readLayer(scanner: DxfScanner): void {
     const colorIndex = Math.abs(scanner.getNumber(62, FOREGROUND_COLOR_INDEX));
     const indexedColor = colorIndex === FOREGROUND_COLOR_INDEX ? undefined : getIndexedColor(colorIndex);
-    this.colors.set(this.resolveName(scanner.getString(2)), readTrueColor(scanner) ?? indexedColor);
+    this.colors.set(this.getLayerStyle(scanner.getString(2)).layer, readTrueColor(scanner) ?? indexedColor);
   }
 
-  readEntityStyle(scanner: DxfScanner): EntityStyle {
+  readEntityStyle(scanner: DxfScanner): Readonly<EntityStyle> {
+    const style = this.getLayerStyle(scanner.getString(8));
     const colorIndex = scanner.getNumber(62, 256);
     const color = readTrueColor(scanner) ?? (colorIndex === 0 ? COLOR_BY_BLOCK : getIndexedColor(colorIndex));
-    return { layer: this.resolveName(scanner.getString(8)), color };
+    return color === undefined ? style : { layer: style.layer, color };
   }
 
-  private resolveName(value: string): string {
-    let name = this.namesByValue.get(value);
-    if (name === undefined) {
+  /** The style of an entity that has the colour of its layer. */
+  private getLayerStyle(value: string): Readonly<EntityStyle> {
+    let style = this.stylesByValue.get(value);
+    if (!style) {
       const decoded = decodeCharacterEscapes(value) || DEFAULT_LAYER;
-      name = this.namesByUpperCase.get(decoded.toUpperCase()) ?? decoded;
-      this.namesByUpperCase.set(decoded.toUpperCase(), name);
-      this.namesByValue.set(value, name);
+      style = { layer: this.namesByUpperCase.get(decoded.toUpperCase()) ?? decoded, color: undefined };
+      this.namesByUpperCase.set(decoded.toUpperCase(), style.layer);
+      this.stylesByValue.set(value, style);
     }
-    return name;
+    return style;
   }
 }
 

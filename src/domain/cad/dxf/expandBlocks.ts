@@ -2,7 +2,6 @@ import { runTaskSync, scaleProgress, type Task } from '../../task';
 import {
   composeTransforms,
   createTransform,
-  transformEntity,
   transformPosition,
   type AffineTransform,
 } from '../affineTransform';
@@ -12,49 +11,22 @@ import { computeDrawingBounds, computeExtent } from '../drawingBounds';
 import { checkNesting } from '../limits';
 import type { PointSymbol } from '../pointSymbols';
 import type { DxfBlock, DxfDocument } from './dxfBlock';
-import { COLOR_BY_BLOCK, DEFAULT_LAYER, type EntityStyle } from './entityStyles';
+import type { Instance } from './entityPlacer';
+import { DEFAULT_LAYER } from './entityStyles';
 import type { BlockReference } from './parseInsert';
-
-/** Where and how one instance of a block is drawn. */
-interface Instance {
-  /** Absent for a model space that needs no unit conversion, whose entities are used without a copy. */
-  transform?: AffineTransform;
-  style: EntityStyle;
-}
 
 const IDENTITY = createTransform();
 const MAX_SYMBOL_ENTITY_COUNT = 32;
 
 /**
- * Adds the model space to the document's builder, with every block reference replaced by its entities. Returns the
+ * Adds the rest of the model space to the document's builder, with every block reference replaced by its entities. Returns the
  * instances that can be symbols of survey points.
  */
-export function* expandBlocks(document: DxfDocument, metersPerUnit: number = 1): Task<PointSymbol[]> {
-  const { modelSpace, blocks, builder } = document;
+export function* expandBlocks(document: DxfDocument): Task<PointSymbol[]> {
+  const { modelSpace, blocks, builder, placer } = document;
   checkNesting(modelSpace, (name) => blocks.get(name));
-  const scale = { eastScale: metersPerUnit, northScale: metersPerUnit, heightScale: metersPerUnit };
-  const root = {
-    transform: metersPerUnit === 1 ? undefined : createTransform(scale),
-    style: { layer: DEFAULT_LAYER },
-  };
   const symbols: PointSymbol[] = [];
   const symbolRadii = new Map(Array.from(blocks.values(), (block) => [block, measureSymbolRadius(block)]));
-
-  function resolveColor(color: number | undefined, { style }: Instance): number | undefined {
-    return color === COLOR_BY_BLOCK ? (style.color ?? document.layers.colors.get(style.layer)) : color;
-  }
-
-  function resolveLayer(layer: string, { style }: Instance): string {
-    return layer === DEFAULT_LAYER ? style.layer : layer;
-  }
-
-  function addEntity(source: DrawingEntity, instance: Instance): void {
-    if (source.type === 'surface' && source.faces.length === 0) return builder.countSkipped('3DFACE');
-    const entity = instance.transform ? transformEntity(source, instance.transform) : source;
-    entity.layer = resolveLayer(entity.layer, instance);
-    entity.color = resolveColor(entity.color, instance);
-    builder.addEntity(entity);
-  }
 
   /** Yields after each batch of entities. */
   function* expandReference(reference: BlockReference, parent: Instance): Generator<unknown, void, void> {
@@ -66,10 +38,8 @@ export function* expandBlocks(document: DxfDocument, metersPerUnit: number = 1):
       return;
     }
     const parentTransform = parent.transform ?? IDENTITY;
-    const style = {
-      layer: resolveLayer(reference.style.layer, parent),
-      color: resolveColor(reference.style.color, parent),
-    };
+    const style = { ...reference.style };
+    placer.resolveStyle(style, parent);
     const entities = pointName === undefined ? block.entities : addNamedPoint(block, pointName);
     const radius = symbolRadii.get(block);
     const { x, y, h } = block.basePoint;
@@ -85,22 +55,25 @@ export function* expandBlocks(document: DxfDocument, metersPerUnit: number = 1):
         y: (index % columnCount) * reference.columnSpacing,
         h: 0,
       };
-      const cellTransform = composeTransforms(parentTransform, createCellShift(placement, cell));
+      const cellTransform =
+        index === 0 ? parentTransform : composeTransforms(parentTransform, createCellShift(placement, cell));
       const instance = { transform: composeTransforms(cellTransform, firstPlacement), style };
-      yield* visitInBatches(entities, (entity) => addEntity(entity, instance));
+      yield* visitInBatches(entities, (entity) => placer.addEntity(entity, instance));
       if (radius !== undefined && pointName === undefined) {
         const position = transformPosition(block.basePoint, instance.transform);
         symbols.push({
           type: 'point',
-          ...style,
-          ...position,
+          layer: style.layer,
+          color: style.color,
+          x: position.x,
+          y: position.y,
           h: position.h || undefined,
           radius: radius * Math.hypot(instance.transform.x.x, instance.transform.x.y),
           blockName: name,
         });
       }
       for (const attribute of reference.attributes) {
-        addEntity(attribute, { transform: cellTransform, style: parent.style });
+        placer.addEntity(attribute, { transform: cellTransform, style: parent.style });
       }
       for (const child of block.references) yield* expandReference(child, instance);
       yield;
@@ -108,12 +81,12 @@ export function* expandBlocks(document: DxfDocument, metersPerUnit: number = 1):
   }
 
   yield* scaleProgress(
-    visitInBatches(modelSpace.entities, (entity) => addEntity(entity, root)),
+    visitInBatches(modelSpace.entities, (entity) => placer.addEntity(entity)),
     0,
     0.5,
   );
   for (const [index, reference] of modelSpace.references.entries()) {
-    const expansion = expandReference(reference, root);
+    const expansion = expandReference(reference, placer.root);
     while (!expansion.next().done) yield 0.5 + index / modelSpace.references.length / 2;
   }
   return symbols;

@@ -52,7 +52,7 @@ export const parseLightweightPolyline: EntityParser = (scanner, style) => {
   const vertices: number[] = [];
   let bulges: number[] | undefined;
   for (let index = 0; index < scanner.groupCount; index += 1) {
-    const code = scanner.codes[index];
+    const code = scanner.getCodeAt(index);
     if (code === 10) vertices.push(NaN, scanner.getNumberAt(index), elevation);
     if (vertices.length === 0) continue;
     if (code === 20) vertices[vertices.length - 3] = scanner.getNumberAt(index);

@@ -28,13 +28,12 @@ export class FaceCollector {
   }
 
   readFace(scanner: DxfScanner): void {
-    const corners = [
+    appendFace(this.surface.faces, [
       this.readCorner(scanner, 10),
       this.readCorner(scanner, 11),
       this.readCorner(scanner, 12),
-    ];
-    if (scanner.hasGroup(13)) corners.push(this.readCorner(scanner, 13));
-    appendFace(this.surface.faces, corners);
+      this.readCorner(scanner, scanner.hasGroup(13) ? 13 : 12),
+    ]);
   }
 
   private readCorner(scanner: DxfScanner, code: number): number {

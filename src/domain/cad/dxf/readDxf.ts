@@ -1,8 +1,8 @@
 import { AppError } from '../../AppError';
 import { computeMedian } from '../../math';
 import { scaleProgress, type Task } from '../../task';
-import { BATCH_SIZE, visitInBatches } from '../batches';
-import type { DrawingEntity, ReadResult } from '../drawing';
+import { BATCH_SIZE } from '../batches';
+import type { ReadResult } from '../drawing';
 import { DrawingBuilder } from '../drawingBuilder';
 import { parseFrameLabel } from '../frameLabel';
 import { METERS_PER_UNIT } from '../lengthUnits';
@@ -10,12 +10,12 @@ import { identifySurveyPoints } from '../pointSymbols';
 import { createBlock, readEntity, type DxfBlock, type DxfDocument } from './dxfBlock';
 import { BlockFlag } from './dxfFlags';
 import { DxfScanner } from './dxfScanner';
+import { EntityPlacer } from './entityPlacer';
 import { LayerTable } from './entityStyles';
 import { expandBlocks } from './expandBlocks';
 import { readBlockName } from './parseInsert';
 
 const BINARY_SENTINEL = 'AutoCAD Binary DXF';
-const TEXT_SAMPLE_COUNT = 1000;
 const LAYOUT_BLOCK_NAME = /^[*$](?:MODEL|PAPER)_SPACE/;
 
 // Templates preset $INSUNITS to inches, millimetres or metres whatever is then drawn, so those are only hints.
@@ -37,62 +37,63 @@ const COMMENT_UNITS: Record<string, number | undefined> = {
 /** Reads the model space of an ASCII DXF file, R12 to 2018. */
 export function* readDxf(text: string): Task<ReadResult> {
   if (text.startsWith(BINARY_SENTINEL)) throw new AppError('formats:binaryDxf');
-  const builder = new DrawingBuilder();
-  const document: DxfDocument = {
-    builder,
-    layers: new LayerTable(),
-    blocks: new Map(),
-    modelSpace: createBlock(),
-    parsedSize: { entityCount: 0, vertexCount: 0 },
-  };
   const scanner = new DxfScanner(text);
   scanner.readRecord();
   const comment = scanner.getStrings(999).join(' ');
   const commentUnit = COMMENT_UNITS[UNIT_COMMENT.exec(comment)?.[1] ?? ''];
-
-  const unitCode = yield* scaleProgress(readSections(scanner, document), 0, 0.8);
+  scanner.readRecord();
+  const unitCode = readUnitCode(scanner);
   const metersPerUnit = commentUnit ?? DELIBERATE_UNITS[unitCode];
+
+  const builder = new DrawingBuilder();
+  const layers = new LayerTable();
+  const document: DxfDocument = {
+    builder,
+    layers,
+    placer: new EntityPlacer(builder, layers, metersPerUnit),
+    blocks: new Map(),
+    modelSpace: createBlock(),
+    parsedSize: { entityCount: 0, vertexCount: 0 },
+  };
   if (unitCode === INCH_UNIT_CODE) builder.diagnostics.add('formats:inchUnitIgnored');
-  const blockSymbols = yield* scaleProgress(expandBlocks(document, metersPerUnit), 0.8, 0.9);
-  yield* scaleProgress(visitInBatches(builder.entities, clearZeroHeights), 0.9, 0.92);
-  const medianTextHeight = computeMedianTextHeight(builder.entities);
+  yield* scaleProgress(readSections(scanner, document), 0, 0.85);
+  const blockSymbols = yield* scaleProgress(expandBlocks(document), 0.85, 0.92);
   yield* scaleProgress(identifySurveyPoints(builder, blockSymbols), 0.92, 1);
 
   return builder.buildResult({
     ...parseFrameLabel(comment),
-    layerColors: document.layers.colors,
+    layerColors: layers.colors,
     isUnitDeclared: metersPerUnit !== undefined,
     unitHint: UNIT_HINTS[unitCode],
-    medianTextHeight,
+    medianTextHeight: computeMedian(document.placer.textHeights),
   });
 }
 
-/** Fills `document` and returns $INSUNITS. A file may lack EOF, but only after a complete ENTITIES section. */
-function* readSections(scanner: DxfScanner, document: DxfDocument): Task<number> {
+/** Reads from the current record on. A file may lack EOF, but only after a complete ENTITIES section. */
+function* readSections(scanner: DxfScanner, document: DxfDocument): Task<void> {
   let section = '';
   let block: DxfBlock | undefined;
   let hasEntitiesSection = false;
-  let unitCode = 0;
+  let recordCount = 0;
 
-  for (let recordCount = 1; scanner.readRecord(); recordCount += 1) {
+  do {
     const { type } = scanner;
-    if (type === 'EOF') return unitCode;
+    if (type === 'EOF') return;
     if (type === 'SECTION' || type === 'ENDSEC') {
       section = type === 'SECTION' ? scanner.getString(2) : '';
       block = section === 'ENTITIES' ? document.modelSpace : undefined;
       hasEntitiesSection ||= section === 'ENTITIES';
-      if (section === 'HEADER') unitCode = readUnitCode(scanner);
-    } else if (section === 'BLOCKS' && (type === 'BLOCK' || type === 'ENDBLK')) {
+    } else if ((type === 'BLOCK' || type === 'ENDBLK') && section === 'BLOCKS') {
       block = type === 'BLOCK' ? defineBlock(scanner, document) : undefined;
     } else if (block) {
       readEntity(scanner, block, document);
     } else if (section === 'TABLES' && type === 'LAYER') {
       document.layers.readLayer(scanner);
     }
+    recordCount += 1;
     if (recordCount % BATCH_SIZE === 0) yield scanner.getProgress();
-  }
+  } while (scanner.readRecord());
   if (section !== '' || !hasEntitiesSection) throw new AppError('formats:truncatedFile');
-  return unitCode;
 }
 
 /** The header has no code 0, so all its variables are groups of the SECTION record. */
@@ -110,24 +111,4 @@ function defineBlock(scanner: DxfScanner, { blocks }: DxfDocument): DxfBlock | u
   const block = createBlock({ x: scanner.getNumber(20), y: scanner.getNumber(10), h: scanner.getNumber(30) });
   blocks.set(name, block);
   return block;
-}
-
-function computeMedianTextHeight(entities: DrawingEntity[]): number {
-  const heights: number[] = [];
-  for (let index = 0; index < entities.length && heights.length < TEXT_SAMPLE_COUNT; index += 1) {
-    const entity = entities[index];
-    if (entity.type === 'text') heights.push(entity.height);
-  }
-  return computeMedian(heights);
-}
-
-/** CAD programs write Z = 0 for a 2D entity, so an entity that lies wholly at 0 has no known height. */
-function clearZeroHeights(entity: DrawingEntity): void {
-  if (entity.type === 'point' || entity.type === 'arc') {
-    if (entity.h === 0) entity.h = undefined;
-  } else if (entity.type === 'polyline') {
-    const { vertices } = entity;
-    for (let offset = 2; offset < vertices.length; offset += 3) if (vertices[offset] !== 0) return;
-    for (let offset = 2; offset < vertices.length; offset += 3) vertices[offset] = NaN;
-  }
 }

@@ -12,6 +12,7 @@ import type { DrawingEntity, ReadResult } from '../drawing';
 import { DrawingBuilder } from '../drawingBuilder';
 import { parseFrameLabel } from '../frameLabel';
 import { checkNesting } from '../limits';
+import { addEntityOrName } from '../pointLabels';
 import { identifySurveyPoints } from '../pointSymbols';
 import { type SxfPath, tessellateBezierSpline, tessellateClothoid, tessellateEllipse } from './curves';
 import {
@@ -155,7 +156,7 @@ function* expandDefinition(
   for (const [index, { definition, layer, transform }] of instances.entries()) {
     for (const source of definition.entities) {
       const entity = transform ? transformEntity(source, transform) : source;
-      builder.addEntity(entity.layer === INHERITED_LAYER ? { ...entity, layer } : entity);
+      addEntityOrName(builder, entity.layer === INHERITED_LAYER ? { ...entity, layer } : entity);
       if (builder.entities.length % BATCH_SIZE === 0) yield 0;
     }
     for (const reference of definition.references) {
