@@ -35,6 +35,7 @@ export const formats: typeof japanese = {
     paperSpaceSkipped: 'Paper space entities left out: {{count, number}}.',
     invisibleSkipped: 'Invisible entities or faces left out: {{count, number}}.',
     curvesApproximated: 'Splines, ellipses or spirals approximated by straight segments: {{count, number}}.',
+    hatchesOutlined: 'Hatches and filled polygons read as their outlines: {{count, number}}.',
     symbolsReadAsPoints:
       'Circles or symbols with a point name beside them, read as points: {{count, number}}.',
     missingBlock:

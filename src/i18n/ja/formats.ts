@@ -34,6 +34,7 @@ export const formats = {
     paperSpaceSkipped: 'レイアウト（ペーパー空間）の図形 {{count, number}} 個を除きました。',
     invisibleSkipped: '非表示の図形・面 {{count, number}} 個を除きました。',
     curvesApproximated: 'スプライン・楕円・緩和曲線 {{count, number}} 本を折れ線で近似しました。',
+    hatchesOutlined: 'ハッチング・塗りつぶし {{count, number}} 個を、輪郭線として読みました。',
     symbolsReadAsPoints: '点名が添えられた円や記号 {{count, number}} 個を、その中心の点として読みました。',
     missingBlock:
       '定義がないブロックや外部参照 {{count, number}} 個（「{{name}}」など）を除きました。CADで外部参照をバインドしてください。',

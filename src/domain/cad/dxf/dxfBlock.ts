@@ -1,3 +1,4 @@
+import type { Task } from '../../task';
 import type { DrawingEntity } from '../drawing';
 import type { DrawingBuilder } from '../drawingBuilder';
 import { checkDrawingSize, countVertices, type DrawingSize } from '../limits';
@@ -6,7 +7,9 @@ import { AttributeFlag } from './dxfFlags';
 import type { DxfScanner } from './dxfScanner';
 import type { EntityPlacer } from './entityPlacer';
 import type { EntityParser, EntityStyle, LayerTable } from './entityStyles';
+import { HatchCollector } from './hatchCollector';
 import { parseArc, parseEllipse, parseSpline } from './parseCurves';
+import { parseHatch } from './parseHatch';
 import { parseInsert, type BlockReference } from './parseInsert';
 import { parseLightweightPolyline, parseLine, parsePolyline } from './parsePolylines';
 import { FaceCollector } from './parseSurfaces';
@@ -18,6 +21,7 @@ export interface DxfBlock {
   entities: DrawingEntity[];
   references: BlockReference[];
   faceCollectorsByLayer: Map<string, FaceCollector>;
+  hatchCollector: HatchCollector;
 }
 
 export interface DxfDocument {
@@ -27,7 +31,7 @@ export interface DxfDocument {
   blocks: Map<string, DxfBlock>;
   /** Holds only what later records can change. Its other entities are placed as they are read. */
   modelSpace: DxfBlock;
-  /** Of all blocks together, before expansion. */
+  /** Of all blocks and hatches together, before expansion. */
   parsedSize: DrawingSize;
 }
 
@@ -56,13 +60,19 @@ const ENTITY_PARSERS = new Map<string, EntityParser>([
 ]);
 
 export function createBlock(basePoint: Required<Vertex> = { x: 0, y: 0, h: 0 }): DxfBlock {
-  return { basePoint, entities: [], references: [], faceCollectorsByLayer: new Map() };
+  return {
+    basePoint,
+    entities: [],
+    references: [],
+    faceCollectorsByLayer: new Map(),
+    hatchCollector: new HatchCollector(),
+  };
 }
 
 /** Adds the current record, with its subordinate records, to `block`, or counts it as skipped. */
 export function readEntity(scanner: DxfScanner, block: DxfBlock, document: DxfDocument): void {
   const { type } = scanner;
-  const { builder, parsedSize } = document;
+  const { builder } = document;
   if (type === 'SEQEND' || (type === 'ATTDEF' && !isVisibleConstant(scanner))) return;
   const isInPaperSpace = block === document.modelSpace && scanner.getNumber(67) === 1;
   if (isInPaperSpace || scanner.getNumber(60) === 1) {
@@ -81,14 +91,35 @@ export function readEntity(scanner: DxfScanner, block: DxfBlock, document: DxfDo
     getFaceCollector(block, style).readFace(scanner);
     return;
   }
+  if (type === 'HATCH' || type === 'MPOLYGON') {
+    const outlines = parseHatch(scanner, style);
+    for (const { entity } of outlines) countParsedEntity(entity, document);
+    block.hatchCollector.addHatch(type, outlines);
+    return;
+  }
+  const handle = scanner.getString(5);
   const entity = ENTITY_PARSERS.get(type)?.(scanner, style);
   if (!entity) {
     builder.countSkipped(type);
     return;
   }
   if (type === 'SPLINE' || type === 'ELLIPSE') builder.diagnostics.add('formats:curvesApproximated');
+  block.hatchCollector.registerEntity(entity, handle);
   if (block === document.modelSpace) return document.placer.addEntity(entity);
   block.entities.push(entity);
+  countParsedEntity(entity, document);
+}
+
+/** Adds the outlines of the hatches. One that adds none counts as skipped. */
+export function finishBlock(block: DxfBlock, { builder }: DxfDocument): Task<void> {
+  return block.hatchCollector.visitHatches((typeName, outlines) => {
+    if (outlines.length === 0) builder.countSkipped(typeName);
+    else builder.diagnostics.add('formats:hatchesOutlined');
+    for (const outline of outlines) block.entities.push(outline);
+  });
+}
+
+function countParsedEntity(entity: DrawingEntity, { parsedSize }: DxfDocument): void {
   parsedSize.entityCount += 1;
   parsedSize.vertexCount += countVertices(entity);
   checkDrawingSize(parsedSize);

@@ -13,4 +13,7 @@ export const SplineFlag = { Closed: 1 };
 
 export const AttributeFlag = { Invisible: 1, Constant: 2 };
 
+/** Of group 92 in a hatch. */
+export const BoundaryPathFlag = { Polyline: 2, TextBox: 8 };
+
 export const BlockFlag = { ExternalReference: 4 };

@@ -105,6 +105,15 @@ export class DxfScanner {
     return this.findGroups(code).map((index) => this.getNumberAt(index));
   }
 
+  /** The indexes of the groups with `code`, from index `start` up to `end`. */
+  findGroups(code: number, start: number = 0, end: number = this.groupCount): number[] {
+    const indexes: number[] = [];
+    for (let index = start; index < end; index += 1) {
+      if (this.getCodeAt(index) === code) indexes.push(index);
+    }
+    return indexes;
+  }
+
   /** The code of group `index`, which is below `groupCount`. */
   getCodeAt(index: number): number {
     return this.groups.codes[this.firstIndex + index];
@@ -142,14 +151,6 @@ export class DxfScanner {
         return index;
       throw new AppError('formats:invalidGroupCode', { line: this.getLineNumber(this.offset) });
     }
-  }
-
-  private findGroups(code: number): number[] {
-    const indexes: number[] = [];
-    for (let index = 0; index < this.groupCount; index += 1) {
-      if (this.getCodeAt(index) === code) indexes.push(index);
-    }
-    return indexes;
   }
 
   private createNumberError(index: number): AppError {

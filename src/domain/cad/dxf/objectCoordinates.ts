@@ -25,8 +25,8 @@ export function normalizeVector([east, north, up]: Vector): Vector | undefined {
 }
 
 /** The vector in groups `code`, `code` + 10 and `code` + 20. */
-export function readVector(scanner: DxfScanner, code: number): Vector {
-  return [scanner.getNumber(code), scanner.getNumber(code + 10), scanner.getNumber(code + 20)];
+export function readVector(groups: Pick<DxfScanner, 'getNumber'>, code: number): Vector {
+  return [groups.getNumber(code), groups.getNumber(code + 10), groups.getNumber(code + 20)];
 }
 
 export function readExtrusion(scanner: DxfScanner): Vector {
@@ -52,8 +52,8 @@ export function readObjectTransform(scanner: DxfScanner): AffineTransform | unde
 }
 
 export function convertToWorld(
-  entity: DrawingEntity | undefined,
+  entity: DrawingEntity,
   objectTransform: AffineTransform | undefined,
-): DrawingEntity | undefined {
-  return entity && objectTransform ? transformEntity(entity, objectTransform) : entity;
+): DrawingEntity {
+  return objectTransform ? transformEntity(entity, objectTransform) : entity;
 }

@@ -1,9 +1,9 @@
 import { normalizeDegrees } from '../../geometry/plane';
-import type { ArcEntity } from '../drawing';
+import type { ArcEntity, PolylineEntity } from '../drawing';
 import { countArcSegments } from '../tessellation';
 import { SplineFlag } from './dxfFlags';
 import type { DxfScanner } from './dxfScanner';
-import type { EntityParser } from './entityStyles';
+import type { EntityParser, EntityStyle } from './entityStyles';
 import {
   computeCrossProduct,
   convertToWorld,
@@ -11,6 +11,7 @@ import {
   readExtrusion,
   readObjectTransform,
   readVector,
+  type Vector,
 } from './objectCoordinates';
 import { createPolyline } from './parsePolylines';
 import { sampleFitSpline, sampleNurbs, type AxisValues } from './splines';
@@ -19,6 +20,9 @@ const FULL_TURN_RADIANS = 2 * Math.PI;
 /** Files round 2π to as few as five decimals. */
 const FULL_TURN_TOLERANCE = 1e-5;
 const CLOSURE_TOLERANCE = 1e-6;
+
+/** A record, or an edge of a hatch, which uses mostly the same codes. */
+type CurveGroups = Pick<DxfScanner, 'getNumber' | 'getNumbers'>;
 
 /** ARC or CIRCLE. */
 export const parseArc: EntityParser = (scanner, { layer, color }) => {
@@ -42,19 +46,39 @@ export const parseArc: EntityParser = (scanner, { layer, color }) => {
 
 /** The centre and major axis are in world coordinates; the extrusion decides only the minor axis. */
 export const parseEllipse: EntityParser = (scanner, style) => {
-  const center = readVector(scanner, 10);
-  const majorAxis = readVector(scanner, 11);
-  const minorAxis = computeCrossProduct(readExtrusion(scanner), majorAxis);
-  const axisRatio = scanner.getNumber(40, 1);
-  const start = scanner.getNumber(41);
-  const difference = scanner.getNumber(42, FULL_TURN_RADIANS) - start;
-  const partialSweep = difference - FULL_TURN_RADIANS * Math.floor(difference / FULL_TURN_RADIANS);
+  const end = scanner.getNumber(42, FULL_TURN_RADIANS);
+  return createCurve(style, sampleEllipse(scanner, readExtrusion(scanner), scanner.getNumber(41), end));
+};
+
+export const parseSpline: EntityParser = (scanner, style) => {
+  const vertices = sampleSpline(scanner, {
+    degree: scanner.getNumber(71, 3),
+    weights: scanner.getNumbers(41),
+    isClosed: scanner.hasFlag(SplineFlag.Closed),
+  });
+  return vertices && createCurve(style, vertices);
+};
+
+function createCurve(style: EntityStyle, vertices: number[]): PolylineEntity | undefined {
+  const isClosed = vertices
+    .slice(-3)
+    .every((value, axis) => Math.abs(value - vertices[axis]) < CLOSURE_TOLERANCE);
+  return createPolyline(style, isClosed ? vertices.slice(0, -3) : vertices, isClosed);
+}
+
+/** Vertices from parameter `start` to `end`, both included, counterclockwise about `normal`. Equal ends are a turn. */
+export function sampleEllipse(groups: CurveGroups, normal: Vector, start: number, end: number): number[] {
+  const center = readVector(groups, 10);
+  const majorAxis = readVector(groups, 11);
+  const minorAxis = computeCrossProduct(normal, majorAxis);
+  const axisRatio = groups.getNumber(40, 1);
+  const partialSweep = end - start - FULL_TURN_RADIANS * Math.floor((end - start) / FULL_TURN_RADIANS);
   const isClosed = Math.min(partialSweep, FULL_TURN_RADIANS - partialSweep) < FULL_TURN_TOLERANCE;
   const sweep = isClosed ? FULL_TURN_RADIANS : partialSweep;
   const segmentCount = countArcSegments(Math.hypot(...majorAxis), sweep);
 
   const vertices: number[] = [];
-  for (let index = 0; index < segmentCount + (isClosed ? 0 : 1); index += 1) {
+  for (let index = 0; index <= segmentCount; index += 1) {
     const parameter = start + (sweep * index) / segmentCount;
     const [east, north, up] = center.map(
       (value, axis) =>
@@ -62,39 +86,28 @@ export const parseEllipse: EntityParser = (scanner, style) => {
     );
     vertices.push(north, east, up);
   }
-  return createPolyline(style, vertices, isClosed);
-};
-
-export const parseSpline: EntityParser = (scanner, style) => {
-  const vertices = scanner.hasGroup(10) ? sampleControlPoints(scanner) : sampleFitPoints(scanner);
-  if (!vertices) return undefined;
-  const isClosed = vertices
-    .slice(-3)
-    .every((value, axis) => Math.abs(value - vertices[axis]) < CLOSURE_TOLERANCE);
-  return createPolyline(style, isClosed ? vertices.slice(0, -3) : vertices, isClosed);
-};
-
-function sampleControlPoints(scanner: DxfScanner): number[] | undefined {
-  return sampleNurbs({
-    degree: scanner.getNumber(71, 3),
-    knots: scanner.getNumbers(40),
-    controlPoints: readAxisValues(scanner, 10),
-    weights: scanner.getNumbers(41),
-  });
+  return vertices;
 }
 
-function sampleFitPoints(scanner: DxfScanner): number[] {
-  const fitPoints = readAxisValues(scanner, 11);
-  if (scanner.hasFlag(SplineFlag.Closed)) fitPoints.forEach((values) => values.push(values[0]));
+/** From the control points or, without any, through the fit points. Undefined for an inconsistent curve. */
+export function sampleSpline(
+  groups: CurveGroups,
+  { degree, weights, isClosed }: { degree: number; weights: number[]; isClosed: boolean },
+): number[] | undefined {
+  const controlPoints = readAxisValues(groups, 10);
+  if (controlPoints[1].length > 0)
+    return sampleNurbs({ degree, knots: groups.getNumbers(40), controlPoints, weights });
+  const fitPoints = readAxisValues(groups, 11);
+  if (isClosed) fitPoints.forEach((values) => values.push(values[0]));
   const tangents = [12, 13].map((code) => {
-    const tangent = normalizeVector(readVector(scanner, code));
+    const tangent = normalizeVector(readVector(groups, code));
     return tangent && [tangent[1], tangent[0], tangent[2]];
   });
   return sampleFitSpline(fitPoints, tangents);
 }
 
-function readAxisValues(scanner: DxfScanner, code: number): AxisValues {
-  const northings = scanner.getNumbers(code + 10);
-  const heights = scanner.getNumbers(code + 20);
-  return [northings, scanner.getNumbers(code), northings.map((_, index) => heights[index] ?? 0)];
+function readAxisValues(groups: CurveGroups, code: number): AxisValues {
+  const northings = groups.getNumbers(code + 10);
+  const heights = groups.getNumbers(code + 20);
+  return [northings, groups.getNumbers(code), northings.map((_, index) => heights[index] ?? 0)];
 }

@@ -1,6 +1,7 @@
 import type { PolylineEntity } from '../drawing';
 import { PolylineFlag, VertexFlag } from './dxfFlags';
 import type { EntityParser, EntityStyle } from './entityStyles';
+import { GroupRange } from './groupRange';
 import { convertToWorld, readObjectTransform } from './objectCoordinates';
 import { parsePolyfaceMesh, parsePolygonMesh } from './parseSurfaces';
 
@@ -48,19 +49,11 @@ export const parseLine: EntityParser = (scanner, { layer, color }) => {
 };
 
 export const parseLightweightPolyline: EntityParser = (scanner, style) => {
-  const elevation = scanner.getNumber(38);
-  const vertices: number[] = [];
-  let bulges: number[] | undefined;
-  for (let index = 0; index < scanner.groupCount; index += 1) {
-    const code = scanner.getCodeAt(index);
-    if (code === 10) vertices.push(NaN, scanner.getNumberAt(index), elevation);
-    if (vertices.length === 0) continue;
-    if (code === 20) vertices[vertices.length - 3] = scanner.getNumberAt(index);
-    const bulge = code === 42 ? scanner.getNumberAt(index) : 0;
-    if (bulge !== 0) (bulges ??= [])[vertices.length / 3 - 1] = bulge;
-  }
+  const { vertices, bulges } = new GroupRange(scanner, 0, scanner.groupCount).readVertices(
+    scanner.getNumber(38),
+  );
   const polyline = createPolyline(style, vertices, scanner.hasFlag(PolylineFlag.Closed), bulges);
-  return convertToWorld(polyline, readObjectTransform(scanner));
+  return polyline && convertToWorld(polyline, readObjectTransform(scanner));
 };
 
 /** Also consumes the VERTEX records that follow. */
@@ -79,5 +72,6 @@ export const parsePolyline: EntityParser = (scanner, style) => {
     if (bulge !== 0) (bulges ??= [])[vertices.length / 3] = bulge;
     vertices.push(scanner.getNumber(20), scanner.getNumber(10), elevation || scanner.getNumber(30));
   }
-  return convertToWorld(createPolyline(style, vertices, isClosed, bulges), objectTransform);
+  const polyline = createPolyline(style, vertices, isClosed, bulges);
+  return polyline && convertToWorld(polyline, objectTransform);
 };

@@ -1,7 +1,9 @@
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { runTask, runTaskSync, TaskCancelledError } from '../../task';
 import { decodeText } from '../../text/encoding';
 import type { PolylineEntity } from '../drawing';
+import { tessellateEntity } from '../tessellation';
 import { unpackVertices } from '../vertices';
 import { readDxf } from './readDxf';
 
@@ -64,6 +66,12 @@ describe('entities', () => {
     expect(entities).toMatchObject([{ type: 'surface', faces: [0, 2, 1, 0, 3, 2] }]);
   });
 
+  it('reads a polyline of any length', () => {
+    const corners = Array.from({ length: 20_000 }, (_, index) => `10 ${index} 20 1`);
+    const [, polyline] = readEntities(`0 LINE 11 1 0 LWPOLYLINE ${corners.join(' ')}`) as PolylineEntity[];
+    expect(unpackVertices(polyline.vertices).map(({ y }) => y)).toEqual([...corners.keys()]);
+  });
+
   it('removes the formatting of MTEXT', () => {
     expect(readEntities('0 MTEXT 10 0 20 0 3 {\\fArial|b0;%%c150} 1 \\P\\U+5883')).toMatchObject([
       { text: 'φ150\n境' },
@@ -71,7 +79,7 @@ describe('entities', () => {
   });
 
   it('counts unsupported and paper space entities', () => {
-    expect(readText(createDxf('0 HATCH 0 HATCH 0 LINE 67 1')).skippedCounts).toEqual({ HATCH: 2, LINE: 1 });
+    expect(readText(createDxf('0 XLINE 0 XLINE 0 LINE 67 1')).skippedCounts).toEqual({ XLINE: 2, LINE: 1 });
   });
 
   it('reports the median text height, also of labels that became names', () => {
@@ -86,6 +94,59 @@ describe('entities', () => {
       isUnitDeclared: false,
       unitHint: 'mm',
     });
+  });
+});
+
+describe('hatches', () => {
+  const CORNERS = '10 0 20 0 10 4 20 0 10 4 20 3';
+  const SIDES = '0 LINE 5 A1 11 4 0 LINE 5 A2 10 4 11 4 21 3 0 LINE 5 A3 10 4 20 3';
+  const createHatch = (sources = '97 0') =>
+    `0 HATCH 10 0 20 0 91 1 92 2 ${CORNERS} ${sources} 75 0 98 1 10 9 20 9`;
+  const ASSOCIATIVE_HATCH = createHatch('97 3 330 A1 330 A2 330 A3');
+
+  it('reads the boundary without the seed point, also in a block', () => {
+    expect(readEntities('0 INSERT 8 敷地 2 A 10 100', createBlock('A', createHatch()))).toMatchObject([
+      { layer: '敷地', isClosed: true, vertices: [0, 100, NaN, 0, 104, NaN, 3, 104, NaN] },
+    ]);
+  });
+
+  it.each([
+    ['its sources precede it', `${SIDES} ${ASSOCIATIVE_HATCH}`, 3],
+    ['its sources follow it', `${ASSOCIATIVE_HATCH} ${SIDES}`, 3],
+    ['a polyline has its sides', `${createHatch()} 0 LWPOLYLINE 70 1 10 4 20 0 10 0 20 0 10 4 20 3`, 1],
+  ])('counts a hatch as skipped when %s', (_, entities, entityCount) => {
+    const { drawings, skippedCounts } = readText(createDxf(entities));
+    expect(drawings[0].entities).toHaveLength(entityCount);
+    expect(skippedCounts).toEqual({ HATCH: 1 });
+  });
+
+  it.each([
+    ['a source is missing', `${ASSOCIATIVE_HATCH} 0 LINE 5 A1 11 4`],
+    ['a source is invisible', `${ASSOCIATIVE_HATCH} ${SIDES} 60 1`],
+    ['a polyline through its corners has an arc', `${createHatch()} 0 LWPOLYLINE 70 1 ${CORNERS} 42 0.5`],
+  ])('keeps the outline when %s', (_, entities) => {
+    expect(readText(createDxf(entities)).diagnostics).toContainEqual({
+      code: 'formats:hatchesOutlined',
+      parameters: { count: 1 },
+    });
+  });
+
+  it('leaves a gap between edges open, and omits a path with an unknown edge', () => {
+    const edges = '92 0 72 1 11 4 72 1 10 4 11 4 21 3';
+    expect(readEntities(`0 HATCH 91 2 ${edges} ${edges} 72 9`)).toMatchObject([
+      { isClosed: false, vertices: [0, 0, NaN, 0, 4, NaN, 3, 4, NaN] },
+    ]);
+  });
+
+  it('gives finite geometry for any sequence of boundary groups', () => {
+    const codes = fc.constantFrom(10, 20, 10, 20, 11, 21, 12, 40, 42, 50, 51, 72, 72, 73, 92, 94);
+    const group = fc.tuple(codes, fc.constantFrom(0, 1, 2, 3, 4, -1, 0.5, 360, 1e300));
+    const property = fc.property(fc.array(group, { minLength: 5, maxLength: 30 }), (groups) => {
+      const outlines = readEntities(`0 HATCH 91 1 92 0 ${groups.flat().join(' ')}`) as PolylineEntity[];
+      const positions = outlines.flatMap((outline) => unpackVertices(tessellateEntity(outline)));
+      expect(positions.filter(({ x, y }) => !Number.isFinite(x + y))).toEqual([]);
+    });
+    fc.assert(property, { seed: 5, numRuns: 1000 });
   });
 });
 

@@ -7,7 +7,7 @@ import { DrawingBuilder } from '../drawingBuilder';
 import { parseFrameLabel } from '../frameLabel';
 import { METERS_PER_UNIT } from '../lengthUnits';
 import { identifySurveyPoints } from '../pointSymbols';
-import { createBlock, readEntity, type DxfBlock, type DxfDocument } from './dxfBlock';
+import { createBlock, finishBlock, readEntity, type DxfBlock, type DxfDocument } from './dxfBlock';
 import { BlockFlag } from './dxfFlags';
 import { DxfScanner } from './dxfScanner';
 import { EntityPlacer } from './entityPlacer';
@@ -57,6 +57,8 @@ export function* readDxf(text: string): Task<ReadResult> {
   };
   if (unitCode === INCH_UNIT_CODE) builder.diagnostics.add('formats:inchUnitIgnored');
   yield* scaleProgress(readSections(scanner, document), 0, 0.85);
+  for (const block of [document.modelSpace, ...document.blocks.values()])
+    yield* scaleProgress(finishBlock(block, document), 0.85, 0.85);
   const blockSymbols = yield* scaleProgress(expandBlocks(document), 0.85, 0.92);
   yield* scaleProgress(identifySurveyPoints(builder, blockSymbols), 0.92, 1);
 
