@@ -53,6 +53,12 @@ it('reads a table with a title, semicolons and empty rows like the plain one', (
   );
 });
 
+it('converts columns whose header or title states millimetres', () => {
+  const expected = readPairTable(`${HEADER}\nA,1.5,2,3,4`);
+  expect(readPairTable(`${HEADER.replace(/recorded_[xy]/g, '$& (mm)')}\nA,1500,2000,3,4`)).toEqual(expected);
+  expect(readPairTable(`単位：mm\n${HEADER}\nA,1500,2000,3000,4000`)).toEqual(expected);
+});
+
 it.each([',-,-', ', , ', ''])('reads the measured cells %j as a lost marker', (cells) => {
   expect(readPairTable(EXAMPLE.replace('-7940,,', `-7940${cells}`))).toEqual(readPairTable(EXAMPLE));
 });

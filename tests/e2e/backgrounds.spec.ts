@@ -30,19 +30,23 @@ async function expectMarkOnMap(page: Page, position: PlanePosition, pixelsPerMet
   }).toPass({ timeout: 60_000 });
 }
 
-test('shows a GeoTIFF at its coordinates to every member, also offline after a restart', async ({
-  openApp,
-  createDevice,
-  baseURL,
-}) => {
-  const geoTiff = writeArrayBuffer(Uint8Array.from(MARKED_IMAGE.data.filter((_, index) => index % 4 < 3)), {
+function buildGeoTiff(epsgCode: number) {
+  return writeArrayBuffer(Uint8Array.from(MARKED_IMAGE.data.filter((_, index) => index % 4 < 3)), {
     width: 400,
     height: 300,
     ModelPixelScale: [0.1, 0.1, 0],
     ModelTiepoint: [0, 0, 0, 7600, -13300, 0],
     GTModelTypeGeoKey: 1,
-    ProjectedCSTypeGeoKey: 6677,
+    ProjectedCSTypeGeoKey: epsgCode,
   });
+}
+
+test('shows a GeoTIFF at its coordinates to every member, also offline after a restart', async ({
+  openApp,
+  createDevice,
+  baseURL,
+}) => {
+  const geoTiff = buildGeoTiff(6677);
   const editor = await openApp('editor');
   await openMenuEntry(editor, 'Backgrounds');
   await checkScreen(editor, 'backgrounds-empty');
@@ -113,6 +117,19 @@ test('reduces a large image with a world file, and refuses Tokyo Datum', async (
   await expect(page.getByRole('dialog')).toContainText('The nearest is 100 m from its centre');
   await getButton(page, 'Add anyway').click();
   await expectMarkOnMap(page, { x: -13322, y: 8000 });
+});
+
+test('places a JGD2000 image only once the user states that it is in the site’s coordinates', async ({
+  openApp,
+}) => {
+  const page = await openApp('editor', 'backgrounds/orthomosaic');
+  await chooseFiles(page, 'Choose files', { 'Flight.tif': new Uint8Array(buildGeoTiff(2451)) });
+  await expect(getButton(page, 'Place by two known points')).toBeVisible();
+  await expect(getButton(page, 'Add to map')).toBeDisabled();
+  await checkScreen(page, 'background-other-datum');
+  await page.getByRole('checkbox', { name: /already in this site’s coordinates/ }).click();
+  await getButton(page, 'Add to map').click();
+  await expectMarkOnMap(page, MARK_POSITION);
 });
 
 test('places a site plan by a survey point and a typed point', async ({ organization, openApp }) => {

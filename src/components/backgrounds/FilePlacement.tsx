@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { placeByGeoreference } from '@/domain/backgrounds/placement';
+import { isSiteDatum, placeByGeoreference } from '@/domain/backgrounds/placement';
 import { captureAppError } from '@/domain/captureAppError';
 import {
   COORDINATE_SYSTEMS,
@@ -8,8 +8,9 @@ import {
   findCoordinateSystem,
   TOKYO_EPSG_CODE,
 } from '@/domain/geodesy/epsgCodes';
+import { useCoordinateSettings } from '@/hooks/measurement/useCoordinateSettings';
 import { useOpenSite } from '@/hooks/site/useOpenSite';
-import { Banner, Button, DetailRow, ErrorBanner, SelectField, Text } from '../ui';
+import { Banner, Button, CheckboxRow, DetailRow, ErrorBanner, SelectField, Text } from '../ui';
 import { type BackgroundDraft, PlacementPage } from './PlacementPage';
 
 interface FilePlacementProps {
@@ -21,7 +22,9 @@ interface FilePlacementProps {
 export function FilePlacement({ draft, onUseKnownPoints }: FilePlacementProps): ReactElement {
   const { t } = useTranslation('backgrounds');
   const siteZone = useOpenSite().site.plane_zone;
+  const { frame } = useCoordinateSettings().settings;
   const { image } = draft;
+  const [isDatumConfirmed, setIsDatumConfirmed] = useState(false);
   const [epsgCode, setEpsgCode] = useState(image.epsgCode);
   const system = findCoordinateSystem(epsgCode);
   const needsChoice = image.transform !== undefined && image.epsgCode === undefined;
@@ -29,7 +32,8 @@ export function FilePlacement({ draft, onUseKnownPoints }: FilePlacementProps): 
     needsChoice && !system
       ? undefined
       : captureAppError(() => placeByGeoreference({ ...image, epsgCode }, siteZone));
-  const hasOtherDatum = placement?.value !== undefined && system?.datum !== 'JGD2011';
+  const hasOtherDatum = placement?.value !== undefined && system !== undefined && !isSiteDatum(system, frame);
+  const corners = hasOtherDatum && !isDatumConfirmed ? undefined : placement?.value;
 
   const formatSystem = ({ projection, datum, zone }: CoordinateSystem): string =>
     t(`systems.${projection}`, { zone, datum: datum === 'JGD2011' ? 'JGD2011/2024' : datum });
@@ -40,7 +44,7 @@ export function FilePlacement({ draft, onUseKnownPoints }: FilePlacementProps): 
     .map((candidate) => ({ value: candidate.epsgCode, label: formatSystem(candidate) }));
 
   return (
-    <PlacementPage draft={draft} corners={placement?.value}>
+    <PlacementPage draft={draft} corners={corners}>
       {needsChoice && (
         <SelectField
           label={t('place.system')}
@@ -57,11 +61,14 @@ export function FilePlacement({ draft, onUseKnownPoints }: FilePlacementProps): 
       {!needsChoice && system && system.datum !== 'Tokyo' && (
         <DetailRow label={t('place.system')} value={formatSystem(system)} />
       )}
-      {placement?.value && system && !isSiteZone(system) && (
+      {corners && system && !isSiteZone(system) && (
         <Text variant="secondary">{t('place.converted', { zone: siteZone })}</Text>
       )}
       {hasOtherDatum && (
-        <Banner severity="warning" message={t('place.otherDatum', { datum: system?.datum })} />
+        <Banner
+          severity="warning"
+          message={frame === 'local' ? t('place.localFrame') : t('place.otherDatum', { datum: system.datum })}
+        />
       )}
       <ErrorBanner error={placement?.error} />
       {(placement?.error || hasOtherDatum) && (
@@ -70,6 +77,14 @@ export function FilePlacement({ draft, onUseKnownPoints }: FilePlacementProps): 
           icon="ads-click"
           label={t('place.useKnownPoints')}
           onPress={onUseKnownPoints}
+        />
+      )}
+      {hasOtherDatum && (
+        <CheckboxRow
+          label={t('place.confirmDatum')}
+          description={t('place.confirmDatumHint')}
+          isChecked={isDatumConfirmed}
+          onChange={setIsDatumConfirmed}
         />
       )}
       {placement?.error && (

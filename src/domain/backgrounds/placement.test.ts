@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { locateInImage, placeByGeoreference, placeByKnownPoints } from './placement';
+import { findCoordinateSystem } from '../geodesy/epsgCodes';
+import { isSiteDatum, locateInImage, placeByGeoreference, placeByKnownPoints } from './placement';
 
 const SIZE = { width: 4000, height: 2000 };
 
@@ -56,6 +57,17 @@ describe('placeByGeoreference', () => {
       expect(() => placeImage(epsgCode, east, north, pixelSize)).toThrow(`backgrounds:${expectedCode}`);
     },
   );
+});
+
+it.each([
+  [6677, 'jgd', true],
+  [10170, 'jgd', true],
+  [6677, 'local', false],
+  [2451, 'jgd', false],
+  [32654, 'jgd', false],
+  [4326, 'local', false],
+] as const)('whether EPSG:%i is the datum of a site in the %s frame is %s', (epsgCode, frame, expected) => {
+  expect(isSiteDatum(findCoordinateSystem(epsgCode)!, frame)).toBe(expected);
 });
 
 describe('placeByKnownPoints', () => {

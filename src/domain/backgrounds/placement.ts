@@ -2,6 +2,7 @@ import proj4 from 'proj4';
 import type { DecodedImage } from '@/types/filePageProtocol';
 import type { RasterCorners } from '@/types/mapContent';
 import type { PlanePosition } from '@/types/primitives';
+import type { CoordinateFrame } from '@/types/records/coordinateSettings';
 import { AppError } from '../AppError';
 import { type CoordinateSystem, findCoordinateSystem } from '../geodesy/epsgCodes';
 import { projectToGeographic, projectToPlane } from '../geodesy/planeProjection';
@@ -54,6 +55,14 @@ function requireSupportedSystem(epsgCode: number): CoordinateSystem {
   if (!system) throw new AppError('backgrounds:unsupportedSystem', { epsgCode });
   if (system.datum === 'Tokyo') throw new AppError('backgrounds:tokyoDatum');
   return system;
+}
+
+/**
+ * Whether `system` alone establishes that an image is in the site's `frame`. JGD2000, WGS 84 and a local frame are
+ * up to 6 m from JGD2011, and software often labels JGD2011 coordinates as one of them, so no shift can be assumed.
+ */
+export function isSiteDatum({ datum }: CoordinateSystem, frame: CoordinateFrame): boolean {
+  return datum === 'JGD2011' && frame === 'jgd';
 }
 
 /** Applies no datum shift. Returns NaN for coordinates outside the domain of `system`. */

@@ -53,7 +53,12 @@ export const backgrounds: typeof japanese = {
     systemHint: 'The file does not name its coordinate system. Choose the one that it was made in.',
     converted: 'Converted to this site’s zone {{zone}}.',
     otherDatum:
-      'Crustal movement is not corrected, so {{datum}} can differ from JGD2011/2024 by metres. If the image misses the survey points, place it by two known points.',
+      '{{datum}} can be metres from this site’s JGD2011/2024 coordinates. Place the image by two known points.',
+    localFrame:
+      'This site’s local coordinates can be metres from those of the image. Place the image by two known points.',
+    confirmDatum: 'The image is already in this site’s coordinates',
+    confirmDatumHint:
+      'Only if it was made with this site’s control points or corrections. It is placed without a shift.',
     addAnyway: 'Add anyway',
     noPointInside: 'No survey point lies on the image',
     nearestPoint:
