@@ -27,7 +27,12 @@ function createProject(platform) {
     transform: {
       '\\.[jt]sx?$': [
         'babel-jest',
-        { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'jest', platform } },
+        {
+          presets: ['babel-preset-expo'],
+          // Metro resolves `import()` within a phone's single bundle; Jest needs it as `require`.
+          plugins: [require.resolve('@babel/plugin-transform-dynamic-import')],
+          caller: { name: 'metro', bundler: 'jest', platform },
+        },
       ],
       '\\.mjs$': ['babel-jest', { presets: ['babel-preset-expo'] }],
       '\\.bin$': 'jest-expo/src/preset/assetFileTransformer.js',

@@ -3,7 +3,7 @@ import { RobotoSlab_500Medium } from '@expo-google-fonts/roboto-slab/500Medium';
 import { RobotoSlab_700Bold } from '@expo-google-fonts/roboto-slab/700Bold';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import { type PropsWithChildren, type ReactElement, useCallback, useState } from 'react';
+import { type PropsWithChildren, type ReactElement, useCallback, useEffect, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -34,6 +34,12 @@ export function App({ services, extraModules = [], children }: AppProps): ReactE
   // Not awaited in a browser, where a stalled connection would block the start; text re-flows when a font arrives.
   const [hasFonts, fontError] = useFonts({ RobotoSlab_500Medium, RobotoSlab_700Bold, ...MaterialIcons.font });
   const isReady = !preferences.isLoading && (hasFonts || fontError !== null || Platform.OS === 'web');
+
+  useEffect(() => {
+    // The screen that needs a bundle loads it again, and reports a failure then.
+    const loaders = isReady ? modules.flatMap(({ preloadedBundles = [] }) => preloadedBundles) : [];
+    void Promise.allSettled(loaders.map((load) => load()));
+  }, [isReady, modules]);
 
   return (
     <GestureHandlerRootView style={styles.root}>

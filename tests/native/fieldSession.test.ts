@@ -42,7 +42,9 @@ it('opens a cached site offline, connects a Bluetooth LE receiver and stores a m
   });
 
   // The test renderer runs no layout, and the tool rail needs the map's height.
-  fireEvent(screen.getByTestId('map-page'), 'layout', { nativeEvent: { layout: { height: 600 } } });
+  fireEvent(screen.getByTestId('map-page'), 'layout', {
+    nativeEvent: { layout: { width: 360, height: 600 } },
+  });
   fireEvent.press(screen.getByTestId('measure-point'));
   fireEvent.changeText(await screen.findByLabelText('Antenna height'), '2');
   await sendEpoch();

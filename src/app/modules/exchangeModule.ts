@@ -1,7 +1,7 @@
 import { StoredDrawingLayers } from '@/components/exchange/map/StoredDrawingLayers';
 import type { AppModule } from '@/components/modules/AppModule';
-import { ExportScreen } from '../screens/ExportScreen';
-import { ImportScreen } from '../screens/ImportScreen';
+import { createLazyScreen } from '../navigation/createLazyScreen';
+import type * as ExchangeScreens from '../screens/exchangeScreens';
 
 declare module '@/hooks/navigation/routeParams' {
   interface SiteRouteParams {
@@ -10,10 +10,21 @@ declare module '@/hooks/navigation/routeParams' {
   }
 }
 
+const importScreens = (): Promise<typeof ExchangeScreens> => import('../screens/exchangeScreens');
+
 export const exchangeModule: AppModule = {
+  preloadedBundles: [importScreens],
   siteScreens: [
-    { name: 'Import', path: 'import', component: ImportScreen },
-    { name: 'Export', path: 'export', component: ExportScreen },
+    {
+      name: 'Import',
+      path: 'import',
+      component: createLazyScreen(importScreens, 'ImportScreen', 'cad:import.title'),
+    },
+    {
+      name: 'Export',
+      path: 'export',
+      component: createLazyScreen(importScreens, 'ExportScreen', 'cad:export.title'),
+    },
   ],
   siteMenuEntries: [
     {

@@ -1,5 +1,5 @@
 import type { AppModule } from '@/components/modules/AppModule';
-import { AboutScreen } from '../screens/AboutScreen';
+import { createLazyScreen } from '../navigation/createLazyScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 
 declare module '@/hooks/navigation/routeParams' {
@@ -12,6 +12,14 @@ declare module '@/hooks/navigation/routeParams' {
 export const settingsModule: AppModule = {
   rootScreens: [
     { name: 'Settings', path: 'settings', component: SettingsScreen },
-    { name: 'About', path: 'about', component: AboutScreen },
+    {
+      name: 'About',
+      path: 'about',
+      component: createLazyScreen(
+        () => import('../screens/AboutScreen'),
+        'AboutScreen',
+        'settings:about.title',
+      ),
+    },
   ],
 };

@@ -10,10 +10,10 @@ import { useOpenSite } from '@/hooks/site/useOpenSite';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useServices } from '@/hooks/useServices';
 import type { PickedFile } from '@/services/files/FileService';
+import { loadBundle } from '@/services/loadBundle';
 import type { DecodedImage, ImageryEvent } from '@/types/filePageProtocol';
 import { Button, Card, EmptyState, ErrorBanner, Page, TaskProgress, Text } from '../ui';
 import { FilePage } from '../webview/FilePage';
-import { loadPageHtml } from '../webview/loadPageHtml';
 
 interface ImageChooserProps {
   type: ImageBackgroundType;
@@ -36,7 +36,8 @@ export function ImageChooser({ type, onDecoded }: ImageChooserProps): ReactEleme
     if (pickedFiles.length === 0) return;
     endJob();
     const source = await readImageSource(pickedFiles);
-    setJob({ ...source, html: await loadPageHtml(import('@/webview/imagery/page.generated')) });
+    const { PAGE_HTML } = await loadBundle(import('@/webview/imagery/page.generated'));
+    setJob({ ...source, html: PAGE_HTML });
   });
   useFileDrop((droppedFiles) => canEditSite && !job && openFiles.run(droppedFiles));
 

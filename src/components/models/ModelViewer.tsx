@@ -5,6 +5,7 @@ import { AppError } from '@/domain/AppError';
 import { useMediaBytes } from '@/hooks/media/useMediaBytes';
 import { useAsyncValue } from '@/hooks/useAsyncValue';
 import { translateError } from '@/i18n/messages';
+import { loadBundle } from '@/services/loadBundle';
 import { spacing } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/usePalette';
 import type { SplatCommand, SplatEvent } from '@/types/filePageProtocol';
@@ -12,7 +13,6 @@ import type { SplatModel } from '@/types/records/splatModel';
 import { Button, Column, EmptyState, IconButton, type IconName, Row, TaskProgress, Text } from '../ui';
 import type { EmbeddedPageHandle } from '../webview/embeddedPageProps';
 import { FilePage } from '../webview/FilePage';
-import { loadPageHtml } from '../webview/loadPageHtml';
 
 const CONTROLS: [SplatCommand['type'], IconName][] = [
   ['cycleUpAxis', 'rotate-90-degrees-ccw'],
@@ -21,7 +21,8 @@ const CONTROLS: [SplatCommand['type'], IconName][] = [
   ['resetView', 'center-focus-strong'],
 ];
 
-const loadSplatPage = (): Promise<string> => loadPageHtml(import('@/webview/splat/page.generated'));
+const loadSplatPage = async (): Promise<string> =>
+  (await loadBundle(import('@/webview/splat/page.generated'))).PAGE_HTML;
 
 /** For one model: give it the model's id as its key. */
 export function ModelViewer({ model }: { model: SplatModel }): ReactElement {

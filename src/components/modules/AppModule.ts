@@ -47,6 +47,8 @@ export interface MapToolDefinition extends LabelledEntry {
 
 /** What one subject adds to the app's shared frames, which therefore import no subject. */
 export interface AppModule {
+  /** Loaded after the first render, so that they work offline before the service worker is installed. */
+  preloadedBundles?: (() => Promise<unknown>)[];
   rootScreens?: ScreenDefinition<keyof RootRouteParams>[];
   siteScreens?: ScreenDefinition<keyof SiteRouteParams>[];
   siteTabs?: SiteTabDefinition[];

@@ -4,19 +4,22 @@ import { Linking, StyleSheet, View } from 'react-native';
 import { useCameraCommands } from '@/hooks/map/useCameraCommands';
 import { useMapHost } from '@/hooks/map/useMapHost';
 import { useMapSettings } from '@/hooks/map/useMapSettings';
+import { useAsyncValue } from '@/hooks/useAsyncValue';
 import { useNotifications } from '@/hooks/useNotifications';
 import { subscribeToKeyStrokes } from '@/services/map/keyboard';
+import { spacing, TOUCH_TARGET_SIZE } from '@/theme/metrics';
 import type { MapCommand, MapEvent, MapInsets } from '@/types/mapProtocol';
-import { PAGE_HTML } from '@/webview/map/page.generated';
-import { LoadingState } from '../../ui';
+import { ErrorBanner, LoadingState } from '../../ui';
 import { EmbeddedPage } from '../../webview/EmbeddedPage';
 import type { EmbeddedPageHandle } from '../../webview/embeddedPageProps';
+import { loadMapPage } from './loadMapPage';
 
 /** The map page, connected to the host's channel. */
 export function MapCanvas({ insets }: { insets: MapInsets }): ReactElement {
   const { showError } = useNotifications();
   const { channel } = useMapHost();
   const settings = useMapSettings();
+  const page = useAsyncValue(loadMapPage);
   const pageRef = useRef<EmbeddedPageHandle<MapCommand>>(null);
   const [isReady, setIsReady] = useState(false);
 
@@ -43,17 +46,19 @@ export function MapCanvas({ insets }: { insets: MapInsets }): ReactElement {
   return (
     <View style={[styles.canvas, { backgroundColor: settings.colors.background }]}>
       {/* The page's camera is bound to one zone. */}
-      <EmbeddedPage
-        key={settings.zone}
-        ref={pageRef}
-        html={PAGE_HTML}
-        title={settings.title}
-        onMessage={handleMessage}
-        testID="map-page"
-      />
+      {page.value !== undefined && (
+        <EmbeddedPage
+          key={settings.zone}
+          ref={pageRef}
+          html={page.value}
+          title={settings.title}
+          onMessage={handleMessage}
+          testID="map-page"
+        />
+      )}
       {!isReady && (
         <View style={styles.status}>
-          <LoadingState />
+          {page.error ? <ErrorBanner error={page.error} onRetry={page.reload} /> : <LoadingState />}
         </View>
       )}
     </View>
@@ -69,5 +74,7 @@ const styles = StyleSheet.create({
     bottom: 0,
     left: 0,
     justifyContent: 'center',
+    // Clears the button rails on both sides of the map.
+    paddingHorizontal: TOUCH_TARGET_SIZE + spacing.xxl,
   },
 });

@@ -1,0 +1,3 @@
+// One bundle for both screens: Metro loads the code that two bundles share together with the entry bundle.
+export { ExportScreen } from './ExportScreen';
+export { ImportScreen } from './ImportScreen';
