@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { z } from 'zod';
 import { Dialog, FormDialog, FormNumberField, ListRow, SearchField } from '@/components/ui';
-import { compareNames, filterByText } from '@/domain/text/search';
+import { filterByText, sortByName } from '@/domain/text/search';
 import { createNumberInputSchema } from '@/hooks/forms/inputSchemas';
 import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
 import { useSectionRecords } from '@/hooks/records/useRecords';
@@ -48,7 +48,7 @@ export function WalkDialog({ onWalk, onClose }: WalkDialogProps): ReactElement {
   if (isTyping) return <CoordinateDialog onWalk={onWalk} onClose={onClose} />;
 
   const markers = DEMO_GROUND_MARKERS.filter(({ siteId }) => siteId === site.id);
-  const sortedPoints = [...points].sort((left, right) => compareNames(left.name, right.name));
+  const sortedPoints = sortByName(points);
   return (
     <Dialog title={texts.walk} onClose={onClose} isScrollable={false}>
       <SearchField label={t('actions.search')} value={query} onChangeText={setQuery} />

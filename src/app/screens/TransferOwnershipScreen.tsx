@@ -11,8 +11,8 @@ import {
   SplitColumns,
   Text,
 } from '@/components/ui';
-import { listScopeEditors } from '@/domain/records/ownershipTransfer';
 import { getScopeRole } from '@/domain/records/roles';
+import { listScopeMembers } from '@/domain/records/scopeMembers';
 import { getScopeKey, ORGANIZATION_SCOPE, parseScopeKey } from '@/domain/records/scopes';
 import { useDirectory, useMemberName } from '@/hooks/directory/useDirectory';
 import { useOpenSite } from '@/hooks/site/useOpenSite';
@@ -117,7 +117,7 @@ export function TransferOwnershipScreen(): ReactElement {
               <SelectField
                 label={t('transfer.to')}
                 hint={t('transfer.toHint')}
-                options={listScopeEditors(directory, scope)
+                options={listScopeMembers(directory, scope, 'editor')
                   .filter(({ id }) => id !== fromId)
                   .map(({ id, display_name }) => ({ value: id, label: display_name }))}
                 value={toId}

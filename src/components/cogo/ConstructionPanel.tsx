@@ -1,5 +1,6 @@
 import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { captureAppError } from '@/domain/captureAppError';
 import { MIN_RELIABLE_CROSSING_ANGLE } from '@/domain/cogo/constructions';
 import { getPointFitStatus } from '@/domain/parcel/lot';
 import { getWorstStatus } from '@/domain/restoration/findings';
@@ -26,17 +27,6 @@ interface ConstructionPanelProps extends PropsWithChildren {
   getLines: (result: PlanePosition | undefined) => ConstructionOverlayProps['lines'];
 }
 
-function attemptConstruction(constructPoint: ConstructionPanelProps['constructPoint']): {
-  result?: Construction;
-  error?: unknown;
-} {
-  try {
-    return { result: constructPoint() };
-  } catch (error) {
-    return { error };
-  }
-}
-
 /** The frame of a tool that computes one point from others: its preview, warnings and saving. */
 export function ConstructionPanel({
   title,
@@ -48,7 +38,7 @@ export function ConstructionPanel({
   const { t } = useTranslation('points', { keyPrefix: 'cogo' });
   const { stopTool } = useMapTool();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const { result, error } = attemptConstruction(constructPoint);
+  const { value: result, error } = captureAppError(constructPoint);
   const crossingAngle = result?.crossingAngle;
   return (
     <MapToolPanel

@@ -1,7 +1,7 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { type Control, type FieldPathByValue, type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { compareNames, filterByText } from '@/domain/text/search';
+import { filterByText, sortByName } from '@/domain/text/search';
 import { radii, spacing } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/usePalette';
 import type { NamedPosition } from '@/types/primitives';
@@ -28,10 +28,7 @@ export function CornerField<Input extends FieldValues, Output>({
   const { field } = useController({ control, name });
   const [query, setQuery] = useState('');
   const cornerIds: string[] = field.value;
-  const sortedPoints = useMemo(
-    () => [...points].sort((left, right) => compareNames(left.name, right.name)),
-    [points],
-  );
+  const sortedPoints = useMemo(() => sortByName(points), [points]);
   const corners = cornerIds.flatMap((cornerId) => points.find(({ id }) => id === cornerId) ?? []);
   const offeredPoints = [
     ...new Set([

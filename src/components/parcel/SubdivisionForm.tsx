@@ -40,13 +40,13 @@ export function SubdivisionForm({ survey }: { survey: LotSurvey }): ReactElement
   const { stakePoints } = useStartStakeout();
   const editor = useSubdivision(survey);
   const { input, updateInput, subdivision, lotNumbers } = editor;
-  const allowClosing = useDiscardGuard(subdivision !== undefined);
+  const disableGuard = useDiscardGuard(subdivision !== undefined);
   const { id, lot } = survey.feature;
   const baseSide = input.method === 'two_points' ? undefined : survey.sides.at(input.sideIndex);
 
   async function saveAndStake(result: NamedSubdivision): Promise<void> {
     const designs = await editor.saveSubdivision(result);
-    allowClosing();
+    disableGuard();
     showToast(t('subdivision.saved', { name: lot.lot_number }));
     if (designs.length > 0) stakePoints(designs);
     else navigation.popTo('Lot', { lotId: id });

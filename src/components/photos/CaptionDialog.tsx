@@ -1,7 +1,7 @@
 import { type ReactElement, useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { sortPoints } from '@/domain/measurement/pointList';
+import { sortByName } from '@/domain/text/search';
 import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
 import { useProcesses } from '@/hooks/progress/useProcesses';
 import { useRecords } from '@/hooks/records/useRecords';
@@ -31,7 +31,7 @@ export function CaptionDialog({ caption, scope, onSubmit, onClose }: CaptionDial
   const form = useSchemaForm(formSchema, caption);
   const values = useWatch({ control: form.control });
   const points = useRecords('points', scope);
-  const pointOptions = useMemo(() => listRecordOptions(sortPoints(points), t('notSet')), [points, t]);
+  const pointOptions = useMemo(() => listRecordOptions(sortByName(points), t('notSet')), [points, t]);
   const processes = useProcesses().filter(
     ({ section_id }) => section_id === null || section_id === scope.section_id,
   );

@@ -2,8 +2,8 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getPhotoPosition } from '@/domain/photos/photoPosition';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
-import { useCoordinateSystem } from '@/hooks/photos/usePhotoDescriber';
 import { useSectionRecords } from '@/hooks/records/useRecords';
+import { useCoordinateSystem } from '@/hooks/site/useCoordinateSystem';
 import type { MapMarker } from '@/types/mapContent';
 import { MapLayer } from '../map/MapLayer';
 

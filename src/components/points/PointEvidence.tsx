@@ -9,12 +9,10 @@ import {
   formatShift,
 } from '@/domain/measurement/pointText';
 import { compareSets } from '@/domain/measurement/positionDifference';
+import { DEGREE_DECIMAL_COUNT } from '@/domain/text/numbers';
 import type { SurveyPoint } from '@/types/records/surveyPoint';
 import { DifferenceSummary } from '../measurement/DifferenceSummary';
 import { DetailRow, Section } from '../ui';
-
-/** 1e-9° is 0.1 mm. */
-const DEGREE_DECIMAL_COUNT = 9;
 
 /** Absent when the value is unknown. */
 function ValueRow({

@@ -1,7 +1,8 @@
 import { type ReactElement, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { createPointSorter, extendSelection, toggleId } from '@/domain/measurement/pointList';
+import { createPointSorter } from '@/domain/measurement/pointSorter';
+import { extendSelection, toggleId } from '@/domain/selection';
 import { usePointSearch } from '@/hooks/points/usePointSearch';
 import { useOpenSite } from '@/hooks/site/useOpenSite';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';

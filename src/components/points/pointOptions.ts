@@ -1,5 +1,5 @@
-import { sortPoints } from '@/domain/measurement/pointList';
 import { formatPosition } from '@/domain/measurement/pointText';
+import { sortByName } from '@/domain/text/search';
 import type { NamedPosition } from '@/types/primitives';
 import type { ChoiceOption } from '../ui/ChoiceChips';
 
@@ -7,7 +7,7 @@ import type { ChoiceOption } from '../ui/ChoiceChips';
 export function buildPointOptions(
   points: readonly (NamedPosition & { id: string })[],
 ): ChoiceOption<string>[] {
-  return sortPoints(points).map((point) => ({
+  return sortByName(points).map((point) => ({
     value: point.id,
     label: point.name,
     description: formatPosition(point),

@@ -1,7 +1,7 @@
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ViewStyle } from 'react-native';
-import type { SortValue } from '@/domain/measurement/pointList';
+import type { SortValue } from '@/domain/measurement/pointSorter';
 import { formatDateTime } from '@/domain/text/dates';
 import { formatMeters } from '@/domain/text/numbers';
 import { useMemberName } from '@/hooks/directory/useDirectory';

@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getPositionKey } from '@/domain/geometry/vector';
 import { computeRingArea, formatLegalArea } from '@/domain/parcel/area';
 import { buildRestoredLotChanges } from '@/domain/parcel/lotChanges';
 import type { Outline } from '@/domain/restoration/plan';
 import { listRestoredOutlines } from '@/domain/restoration/solution';
-import { getPositionKey } from '@/domain/stakeout/stakeoutList';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useLots } from '@/hooks/parcel/useLots';
 import { useSectionRecords } from '@/hooks/records/useRecords';

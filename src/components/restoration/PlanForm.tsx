@@ -37,7 +37,7 @@ export function PlanForm({ record }: { record?: CoordinateSet }): ReactElement {
   const editor = usePlanEditor(record);
   const form = useSchemaForm(formSchema, { name: record?.name ?? '' });
   const { isDirty, isSubmitted } = useFormState({ control: form.control });
-  const allowClosing = useDiscardGuard(isDirty || editor.isDirty);
+  const disableGuard = useDiscardGuard(isDirty || editor.isDirty);
   const ownRecord = record && canChange(record) ? record : undefined;
   const tableError = isSubmitted || editor.text.trim() !== '' ? editor.tableError : undefined;
 
@@ -48,7 +48,7 @@ export function PlanForm({ record }: { record?: CoordinateSet }): ReactElement {
       ? buildUpdate('coordinate_sets', ownRecord, fields)
       : buildInsert('coordinate_sets', sectionScope, fields);
     await saveChanges([change]);
-    allowClosing();
+    disableGuard();
     navigation.popTo('RestorationFit', { planId: change.id });
   }
   const saving = useAsyncAction((name: string) => savePlan(name).catch(showError));
@@ -71,7 +71,7 @@ export function PlanForm({ record }: { record?: CoordinateSet }): ReactElement {
             title={t('plan.deleteTitle', { name: record.name })}
             message={t('plan.deleteMessage')}
             onDeleted={() => {
-              allowClosing();
+              disableGuard();
               navigation.popTo('Restoration');
             }}
           />

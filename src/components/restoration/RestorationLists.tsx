@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDateTime } from '@/domain/text/dates';
-import { compareNames } from '@/domain/text/search';
+import { sortByName } from '@/domain/text/search';
 import { useMemberName } from '@/hooks/directory/useDirectory';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useCurrentJobs } from '@/hooks/restoration/useCurrentJobs';
@@ -18,7 +18,7 @@ export function PlanList({ plans }: { plans: readonly CoordinateSet[] }): ReactE
     <Card title={t('home.plans')} testID="plan-list">
       {plans.length === 0 && <Text color="mutedText">{t('home.emptyTitle')}</Text>}
       <PagedRows
-        items={[...plans].sort((left, right) => compareNames(left.name, right.name))}
+        items={sortByName(plans)}
         renderRow={({ id, name, points, owner_id }) => (
           <ListRow
             key={id}

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { listRingSides } from '@/domain/geometry/ring';
+import { listSides } from '@/domain/features/featureGeometry';
 import { formatPosition } from '@/domain/measurement/pointText';
 import { getPointFitStatus } from '@/domain/parcel/lot';
 import { toStakeDesign } from '@/domain/stakeout/stakeoutList';
@@ -57,7 +57,7 @@ export function FeatureStakeoutSection({ feature }: { feature: Feature }): React
   if (feature.type === 'tin') return null;
 
   const vertices = feature.vertex_ids.flatMap((id) => findPoint(id) ?? []).map(toStakeDesign);
-  const sides = listRingSides(vertices).slice(0, feature.type === 'polygon' ? undefined : -1);
+  const sides = listSides(feature.type === 'polygon' ? 'polygon' : 'line', vertices);
   return (
     <Row canWrap>
       <Button

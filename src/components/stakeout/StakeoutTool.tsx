@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { getPositionKey } from '@/domain/stakeout/stakeoutList';
+import { getPositionKey } from '@/domain/geometry/vector';
 import { useStakeoutSession } from '@/hooks/stakeout/useStakeoutSession';
 import { LineStakeoutPanel } from './LineStakeoutPanel';
 import { PointStakeoutPanel } from './PointStakeoutPanel';

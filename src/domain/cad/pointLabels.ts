@@ -30,7 +30,7 @@ export interface LabelMatch<Point> {
 interface Candidate<Point = PointEntity> extends LabelMatch<Point> {
   isAdjacent: boolean;
   /** Other points that are about as near to the label. */
-  competitors: Point[];
+  alternativePoints: Point[];
   isNearest: boolean;
   distance: number;
   /** Shared by all candidates with the same offset from point to label. */
@@ -151,7 +151,7 @@ function* rankCandidates<Point extends PointEntity>(
       offset.occurrenceCount += 1;
       const distance = computeDistance(label, point);
       const isAdjacent = gaps[rank] <= MAX_DISTANCE_IN_TEXT_HEIGHTS;
-      const competitors = neighbors.filter(
+      const alternativePoints = neighbors.filter(
         (_, index) => distance > 0 && index !== rank && gaps[index] < gaps[rank] + AMBIGUITY_IN_TEXT_HEIGHTS,
       );
       candidates.push({
@@ -159,7 +159,7 @@ function* rankCandidates<Point extends PointEntity>(
         point,
         offset,
         distance,
-        competitors,
+        alternativePoints,
         isAdjacent,
         isNearest: isAdjacent && rank === 0,
       });
@@ -176,9 +176,9 @@ function* rankCandidates<Point extends PointEntity>(
     candidates.filter(({ isNearest }) => isNearest).map(({ point }) => point),
   );
   // No name is safer than the name of the next boundary marker.
-  const isPlausibleName = ({ label, point, competitors }: Candidate): boolean =>
+  const isPlausibleName = ({ label, point, alternativePoints }: Candidate): boolean =>
     (label.layer === point.layer || nameLayers.has(label.layer)) &&
-    competitors.every((competitor) => labelledPoints.has(competitor));
+    alternativePoints.every((alternative) => labelledPoints.has(alternative));
   return candidates
     .filter(
       (candidate) => (candidate.isNearest && isPlausibleName(candidate)) || getStyleWeight(candidate) > 0,

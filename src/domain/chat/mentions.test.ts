@@ -24,8 +24,8 @@ it.each([
 });
 
 it('mentions both members who have the same name', () => {
-  const namesakes = ['first', 'second'].map((id) => ({ id, display_name: '鈴木 一郎' }));
-  expect(findMentionIds('@鈴木 一郎 お願いします', namesakes)).toEqual(['first', 'second']);
+  const sameNameMembers = ['first', 'second'].map((id) => ({ id, display_name: '鈴木 一郎' }));
+  expect(findMentionIds('@鈴木 一郎 お願いします', sameNameMembers)).toEqual(['first', 'second']);
 });
 
 it('keeps the typed spelling of a highlighted mention', () => {

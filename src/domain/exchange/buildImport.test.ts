@@ -147,7 +147,7 @@ describe('an import into a section', () => {
     });
   });
 
-  it('merges a repeated point and renames a namesake within the file', () => {
+  it('merges a repeated point and renames a duplicate name within the file', () => {
     const section = new TestSection();
     section.importEntities([
       CORNERS[0],

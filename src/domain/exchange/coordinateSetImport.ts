@@ -44,9 +44,9 @@ export function buildPlanGeometry(entities: readonly DrawingEntity[]): PlanGeome
 
   for (const point of pointEntities) {
     const name = fitName(point.name) || createName();
-    const namesake = pointsByName.get(name);
-    if (!namesake) addPoint(point, name);
-    else if (!isAtVertex(namesake, point)) addPoint(point, renamePoint(name));
+    const sameNamePoint = pointsByName.get(name);
+    if (!sameNamePoint) addPoint(point, name);
+    else if (!isAtVertex(sameNamePoint, point)) addPoint(point, renamePoint(name));
   }
   for (const polyline of entities.filter((entity) => entity.type === 'polyline')) {
     const vertices = unpackVertices(polyline.vertices);

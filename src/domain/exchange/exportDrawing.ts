@@ -8,7 +8,7 @@ import { computeDrawingBounds } from '../cad/drawingBounds';
 import { DrawingBuilder } from '../cad/drawingBuilder';
 import { packVertices } from '../cad/vertices';
 import { scaleProgress, type Task } from '../task';
-import { compareNames } from '../text/search';
+import { sortByName } from '../text/search';
 import { buildTinSurface } from '../tin/tinSurface';
 import { countEntities, countEntitiesByLayer, type EntityCounts } from './entityCounts';
 import { KIND_LAYERS } from './entityRecords';
@@ -31,10 +31,6 @@ export interface ExportContent {
   counts: EntityCounts;
   /** Excluded layers too. */
   layerCountsBySource: Map<string, Map<string, number>>;
-}
-
-function sortByName<Item extends { name: string }>(items: readonly Item[]): Item[] {
-  return [...items].sort((left, right) => compareNames(left.name, right.name));
 }
 
 function convertFeature(feature: Feature, vertexPoints: PointEntity[]): DrawingEntity {

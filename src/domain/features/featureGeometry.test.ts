@@ -33,12 +33,12 @@ it('gives slope lengths and grades only from known heights', () => {
 it('resolves a feature again only when one of its points changes, and not while one is missing', () => {
   const feature = { vertex_ids: ['a', 'b'] } as Feature;
   const points = new Map(TRIANGLE.map((point) => [point.id, point]));
-  const resolve = () => resolveFeature(feature, (id) => points.get(id));
-  const firstResult = resolve();
+  const resolveCurrentFeature = () => resolveFeature(feature, (id) => points.get(id));
+  const firstResult = resolveCurrentFeature();
   points.delete('c');
-  expect(resolve()).toBe(firstResult);
+  expect(resolveCurrentFeature()).toBe(firstResult);
   points.set('b', { ...TRIANGLE[1], x: 8 });
-  expect(resolve()?.points[1].x).toBe(8);
+  expect(resolveCurrentFeature()?.points[1].x).toBe(8);
   points.delete('b');
-  expect(resolve()).toBeUndefined();
+  expect(resolveCurrentFeature()).toBeUndefined();
 });

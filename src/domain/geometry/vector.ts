@@ -1,5 +1,5 @@
 import type { PlanePosition } from '@/types/primitives';
-import { roundToMillimeter } from '../text/numbers';
+import { roundToMillimeter, toMillimeters } from '../text/numbers';
 
 /** A displacement: `x` to the north and `y` to the east. */
 export type PlaneVector = PlanePosition;
@@ -45,4 +45,9 @@ export function interpolatePosition(from: PlanePosition, to: PlanePosition, frac
 /** X and Y rounded to the millimetre, without any other field. */
 export function roundPosition({ x, y }: PlanePosition): PlanePosition {
   return { x: roundToMillimeter(x), y: roundToMillimeter(y) };
+}
+
+/** Equal for positions that round to the same millimetre. */
+export function getPositionKey({ x, y }: PlanePosition): string {
+  return `${toMillimeters(x)},${toMillimeters(y)}`;
 }

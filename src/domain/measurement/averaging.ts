@@ -6,7 +6,7 @@ import {
   type PositionedEpoch,
   type PositionedStatus,
 } from './acceptance';
-import { addToMean, computeOffset, type MeanPosition } from './epochStatistics';
+import { addToMean, computeEpochOffset, type MeanPosition } from './epochStatistics';
 
 /** The state of one set while its epochs are collected. */
 export interface Averaging {
@@ -56,7 +56,7 @@ function hasPoleMoved(
   const noiseLimit =
     isEstimatedFix && epochs.length < SHORT_SET_EPOCH_COUNT ? 0 : MOVEMENT_LIMIT_SIGMAS * sigmaH;
   const limit = Math.max(MIN_MOVEMENT_LIMIT_METERS, noiseLimit);
-  const { north, east, up = 0 } = computeOffset(mean, epoch);
+  const { north, east, up = 0 } = computeEpochOffset(mean, epoch);
   return Math.hypot(north, east) > limit || Math.abs(up) > VERTICAL_LIMIT_FACTOR * limit;
 }
 

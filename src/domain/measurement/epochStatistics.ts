@@ -39,7 +39,7 @@ export function computeMeanPosition(epochs: readonly PositionedEpoch[]): MeanPos
   return epochs.reduce(addToMean, addToMean(undefined, epochs[0], 0));
 }
 
-export function computeOffset(
+export function computeEpochOffset(
   origin: MeanPosition,
   { position, ellipsoidalHeight }: PositionedEpoch,
 ): EpochOffset {
@@ -54,7 +54,7 @@ export function computeOffset(
 export function computeOffsetsFromMean(epochs: readonly PositionedEpoch[]): EpochOffset[] {
   if (epochs.length === 0) return [];
   const mean = computeMeanPosition(epochs);
-  return epochs.map((epoch) => computeOffset(mean, epoch));
+  return epochs.map((epoch) => computeEpochOffset(mean, epoch));
 }
 
 export function computeScatter(

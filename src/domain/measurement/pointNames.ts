@@ -33,3 +33,10 @@ export function getDerivedPointName(
     existingPoints.map((point) => point.name),
   );
 }
+
+/** `name` followed by `suffix`, and by a number when that name is in use: K3S, then K3S2. */
+export function deriveUnusedName(name: string, suffix: string, points: readonly { name: string }[]): string {
+  const usedNames = points.map((point) => point.name);
+  const candidate = name.slice(0, MAX_NAME_LENGTH - suffix.length - 1) + suffix;
+  return usedNames.includes(candidate) ? getUnusedPointName(`${candidate}2`, usedNames) : candidate;
+}

@@ -1,14 +1,10 @@
 import { describe, expect, it } from 'vitest';
 import { buildJob, buildPoint, listInsertedRecords } from '../../../tests/support/boundaryRecords';
+import { deriveUnusedName } from '../measurement/pointNames';
 import { listRestoredOutlines } from '../restoration/solution';
 import { computeRingArea, formatLegalArea } from './area';
 import { assertSimpleRing, isLotFeature, resolveCorners, surveyLot } from './lot';
-import {
-  buildRestoredLotChanges,
-  buildSubdivisionChanges,
-  deriveUnusedName,
-  nameSubdivision,
-} from './lotChanges';
+import { buildRestoredLotChanges, buildSubdivisionChanges, nameSubdivision } from './lotChanges';
 import { assertUnusedLotNumbers, suggestPieceNumbers } from './lotNumbers';
 import { subdivideRing } from './subdivision';
 import { checkArea, checkDistance } from './tolerances';

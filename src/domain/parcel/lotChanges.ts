@@ -1,4 +1,4 @@
-import { MAX_NAME_LENGTH, type NamedPosition } from '@/types/primitives';
+import type { NamedPosition } from '@/types/primitives';
 import type { Feature } from '@/types/records/feature';
 import type { Lot } from '@/types/records/lot';
 import type { RestorationJob } from '@/types/records/restorationJob';
@@ -8,7 +8,7 @@ import type { RecordChange } from '@/types/records/tables';
 import { listRingSides } from '../geometry/ring';
 import { roundPosition } from '../geometry/vector';
 import { buildManualPointFields } from '../measurement/manualPoint';
-import { getUnusedPointName } from '../measurement/pointNames';
+import { deriveUnusedName, getUnusedPointName } from '../measurement/pointNames';
 import { buildInsert, buildUpdate, getRecordScope } from '../records/recordChanges';
 import type { Outline } from '../restoration/plan';
 import { assertSimpleRing, computeSideLength, type LotSurvey } from './lot';
@@ -17,13 +17,6 @@ import type { CutVertex } from './ringCut';
 const LOT_LAYER = '筆界';
 const FIRST_NEW_CORNER_NAME = 'B1';
 const RESTORED_SUFFIX = 'R';
-
-/** `name` followed by `suffix`, and by a number when that name is in use: K3S, then K3S2. */
-export function deriveUnusedName(name: string, suffix: string, points: readonly NamedPosition[]): string {
-  const usedNames = points.map((point) => point.name);
-  const candidate = name.slice(0, MAX_NAME_LENGTH - suffix.length - 1) + suffix;
-  return usedNames.includes(candidate) ? getUnusedPointName(`${candidate}2`, usedNames) : candidate;
-}
 
 function buildCornerInsert(
   scope: RecordScope,

@@ -1,19 +1,7 @@
 import type { PlanePosition } from '@/types/primitives';
+import { computeOffset, computeStation, type DirectedLine } from '../geometry/directedLine';
 import { isPointInRing, listRingSides, type Side } from '../geometry/ring';
-import {
-  computeCrossProduct,
-  computeDirection,
-  computeDotProduct,
-  interpolatePosition,
-  type PlaneVector,
-  subtractVectors,
-} from '../geometry/vector';
-
-export interface CutLine {
-  origin: PlanePosition;
-  /** A unit vector. */
-  direction: PlaneVector;
-}
+import { computeDirection, interpolatePosition, type PlaneVector } from '../geometry/vector';
 
 /** Pieces share their common vertices by reference. */
 export interface CutVertex extends PlanePosition {
@@ -35,17 +23,8 @@ interface RingCut {
 /** A vertex this close to the line is on it: a new corner beside it would round to the same millimetre. */
 export const SNAP_DISTANCE_METERS = 0.00075;
 
-export function computeStation({ origin, direction }: CutLine, position: PlanePosition): number {
-  return computeDotProduct(direction, subtractVectors(position, origin));
-}
-
-/** Positive to the right of the line. */
-export function computeOffset({ origin, direction }: CutLine, position: PlanePosition): number {
-  return computeCrossProduct(direction, subtractVectors(position, origin));
-}
-
 /** Intersects a simple ring, convex or concave, with an infinite line. */
-export function intersectRing(ring: readonly PlanePosition[], line: CutLine): RingCut {
+export function intersectRing(ring: readonly PlanePosition[], line: DirectedLine): RingCut {
   const offsets = ring.map((position) => {
     const offset = computeOffset(line, position);
     return Math.abs(offset) < SNAP_DISTANCE_METERS ? 0 : offset;

@@ -1,5 +1,6 @@
 import type { PlanePosition } from '@/types/primitives';
 import { AppError } from '../AppError';
+import { computeOffset, computeStation, type DirectedLine } from '../geometry/directedLine';
 import { computeDistance } from '../geometry/plane';
 import { isSelfIntersecting, listRingSides } from '../geometry/ring';
 import {
@@ -13,16 +14,7 @@ import {
 import { computeLegalArea, computeRingArea, computeSignedDoubleArea, truncateArea } from './area';
 import { roundNewCorners, roundToTargetArea } from './areaAdjustment';
 import { assertSimpleRing } from './lot';
-import {
-  type Chord,
-  computeOffset,
-  computeStation,
-  type CutLine,
-  type CutVertex,
-  intersectRing,
-  SNAP_DISTANCE_METERS,
-  splitAlongChords,
-} from './ringCut';
+import { type Chord, type CutVertex, intersectRing, SNAP_DISTANCE_METERS, splitAlongChords } from './ringCut';
 
 /** The side at `sideIndex` runs from the vertex at that index to the next. Lengths are metres, areas m². */
 export type SubdivisionRule =
@@ -35,7 +27,7 @@ type Ring = readonly PlanePosition[];
 const BISECTION_COUNT = 48;
 
 /** The chosen side, directed so that the lot lies to its right. */
-function getBaseLine(ring: Ring, sideIndex: number): CutLine {
+function getBaseLine(ring: Ring, sideIndex: number): DirectedLine {
   const side = listRingSides(ring)[sideIndex];
   const [start, end] = computeSignedDoubleArea(ring) > 0 ? side : side.reverse();
   return { origin: start, direction: computeDirection(start, end) };

@@ -1,6 +1,6 @@
 import type { CoordinateSystem } from '@/types/sync';
 import { getPlaneZone } from '../geodesy/planeZones';
-import { formatFixed } from '../text/numbers';
+import { DEGREE_DECIMAL_COUNT, formatFixed } from '../text/numbers';
 import { type SpreadsheetCell, toTextCell } from '../text/spreadsheet';
 import {
   formatEdits,
@@ -13,9 +13,6 @@ import {
 import { formatCoordinate } from './photoPosition';
 
 export const PHOTO_INDEX_FILE_NAME = '写真一覧.csv';
-
-/** A ninth decimal of a degree is 0.1 mm. */
-export const DEGREE_DECIMAL_COUNT = 9;
 
 export interface IndexEntry extends PhotoDescription {
   /** Absent when the photo could not be exported. */

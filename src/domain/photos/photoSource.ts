@@ -2,6 +2,7 @@ import type { PhotoFields, PhotoLocation } from '@/types/records/photo';
 import { readExif } from '../exif/readExif';
 import { type GpsTags, writeCaptureTags } from '../exif/writeCaptureTags';
 import type { GnssEpoch } from '../gnss/gnssEpoch';
+import { hasPosition, type PositionedEpoch } from '../measurement/acceptance';
 
 /** A phone reports its last known position first, and none while the app is suspended. */
 const MAX_PHONE_POSITION_AGE_MS = 5_000;
@@ -15,20 +16,14 @@ export interface PhotoSource {
   >;
 }
 
-type LocatedSolution = GnssEpoch & Required<Pick<GnssEpoch, 'position'>> & { status: PhotoLocation['fix'] };
-
 /** The sensors' state at the moment when the shutter is pressed. */
 export interface ShutterReading {
   takenAt: number;
-  solution?: LocatedSolution;
+  solution?: PositionedEpoch;
   plane?: PhotoLocation['plane'];
   /** Metres above sea level. Tagged only while the antenna height, and so `plane.h`, is unknown. */
   antennaAltitude?: number;
   heading?: number;
-}
-
-function isLocated(solution: GnssEpoch | undefined): solution is LocatedSolution {
-  return solution?.position !== undefined && solution.status !== 'none';
 }
 
 /** The receiver's service withdraws a stale solution by itself. */
@@ -36,13 +31,15 @@ export function selectSolution(
   receiver: GnssEpoch | undefined,
   phone: GnssEpoch | undefined,
   now: number,
-): LocatedSolution | undefined {
-  if (isLocated(receiver)) return receiver;
-  return isLocated(phone) && Math.abs(now - phone.timestamp) <= MAX_PHONE_POSITION_AGE_MS ? phone : undefined;
+): PositionedEpoch | undefined {
+  if (hasPosition(receiver)) return receiver;
+  return hasPosition(phone) && Math.abs(now - phone.timestamp) <= MAX_PHONE_POSITION_AGE_MS
+    ? phone
+    : undefined;
 }
 
 function buildGpsTags(
-  solution: LocatedSolution,
+  solution: PositionedEpoch,
   { plane, antennaAltitude, heading }: ShutterReading,
 ): GpsTags {
   const altitude = plane?.h ?? antennaAltitude;

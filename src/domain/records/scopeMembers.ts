@@ -3,7 +3,7 @@ import type { RecordScope } from '@/types/records/table';
 import { compareNames } from '../text/search';
 import { hasMinimumRole } from './roles';
 
-/** The current members who have at least `minimumRole` on a site or a section, by name. */
+/** The current members who have at least `minimumRole` on any section in `scope`, by name. */
 export function listScopeMembers(
   { members, sectionAccess }: Pick<Directory, 'members' | 'sectionAccess'>,
   scope: RecordScope,
@@ -13,7 +13,7 @@ export function listScopeMembers(
     sectionAccess
       .filter(
         ({ site_id, section_id }) =>
-          site_id === scope.site_id && section_id === (scope.section_id ?? section_id),
+          site_id === (scope.site_id ?? site_id) && section_id === (scope.section_id ?? section_id),
       )
       .filter(({ role }) => hasMinimumRole(role, minimumRole))
       .map(({ member_id }) => member_id),

@@ -71,7 +71,7 @@ function buildConditionTable(points: SurveyPoint[], labels: PointLabels): SheetT
   };
 }
 
-export function isObservedPoint({ fix }: SurveyPoint): boolean {
+export function isMeasuredPoint({ fix }: SurveyPoint): boolean {
   return fix !== 'manual';
 }
 

@@ -4,21 +4,19 @@ import { STAKE_TOLERANCE_MM } from '../stakeout/guidance';
 import { computeStakeError, type StakedPoint } from '../stakeout/stakeoutList';
 import { formatDateTime } from '../text/dates';
 import { formatMeters, formatSigned } from '../text/numbers';
-import { compareNames } from '../text/search';
+import { sortByName } from '../text/search';
 import { formatFitRemark, formatFitWarning, formatJudgement, type PointLabels, type Sheet } from './sheet';
 
 /** 座標一覧表, in order of point name. */
 export function buildCoordinateSheet(points: readonly SurveyPoint[], labels: PointLabels): Sheet {
-  const rows = [...points]
-    .sort((left, right) => compareNames(left.name, right.name))
-    .map((point) => [
-      point.name,
-      ...[point.x, point.y, point.h].map(formatMeters),
-      labels.kinds[point.kind],
-      point.marker_type ? labels.markerTypes[point.marker_type] : '',
-      point.is_computed ? '計算' : labels.fixes[point.fix],
-      [formatFitRemark(getPointFitStatus(point)), point.note].filter(Boolean).join(' '),
-    ]);
+  const rows = sortByName(points).map((point) => [
+    point.name,
+    ...[point.x, point.y, point.h].map(formatMeters),
+    labels.kinds[point.kind],
+    point.marker_type ? labels.markerTypes[point.marker_type] : '',
+    point.is_computed ? '計算' : labels.fixes[point.fix],
+    [formatFitRemark(getPointFitStatus(point)), point.note].filter(Boolean).join(' '),
+  ]);
   return {
     title: '座標一覧表',
     warning: formatFitWarning(points),

@@ -121,11 +121,11 @@ export function diagnoseMarkers(pairs: readonly PositionPair[], tolerance: numbe
     return { kind: 'scale', indexes: collectIndexes(alternatives) };
   }
 
-  const rivals = hypotheses.filter(
+  const tiedHypotheses = hypotheses.filter(
     ({ excludedIndexes, cost }) =>
       excludedIndexes.length === best.excludedIndexes.length && cost < best.cost + AMBIGUITY_MARGIN,
   );
-  const suspectIndexes = collectIndexes(rivals);
+  const suspectIndexes = collectIndexes(tiedHypotheses);
   if (suspectIndexes.length > best.excludedIndexes.length)
     return { kind: 'ambiguous', indexes: suspectIndexes };
 

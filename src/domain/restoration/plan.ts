@@ -5,8 +5,8 @@ import { AppError } from '../AppError';
 import { readCoordinateTable } from '../cad/csv/coordinateTable';
 import type { Diagnostic } from '../cad/drawing';
 import { isSelfIntersecting } from '../geometry/ring';
+import { formatMetersForInput } from '../measurement/pointText';
 import { assertSimpleRing } from '../parcel/lot';
-import { formatMeters, roundToMillimeter } from '../text/numbers';
 
 /** The geometry of a coordinate set. */
 export type Plan = Pick<CoordinateSetFields, 'points' | 'rings'>;
@@ -46,16 +46,12 @@ export function parsePlanPoints(text: string): { points: NamedPosition[]; diagno
   return { points: [...pointsByName.values()], diagnostics: table.diagnostics };
 }
 
-function formatExactMeters(value: number): string {
-  return roundToMillimeter(value) === value ? formatMeters(value) : String(value);
-}
-
 /** The text that `parsePlanPoints` reads back as `points`. */
 export function formatPlanPoints(points: readonly NamedPosition[]): string {
   const header = ['点名', 'X', 'Y', ...(points.some(({ h }) => h !== undefined) ? ['H'] : [])];
   const rows = points.map(({ name, x, y, h }) => [
     name,
-    ...(h === undefined ? [x, y] : [x, y, h]).map(formatExactMeters),
+    ...(h === undefined ? [x, y] : [x, y, h]).map(formatMetersForInput),
   ]);
   return Papa.unparse([header, ...rows], { newline: '\n' });
 }

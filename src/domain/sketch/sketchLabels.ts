@@ -40,7 +40,7 @@ export function createLabelLayout(rings: Pixel[][], arrows: Side[], fontSize: nu
   const lines = [...rings.flatMap((ring) => listRingSides(ring)), ...arrows];
   const boxes: LabelBox[] = [];
 
-  function isVacant({ center, width, height }: LabelBox): boolean {
+  function isCollisionFree({ center, width, height }: LabelBox): boolean {
     return boxes.every(
       (box) =>
         Math.abs(box.center.x - center.x) * 2 >= box.width + width ||
@@ -66,7 +66,7 @@ export function createLabelLayout(rings: Pixel[][], arrows: Side[], fontSize: nu
         addScaledVector(interpolatePosition(start, end, fraction), normal, outwardSign * 0.75 * fontSize),
       );
       const center =
-        centers.find((candidate) => isVacant({ center: candidate, width, height })) ?? centers[0];
+        centers.find((candidate) => isCollisionFree({ center: candidate, width, height })) ?? centers[0];
       boxes.push({ center, width, height });
       return { center, rotation: Math.atan(direction.y / direction.x) / RADIANS_PER_DEGREE };
     },
@@ -89,7 +89,7 @@ export function createLabelLayout(rings: Pixel[][], arrows: Side[], fontSize: nu
         const penalty = alignment + (rings.some((ring) => isPointInRing(center, ring)) ? 1.5 : 0);
         return { center, width, height, penalty };
       });
-      const box = candidates.sort((left, right) => left.penalty - right.penalty).find(isVacant);
+      const box = candidates.sort((left, right) => left.penalty - right.penalty).find(isCollisionFree);
       if (box) boxes.push(box);
       return box?.center;
     },

@@ -1,8 +1,8 @@
 import { MAX_NAME_LENGTH, type PlanePosition } from '@/types/primitives';
 import type { StakeDesign } from '@/types/records/surveyPoint';
+import { computeOffset, computeStation } from '../geometry/directedLine';
 import { computeBearing, computeDistance } from '../geometry/plane';
 import { addScaledVector, computeDirection, roundPosition } from '../geometry/vector';
-import { computeOffset, computeStation } from '../parcel/ringCut';
 import { getWorstStatus } from '../restoration/findings';
 import { toMillimeters } from '../text/numbers';
 

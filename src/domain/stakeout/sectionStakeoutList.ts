@@ -1,15 +1,10 @@
 import type { Feature } from '@/types/records/feature';
 import type { RestorationJob } from '@/types/records/restorationJob';
 import type { SurveyPoint } from '@/types/records/surveyPoint';
+import { getPositionKey } from '../geometry/vector';
 import { listCurrentJobs, listJobDesigns } from '../restoration/solution';
 import { compareNames } from '../text/search';
-import {
-  buildStakeoutEntries,
-  getPositionKey,
-  isStakedPoint,
-  type StakeoutEntry,
-  toStakeDesign,
-} from './stakeoutList';
+import { buildStakeoutEntries, isStakedPoint, type StakeoutEntry, toStakeDesign } from './stakeoutList';
 
 interface SectionRecords {
   jobs: readonly RestorationJob[];

@@ -1,8 +1,8 @@
 import type { PlanePosition } from '@/types/primitives';
 import type { StakeDesign, SurveyPoint } from '@/types/records/surveyPoint';
 import { computeDistance } from '../geometry/plane';
+import { getPositionKey } from '../geometry/vector';
 import { getPointFitStatus } from '../parcel/lot';
-import { toMillimeters } from '../text/numbers';
 import { computeDisplacement, type Displacement, STAKE_TOLERANCE_MM } from './guidance';
 
 export type StakedPoint = SurveyPoint & { design: StakeDesign };
@@ -32,10 +32,6 @@ export interface StakeoutEntry {
   hasPhoto: boolean;
 }
 
-export function getPositionKey({ x, y }: PlanePosition): string {
-  return `${toMillimeters(x)},${toMillimeters(y)}`;
-}
-
 /**
  * A stake belongs to every design at the position that it was staked from, so it counts for a restoration and for
  * the lot made of it. After a new fit it counts only while it is within the tolerance of its corner.
@@ -51,9 +47,10 @@ export function buildStakeoutEntries(
   const stakes = new Map(ascendingStakes.map((stake) => [getPositionKey(stake.design), stake]));
   const stakesByName = new Map(ascendingStakes.map((stake) => [stake.design.name, stake]));
   function findStake(design: StakeDesign): StakedPoint | undefined {
-    const namesake = stakesByName.get(design.name);
-    const isValid = namesake && computeDisplacement(design, namesake).distanceMm <= STAKE_TOLERANCE_MM;
-    return stakes.get(getPositionKey(design)) ?? (isValid ? namesake : undefined);
+    const sameNameStake = stakesByName.get(design.name);
+    const isValid =
+      sameNameStake && computeDisplacement(design, sameNameStake).distanceMm <= STAKE_TOLERANCE_MM;
+    return stakes.get(getPositionKey(design)) ?? (isValid ? sameNameStake : undefined);
   }
   const designPointIds = new Set(designs.map(({ point_id }) => point_id));
   const designPoints = new Map<string | undefined, SurveyPoint>(

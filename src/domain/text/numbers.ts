@@ -4,6 +4,9 @@ const DECIMAL = /^[+-]?(?:(?:\d+|[1-9]\d{0,2}(?:,\d{3})+)(?:\.\d*)?|\.\d+)(?:e[+
 /** "12,345" is 12345 with a thousands separator and 12.345 with a decimal comma. */
 const AMBIGUOUS_COMMA = /^[+-]?\d{1,3},\d{3}$/;
 
+/** Of a latitude or longitude: 0.1 mm on the ground. */
+export const DEGREE_DECIMAL_COUNT = 9;
+
 /**
  * Parses a number as users type or paste it: full-width digits, any minus sign, thousands separators and
  * surrounding spaces. Returns undefined for empty, ambiguous or non-numeric text.

@@ -17,3 +17,7 @@ export function filterByText<Item>(
 export const compareNames: (left: string, right: string) => number = new Intl.Collator('ja', {
   numeric: true,
 }).compare;
+
+export function sortByName<Item extends { name: string }>(items: readonly Item[]): Item[] {
+  return [...items].sort((left, right) => compareNames(left.name, right.name));
+}

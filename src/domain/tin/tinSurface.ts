@@ -2,6 +2,7 @@ import type { NamedPosition, PlanePosition } from '@/types/primitives';
 import { MAX_VERTEX_COUNT } from '@/types/records/feature';
 import { AppError } from '../AppError';
 import { packVertices } from '../cad/vertices';
+import { getPositionKey } from '../geometry/vector';
 import { toMillimeters } from '../text/numbers';
 import { isCollinear, type Sample, triangulatePositions } from './triangulation';
 
@@ -32,7 +33,7 @@ export function findSampleError(samples: readonly (Sample & { name: string })[])
   if (samples.length < 3) return new AppError('tin:tooFewPoints');
   const samplesByPosition = new Map<string, (typeof samples)[number]>();
   for (const sample of samples) {
-    const key = `${toMillimeters(sample.x)},${toMillimeters(sample.y)}`;
+    const key = getPositionKey(sample);
     const duplicate = samplesByPosition.get(key);
     if (duplicate && toMillimeters(duplicate.value) !== toMillimeters(sample.value)) {
       return new AppError('tin:conflictingHeights', { first: duplicate.name, second: sample.name });

@@ -1,4 +1,4 @@
-import { compareNames } from '@/domain/text/search';
+import { compareNames, sortByName } from '@/domain/text/search';
 import type { Member, Site, WorkSection } from '@/types/directory';
 import { useDirectory } from '../directory/useDirectory';
 
@@ -10,7 +10,7 @@ export function useCurrentMembers(): Member[] {
 }
 
 export function useSitesByName(): Site[] {
-  return [...useDirectory().sites].sort((left, right) => compareNames(left.name, right.name));
+  return sortByName(useDirectory().sites);
 }
 
 export function useSiteSections(siteId: string): WorkSection[] {

@@ -1,5 +1,5 @@
 import { assertFileSize } from '@/domain/media/fileLimits';
-import type { EncodedImage } from '@/services/media/ImageService';
+import type { EncodedImage } from '@/domain/media/imageGeometry';
 import { useServices } from '../useServices';
 
 const CHAT_IMAGE_EDGE_PIXELS = 2048;

@@ -15,9 +15,10 @@ import type { Photo } from '@/types/records/photo';
 import { useMediaLibrary } from '../media/useMediaLibrary';
 import { useRecordLookup, useSiteRecords } from '../records/useRecords';
 import { useReportContext } from '../sheets/useReportContext';
+import { useCoordinateSystem } from '../site/useCoordinateSystem';
 import { type CancellableAction, useCancellableAction } from '../useCancellableAction';
 import { useServices } from '../useServices';
-import { useCoordinateSystem, usePhotoDescriber } from './usePhotoDescriber';
+import { usePhotoDescriber } from './usePhotoDescriber';
 
 /** `jpeg` is for a single photo. */
 type ExportFormat = 'jpeg' | 'zip' | 'ledger';

@@ -5,9 +5,9 @@ import { selectSolution, type ShutterReading } from '@/domain/photos/photoSource
 import type { AppServices } from '@/services/appServices';
 import { useLivePositionGetter } from '../measurement/useLivePosition';
 import { useReductionContext } from '../measurement/useReductionContext';
+import { useCoordinateSystem } from '../site/useCoordinateSystem';
 import { useObservable } from '../useObservable';
 import { useServices } from '../useServices';
-import { useCoordinateSystem } from './usePhotoDescriber';
 
 /** A phone's position becomes too old without an event. */
 const SOURCE_CHECK_INTERVAL_MS = 500;

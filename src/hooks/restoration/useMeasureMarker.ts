@@ -1,4 +1,4 @@
-import { deriveUnusedName } from '@/domain/parcel/lotChanges';
+import { deriveUnusedName } from '@/domain/measurement/pointNames';
 import { useMeasurePoint } from '../measurement/useMeasurePoint';
 import { useSectionRecords } from '../records/useRecords';
 import { useFitDraft } from './useFitDraft';

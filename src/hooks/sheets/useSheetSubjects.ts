@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { buildAreaSheet } from '@/domain/reports/areaSheet';
-import { buildObservationSheet, isObservedPoint } from '@/domain/reports/observationSheet';
+import { buildObservationSheet, isMeasuredPoint } from '@/domain/reports/observationSheet';
 import { buildCoordinateSheet, buildStakingSheet } from '@/domain/reports/pointSheets';
 import { buildRestorationSheet } from '@/domain/reports/restorationSheet';
 import type { Sheet, SheetKind } from '@/domain/reports/sheet';
@@ -89,7 +89,7 @@ export function useSheetSubjects(kind: SheetKind): SheetSubject[] {
             buildSheet: () => buildRestorationSheet(job),
           }));
       case 'observations':
-        return listPointSubjects(points.filter(isObservedPoint), buildObservationSheet);
+        return listPointSubjects(points.filter(isMeasuredPoint), buildObservationSheet);
       case 'staking':
         return listPointSubjects(points.filter(isStakedPoint), buildStakingSheet);
     }

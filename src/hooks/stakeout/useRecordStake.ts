@@ -1,4 +1,4 @@
-import { deriveUnusedName } from '@/domain/parcel/lotChanges';
+import { deriveUnusedName } from '@/domain/measurement/pointNames';
 import { markerTypePreference } from '@/store/stakeout/markerTypePreference';
 import type { MarkerType, StakeDesign, SurveyPointFields } from '@/types/records/surveyPoint';
 import { useMeasurePoint } from '../measurement/useMeasurePoint';

@@ -2,8 +2,8 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AppError } from '@/domain/AppError';
 import { findUnusedName } from '@/domain/features/featureText';
-import { sortPoints } from '@/domain/measurement/pointList';
 import { buildDelete, buildInsert, buildUpdate } from '@/domain/records/recordChanges';
+import { sortByName } from '@/domain/text/search';
 import {
   buildHeightPatch,
   type CorrectionRow,
@@ -61,7 +61,7 @@ export function useCorrectionEditor(correctionId: string, onEdit?: () => void): 
     [baseControls, isOwner, findPoint],
   );
   const rows = useMemo(
-    () => planCorrection(correctionId, controls, sortPoints(points)),
+    () => planCorrection(correctionId, controls, sortByName(points)),
     [correctionId, controls, points],
   );
   const controlError = findControlError(controls);

@@ -6,7 +6,7 @@ import {
   type FirestoreError,
   runTransaction,
 } from 'firebase/firestore';
-import { AppError } from '@/domain/AppError';
+import { applyTimeout } from './applyTimeout';
 
 /** The SDK allows each of a transaction's two requests 15 s, but never settles after a response that is not JSON. */
 const TRANSACTION_TIMEOUT_MS = 45_000;
@@ -26,10 +26,7 @@ function createIfMissing(reference: DocumentReference, data: DocumentData): Prom
     },
     { maxAttempts: 1 },
   );
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new AppError('auth:serverUnreachable')), TRANSACTION_TIMEOUT_MS);
-    void creation.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
+  return applyTimeout(creation, TRANSACTION_TIMEOUT_MS);
 }
 
 /**

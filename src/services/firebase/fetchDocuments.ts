@@ -1,21 +1,18 @@
 import { type DocumentData, type FirestoreError, getDocs, type Query } from 'firebase/firestore/lite';
 import { AppError } from '@/domain/AppError';
+import { applyTimeout } from './applyTimeout';
 
 /** Firestore Lite has no timeout of its own. A page of records can be 2 MB on a weak link. */
 const QUERY_TIMEOUT_MS = 120_000;
 
 /** Runs `query` on the server. A connection failure or a timeout rejects with an AppError. */
-export function fetchDocuments(query: Query): Promise<DocumentData[]> {
-  let timer: ReturnType<typeof setTimeout>;
-  return new Promise<DocumentData[]>((resolve, reject) => {
-    const rejectAsUnreachable = (cause?: unknown): void =>
-      reject(new AppError('auth:serverUnreachable', {}, { cause }));
-    timer = setTimeout(rejectAsUnreachable, QUERY_TIMEOUT_MS);
-    getDocs(query)
-      .then(({ docs }) => resolve(docs.map((snapshot) => snapshot.data())))
-      // The SDK reports a failed fetch as `unknown`.
-      .catch((error: FirestoreError) =>
-        error.code === 'unknown' ? rejectAsUnreachable(error) : reject(error),
-      );
-  }).finally(() => clearTimeout(timer));
+export async function fetchDocuments(query: Query): Promise<DocumentData[]> {
+  try {
+    const { docs } = await applyTimeout(getDocs(query), QUERY_TIMEOUT_MS);
+    return docs.map((snapshot) => snapshot.data());
+  } catch (error) {
+    // The SDK reports a failed fetch as `unknown`.
+    if ((error as FirestoreError).code !== 'unknown') throw error;
+    throw new AppError('auth:serverUnreachable', {}, { cause: error });
+  }
 }

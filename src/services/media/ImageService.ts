@@ -1,8 +1,6 @@
 import type { EncodedImage, Rectangle, Size } from '@/domain/media/imageGeometry';
 import type { PickedFile } from '../files/FileService';
 
-export type { EncodedImage };
-
 export interface ResizedImage extends EncodedImage {
   /** Of the source, with its EXIF orientation applied. */
   sourceSize: Size;

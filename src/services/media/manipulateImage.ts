@@ -5,7 +5,7 @@ import {
   SaveFormat,
 } from 'expo-image-manipulator';
 import { AppError } from '@/domain/AppError';
-import type { EncodedImage } from './ImageService';
+import type { EncodedImage } from '@/domain/media/imageGeometry';
 import { consumeTemporaryUri, openTemporaryUri } from './platformBlobs';
 
 function releaseImage(image: ImageRef): void {

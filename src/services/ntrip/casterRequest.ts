@@ -47,7 +47,9 @@ export function openCasterRequest(
       try {
         pushResponseBytes(bytes);
       } catch (cause) {
-        fail(cause instanceof AppError ? cause : new AppError('receiver:invalidResponse', {}, { cause }));
+        failRequest(
+          cause instanceof AppError ? cause : new AppError('receiver:invalidResponse', {}, { cause }),
+        );
       }
     },
     onClose: (cause) =>
@@ -67,13 +69,13 @@ export function openCasterRequest(
     closeSocket();
   }
 
-  function fail(error: AppError): void {
+  function failRequest(error: AppError): void {
     close();
     onError(error);
   }
 
   function failConnection(error: AppError): void {
-    fail(network.isConnected() ? error : new AppError('receiver:noNetwork', {}, { cause: error }));
+    failRequest(network.isConnected() ? error : new AppError('receiver:noNetwork', {}, { cause: error }));
   }
 
   function restartInactivityTimer(): void {

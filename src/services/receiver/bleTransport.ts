@@ -21,11 +21,11 @@ function waitForAdapter(manager: BleManager): Promise<void> {
   return new Promise((resolve, reject) => {
     const timer = createTimer();
     const subscription = manager.onStateChange((state: string) => {
-      if (state !== 'Unknown' && state !== 'Resetting') settle(state);
+      if (state !== 'Unknown' && state !== 'Resetting') resolveState(state);
     }, true);
-    timer.start(ADAPTER_STATE_TIMEOUT_MS, () => settle('PoweredOff'));
+    timer.start(ADAPTER_STATE_TIMEOUT_MS, () => resolveState('PoweredOff'));
 
-    function settle(state: string): void {
+    function resolveState(state: string): void {
       timer.stop();
       subscription.remove();
       if (state === 'PoweredOn') resolve();

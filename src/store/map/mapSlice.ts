@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { toggleId } from '@/domain/selection';
 import type { CameraCommand } from '@/types/mapProtocol';
 
 interface MapState {
@@ -36,10 +37,8 @@ export const mapSlice = createSlice({
       state.selectedPointIds = payload.length > 0 ? [...payload] : initialState.selectedPointIds;
     },
     togglePoint(state, { payload }: PayloadAction<string>) {
-      const otherIds = state.selectedPointIds.filter((id) => id !== payload);
       state.selectedFeatureId = undefined;
-      state.selectedPointIds =
-        otherIds.length < state.selectedPointIds.length ? otherIds : [...otherIds, payload];
+      state.selectedPointIds = toggleId(state.selectedPointIds, payload);
     },
     clearSelection(state) {
       state.selectedFeatureId = undefined;

@@ -8,6 +8,7 @@ import {
   planeZoneSchema,
   timestampSchema,
 } from '../primitives';
+import { COORDINATE_EPOCHS } from '../receiverProfile';
 import { coordinateFrameSchema } from './coordinateSettings';
 
 export const antennaHeightSchema = z.number().min(0).max(20);
@@ -19,7 +20,7 @@ export const rawObservationSchema = z.object({
   lon: longitudeSchema,
   antenna_ell_h: heightSchema.optional(),
   antenna_height: antennaHeightSchema,
-  coordinate_epoch: z.enum(['reference', 'current']),
+  coordinate_epoch: z.enum(COORDINATE_EPOCHS),
 });
 export type RawObservation = z.infer<typeof rawObservationSchema>;
 

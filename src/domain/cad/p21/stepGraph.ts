@@ -165,7 +165,7 @@ export class StepGraph {
         list = parentLists.pop() ?? list;
         if (parentLists.length > 0) continue;
         if (instance.length === 0) break;
-        this.chargeParsedLength(TOKEN.lastIndex - start);
+        this.addParsedLength(TOKEN.lastIndex - start);
         return instance;
       } else if (match[5] === ';') break;
       else if (match[5] !== undefined) list.push(match[5].length === 1 ? null : match[5]);
@@ -174,7 +174,7 @@ export class StepGraph {
   }
 
   /** Keeps reading linear in the file's size, however often a file refers to one long instance. */
-  private chargeParsedLength(length: number): void {
+  private addParsedLength(length: number): void {
     this.parsedLength += length;
     if (this.parsedLength > MAX_PARSE_AMPLIFICATION * this.text.length)
       throw new AppError('sxf:tooManyReferences');

@@ -1,13 +1,14 @@
 import fc from 'fast-check';
 import { expect, it, vi } from 'vitest';
-import { createPointSorter, extendSelection, sortPoints, toggleId } from './pointList';
+import { sortByName } from '../text/search';
+import { createPointSorter } from './pointSorter';
 
 const POINTS = [{ name: 'K10', h: -2 }, { name: 'K1' }, { name: 'K3', h: 10 }, { name: 'K2', h: -2 }];
 const getHeight = ({ h }: { name: string; h?: number }) => h;
 const listNames = (points: { name: string }[]) => points.map(({ name }) => name).join();
 
 it('sorts the digits of names as numbers', () => {
-  expect(listNames(sortPoints(POINTS))).toBe('K1,K2,K3,K10');
+  expect(listNames(sortByName(POINTS))).toBe('K1,K2,K3,K10');
 });
 
 it('puts unknown values last in both directions', () => {
@@ -37,12 +38,4 @@ it('evaluates only the point that was added', () => {
   getValue.mockClear();
   expect(listNames(sortByHeight([...POINTS, { name: 'K4', h: 0 }]))).toBe('K2,K10,K4,K3,K1');
   expect(getValue).toHaveBeenCalledOnce();
-});
-
-it('extends a selection from its last row, in the direction of travel', () => {
-  const rowIds = [...'abcde'];
-  expect(extendSelection(['b'], rowIds, 'd')).toEqual([...'bcd']);
-  expect(extendSelection(['a', 'e'], rowIds, 'c')).toEqual([...'aedc']);
-  expect(extendSelection(['filtered'], rowIds, 'c')).toEqual(['filtered', 'c']);
-  expect(toggleId(toggleId(['a'], 'b'), 'a')).toEqual(['b']);
 });
