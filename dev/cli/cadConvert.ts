@@ -45,7 +45,7 @@ runCommand(() => {
   const output = exportPreviewedFile(file, format, title, options.zone);
   writeFileSync(outputPath, output.bytes);
 
-  const { source, placement } = file;
+  const { source, placement, unitQuestion, diagnostics } = file;
   printJson({
     format: source.format,
     drawing: source.drawing.name ?? source.entryName ?? null,
@@ -56,7 +56,7 @@ runCommand(() => {
     layers: Object.fromEntries(file.layerCounts),
     skipped: source.skippedCounts,
     bounds: file.bounds,
-    diagnostics: describeDiagnostics(file.diagnostics),
+    diagnostics: describeDiagnostics(unitQuestion ? [unitQuestion, ...diagnostics] : diagnostics),
     output: { format, diagnostics: describeDiagnostics(output.diagnostics) },
   });
 });

@@ -4,7 +4,7 @@ import type { LengthUnit } from '@/domain/exchange/readSource';
 import { ChoiceChips } from '../ui';
 
 interface UnitChipsProps {
-  value: LengthUnit;
+  value: LengthUnit | undefined;
   hint?: string;
   onChange: (unit: LengthUnit) => void;
 }

@@ -103,6 +103,8 @@ export interface ReadResult {
   unitHint?: 'm' | 'mm';
   /** In the file's own numbers, including the labels that became point names. It indicates the unit. */
   medianTextHeight?: number;
+  /** Of the current dimension style, in the file's own numbers. */
+  dimensionTextHeight?: number;
   declaredZone?: number;
   /** `arbitrary` is 任意座標系. */
   declaredDatum?: 'jgd' | 'tokyo' | 'arbitrary';

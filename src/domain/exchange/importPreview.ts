@@ -32,6 +32,8 @@ export interface ImportChoices extends PlacementChoices {
 export interface ImportSettings {
   source: SourceDrawing;
   placement: Placement;
+  /** Present while the unit of `placement` is a guess, which the user has to replace by a choice. */
+  unitQuestion?: Diagnostic;
   destination: ImportDestination;
   availableDestinations: ImportDestination[];
   /** An SXF sheet, which holds only the frame, does not count. */
@@ -76,6 +78,11 @@ function listDestinations(source: SourceDrawing, site: ImportSite): ImportDestin
   return isParcelMap(source.format) ? ['parcelBackground', 'coordinateSet'] : ['section', 'coordinateSet'];
 }
 
+function* buildUnitQuestion({ drawing }: SourceDrawing): Task<Diagnostic> {
+  const extent = Math.round(computeExtent((yield* computeDrawingBounds(drawing.entities))!));
+  return { code: 'cad:ambiguousUnit', parameters: { meterExtent: extent, millimeterExtent: extent / 1000 } };
+}
+
 export function* resolveImportSettings(
   sources: SourceDrawing[],
   site: ImportSite,
@@ -83,15 +90,28 @@ export function* resolveImportSettings(
 ): Task<ImportSettings> {
   // An old plan has its own system, so where its numbers would land says nothing about its unit or axes.
   const positions = choices.destination === 'coordinateSet' ? [] : site.positions;
-  const placement = yield* scaleProgress(proposePlacement(sources, { ...site, positions }, choices), 0, 0.5);
+  const { placement, isUnitAmbiguous } = yield* scaleProgress(
+    proposePlacement(sources, { ...site, positions }, choices),
+    0,
+    0.5,
+  );
   const source = sources[placement.drawingIndex];
   const availableDestinations = listDestinations(source, site);
   const destination =
     availableDestinations.find((candidate) => candidate === choices.destination) ?? availableDestinations[0];
   if (destination === 'coordinateSet') placement.sourceZone = undefined;
-  const layerCounts = yield* scaleProgress(countEntitiesByLayer(source.drawing.entities), 0.5, 1);
+  const layerCounts = yield* scaleProgress(countEntitiesByLayer(source.drawing.entities), 0.5, 0.9);
+  const unitQuestion = isUnitAmbiguous ? yield* scaleProgress(buildUnitQuestion(source), 0.9, 1) : undefined;
   const otherDrawingCount = sources.filter((other) => other !== source && !isSheet(other)).length;
-  return { source, placement, destination, availableDestinations, otherDrawingCount, layerCounts };
+  return {
+    source,
+    placement,
+    unitQuestion,
+    destination,
+    availableDestinations,
+    otherDrawingCount,
+    layerCounts,
+  };
 }
 
 function computeSiteGap(
@@ -107,7 +127,7 @@ function computeSiteGap(
 }
 
 function listDiagnostics(
-  { source, destination, otherDrawingCount }: ImportSettings,
+  { source, destination, otherDrawingCount, unitQuestion }: ImportSettings,
   site: ImportSite,
   bounds: PlaneBounds,
 ): Diagnostic[] {
@@ -118,6 +138,7 @@ function listDiagnostics(
   const extent = computeExtent(bounds);
   if (
     !source.isUnitDeclared &&
+    !unitQuestion &&
     extent > 0 &&
     (extent < PLAUSIBLE_EXTENT_METERS.min || extent > PLAUSIBLE_EXTENT_METERS.max)
   ) {

@@ -13,7 +13,7 @@ export const cad: typeof japanese = {
     sima: 'SIMA',
     csv: 'CSV',
   },
-  unit: { label: 'Unit', m: 'Metres', mm: 'Millimetres' },
+  unit: { question: 'Choose the drawing’s unit', label: 'Unit', m: 'Metres', mm: 'Millimetres' },
   counts: {
     points_one: '{{count, number}} point',
     points_other: '{{count, number}} points',
@@ -289,6 +289,8 @@ export const cad: typeof japanese = {
     otherDrawings: 'Other drawings in this file, which are not imported: {{count, number}}.',
     possibleTokyoDatum:
       'The file lies several hundred metres from the existing points. If it shows the same place, it may be in Tokyo Datum. Ask its author.',
+    ambiguousUnit:
+      'The file states no reliable unit, and both are plausible. The drawing is {{meterExtent, number}} m across in metres, or {{millimeterExtent, number}} m in millimetres.',
     implausibleExtent: 'The drawing is {{extent}} m across. Check the unit.',
     jgdOnLocalSite:
       'The file is in JGD, but this site uses local coordinates. It can differ from measured points by up to a few metres.',

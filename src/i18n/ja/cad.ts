@@ -11,7 +11,7 @@ export const cad = {
     sima: 'SIMA',
     csv: 'CSV',
   },
-  unit: { label: '単位', m: 'メートル', mm: 'ミリメートル' },
+  unit: { question: '図面の単位を選んでください', label: '単位', m: 'メートル', mm: 'ミリメートル' },
   // Hermes has no Intl.PluralRules, and i18next then selects `_one` in every language.
   counts: {
     points_one: '点 {{count, number}}',
@@ -281,6 +281,8 @@ export const cad = {
     otherDrawings: 'このファイルのほかの図面・部分図は取り込みません：{{count, number}} 件',
     possibleTokyoDatum:
       '既存点から数百 m 離れています。同じ場所の図面なら、日本測地系（旧測地系）の可能性があります。作成元に確認してください。',
+    ambiguousUnit:
+      'ファイルに確かな単位がなく、図形からも判断できません。図の大きさは、メートルなら {{meterExtent, number}} m、ミリメートルなら {{millimeterExtent, number}} m です。',
     implausibleExtent: '図の大きさが {{extent}} m になります。単位を確認してください。',
     jgdOnLocalSite: 'ファイルは世界測地系ですが、この現場は任意座標です。観測した点と最大で数 m ずれます。',
     arbitraryOnLocalSite:

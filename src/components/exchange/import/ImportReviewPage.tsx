@@ -16,6 +16,7 @@ import { ImportWarnings } from './ImportWarnings';
 import { LotSelection } from './LotSelection';
 import { PlacementCard } from './PlacementCard';
 import { SkippedEntities } from './SkippedEntities';
+import { UnitQuestion } from './UnitQuestion';
 
 interface ImportReviewPageProps {
   fileName: string;
@@ -41,6 +42,7 @@ export function ImportReviewPage({
   const summary = (
     <>
       <ErrorBanner error={review.error} />
+      <UnitQuestion review={review} />
       <ImportWarnings review={review} />
       {isPhone && duplicates.length > 0 && (
         <Banner
@@ -115,7 +117,7 @@ export function ImportReviewPage({
             icon="check"
             label={t('import.confirm')}
             isBusy={confirmation.isBusy}
-            isDisabled={!review.isCurrent}
+            isDisabled={!review.isCurrent || settings?.unitQuestion !== undefined}
             onPress={confirmation.run}
             testID="confirm-import"
           />

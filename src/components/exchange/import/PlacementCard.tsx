@@ -18,7 +18,7 @@ export function PlacementCard({
 }): ReactElement {
   const { t } = useTranslation(['cad', 'common']);
   const { sources, site, choices, updateChoices } = review;
-  const { source, placement, destination, availableDestinations } = settings;
+  const { source, placement, destination, availableDestinations, unitQuestion } = settings;
 
   function describeDrawing(candidate: SourceDrawing, value: number): ChoiceOption<number> {
     const { entryName, drawing } = candidate;
@@ -47,8 +47,8 @@ export function PlacementCard({
       />
       {!source.isUnitDeclared && (
         <UnitChips
-          value={placement.unit}
-          hint={choices.unit ? undefined : t('placement.unitHint')}
+          value={unitQuestion ? undefined : placement.unit}
+          hint={choices.unit || unitQuestion ? undefined : t('placement.unitHint')}
           onChange={(unit) => updateChoices({ unit })}
         />
       )}

@@ -40,7 +40,7 @@ const HEADER_PATTERNS: Record<ColumnRole, RegExp[]> = {
 const JUSTIFYING_SPACE = /\s*([^\0-\x7f])\s*/g;
 const SAMPLE_ROW_COUNT = 200;
 /** Mount Fuji is 3,776 m. A larger third number is a coordinate, so the columns are not X, Y, H. */
-const MAX_PLAUSIBLE_HEIGHT_METERS = 4_000;
+export const MAX_PLAUSIBLE_HEIGHT_METERS = 4_000;
 
 /** Folds width and case, and removes a unit or remark in brackets. */
 export function normalizeHeader(cell: string): string {

@@ -42,7 +42,9 @@ export function* readDxf(text: string): Task<ReadResult> {
   const comment = scanner.getStrings(999).join(' ');
   const commentUnit = COMMENT_UNITS[UNIT_COMMENT.exec(comment)?.[1] ?? ''];
   scanner.readRecord();
-  const unitCode = readUnitCode(scanner);
+  const unitCode = readHeaderNumber(scanner, '$INSUNITS');
+  const dimensionTextHeight =
+    readHeaderNumber(scanner, '$DIMTXT') * (readHeaderNumber(scanner, '$DIMSCALE') || 1);
   const metersPerUnit = commentUnit ?? DELIBERATE_UNITS[unitCode];
 
   const builder = new DrawingBuilder();
@@ -67,6 +69,7 @@ export function* readDxf(text: string): Task<ReadResult> {
     layerColors: layers.colors,
     isUnitDeclared: metersPerUnit !== undefined,
     unitHint: UNIT_HINTS[unitCode],
+    dimensionTextHeight,
     medianTextHeight: computeMedian(document.placer.textHeights),
   });
 }
@@ -98,10 +101,10 @@ function* readSections(scanner: DxfScanner, document: DxfDocument): Task<void> {
   if (section !== '' || !hasEntitiesSection) throw new AppError('formats:truncatedFile');
 }
 
-/** The header has no code 0, so all its variables are groups of the SECTION record. */
-function readUnitCode(scanner: DxfScanner): number {
+/** The header has no code 0, so all its variables are groups of the SECTION record. An absent one is 0. */
+function readHeaderNumber(scanner: DxfScanner, name: string): number {
   for (let index = 0; index + 1 < scanner.groupCount; index += 1) {
-    if (scanner.getLineAt(index).trim() === '$INSUNITS') return scanner.getNumberAt(index + 1);
+    if (scanner.getLineAt(index).trim() === name) return scanner.getNumberAt(index + 1);
   }
   return 0;
 }

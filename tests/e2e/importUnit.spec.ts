@@ -1,0 +1,27 @@
+import { chooseFiles } from './support/chooseFiles';
+import { checkScreen, expect, getButton, test } from './support/fixtures';
+import { startMapTool } from './support/map';
+
+/** One filled triangle, 1,500 across: a manhole in millimetres, or a forest in metres. */
+const DXF =
+  '0 SECTION 2 ENTITIES 0 HATCH 8 LOTS 91 1 92 2 10 0 20 0 10 1500 20 0 10 0 20 1200 97 0 0 ENDSEC 0 EOF';
+
+test('a drawing of uncertain unit is imported only after the unit is chosen', async ({ openApp }) => {
+  const page = await openApp('editor');
+  await startMapTool(page, 'Import');
+  await chooseFiles(page, 'Choose a file', { 'plan.dxf': DXF.replaceAll(' ', '\n') });
+  await expect(page.getByTestId('unit-question')).toContainText(
+    /1,500 m across in metres.*1\.5 m in millimetres/,
+  );
+  await expect(page.getByTestId('import-bounds')).toBeVisible();
+  await expect(page.getByRole('radio', { name: /metres/i, checked: true })).toHaveCount(0);
+  await expect(page.getByTestId('confirm-import')).toBeDisabled();
+  await checkScreen(page, 'import-unit-question');
+
+  await getButton(page, 'Metres').click();
+  await expect(page.getByTestId('unit-question')).toBeHidden();
+  await expect(page.getByTestId('import-bounds')).toContainText('0.000 to 1200.000');
+  await page.getByTestId('confirm-import').click();
+  await expect(page.getByTestId('import-done')).toBeVisible();
+  await expect(page.getByTestId('entity-counts')).toContainText('1 line');
+});
