@@ -43,9 +43,9 @@ export function addPipeNetwork(network: XmlElement, context: NetworkContext): Ta
       ? center
       : { type: 'point', layer, x: center.x, y: center.y, h, name: getName(element) };
     if (!isSurveyPoint) addEntity(point);
-    const inverts = findDescendants(element, 'Invert').map(
-      (invert) => [invert.attributes.refPipe, parseNumberAttribute(invert, 'elev')] as const,
-    );
+    const inverts = findDescendants(element, 'Invert')
+      .filter(({ attributes }) => attributes.elev !== 'NaN')
+      .map((invert) => [invert.attributes.refPipe, parseNumberAttribute(invert, 'elev')] as const);
     structures.set(element.attributes.name, {
       point,
       centerHeight: center.h,

@@ -44,6 +44,15 @@ it('writes the points of a pipe, northing first, under unique names', () => {
   expect(codes).toEqual(['formats:namesSuffixed']);
 });
 
+it('gives each Struct the Invert elements that the schema requires, without claiming a level', () => {
+  const structs = exportEntities([PIPE]).text.match(/<Struct .*/g) ?? [];
+  expect(structs.map((struct) => struct.match(/(?<=<Invert elev="NaN" flowDir=")\w+/g))).toEqual([
+    ['out'],
+    ['in', 'out'],
+    ['in'],
+  ]);
+});
+
 it('writes a clockwise face counterclockwise', () => {
   const { text } = exportEntities([
     { type: 'surface', layer: 'TIN', vertices: [0, 0, 1, 9, 0, 1, 0, 9, 1], faces: [0, 1, 2] },

@@ -111,7 +111,7 @@ function formatLinework(
 
 /**
  * One Struct per vertex and one Pipe per segment. Heights go in Center and not in Invert, because a surveyed
- * height can be the crown of the pipe or the ground above it.
+ * height can be the crown of the pipe or the ground above it. The schema requires an Invert, so its elevation is NaN.
  */
 function* formatPipeNetwork(
   layer: string,
@@ -120,33 +120,43 @@ function* formatPipeNetwork(
 ): Task<string> {
   const allocateStructName = createNameAllocator();
   const allocatePipeName = createNameAllocator();
-  const structNamesByCenter = new Map<string, string>();
-  let structText = '';
+  const structsByCenter = new Map<string, { name: string; invertText: string }>();
 
-  function defineStruct(polyline: PolylineEntity, index: number): string {
+  /** Returns the name of the Struct at vertex `index`. */
+  function connectPipe(
+    polyline: PolylineEntity,
+    index: number,
+    pipeName: string,
+    flow: 'in' | 'out',
+  ): string {
     const center = formatVertex('Center', polyline, index, pointNames);
-    let name = structNamesByCenter.get(center);
-    if (name === undefined) {
-      name = allocateStructName(
-        pointNames.get(polyline.vertexPoints?.[index]) ?? `${layer}-${structNamesByCenter.size + 1}`,
-      );
-      structNamesByCenter.set(center, name);
-      structText += `<Struct${formatAttribute('name', name)}>${center}<Connection/></Struct>${NEWLINE}`;
+    let struct = structsByCenter.get(center);
+    if (!struct) {
+      const name = pointNames.get(polyline.vertexPoints?.[index]) ?? `${layer}-${structsByCenter.size + 1}`;
+      struct = { name: allocateStructName(name), invertText: '' };
+      structsByCenter.set(center, struct);
     }
-    return name;
+    struct.invertText += `<Invert elev="NaN" flowDir="${flow}"${formatAttribute('refPipe', pipeName)}/>`;
+    return struct.name;
   }
 
   const pipeText = yield* formatInBatches(polylines.length, (polylineIndex) => {
     const polyline = polylines[polylineIndex];
     const vertexCount = polyline.vertices.length / 3;
     return Array.from({ length: vertexCount - (polyline.isClosed ? 0 : 1) }, (_, index) => {
+      const name = allocatePipeName(polyline.name || layer);
       const attributes =
-        formatAttribute('name', allocatePipeName(polyline.name || layer)) +
-        formatAttribute('refStart', defineStruct(polyline, index)) +
-        formatAttribute('refEnd', defineStruct(polyline, (index + 1) % vertexCount));
+        formatAttribute('name', name) +
+        formatAttribute('refStart', connectPipe(polyline, index, name, 'out')) +
+        formatAttribute('refEnd', connectPipe(polyline, (index + 1) % vertexCount, name, 'in'));
       return `<Pipe${attributes}><CircPipe diameter="${polyline.pipeDiameterMm}"/></Pipe>${NEWLINE}`;
     }).join('');
   });
+  const structText = Array.from(
+    structsByCenter,
+    ([center, { name, invertText }]) =>
+      `<Struct${formatAttribute('name', name)}>${center}<Connection/>${invertText}</Struct>${NEWLINE}`,
+  ).join('');
   return (
     `<PipeNetwork${formatAttribute('name', layer)} pipeNetType="other">${NEWLINE}` +
     `<Structs>${NEWLINE}${structText}</Structs>${NEWLINE}<Pipes>${NEWLINE}${pipeText}</Pipes>${NEWLINE}` +
