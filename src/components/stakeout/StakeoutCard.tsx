@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatPosition } from '@/domain/measurement/pointText';
-import { computeDisplacement, STAKE_TOLERANCE_MM } from '@/domain/stakeout/guidance';
+import { computeDisplacement, judgeStake } from '@/domain/stakeout/guidance';
 import { countProgress, type StakeoutEntry } from '@/domain/stakeout/stakeoutList';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useOpenSite } from '@/hooks/site/useOpenSite';
@@ -42,9 +42,9 @@ function StakeoutRow({ entry, onGuide }: { entry: StakeoutEntry; onGuide: () => 
             {state === 'pending' && (
               <StatusChip severity="info" icon="radio-button-unchecked" label={t('list.states.pending')} />
             )}
-            {errorMm !== undefined && (
+            {stake && (
               <StatusChip
-                severity={errorMm > STAKE_TOLERANCE_MM ? 'warning' : 'success'}
+                severity={judgeStake(design, stake) === 'acceptable' ? 'success' : 'warning'}
                 label={t('list.states.staked')}
               />
             )}

@@ -9,6 +9,7 @@ it.each([
   ['12-3', '12-4'],
   ['境界９', '境界10'],
   ['角', '角1'],
+  ['北\nK1', '北\nK2'],
 ])('follows %s with %s', (lastName, expectedName) => {
   expect(getNextPointName(lastName, [])).toBe(expectedName);
 });

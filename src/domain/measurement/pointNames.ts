@@ -1,7 +1,7 @@
 import { MAX_NAME_LENGTH } from '@/types/primitives';
 
 const FIRST_POINT_NAME = 'P1';
-const LAST_NUMBER = /^(.*?)([0-9０-９]{1,12})([^0-9０-９]*)$/;
+const LAST_NUMBER = /^(.*?)([0-9０-９]{1,12})([^0-9０-９]*)$/s;
 
 function incrementName(name: string): string {
   const [, prefix = name, digits = '0', suffix = ''] = LAST_NUMBER.exec(name) ?? [];

@@ -3,7 +3,7 @@ import { FORMAT_VERSION } from '@/types/directory';
 import type { SurveyPointFields } from '@/types/records/surveyPoint';
 import type { PendingChange } from '@/types/sync';
 import { formatMeters } from '../text/numbers';
-import { encodeSpreadsheetCsv } from '../text/spreadsheet';
+import { encodeSpreadsheetCsv, toTextCell } from '../text/spreadsheet';
 
 /** The last change of each point that still exists after `changes`. */
 export function listPointChanges(changes: readonly PendingChange[]): PendingChange[] {
@@ -17,7 +17,7 @@ export function encodePointChangesCsv(changes: readonly PendingChange[]): Uint8A
   const rows = listPointChanges(changes).map(({ payload, coordinate_system }) => {
     const { name, x, y, h, fix, note } = payload as SurveyPointFields;
     const coordinates = [x, y, h].map((value) => (value === undefined ? undefined : formatMeters(value)));
-    return [name, ...coordinates, fix, coordinate_system?.zone, coordinate_system?.frame, note];
+    return [toTextCell(name), ...coordinates, fix, coordinate_system?.zone, coordinate_system?.frame, note];
   });
   return encodeSpreadsheetCsv([['name', 'x', 'y', 'h', 'fix', 'zone', 'frame', 'note'], ...rows]);
 }

@@ -1,6 +1,7 @@
 import type { SurveyPoint } from '@/types/records/surveyPoint';
+import { MAX_ACCEPTED_SIGMA_H_METERS } from '../measurement/acceptance';
 import { getPointFitStatus } from '../parcel/lot';
-import { STAKE_TOLERANCE_MM } from '../stakeout/guidance';
+import { judgeStake, STAKE_TOLERANCE_MM } from '../stakeout/guidance';
 import { computeStakeError, type StakedPoint } from '../stakeout/stakeoutList';
 import { formatDateTime } from '../text/dates';
 import { formatMeters, formatSigned } from '../text/numbers';
@@ -37,11 +38,12 @@ export function buildCoordinateSheet(points: readonly SurveyPoint[], labels: Poi
 function listStakeRows(stake: StakedPoint, labels: PointLabels): string[][] {
   const { design, marker_type, measured_at } = stake;
   const { northMm, eastMm, distanceMm } = computeStakeError(stake);
+  const judgement = judgeStake(design, stake);
   const errorCells = [
     formatSigned(northMm, 0),
     formatSigned(eastMm, 0),
     String(distanceMm),
-    formatJudgement(distanceMm <= STAKE_TOLERANCE_MM),
+    judgement === 'unreliable' ? '判定不可' : formatJudgement(judgement === 'acceptable'),
   ];
   const stakeRemark = [labels.fixes[stake.fix], marker_type && labels.markerTypes[marker_type]]
     .filter(Boolean)
@@ -89,6 +91,7 @@ export function buildStakingSheet(stakes: readonly StakedPoint[], labels: PointL
         type: 'notes',
         lines: [
           `ΔX、ΔY は実測 − 設計。判定は較差 ${STAKE_TOLERANCE_MM} mm を目安としたもので、法令の公差ではない。`,
+          `Fix で水平精度 ${formatMeters(MAX_ACCEPTED_SIGMA_H_METERS)} m 以内の実測だけを判定する。`,
         ],
       },
     ],

@@ -82,7 +82,10 @@ it('warns on each sheet that shows the result of a fit that did not pass', () =>
     ),
   ).toContain('判定：未検証');
   const stakes = [
-    buildPoint('K3S', 5.03, 4.96, { design: { name: 'K3', x: 5, y: 5, fit_status: 'failed' } }),
+    buildPoint('K3S', 5.03, 4.96, {
+      sigma_h: 0.01,
+      design: { name: 'K3', x: 5, y: 5, fit_status: 'failed' },
+    }),
   ].filter(isStakedPoint);
   for (const buildSheet of [buildCoordinateSheet, buildObservationSheet, buildStakingSheet]) {
     expect(renderSheetHtml(buildSheet(stakes, LABELS), CONTEXT)).toContain(
@@ -90,6 +93,16 @@ it('warns on each sheet that shows the result of a fit that did not pass', () =>
     );
   }
   expect(formatCsv(buildStakingSheet(stakes, LABELS))).toContain('K3S,実測,5.030,4.960,+30,-40,50,超過');
+});
+
+it.each([
+  [{ fix: 'fix', sigma_h: 0.01 }, '範囲内'],
+  [{ fix: 'fix', sigma_h: 0.08 }, '判定不可'],
+  [{ fix: 'float', sigma_h: 0.04 }, '判定不可'],
+  [{ fix: 'single', sigma_h: 3 }, '判定不可'],
+] as const)('judges a stake 5 mm from its design, measured with %o, as %s', (quality, expectedJudgement) => {
+  const stake = { ...buildPoint('K3S', 5.003, 4.996, quality), design: { name: 'K3', x: 5, y: 5 } };
+  expect(formatCsv(buildStakingSheet([stake], LABELS))).toContain(`+3,-4,5,${expectedJudgement}`);
 });
 
 it('records both sets, their difference and the adopted mean', () => {

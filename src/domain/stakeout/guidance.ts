@@ -1,8 +1,9 @@
 import { MAX_NAME_LENGTH, type PlanePosition } from '@/types/primitives';
-import type { StakeDesign } from '@/types/records/surveyPoint';
+import type { StakeDesign, SurveyPointFields } from '@/types/records/surveyPoint';
 import { computeOffset, computeStation } from '../geometry/directedLine';
 import { computeBearing, computeDistance } from '../geometry/plane';
 import { addScaledVector, computeDirection, roundPosition } from '../geometry/vector';
+import { isSigmaAccepted } from '../measurement/acceptance';
 import { getWorstStatus } from '../restoration/findings';
 import { toMillimeters } from '../text/numbers';
 
@@ -24,6 +25,14 @@ export function computeDisplacement(from: PlanePosition, to: PlanePosition): Dis
   const northMm = toMillimeters(to.x) - toMillimeters(from.x);
   const eastMm = toMillimeters(to.y) - toMillimeters(from.y);
   return { northMm, eastMm, distanceMm: Math.round(Math.hypot(northMm, eastMm)) };
+}
+
+/** `unreliable`: the stake's measurement fails the point acceptance rule, so its difference proves nothing. */
+export type StakeJudgement = 'acceptable' | 'excessive' | 'unreliable';
+
+export function judgeStake(design: PlanePosition, stake: SurveyPointFields): StakeJudgement {
+  if (stake.fix !== 'fix' || !isSigmaAccepted(stake.sigma_h)) return 'unreliable';
+  return computeDisplacement(design, stake).distanceMm <= STAKE_TOLERANCE_MM ? 'acceptable' : 'excessive';
 }
 
 /** How the pole has to move. */
