@@ -1,6 +1,7 @@
 import { afterEach, expect, it, jest } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Directory, File, Paths } from 'expo-file-system';
+import { unzipSync } from 'fflate';
 import { Platform } from 'react-native';
 import { createI18n } from '@/i18n/createI18n';
 import { createFileService } from '@/services/files/platformFiles';
@@ -16,6 +17,14 @@ async function* generateParts(error?: Error) {
   yield Uint8Array.of(1, 2);
   if (error) throw error;
   yield Uint8Array.of(3);
+}
+
+function mockPrintedFile(): void {
+  printModule.printToFileAsync.mockImplementation(async () => {
+    const pdfFile = new File(Paths.cache, 'print.pdf');
+    pdfFile.write('%PDF');
+    return { uri: pdfFile.uri };
+  });
 }
 
 it('reads thousands of keys in order, in small requests', async () => {
@@ -67,10 +76,8 @@ it('deletes a partial export', async () => {
 });
 
 it('prints a sheet on A4, whatever the font scale and the default margins of the device', async () => {
-  const pdfFile = new File(Paths.cache, 'print.pdf');
-  pdfFile.write('%PDF');
-  printModule.printToFileAsync.mockResolvedValue({ uri: pdfFile.uri });
-  await files.printDocument({ title: '求積表', html: '<head></head>' });
+  mockPrintedFile();
+  await files.printDocument({ title: '求積表', renderVolumes: () => ['<head></head>'] });
   expect(printModule.printToFileAsync.mock.calls[0][0]).toMatchObject({
     width: 595,
     height: 842,
@@ -80,6 +87,22 @@ it('prints a sheet on A4, whatever the font scale and the default margins of the
     }),
   });
   expect(await new File(sharingModule.shareAsync.mock.calls[0][0]).text()).toBe('%PDF');
+});
+
+it('shares the volumes of a document as one archive', async () => {
+  mockPrintedFile();
+  await files.printDocument({ title: '写真台帳_A/B', renderVolumes: () => ['first', 'second'] });
+  const archive = unzipSync(await new File(sharingModule.shareAsync.mock.calls[0][0]).bytes());
+  expect(Object.keys(archive)).toEqual(['写真台帳_A_B_1.pdf', '写真台帳_A_B_2.pdf']);
+});
+
+it('refuses a volume that the WebView of Android would print blank', async () => {
+  mockPrintedFile();
+  const html = '測'.repeat(5_300_000);
+  await expect(files.printDocument({ title: '写真台帳', renderVolumes: () => [html] })).rejects.toThrow(
+    'common:documentTooLarge',
+  );
+  expect(printModule.printToFileAsync).not.toHaveBeenCalled();
 });
 
 it('counts one item in Japanese without Intl.PluralRules', () => {

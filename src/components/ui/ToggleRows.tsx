@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '@/theme/metrics';
 import { Icon } from './Icon';
@@ -13,53 +13,51 @@ interface ToggleProps {
   isDisabled?: boolean;
 }
 
-export function CheckboxRow({
-  label,
-  description,
+function ToggleRow({
+  role,
   isChecked,
   onChange,
   isDisabled,
-}: ToggleProps): ReactElement {
+  children,
+}: PropsWithChildren<ToggleProps & { role: 'checkbox' | 'switch' }>): ReactElement {
   return (
     <Touchable
-      role="checkbox"
+      role={role}
       aria-checked={isChecked}
       disabled={isDisabled}
       onPress={() => onChange(!isChecked)}
       style={styles.row}
     >
+      {children}
+    </Touchable>
+  );
+}
+
+export function CheckboxRow(props: ToggleProps): ReactElement {
+  const { label, description, isChecked } = props;
+  return (
+    <ToggleRow role="checkbox" {...props}>
       <Icon
         name={isChecked ? 'check-box' : 'check-box-outline-blank'}
         color={isChecked ? 'accent' : 'mutedText'}
       />
       <RowText title={label} description={description} />
-    </Touchable>
+    </ToggleRow>
   );
 }
 
 /** For a setting that takes effect at once. The whole row is the touch target, for use with gloves. */
-export function SwitchRow({
-  label,
-  description,
-  isChecked,
-  onChange,
-  isDisabled,
-}: ToggleProps): ReactElement {
+export function SwitchRow(props: ToggleProps): ReactElement {
+  const { label, description, isChecked } = props;
   return (
-    <Touchable
-      role="switch"
-      aria-checked={isChecked}
-      disabled={isDisabled}
-      onPress={() => onChange(!isChecked)}
-      style={styles.row}
-    >
+    <ToggleRow role="switch" {...props}>
       <RowText title={label} description={description} />
       <Icon
         name={isChecked ? 'toggle-on' : 'toggle-off'}
         size={48}
         color={isChecked ? 'accent' : 'inputBorder'}
       />
-    </Touchable>
+    </ToggleRow>
   );
 }
 

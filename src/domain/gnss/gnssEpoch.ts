@@ -1,11 +1,12 @@
 import type { GeographicPosition } from '@/types/primitives';
+import type { COORDINATE_EPOCHS } from '@/types/receiverProfile';
 
 /** From worst to best. */
 export const FIX_STATUSES = ['none', 'single', 'dgps', 'float', 'fix'] as const;
 export type FixStatus = (typeof FIX_STATUSES)[number];
 
 /** The epoch of a correction source's coordinates: 元期 or 今期. */
-export type CoordinateEpoch = 'reference' | 'current';
+export type CoordinateEpoch = (typeof COORDINATE_EPOCHS)[number];
 
 /** One solution of the receiver or the phone, before any correction by the app. */
 export interface GnssEpoch {

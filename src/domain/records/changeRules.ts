@@ -2,6 +2,7 @@ import type { MemberRoles } from '@/types/directory';
 import type { RecordEnvelope, RecordScope } from '@/types/records/table';
 import { type SentChange, SERVER_OWNER_ID, type SyncedRecord } from '@/types/sync';
 import { AppError } from '../AppError';
+import { getProgressCellId } from '../progress/progressSummary';
 import { getScopeRole, hasMinimumRole } from './roles';
 import { getTableDefinition, isTableInScope } from './scopes';
 
@@ -15,7 +16,9 @@ export function canChangeRecord(roles: MemberRoles, record: OwnedRecord): boolea
 /** Two devices that create the same cell or settings offline must address one record. */
 function getRequiredId(scope: RecordScope, { table, record_id, payload }: SentChange): string | null {
   if (table === 'coordinate_settings') return scope.site_id;
-  return table === 'progress_cells' && payload ? `${scope.section_id}_${payload.process_id}` : record_id;
+  return table === 'progress_cells' && payload
+    ? getProgressCellId(String(scope.section_id), String(payload.process_id))
+    : record_id;
 }
 
 /** Throws unless the member may apply `change` to `current`. The device and the server both run this check. */

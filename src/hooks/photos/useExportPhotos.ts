@@ -75,7 +75,7 @@ export function useExportPhotos(
     } else {
       const entries = await readLedgerEntries(descriptions, options);
       const html = renderPhotoLedger(entries, { variant, context, surroundings: getSurroundings() });
-      await files.printDocument({ title: `写真台帳_${context.siteName}`, html });
+      await files.printDocument({ title: `写真台帳_${context.siteName}`, renderVolumes: () => [html] });
     }
     onComplete({ successCount: photos.length - failures.length, failures });
   });

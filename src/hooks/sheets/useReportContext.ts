@@ -4,8 +4,6 @@ import { useDirectory, useMember } from '../directory/useDirectory';
 import { useCoordinateSettings } from '../measurement/useCoordinateSettings';
 import { useOpenSite } from '../site/useOpenSite';
 
-const GEOID_MODEL = 'JPGEO2024';
-
 /** The title block for a sheet of the selected section. */
 export function useReportContext(): ReportContext {
   const { site, section } = useOpenSite();
@@ -20,10 +18,19 @@ export function useReportContext(): ReportContext {
       sectionName: section.name,
       authorName,
       zone: site.plane_zone,
-      geoidModel: GEOID_MODEL,
+      geoidModel: site.geoid_model,
       isLocalFrame,
       createdAt,
     }),
-    [organizationName, site.name, site.plane_zone, section.name, authorName, isLocalFrame, createdAt],
+    [
+      organizationName,
+      site.name,
+      site.plane_zone,
+      site.geoid_model,
+      section.name,
+      authorName,
+      isLocalFrame,
+      createdAt,
+    ],
   );
 }

@@ -13,7 +13,9 @@ export function useSheetOutput(
   return useAsyncAction((format) => {
     if (!sheet) return;
     const title = `${sheet.title}_${context.siteName}`;
-    if (format === 'pdf') return files.printDocument({ title, html: renderSheetHtml(sheet, context) });
+    if (format === 'pdf') {
+      return files.printDocument({ title, renderVolumes: () => [renderSheetHtml(sheet, context)] });
+    }
     return files.shareFile({
       name: `${title}.csv`,
       mimeType: 'text/csv',

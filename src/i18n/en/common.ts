@@ -50,5 +50,7 @@ export const common: typeof japanese = {
     unexpected: 'That did not work. Please try again. ({{detail}})',
     offline: 'This needs a connection',
     saveFailed: 'Could not save on this device. Check its free space, then save again.',
+    documentTooLarge:
+      'This is too large to print on this device. Select fewer items, or print from a computer.',
   },
 };

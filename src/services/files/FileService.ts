@@ -14,8 +14,8 @@ export interface OutputFile {
 
 export interface PrintDocument {
   title: string;
-  /** A complete page for A4 portrait. */
-  html: string;
+  /** Complete HTML pages for A4 portrait: one, or several if one would exceed the print engine's `maxBytes`. */
+  renderVolumes(maxBytes: number): string[];
 }
 
 export interface FileService {
@@ -23,7 +23,7 @@ export interface FileService {
   pickFiles(options?: { allowMultiple?: boolean }): Promise<PickedFile[]>;
   /** Opens the share sheet on a phone; downloads in a browser. */
   shareFile(file: OutputFile): Promise<void>;
-  /** Shares a PDF on a phone; opens the print dialog in a browser. */
+  /** Shares a PDF, or a ZIP of one PDF per volume, on a phone; opens the print dialog in a browser. */
   printDocument(document: PrintDocument): Promise<void>;
 }
 

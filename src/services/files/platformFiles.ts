@@ -1,8 +1,10 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { countUtf8Bytes } from '@/domain/text/utf8';
+import { streamZip, type ZipEntry } from '@/domain/zip/streamZip';
 import { type FileService, type OutputFile, sanitizeFileName } from './FileService';
-import { printToPdf } from './printToPdf';
+import { MAX_PRINT_BYTES, printToPdf } from './printToPdf';
 
 const MAX_FILE_NAME_BYTES = 255;
 /** The end of a name holds its date and extension. */
@@ -10,7 +12,7 @@ const RETAINED_SUFFIX_LENGTH = 20;
 
 function shortenFileName(name: string): string {
   const characters = [...name];
-  while (new TextEncoder().encode(characters.join('')).length > MAX_FILE_NAME_BYTES) {
+  while (countUtf8Bytes(characters.join('')) > MAX_FILE_NAME_BYTES) {
     characters.splice(-RETAINED_SUFFIX_LENGTH - 1, 1);
   }
   return characters.join('');
@@ -40,6 +42,12 @@ async function shareFile({ name, mimeType, content }: OutputFile): Promise<void>
   await shareAsync(file.uri, { mimeType, dialogTitle: name });
 }
 
+async function* printVolumes(title: string, volumes: readonly string[]): AsyncGenerator<ZipEntry> {
+  for (const [index, html] of volumes.entries()) {
+    yield { name: sanitizeFileName(`${title}_${index + 1}.pdf`), bytes: await printToPdf(html) };
+  }
+}
+
 export function createFileService(): FileService {
   return {
     async pickFiles({ allowMultiple = false } = {}) {
@@ -50,9 +58,17 @@ export function createFileService(): FileService {
       });
     },
     shareFile,
-    async printDocument({ title, html }) {
-      const content = await printToPdf(html);
-      await shareFile({ name: `${title}.pdf`, mimeType: 'application/pdf', content });
+    async printDocument({ title, renderVolumes }) {
+      const volumes = renderVolumes(MAX_PRINT_BYTES);
+      await shareFile(
+        volumes.length === 1
+          ? { name: `${title}.pdf`, mimeType: 'application/pdf', content: await printToPdf(volumes[0]) }
+          : {
+              name: `${title}.zip`,
+              mimeType: 'application/zip',
+              content: streamZip(printVolumes(title, volumes)),
+            },
+      );
     },
   };
 }

@@ -25,7 +25,8 @@ export function createFileService(): FileService {
       setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_URL_LIFETIME_MS);
     },
 
-    async printDocument({ title, html }) {
+    async printDocument({ title, renderVolumes }) {
+      const [html] = renderVolumes(Infinity);
       document.getElementById(PRINT_FRAME_ID)?.remove();
       const frame = document.createElement('iframe');
       frame.id = PRINT_FRAME_ID;

@@ -1,11 +1,15 @@
 import { File } from 'expo-file-system';
 import { type FilePrintOptions, printToFileAsync } from 'expo-print';
 import { Platform } from 'react-native';
+import { AppError } from '@/domain/AppError';
 import { PAGE_MARGINS_MM } from '@/domain/reports/reportPage';
+import { countUtf8Bytes } from '@/domain/text/utf8';
 
 const A4_WIDTH_MM = 210;
 const A4_SIZE_POINTS = { width: 595, height: 842 };
 const POINTS_PER_MM = 72 / 25.4;
+/** Android's WebView loads the HTML as a base64 data URL, and loads a blank page if that exceeds 20 MiB. */
+export const MAX_PRINT_BYTES = 15_000_000;
 
 /**
  * iOS takes the margins as an option. WebKit prints a CSS pixel as 0.8 pt instead of 0.75 pt, which would enlarge a
@@ -26,6 +30,7 @@ function buildIosOptions(html: string): FilePrintOptions {
 }
 
 export async function printToPdf(html: string): Promise<Uint8Array> {
+  if (countUtf8Bytes(html) > MAX_PRINT_BYTES) throw new AppError('common:documentTooLarge');
   // Android's default `textZoom` is the device's font scale.
   const options = Platform.OS === 'ios' ? buildIosOptions(html) : { html, textZoom: 100 };
   const file = new File((await printToFileAsync({ ...A4_SIZE_POINTS, ...options })).uri);
