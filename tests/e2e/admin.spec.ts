@@ -90,6 +90,25 @@ test('orders, renames and deletes sections, then copies and deletes the site', a
   await expect(page.getByText('Second Site')).toHaveCount(0);
 });
 
+test('a copy of a site waits for the processes that this device has not sent', async ({ openApp }) => {
+  const page = await openApp('admin', 'processes');
+  await expect(getButton(page, 'Add process')).toBeVisible();
+  const commitUrl = /documents:commit/;
+  await page.route(commitUrl, (route) => route.abort());
+  await pressButtons(page, 'Add process');
+  await fillFields(page, { 'Process name': 'Staking' });
+  await pressButtons(page, 'Save', 'Back', 'Site list', 'New site');
+  await fillFields(page, { 'Site name': 'Second Site' });
+  await pressButtons(page, /^Plane zone/, /^Zone 8/, /^Copy sections/, 'Test Site');
+  await expect(getVisibleText(page, 'Sending that site’s processes')).toBeVisible();
+  await expect(getButton(page, 'Create site')).toBeDisabled();
+
+  await page.unroute(commitUrl);
+  await pressButtons(page, 'Create site', 'Open site');
+  await page.getByTestId('tab-Progress').click();
+  await expect(getButton(page, /^Staking, Section B/)).toBeVisible();
+});
+
 test('a change of role, admin rights or membership reaches the member’s device', async ({
   openApp,
   createDevice,

@@ -6,6 +6,7 @@ import { useSitesByName } from '@/hooks/admin/useDirectoryLists';
 import { useDiscardGuard } from '@/hooks/forms/useDiscardGuard';
 import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
+import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { siteFieldsSchema } from '@/types/admin';
 import { idSchema, nameSchema } from '@/types/primitives';
@@ -34,6 +35,10 @@ export function NewSitePage(): ReactElement {
     section_name: t('sections.defaultName', { number: 1 }),
   });
   const { field: sourceField } = useController({ control, name: 'source_site_id' });
+  // The server makes the copy, so it must first receive this device's edits of the source's processes.
+  const isSourcePending = useSyncStatus().pendingChanges.some(
+    ({ table, scope }) => table === 'processes' && scope.site_id === sourceField.value,
+  );
   useDiscardGuard(useFormState({ control }).isDirty && createdSiteId === null);
   const creation = useAsyncAction<Parameters<typeof changeDirectory>>(async (command) =>
     setCreatedSiteId((await changeDirectory(command)).created_id),
@@ -52,7 +57,7 @@ export function NewSitePage(): ReactElement {
         <Button
           label={t('site.create')}
           isBusy={creation.isBusy || createdSiteId !== null}
-          isDisabled={isOffline}
+          isDisabled={isOffline || isSourcePending}
           onPress={handleSubmit((command) => creation.run(command))}
         />
       }
@@ -63,7 +68,7 @@ export function NewSitePage(): ReactElement {
       {sites.length > 0 && (
         <SelectField
           label={t('site.copyFrom')}
-          hint={t('site.copyHint')}
+          hint={t(isSourcePending ? 'site.copyPending' : 'site.copyHint')}
           options={[
             { value: null, label: t('site.noCopy') },
             ...sites.map(({ id, name }) => ({ value: id, label: name })),

@@ -18,6 +18,7 @@ export const admin: typeof japanese = {
     geoid: 'Geoid',
     copyFrom: 'Copy sections and processes from',
     copyHint: 'Points, progress and members’ roles are not copied.',
+    copyPending: 'Sending that site’s processes. You can create the site once they are sent.',
     noCopy: 'Do not copy',
     firstSection: 'First section',
     firstSectionHint: 'Points and roles belong to a section. You can add more sections later.',

@@ -16,6 +16,7 @@ export const admin = {
     geoid: 'ジオイド',
     copyFrom: '工区と工程のコピー元',
     copyHint: '測点、進捗、メンバーの権限はコピーされません。',
+    copyPending: 'コピー元の工程を送信しています。終わると現場を作成できます。',
     noCopy: 'コピーしない',
     firstSection: '最初の工区',
     firstSectionHint: '測点の記録と権限の設定は工区ごとに行います。工区は後から追加できます。',
