@@ -1,8 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { PhotoVariant } from '@/domain/photos/photoDescription';
+import { formatPeriod, type PhotoVariant } from '@/domain/photos/photoDescription';
 import { hasEdits } from '@/domain/photos/photoEdits';
-import { formatDate } from '@/domain/text/dates';
 import { useExportPhotos } from '@/hooks/photos/useExportPhotos';
 import type { BatchReport } from '@/services/photos/storePhotos';
 import type { Photo } from '@/types/records/photo';
@@ -14,7 +13,6 @@ const VARIANTS = ['original', 'edited'] as const;
 const FORMAT_ICONS = { jpeg: 'image', zip: 'folder-zip', ledger: 'picture-as-pdf' } as const;
 
 interface ExportPhotosProps {
-  /** Newest first. */
   photos: Photo[];
 }
 
@@ -27,7 +25,6 @@ function ExportDialog({ photos, onClose }: ExportPhotosProps & { onClose: () => 
   const output = useExportPhotos(photos, variant, (result) =>
     result.failures.length > 0 ? setReport(result) : onClose(),
   );
-  const dates = new Set([photos[photos.length - 1], photos[0]].map(({ taken_at }) => formatDate(taken_at)));
   const formats = photos.length === 1 ? (['jpeg', 'zip', 'ledger'] as const) : (['zip', 'ledger'] as const);
 
   function renderStep(): ReactElement {
@@ -78,7 +75,7 @@ function ExportDialog({ photos, onClose }: ExportPhotosProps & { onClose: () => 
   return (
     <Dialog title={t('export.title')} onClose={onClose}>
       <Text variant="secondary" color="mutedText">
-        {t('export.summary', { total: photos.length, edited: editedCount, dates: [...dates].join(' – ') })}
+        {t('export.summary', { total: photos.length, edited: editedCount, dates: formatPeriod(photos) })}
       </Text>
       {renderStep()}
     </Dialog>

@@ -17,7 +17,7 @@ const NEARBY_POINT_COUNT = 4;
 const MARGIN_PIXELS = { horizontal: 50, vertical: 20 };
 const MAX_PIXELS_PER_METER = 12;
 /** Closer points, such as a design corner and its stake, would print as one symbol. */
-const MIN_POINT_SPACING_METERS = 1;
+export const MIN_POINT_SPACING_METERS = 1;
 const ARROW_PIXELS = 22;
 
 /** The survey data that a sketch shows around a photo. */

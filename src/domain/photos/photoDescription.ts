@@ -37,6 +37,13 @@ export function formatTakenAt({ taken_at, is_time_unknown }: Photo): string | un
   return is_time_unknown ? undefined : `${formatDate(taken_at)} ${formatTime(taken_at)}`;
 }
 
+/** The first and the last day on which `photos` were taken; empty when none has a known time. */
+export function formatPeriod(photos: readonly Photo[]): string {
+  const times = photos.filter((photo) => !photo.is_time_unknown).map(({ taken_at }) => taken_at);
+  const limits = times.length > 0 ? [Math.min(...times), Math.max(...times)] : [];
+  return [...new Set(limits.map((time) => formatDate(time)))].join(' – ');
+}
+
 export function formatEdits({ rotation, crop }: Photo, variant: PhotoVariant): string {
   const edits = [rotation !== 0 && `回転 ${rotation}°`, crop && 'トリミング'].filter(Boolean);
   return variant === 'edited' && edits.length > 0 ? `編集済み（${edits.join('、')}）` : '原本';

@@ -1,4 +1,5 @@
 import { fromByteArray } from 'base64-js';
+import { computeDistance } from '../geometry/plane';
 import {
   renderFieldTable,
   renderReportPage,
@@ -7,9 +8,10 @@ import {
 } from '../reports/reportPage';
 import { escapeMarkup } from '../text/markup';
 import { formatMeters } from '../text/numbers';
-import { renderLocationSketch, type Surroundings } from './locationSketch';
+import { MIN_POINT_SPACING_METERS, renderLocationSketch, type Surroundings } from './locationSketch';
 import {
   formatEdits,
+  formatPeriod,
   formatPositionSource,
   formatTakenAt,
   type PhotoDescription,
@@ -98,8 +100,35 @@ function renderEntry(
 ${renderFieldTable(fields.map((field) => [field]))}<div class="sketch">${sketch}</div></div></article>`;
 }
 
+/** On a site without points, a sketch shows where the ledger's other photos were taken, by their numbers. */
+function getEntrySurroundings(
+  { position: origin }: LedgerEntry,
+  entries: readonly LedgerEntry[],
+  surroundings: Surroundings,
+): Surroundings {
+  if (surroundings.points.length > 0 || !origin) return surroundings;
+  const points = entries.flatMap(({ photo, position }, index) =>
+    position && computeDistance(position, origin) >= MIN_POINT_SPACING_METERS
+      ? { id: photo.id, name: `写真${index + 1}`, x: position.x, y: position.y }
+      : [],
+  );
+  return { ...surroundings, points };
+}
+
 /** 写真台帳, with three photos on each A4 page. */
 export function renderPhotoLedger(entries: readonly LedgerEntry[], options: LedgerOptions): string {
-  const bodyHtml = entries.map((entry, index) => renderEntry(entry, index, options)).join('\n');
-  return renderReportPage({ title: '写真台帳', context: options.context, bodyHtml, styles: LEDGER_STYLES });
+  const entriesHtml = entries.map((entry, index) =>
+    renderEntry(entry, index, {
+      ...options,
+      surroundings: getEntrySurroundings(entry, entries, options.surroundings),
+    }),
+  );
+  const period = formatPeriod(entries.map(({ photo }) => photo));
+  return renderReportPage({
+    title: '写真台帳',
+    caption: joinParts([period && `撮影日 ${period}`, `全${entries.length}枚`], '\u2002'),
+    context: options.context,
+    bodyHtml: entriesHtml.join('\n'),
+    styles: LEDGER_STYLES,
+  });
 }

@@ -54,6 +54,7 @@ table { width: 100%; border-collapse: collapse; }
 .ruled th, .ruled td { padding: 0.55mm 1.4mm; border: 0.5pt solid #000; overflow-wrap: anywhere; }
 .ruled th { background: #eee; font-weight: normal; white-space: nowrap; }
 .ruled tr { break-inside: avoid; }
+.title-caption { height: 5mm; margin: -5mm 0 0; font-size: 8pt; text-align: right; }
 .title-block { margin-bottom: 3mm; font-size: 8pt; }
 .warning { margin: 0 0 3mm; padding: 2mm 3mm; border: 2pt solid #b71c1c; color: #b71c1c; font-size: 10pt; font-weight: bold; }
 `;
@@ -68,6 +69,8 @@ export function renderFieldTable(rows: ReportField[][], className: string = ''):
 
 interface ReportPage {
   title: string;
+  /** A short line to the right of the title. It adds no height. */
+  caption?: string;
   context: ReportContext;
   /** Boxed below the title block of every page. */
   warning?: string;
@@ -78,9 +81,17 @@ interface ReportPage {
 }
 
 /** A complete A4 portrait document whose title and title block repeat on every page. */
-export function renderReportPage({ title, context, warning, bodyHtml, styles = '' }: ReportPage): string {
+export function renderReportPage({
+  title,
+  caption,
+  context,
+  warning,
+  bodyHtml,
+  styles = '',
+}: ReportPage): string {
   const header = [
     `<h1>${escapeMarkup(title)}</h1>`,
+    caption === undefined ? '' : `<p class="title-caption">${escapeMarkup(caption)}</p>`,
     renderFieldTable(listTitleFields(context), 'title-block'),
     warning === undefined ? '' : `<p class="warning">${escapeMarkup(warning)}</p>`,
   ];
