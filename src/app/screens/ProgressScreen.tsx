@@ -4,6 +4,7 @@ import { ProgressMatrix } from '@/components/progress/ProgressMatrix';
 import { OnHoldChip, SiteProgress } from '@/components/sites/SiteProgress';
 import { Button, Column, EmptyState, IconButton, Toolbar } from '@/components/ui';
 import { summarizeProgress } from '@/domain/progress/progressSummary';
+import { useDirectory } from '@/hooks/directory/useDirectory';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useProcesses } from '@/hooks/progress/useProcesses';
 import { useSiteRecords } from '@/hooks/records/useRecords';
@@ -14,6 +15,7 @@ export function ProgressScreen(): ReactElement {
   const { t } = useTranslation('progress');
   const navigation = useAppNavigation();
   const { sections, siteRole } = useOpenSite();
+  const memberId = useDirectory().roles.id;
   const processes = useProcesses();
   const cells = useSiteRecords('progress_cells');
   const { percent, onHoldCount } = useMemo(
@@ -22,8 +24,9 @@ export function ProgressScreen(): ReactElement {
         sections.map(({ id }) => id),
         processes,
         cells,
+        memberId,
       ),
-    [sections, processes, cells],
+    [sections, processes, cells, memberId],
   );
   const isPhone = useLayoutSize() === 'phone';
   const isManager = siteRole === 'manager';

@@ -18,6 +18,8 @@ export interface CellAddress {
 interface MatrixCellProps extends CellAddress {
   progress: CellProgress;
   assigneeName: string | undefined;
+  /** Marks the signed-in member's unfinished work. */
+  isHighlighted: boolean;
   onPress: (address: CellAddress) => void;
 }
 
@@ -26,6 +28,7 @@ export const MatrixCell = memo(function MatrixCell({
   section,
   progress,
   assigneeName,
+  isHighlighted,
   onPress,
 }: MatrixCellProps): ReactElement {
   const { t } = useTranslation('progress');
@@ -60,6 +63,7 @@ export const MatrixCell = memo(function MatrixCell({
           </Text>
         </Row>
       )}
+      {isHighlighted && <View style={[styles.outline, { borderColor: palette.accent }]} />}
       <View style={[styles.bar, { width: `${percent}%`, backgroundColor: palette[content] }]} />
     </Touchable>
   );
@@ -75,5 +79,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   flexible: { flex: 1 },
+  outline: { position: 'absolute', inset: 0, borderWidth: 2, borderRadius: radii.chip },
   bar: { position: 'absolute', left: 0, bottom: 0, height: 4 },
 });

@@ -2,8 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { INITIAL_PROGRESS } from '@/domain/progress/progressStatus';
-import { getProgressCellId, isProcessInSection } from '@/domain/progress/progressSummary';
-import { useMemberName } from '@/hooks/directory/useDirectory';
+import { getProgressCellId, isOpenAssignment, isProcessInSection } from '@/domain/progress/progressSummary';
+import { useDirectory, useMemberName } from '@/hooks/directory/useDirectory';
 import { useRecordLookup } from '@/hooks/records/useRecords';
 import { useOpenSite } from '@/hooks/site/useOpenSite';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
@@ -49,6 +49,7 @@ export function ProgressMatrix({ processes }: { processes: readonly WorkProcess[
   const { t } = useTranslation('progress');
   const { sections } = useOpenSite();
   const findCell = useRecordLookup('progress_cells');
+  const memberId = useDirectory().roles.id;
   const getMemberName = useMemberName();
   const metrics = useGridMetrics();
   const [openAddress, setOpenAddress] = useState<CellAddress>();
@@ -70,7 +71,13 @@ export function ProgressMatrix({ processes }: { processes: readonly WorkProcess[
           if (!isProcessInSection(process, section.id)) return null;
           const progress = findCell(getProgressCellId(section.id, process.id)) ?? INITIAL_PROGRESS;
           const assigneeName = progress.assignee_id && getMemberName(progress.assignee_id);
-          return <MatrixCell {...{ process, section, progress, assigneeName }} onPress={setOpenAddress} />;
+          return (
+            <MatrixCell
+              {...{ process, section, progress, assigneeName }}
+              isHighlighted={isOpenAssignment(progress, memberId)}
+              onPress={setOpenAddress}
+            />
+          );
         }}
       />
       {openAddress && <CellDialog {...openAddress} onClose={() => setOpenAddress(undefined)} />}

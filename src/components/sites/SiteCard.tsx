@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { SiteSummary } from '@/domain/progress/progressSummary';
 import { formatDateTime } from '@/domain/text/dates';
-import type { SiteSummary } from '@/hooks/sites/useSiteSummaries';
 import { Column, Icon, Row, Text, Touchable, useCardStyles } from '../ui';
 import { SiteBadges } from './SiteBadges';
-import { OnHoldChip, SiteProgress } from './SiteProgress';
+import { AssignmentChip, OnHoldChip, SiteProgress } from './SiteProgress';
 
 export function SiteCard({ summary, onPress }: { summary: SiteSummary; onPress: () => void }): ReactElement {
   const { t } = useTranslation(['sites', 'common']);
   const styles = useCardStyles();
-  const { site, percent, isCurrent, onHoldCount, lastActivityAt } = summary;
+  const { site, percent, isCurrent, onHoldCount, assignedCount, lastActivityAt } = summary;
   return (
     <Touchable testID="site-item" onPress={onPress} style={styles.card}>
       <Row>
@@ -24,12 +24,13 @@ export function SiteCard({ summary, onPress }: { summary: SiteSummary; onPress: 
         <SiteBadges siteId={site.id} />
         <Icon name="chevron-right" color="mutedText" />
       </Row>
-      <Row gap="md">
-        <Column isFlexible>
-          <SiteProgress percent={percent} isCurrent={isCurrent} />
-        </Column>
-        <OnHoldChip onHoldCount={onHoldCount} />
-      </Row>
+      <SiteProgress percent={percent} isCurrent={isCurrent} />
+      {onHoldCount + assignedCount > 0 && (
+        <Row canWrap>
+          <OnHoldChip onHoldCount={onHoldCount} />
+          <AssignmentChip assignedCount={assignedCount} />
+        </Row>
+      )}
     </Touchable>
   );
 }

@@ -35,3 +35,10 @@ export function OnHoldChip({ onHoldCount }: { onHoldCount: number }): ReactEleme
     <StatusChip severity="warning" icon="pause-circle" label={t('onHold', { total: onHoldCount })} />
   ) : null;
 }
+
+export function AssignmentChip({ assignedCount }: { assignedCount: number }): ReactElement | null {
+  const { t } = useTranslation('sites');
+  return assignedCount > 0 ? (
+    <StatusChip severity="info" icon="person" label={t('assigned', { total: assignedCount })} />
+  ) : null;
+}

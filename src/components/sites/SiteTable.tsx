@@ -1,51 +1,40 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { SiteSummary } from '@/domain/progress/progressSummary';
+import {
+  getInitialSiteSort,
+  SITE_SORT_KEYS,
+  type SiteSort,
+  type SiteSortKey,
+} from '@/domain/progress/siteSort';
 import { formatDateTime } from '@/domain/text/dates';
-import { compareNames } from '@/domain/text/search';
-import type { SiteSummary } from '@/hooks/sites/useSiteSummaries';
 import { radii, spacing } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/usePalette';
 import { Column, Icon, Row, Text, Touchable } from '../ui';
 import { SiteBadges } from './SiteBadges';
-import { OnHoldChip, SiteProgress } from './SiteProgress';
+import { AssignmentChip, OnHoldChip, SiteProgress } from './SiteProgress';
 
-interface SiteColumn {
-  key: 'name' | 'zone' | 'progress' | 'onHold' | 'lastActivity';
-  flex: number;
-  /** The first press puts the site that needs attention on top. Default 1, ascending. */
-  initialDirection?: number;
-  compare: (left: SiteSummary, right: SiteSummary) => number;
-}
-
-const COLUMNS: SiteColumn[] = [
-  { key: 'name', flex: 8, compare: (left, right) => compareNames(left.site.name, right.site.name) },
-  { key: 'zone', flex: 2.4, compare: (left, right) => left.site.plane_zone - right.site.plane_zone },
-  { key: 'progress', flex: 5, compare: (left, right) => (left.percent ?? 101) - (right.percent ?? 101) },
-  {
-    key: 'onHold',
-    flex: 4,
-    initialDirection: -1,
-    compare: (left, right) => left.onHoldCount - right.onHoldCount,
-  },
-  {
-    key: 'lastActivity',
-    flex: 4.5,
-    compare: (left, right) => (left.lastActivityAt ?? 0) - (right.lastActivityAt ?? 0),
-  },
-];
+const COLUMN_FLEX: Record<SiteSortKey, number> = {
+  name: 8,
+  zone: 2.4,
+  progress: 5,
+  onHold: 4,
+  lastActivity: 4.5,
+};
 
 function SiteTableRow({ summary, onPress }: { summary: SiteSummary; onPress: () => void }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { site, percent, isCurrent, onHoldCount, lastActivityAt } = summary;
-  const cells: Record<SiteColumn['key'], ReactNode> = {
+  const { site, percent, isCurrent, onHoldCount, assignedCount, lastActivityAt } = summary;
+  const cells: Record<SiteSortKey, ReactNode> = {
     name: (
-      <Row>
+      <Row canWrap>
         <Text variant="heading" style={styles.name}>
           {site.name}
         </Text>
         <SiteBadges siteId={site.id} />
+        <AssignmentChip assignedCount={assignedCount} />
       </Row>
     ),
     zone: <Text variant="secondary">{t('zone', { zone: site.plane_zone })}</Text>,
@@ -57,8 +46,8 @@ function SiteTableRow({ summary, onPress }: { summary: SiteSummary; onPress: () 
   };
   return (
     <Touchable testID="site-item" onPress={onPress} style={[styles.row, styles.siteRow]}>
-      {COLUMNS.map(({ key, flex }) => (
-        <View key={key} style={{ flex }}>
+      {SITE_SORT_KEYS.map((key) => (
+        <View key={key} style={{ flex: COLUMN_FLEX[key] }}>
           {cells[key]}
         </View>
       ))}
@@ -67,42 +56,38 @@ function SiteTableRow({ summary, onPress }: { summary: SiteSummary; onPress: () 
 }
 
 interface SiteTableProps {
+  /** In the order of `sort`. */
   summaries: readonly SiteSummary[];
+  sort: SiteSort;
+  onSort: (sort: SiteSort) => void;
   onOpenSite: (siteId: string) => void;
 }
 
-export function SiteTable({ summaries, onOpenSite }: SiteTableProps): ReactElement {
+export function SiteTable({ summaries, sort, onSort, onOpenSite }: SiteTableProps): ReactElement {
   const { t } = useTranslation('sites');
   const styles = useStyles();
-  const [sort, setSort] = useState({ column: COLUMNS[0], direction: 1 });
-  const sortedSummaries = [...summaries].sort(
-    (left, right) => sort.direction * sort.column.compare(left, right),
-  );
   return (
     <Column gap="sm">
       <View style={styles.row}>
-        {COLUMNS.map((column) => (
+        {SITE_SORT_KEYS.map((key) => (
           <Touchable
-            key={column.key}
-            aria-label={t('sortBy', { column: t(`columns.${column.key}`) })}
+            key={key}
+            aria-label={t('sortBy', { column: t(`columns.${key}`) })}
             onPress={() =>
-              setSort({
-                column,
-                direction: column === sort.column ? -sort.direction : (column.initialDirection ?? 1),
-              })
+              onSort(key === sort.key ? { key, isDescending: !sort.isDescending } : getInitialSiteSort(key))
             }
-            style={[styles.headerCell, { flex: column.flex }]}
+            style={[styles.headerCell, { flex: COLUMN_FLEX[key] }]}
           >
             <Text variant="label" color="mutedText">
-              {t(`columns.${column.key}`)}
+              {t(`columns.${key}`)}
             </Text>
-            {column === sort.column && (
-              <Icon name={sort.direction > 0 ? 'arrow-upward' : 'arrow-downward'} size={16} color="accent" />
+            {key === sort.key && (
+              <Icon name={sort.isDescending ? 'arrow-downward' : 'arrow-upward'} size={16} color="accent" />
             )}
           </Touchable>
         ))}
       </View>
-      {sortedSummaries.map((summary) => (
+      {summaries.map((summary) => (
         <SiteTableRow key={summary.site.id} summary={summary} onPress={() => onOpenSite(summary.site.id)} />
       ))}
     </Column>
