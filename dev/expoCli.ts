@@ -10,6 +10,8 @@ export function spawnExpo(args: string[]): ChildProcess {
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_UNSTABLE_HEADLESS: '1',
+      // Metro's server has no URL for a module outside dev/, so each `import()` target goes into the entry bundle.
+      EXPO_NO_METRO_LAZY: '1',
       BROWSER: 'none',
     },
   });
