@@ -6,6 +6,7 @@ import {
   type ReportContext,
   type ReportField,
 } from '../reports/reportPage';
+import { renderVolumes } from '../reports/volumes';
 import { escapeMarkup } from '../text/markup';
 import { formatMeters } from '../text/numbers';
 import { MIN_POINT_SPACING_METERS, renderLocationSketch, type Surroundings } from './locationSketch';
@@ -25,6 +26,8 @@ export const MAX_LEDGER_PHOTO_COUNT = 300;
 /** 250 dpi across the picture's frame. */
 export const LEDGER_EDGE_PIXELS = 960;
 
+/** Follows from the height of `article`. */
+const PHOTOS_PER_PAGE = 3;
 const LEDGER_STYLES = `
 article { display: flex; gap: 3mm; height: 76mm; padding-bottom: 2.5mm; break-inside: avoid; }
 .picture, .sketch { position: relative; display: flex; align-items: center; justify-content: center; border: 0.5pt solid #000; }
@@ -115,8 +118,12 @@ function getEntrySurroundings(
   return { ...surroundings, points };
 }
 
-/** 写真台帳, with three photos on each A4 page. */
-export function renderPhotoLedger(entries: readonly LedgerEntry[], options: LedgerOptions): string {
+/** 写真台帳 on A4, in volumes of at most `maxBytes`. The photo numbers continue across volumes. */
+export function renderPhotoLedger(
+  entries: readonly LedgerEntry[],
+  options: LedgerOptions,
+  maxBytes: number,
+): string[] {
   const entriesHtml = entries.map((entry, index) =>
     renderEntry(entry, index, {
       ...options,
@@ -124,11 +131,17 @@ export function renderPhotoLedger(entries: readonly LedgerEntry[], options: Ledg
     }),
   );
   const period = formatPeriod(entries.map(({ photo }) => photo));
-  return renderReportPage({
-    title: '写真台帳',
-    caption: joinParts([period && `撮影日 ${period}`, `全${entries.length}枚`], '\u2002'),
-    context: options.context,
-    bodyHtml: entriesHtml.join('\n'),
-    styles: LEDGER_STYLES,
+  const caption = joinParts([period && `撮影日 ${period}`, `全${entries.length}枚`], '\u2002');
+  return renderVolumes(entriesHtml, {
+    itemsPerPage: PHOTOS_PER_PAGE,
+    maxBytes,
+    renderVolume: (bodyHtml) =>
+      renderReportPage({
+        title: '写真台帳',
+        caption,
+        context: options.context,
+        bodyHtml,
+        styles: LEDGER_STYLES,
+      }),
   });
 }

@@ -74,8 +74,11 @@ export function useExportPhotos(
       await files.shareFile({ name, mimeType: 'application/zip', content });
     } else {
       const entries = await readLedgerEntries(descriptions, options);
-      const html = renderPhotoLedger(entries, { variant, context, surroundings: getSurroundings() });
-      await files.printDocument({ title: `写真台帳_${context.siteName}`, renderVolumes: () => [html] });
+      const ledgerOptions = { variant, context, surroundings: getSurroundings() };
+      await files.printDocument({
+        title: `写真台帳_${context.siteName}`,
+        renderVolumes: (maxBytes) => renderPhotoLedger(entries, ledgerOptions, maxBytes),
+      });
     }
     onComplete({ successCount: photos.length - failures.length, failures });
   });
