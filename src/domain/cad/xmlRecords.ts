@@ -1,7 +1,9 @@
 import { SaxesParser } from 'saxes';
 import { AppError } from '../AppError';
 import type { Task } from '../task';
+import { createNameTable } from './nameTable';
 import { createInvalidNumberError, parseNumberField } from './numberFields';
+import { scanNumberList } from './scanNumberList';
 import type { Vertex } from './vertices';
 
 const CHUNK_LENGTH = 32_768;
@@ -60,7 +62,7 @@ function createRecordParser({ rootName, handlers, ignoredNames }: XmlSchema): Sa
   const parser = new SaxesParser();
   const handlersByName = new Map(Object.entries(handlers));
   const ignoredNameSet = new Set(ignoredNames);
-  const localNames = new Map<string, string>();
+  const getLocalName = createNameTable((name) => name.replace(/^.*[:.]/, ''));
   let current: XmlElement | undefined;
   let depth = 0;
   let ignoredDepth = Infinity;
@@ -70,8 +72,7 @@ function createRecordParser({ rootName, handlers, ignoredNames }: XmlSchema): Sa
     depth += 1;
     if (depth > MAX_ELEMENT_DEPTH) throw new AppError('formats:xmlTooDeep', { limit: MAX_ELEMENT_DEPTH });
     if (depth > ignoredDepth) return;
-    let name = localNames.get(tag.name);
-    if (name === undefined) localNames.set(tag.name, (name = tag.name.replace(/^.*[:.]/, '')));
+    const name = getLocalName(tag.name);
     if (depth === 1 && name !== rootName) throw new AppError('formats:unexpectedXmlRoot', { name });
     current = {
       name,
@@ -86,7 +87,7 @@ function createRecordParser({ rootName, handlers, ignoredNames }: XmlSchema): Sa
   });
 
   const appendText = (text: string): void => {
-    if (current && openRecordCount > 0 && depth < ignoredDepth && /\S/.test(text)) current.text += text;
+    if (current && openRecordCount > 0 && depth < ignoredDepth && text.trim() !== '') current.text += text;
   };
   parser.on('text', appendText);
   parser.on('cdata', appendText);
@@ -121,7 +122,7 @@ export function getChildText(element: XmlElement, name: string): string | undefi
 export function findDescendants(element: XmlElement, name: string, matches: XmlElement[] = []): XmlElement[] {
   for (const child of element.children ?? []) {
     if (child.name === name) matches.push(child);
-    else findDescendants(child, name, matches);
+    else if (child.children) findDescendants(child, name, matches);
   }
   return matches;
 }
@@ -139,6 +140,9 @@ export function parseNumberAttribute(element: XmlElement, name: string): number 
 }
 
 export function parseNumberList({ text, line }: XmlElement): number[] {
+  // Nearly every list has single spaces, and splitting at a pattern takes several times as long.
+  const values = scanNumberList(text);
+  if (!values.includes(NaN)) return values;
   return text
     .trim()
     .split(/\s+/)

@@ -4,7 +4,12 @@ import { runTaskSync, type Task } from '../../task';
 import { abbreviateValue } from '../../text/abbreviation';
 import type { Diagnostic } from '../drawing';
 import { type DeclaredFrame, parseFrameLabel } from '../frameLabel';
-import { type ColumnMapping, findHeaderRow, inferColumnMapping } from './columnMapping';
+import {
+  type ColumnMapping,
+  findHeaderRow,
+  inferColumnMapping,
+  MAX_PLAUSIBLE_HEIGHT_METERS,
+} from './columnMapping';
 import {
   type DelimitedTable,
   isNumberLike,
@@ -58,7 +63,7 @@ export function readPositionCells(
   const heightCell = mapping.h === undefined ? undefined : row.cells[mapping.h];
   if (mapping.h === undefined || !heightCell || UNKNOWN_HEIGHT.test(heightCell)) return { x, y };
   const h = readCoordinate(row, mapping.h, unitsPerMeter[mapping.h] ?? 1);
-  if (!heightSchema.safeParse(h).success) {
+  if (Math.abs(h) > MAX_PLAUSIBLE_HEIGHT_METERS && !heightSchema.safeParse(h).success) {
     throw new AppError('tables:outOfRange', { line: row.lineNumber, column: mapping.h + 1, value: h });
   }
   return { x, y, h };
@@ -66,7 +71,8 @@ export function readPositionCells(
 
 /** Removes the apostrophe that keeps a spreadsheet from evaluating the cell. */
 function readTextCell(row: TableRow, columnIndex: number | undefined): string {
-  return columnIndex === undefined ? '' : (row.cells[columnIndex] ?? '').replace(/^'(?='*[=+\-@])/, '');
+  const cell = columnIndex === undefined ? '' : (row.cells[columnIndex] ?? '');
+  return cell.startsWith("'") ? cell.replace(/^'(?='*[=+\-@])/, '') : cell;
 }
 
 function readPointRow(
@@ -82,7 +88,10 @@ function readPointRow(
     throw new AppError('tables:nameTooLong', { line: lineNumber, value, limit: MAX_NAME_LENGTH });
   }
   const note = readTextCell(row, mapping.note);
-  return { name, ...readPositionCells(row, mapping, unitsPerMeter), ...(note && { note }), lineNumber };
+  const { x, y, h } = readPositionCells(row, mapping, unitsPerMeter);
+  const point: CoordinateRow = h === undefined ? { name, x, y, lineNumber } : { name, x, y, h, lineNumber };
+  if (note) point.note = note;
+  return point;
 }
 
 function requireInferredMapping(table: DelimitedTable, header: TableRow | undefined): ColumnMapping {
@@ -150,7 +159,7 @@ export function* readCoordinateRows(
     if (
       hasNoCoordinates ||
       SUMMARY_LABEL.test(cells[0]) ||
-      SUMMARY_LABEL.test(readTextCell(row, mapping.name))
+      (mapping.name !== 0 && SUMMARY_LABEL.test(readTextCell(row, mapping.name)))
     ) {
       skippedRows.push(row);
     } else if (cells[mapping.x] !== header?.cells[mapping.x]) {

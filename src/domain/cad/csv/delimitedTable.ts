@@ -25,8 +25,7 @@ const SAMPLE_LENGTH = 8_000;
 const BLOCK_LENGTH = 32_000;
 /** The formula by which a CSV file keeps a name such as 12-3 as text in Excel. */
 const TEXT_FORMULA = /^="([^"]*)"$/;
-/** Nearly every number of a large file, which then needs no normalization. */
-const PLAIN_DECIMAL = /^-?\d{1,15}(?:\.\d+)?$/;
+const PLAIN_INTEGER = /^-?\d+$/;
 const NUMBER_LIKE = /^[-+−‐‑‒–—―ー△▲(]?\s*\.?\d[\d\s.,]*(?:e[+-]?\d+)?[-)]?$/i;
 
 /** True for a number in any notation, including those that `readNumberCell` refuses as ambiguous. */
@@ -38,7 +37,9 @@ export function isNumberLike(cell: string | undefined): boolean {
 export function readNumberCell(row: TableRow, columnIndex: number): number | undefined {
   const cell = row.cells[columnIndex];
   if (!cell) return undefined;
-  const value = PLAIN_DECIMAL.test(cell) ? Number(cell) : parseDecimal(cell);
+  // Nearly every number of a large file needs no normalization. A decimal point excludes notations such as 0x10.
+  const plainValue = cell.includes('.') || PLAIN_INTEGER.test(cell) ? Number(cell) : NaN;
+  const value = Number.isFinite(plainValue) ? plainValue : parseDecimal(cell);
   if (value !== undefined) return value;
   throw new AppError(isNumberLike(cell) ? 'tables:ambiguousNumber' : 'tables:invalidNumber', {
     line: row.lineNumber,
@@ -89,7 +90,9 @@ export function* scanDelimitedTable(source: string): Task<DelimitedTable> {
   let lineNumber = 1;
   for (let start = 0; start < text.length;) {
     const end = findBlockEnd(text, start);
-    const { data, errors } = parseBlock(text.slice(start, end), delimiter);
+    const block = text.slice(start, end);
+    const canCellsSpanLines = block.includes('"');
+    const { data, errors } = parseBlock(block, delimiter);
     const malformedRowIndex = errors.find(({ type }) => type === 'Quotes')?.row;
     data.forEach((rawCells, rowIndex) => {
       if (rowIndex === malformedRowIndex) throw new AppError('tables:unclosedQuote', { line: lineNumber });
@@ -99,7 +102,7 @@ export function* scanDelimitedTable(source: string): Task<DelimitedTable> {
       while (cells[cells.length - 1] === '') cells.pop();
       if (cells.length > 0) table.rows.push({ lineNumber, cells });
       table.columnCount = Math.max(table.columnCount, cells.length);
-      lineNumber += rawCells.join('').split('\n').length;
+      lineNumber += canCellsSpanLines ? rawCells.join('').split('\n').length : 1;
     });
     checkDrawingSize({ entityCount: table.rows.length, vertexCount: 0 });
     start = end + 1;

@@ -1,7 +1,8 @@
 import { AppError } from '../../AppError';
+import { findLineEnd } from '../findLineEnd';
 import { createNameTable } from '../nameTable';
 import { createInvalidNumberError } from '../numberFields';
-import { findLineEnd, GroupBuffer } from './groupBuffer';
+import { GroupBuffer } from './groupBuffer';
 import { scanGroups } from './scanGroups';
 
 const GROUP_CODE_COUNT = 1072;

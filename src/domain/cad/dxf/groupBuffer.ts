@@ -10,12 +10,6 @@ export function isNumberCode(code: number): boolean {
   return code < 100 ? code >= 10 : (code >= 210 && code <= 230) || code === 420;
 }
 
-/** The offset of the first line feed from `start`, or the length of `text`. */
-export function findLineEnd(text: string, start: number): number {
-  const end = text.indexOf('\n', start);
-  return end < 0 ? text.length : end;
-}
-
 /** Consecutive groups of a DXF text, in parallel arrays. A group is a line with a code and a line with a value. */
 export class GroupBuffer {
   count = 0;

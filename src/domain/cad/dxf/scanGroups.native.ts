@@ -1,5 +1,6 @@
+import { findLineEnd } from '../findLineEnd';
 import { parseNumberField } from '../numberFields';
-import { findLineEnd, type GroupBuffer, isNumberCode } from './groupBuffer';
+import { type GroupBuffer, isNumberCode } from './groupBuffer';
 
 const CHUNK_LENGTH = 16_384;
 const CODE_LINE = /^[\0- ]*(\d{1,9})[\0- ]*$/;

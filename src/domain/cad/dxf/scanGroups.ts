@@ -1,5 +1,7 @@
+import { composeDecimal } from '../composeDecimal';
+import { findLineEnd } from '../findLineEnd';
 import { parseNumberField } from '../numberFields';
-import { findLineEnd, type GroupBuffer, isNumberCode } from './groupBuffer';
+import { type GroupBuffer, isNumberCode } from './groupBuffer';
 
 const GROUPS_PER_BATCH = 2048;
 const MAX_CODE_LENGTH = 9;
@@ -10,26 +12,6 @@ const MINUS = 45;
 const DECIMAL_POINT = 46;
 const DIGIT_ZERO = 48;
 const DIGIT_NINE = 57;
-/** Up to this exponent a power of ten is an exact double. */
-const MAX_DECIMAL_COUNT = 22;
-const POWERS_OF_TEN = Float64Array.from({ length: MAX_DECIMAL_COUNT + 1 }, (_, exponent) =>
-  Number(`1e${exponent}`),
-);
-
-/** The double nearest to `integer` + `fraction` / 10 ** `decimalCount`, or NaN when it cannot be guaranteed. */
-function composeDecimal(integer: number, fraction: number, decimalCount: number): number {
-  if (decimalCount > MAX_DECIMAL_COUNT) return NaN;
-  const divisor = POWERS_OF_TEN[decimalCount];
-  const significand = integer * divisor + fraction;
-  if (significand <= Number.MAX_SAFE_INTEGER) return significand / divisor;
-  if (integer + fraction > Number.MAX_SAFE_INTEGER) return NaN;
-  // CAD programs write 16 or 17 digits. Rounding the quotient and then the sum differs from rounding once only
-  // when the sum is a tie, that is, when twice its rounding error is exactly the step to the next double.
-  const quotient = fraction / divisor;
-  const sum = integer + quotient;
-  const step = 2 * (quotient - (sum - integer));
-  return step !== 0 && sum + step - sum === step ? NaN : sum;
-}
 
 /**
  * Appends a batch of the groups from `start` to `groups`, and returns the offset after them. It stops before a line

@@ -19,9 +19,15 @@ export interface Linework {
 }
 
 export function readLinework(element: XmlElement): Linework {
-  const children = findDescendants(element, 'CoordGeom').flatMap((geometry) => geometry.children ?? []);
+  const geometries = findDescendants(element, 'CoordGeom');
+  const children =
+    geometries.length === 1
+      ? (geometries[0].children ?? [])
+      : geometries.flatMap((geometry) => geometry.children ?? []);
   const isRing = element.name === 'Parcel' && children.length === 1;
-  const segments = children.flatMap((child) => readSegment(child, isRing) ?? []);
+  const segments = children
+    .map((child) => readSegment(child, isRing))
+    .filter((segment) => segment !== undefined);
   return { typeName: element.name, layer: getLayerName(element), name: getName(element), segments };
 }
 

@@ -7,7 +7,9 @@ import { POINT_LAYER } from '../csv/csvDrawing';
 import type { TableRow } from '../csv/delimitedTable';
 import type { PointEntity, ReadResult } from '../drawing';
 import { DrawingBuilder } from '../drawingBuilder';
+import { findLineEnd } from '../findLineEnd';
 import { parseFrameLabel } from '../frameLabel';
+import { createNameTable } from '../nameTable';
 import { packVertices } from '../vertices';
 
 export const CLOSED_PARCEL_CODE = '1';
@@ -15,7 +17,6 @@ export const OPEN_LINE_CODE = '2';
 
 const PARCEL_LAYER = '画地';
 const LINE_LAYER = '結線';
-const LINE = /([^\r\n]*)(?:\r\n?|\n|$)/y;
 const RECORD_CODE = /^[A-Z]\d\d$/;
 /** The site name, comments, block delimiters, and side lengths, which follow from the coordinates. */
 const NON_GEOMETRY_CODE = /^(Z..|G00|G99|A00|C03|.99)$/;
@@ -31,7 +32,7 @@ interface Parcel {
 }
 
 /** Null marks a key that several positions share. */
-type PointLookup = Map<string, PointEntity | null>;
+type PointLookup = Map<number | string, PointEntity | null>;
 
 interface SimaDocument {
   title?: string;
@@ -43,19 +44,28 @@ interface SimaDocument {
 
 /** SIMA has no quoting, but a spreadsheet that saves the file can quote every field or separate them by tabs. */
 function splitFields(line: string): string[] {
-  const fields = line.split(line.includes(',') ? ',' : '\t').map((field) => field.trim());
+  const fields = line.split(line.includes(',') ? ',' : '\t');
+  for (let index = 0; index < fields.length; index += 1) fields[index] = fields[index].trim();
   return line.startsWith('"') ? fields.map((field) => field.replace(/^"(.*)"$/, '$1').trim()) : fields;
 }
 
-function getPointNumber({ cells }: TableRow): string {
-  return (cells[1] ?? '').normalize('NFKC').replace(/^0+(?=\d)/, '');
+/** A whole number, as nearly all are, is returned as a number, which is the cheaper key. */
+function getPointNumber({ cells }: TableRow): number | string {
+  const cell = cells[1] ?? '';
+  if (isCanonicalNumber(cell)) return Number(cell);
+  const text = cell.normalize('NFKC').replace(/^0+(?=\d)/, '');
+  return isCanonicalNumber(text) ? Number(text) : text;
+}
+
+function isCanonicalNumber(text: string): boolean {
+  return `${+text}` === text;
 }
 
 function isSamePosition(left: PointEntity, right: PointEntity): boolean {
   return left.x === right.x && left.y === right.y;
 }
 
-function registerPoint(points: PointLookup, key: string, point: PointEntity): void {
+function registerPoint(points: PointLookup, key: number | string, point: PointEntity): void {
   const existing = points.get(key);
   if (existing === undefined) points.set(key, point);
   else if (existing && !isSamePosition(existing, point)) points.set(key, null);
@@ -64,16 +74,18 @@ function registerPoint(points: PointLookup, key: string, point: PointEntity): vo
 function readPoint(row: TableRow, points: PointLookup): PointEntity {
   const { cells, lineNumber } = row;
   // A decimal comma or a thousands separator splits each number in two.
-  if (/^[\d.]+$/.test(cells[6] ?? '') && !(cells[3].includes('.') && cells[4].includes('.'))) {
+  if (cells[6] && /^[\d.]+$/.test(cells[6]) && !(cells[3].includes('.') && cells[4].includes('.'))) {
     throw new AppError('tables:extraCells', { line: lineNumber, value: abbreviateValue(cells.join(',')) });
   }
-  const position = readPositionCells(row, { x: 3, y: 4, h: 5 });
+  const { x, y, h } = readPositionCells(row, { x: 3, y: 4, h: 5 });
   const pointNumber = getPointNumber(row);
   const point: PointEntity = {
     type: 'point',
     layer: POINT_LAYER,
-    name: cells[2] || pointNumber || undefined,
-    ...position,
+    name: cells[2] || String(pointNumber) || undefined,
+    x,
+    y,
+    h,
   };
   const existing = points.get(pointNumber);
   if (existing) registerPoint(points, `${pointNumber},${existing.name}`, existing);
@@ -82,15 +94,17 @@ function readPoint(row: TableRow, points: PointLookup): PointEntity {
   return point;
 }
 
-function* parseSima(text: string, builder: DrawingBuilder): Task<SimaDocument> {
+function* parseSima(source: string, builder: DrawingBuilder): Task<SimaDocument> {
+  const text = source.replace(/\r(?!\n)/g, '\n');
+  const getRecordCode = createNameTable((cell) => cell.normalize('NFKC').toUpperCase());
   const document: SimaDocument = { comments: [], parcels: [], points: new Map() };
   let block: { line: number; record: string } | undefined;
   for (let offset = 0, lineNumber = 1; offset < text.length; lineNumber += 1) {
-    LINE.lastIndex = offset;
-    const cells = splitFields(LINE.exec(text)![1]);
-    offset = LINE.lastIndex;
+    const lineEnd = findLineEnd(text, offset);
+    const cells = splitFields(text.slice(offset, lineEnd));
+    offset = Math.min(lineEnd + 1, text.length);
     const row = { lineNumber, cells };
-    const code = RECORD_CODE.test(cells[0]) ? cells[0] : cells[0].normalize('NFKC').toUpperCase();
+    const code = getRecordCode(cells[0]);
     const closingCode = CLOSING_CODES.get(code);
     if (closingCode) block = { line: lineNumber, record: closingCode };
     else if (code === block?.record) block = undefined;
