@@ -77,15 +77,13 @@ function readPoint(row: TableRow, points: PointLookup): PointEntity {
   if (cells[6] && /^[\d.]+$/.test(cells[6]) && !(cells[3].includes('.') && cells[4].includes('.'))) {
     throw new AppError('tables:extraCells', { line: lineNumber, value: abbreviateValue(cells.join(',')) });
   }
-  const { x, y, h } = readPositionCells(row, { x: 3, y: 4, h: 5 });
+  const position = readPositionCells(row, { x: 3, y: 4, h: 5 });
   const pointNumber = getPointNumber(row);
   const point: PointEntity = {
     type: 'point',
     layer: POINT_LAYER,
     name: cells[2] || String(pointNumber) || undefined,
-    x,
-    y,
-    h,
+    ...position,
   };
   const existing = points.get(pointNumber);
   if (existing) registerPoint(points, `${pointNumber},${existing.name}`, existing);
