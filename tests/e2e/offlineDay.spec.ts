@@ -1,19 +1,18 @@
-import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
+import { strFromU8, unzipSync } from 'fflate';
 import { PORTS } from '../../dev/backend/addresses';
-import { firestore } from '../../dev/backend/emulatorFirestore';
 import { FILE_SERVER_URL } from '../../dev/media/fileServerAddress';
 import { computeSha256 } from '../support/photoFixtures';
-import { runProvisioning } from '../support/runProvisioning';
-import { expect, getButton, getVisibleText, openMenuEntry, test } from './support/fixtures';
+import { downloadFile } from './support/downloadFile';
+import { expect, getButton, getVisibleText, openMenuEntry, pressButtons } from './support/fixtures';
+import { createSite, signInByMail, test } from './support/journey';
 import { fillFields } from './support/measurement';
-import { getSyncIndicator, signInAt } from './support/navigation';
+import { getSyncIndicator } from './support/navigation';
 import { readServerFile } from './support/photos';
 import { connectSimulator } from './support/simulator';
 
-/** Small enough for CI. The test also passes with 200 points and 30 photos, which takes several minutes. */
-const POINT_COUNT = 20;
-const PHOTO_COUNT = 4;
+const POINT_COUNT = 200;
+const PHOTO_COUNT = 30;
 const SERVER_URL = new RegExp(`:(${PORTS.auth}|${PORTS.firestore}|${PORTS.functions})/|^${FILE_SERVER_URL}/`);
 
 const buildPoint = (index: number) => ({
@@ -25,7 +24,7 @@ const buildPoint = (index: number) => ({
 const POINTS = Array.from({ length: POINT_COUNT }, (_, index) => buildPoint(index));
 
 async function measurePoints(page: Page, points: typeof POINTS) {
-  const simulator = await connectSimulator(page, { timeScale: 20 });
+  const simulator = await connectSimulator(page, { timeScale: 100 });
   for (const { name, ...position } of points) {
     await simulator.moveTo(position);
     await page.getByTestId('measure-point').click();
@@ -44,33 +43,19 @@ async function takePhotos(page: Page, photoCount: number) {
   await page.getByTestId('tab-Map').click();
 }
 
-async function readServerRecords(orgId: string, table: string, orderField: string) {
-  const { docs } = await firestore
-    .collectionGroup(table)
-    .where('org_id', '==', orgId)
-    .orderBy(orderField)
-    .get();
-  return docs.map((document) => document.data());
-}
-
-test.use({ locale: 'ja-JP', viewport: { width: 360, height: 640 } });
+test.use({ viewport: { width: 360, height: 640 } });
 
 test('a day offline with a restart reaches a second device in full', async ({
   page,
   context,
   createDevice,
+  emptyOrganization: { adminEmail, readRecords },
 }) => {
   test.slow();
-  const { org_id, member_id } = await runProvisioning(`aoki@${randomUUID()}.example.com`);
 
   await test.step('create the first site in the office', async () => {
-    await signInAt(page, '/', member_id);
-    await getButton(page, '新しい現場').click();
-    await fillFields(page, { 現場名: '筑波山麓 現況測量' });
-    await getButton(page, /^座標系:/).click();
-    await getButton(page, /^9系/).click();
-    await getButton(page, '現場を作成').click();
-    await getButton(page, '現場を開く').click();
+    await createSite(page, { name: '筑波山麓 現況測量', sectionNames: ['第1工区'] });
+    await pressButtons(page, '現場を開く');
     await page.getByTestId('measurement-summary').click();
     await fillFields(page, { アンテナ高: '２．０００' });
     await getButton(page, '保存').click();
@@ -92,7 +77,7 @@ test('a day offline with a restart reaches a second device in full', async ({
     await measurePoints(page, POINTS.slice(POINT_COUNT / 2));
     await takePhotos(page, PHOTO_COUNT / 2);
     await expect(getSyncIndicator(page)).toContainText(`未送信 ${POINT_COUNT + PHOTO_COUNT}件`);
-    expect(await readServerRecords(org_id, 'points', 'updated_at')).toEqual([]);
+    expect(await readRecords('points')).toEqual([]);
   });
 
   await test.step('reconnect', async () => {
@@ -100,8 +85,8 @@ test('a day offline with a restart reaches a second device in full', async ({
     await context.unroute(SERVER_URL);
     await context.setOffline(false);
     await expect(getSyncIndicator(page)).toContainText('同期済み', { timeout: 180_000 });
-    expect(await readServerRecords(org_id, 'points', 'updated_at')).toMatchObject(POINTS);
-    const photos = await readServerRecords(org_id, 'photos', 'taken_at');
+    expect(await readRecords('points')).toMatchObject(POINTS);
+    const photos = await readRecords('photos', 'taken_at');
     expect(photos).toHaveLength(PHOTO_COUNT);
     for (const { storage_path, sha256 } of photos)
       expect(computeSha256((await readServerFile(storage_path))!)).toBe(sha256);
@@ -109,11 +94,18 @@ test('a day offline with a restart reaches a second device in full', async ({
 
   await test.step('find everything on a second device', async () => {
     const secondDevice = await createDevice();
-    await signInAt(secondDevice, '/', member_id);
+    await signInByMail(secondDevice, adminEmail);
     await getVisibleText(secondDevice, '筑波山麓 現況測量').click();
     await secondDevice.getByTestId('tab-Photos').click();
     await expect(getVisibleText(secondDevice, `${PHOTO_COUNT}枚`)).toBeVisible();
     await openMenuEntry(secondDevice, 'Points');
     await expect(getVisibleText(secondDevice, `${POINT_COUNT} 点`)).toBeVisible();
+
+    await pressButtons(secondDevice, '戻る');
+    await secondDevice.getByTestId('menu-SiteExport').click();
+    const files = unzipSync(await downloadFile(getButton(secondDevice, 'ZIP を出力')));
+    expect(JSON.parse(strFromU8(files['records/points.json']))).toMatchObject(POINTS);
+    for (const { storage_path, sha256 } of await readRecords('photos'))
+      expect(computeSha256(files[`files/${storage_path}`])).toBe(sha256);
   });
 });
