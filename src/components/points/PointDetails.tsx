@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatDate, formatTime } from '@/domain/text/dates';
+import { formatDateTimeWithSeconds } from '@/domain/text/dates';
 import { formatMeters } from '@/domain/text/numbers';
 import { useMemberName } from '@/hooks/directory/useDirectory';
 import { useReductionContext } from '@/hooks/measurement/useReductionContext';
@@ -52,11 +52,7 @@ export function PointDetails({ point, onDeleted }: PointDetailsProps): ReactElem
       <Column gap="xs">
         {marker_type && <DetailRow label={t('fields.markerType')} value={t(`markerTypes.${marker_type}`)} />}
         {note ? <DetailRow label={t('fields.note')} value={note} /> : null}
-        <DetailRow
-          isNumeric
-          label={t('fields.measuredAt')}
-          value={`${formatDate(measured_at)} ${formatTime(measured_at)}`}
-        />
+        <DetailRow isNumeric label={t('fields.measuredAt')} value={formatDateTimeWithSeconds(measured_at)} />
         {observer_id ? <DetailRow label={t('fields.observer')} value={getMemberName(observer_id)} /> : null}
         {observer_id !== owner_id && <DetailRow label={t('fields.owner')} value={getMemberName(owner_id)} />}
       </Column>

@@ -1,5 +1,5 @@
 import type { Photo, PhotoLocation, PhotoView } from '@/types/records/photo';
-import { formatDate, formatTime } from '../text/dates';
+import { formatDate, formatDateTimeWithSeconds } from '../text/dates';
 import type { PhotoPosition } from './photoPosition';
 
 // The index and the ledger are handed to Japanese offices, so their text is Japanese in either language of the app.
@@ -34,7 +34,7 @@ export function formatPositionSource({ location }: Photo): string {
 
 /** Undefined for an added file that has no time of its own. */
 export function formatTakenAt({ taken_at, is_time_unknown }: Photo): string | undefined {
-  return is_time_unknown ? undefined : `${formatDate(taken_at)} ${formatTime(taken_at)}`;
+  return is_time_unknown ? undefined : formatDateTimeWithSeconds(taken_at);
 }
 
 /** The first and the last day on which `photos` were taken; empty when none has a known time. */

@@ -1,7 +1,7 @@
 import type { ObservationQuality, ObservationSet } from '@/types/records/pointObservation';
 import type { SurveyPoint } from '@/types/records/surveyPoint';
 import { compareSets } from '../measurement/positionDifference';
-import { formatDate, formatTime } from '../text/dates';
+import { formatDateTimeWithSeconds } from '../text/dates';
 import { formatMeters, formatSigned } from '../text/numbers';
 import { formatFitWarning, formatJudgement, type PointLabels, type Sheet, type SheetTable } from './sheet';
 
@@ -15,7 +15,7 @@ function listObservationCells({ x, y, h, epochs, measured_at, quality }: Observa
     String(epochs),
     String(quality?.satellite_count ?? MISSING_VALUE),
     quality?.hdop?.toFixed(1) ?? MISSING_VALUE,
-    `${formatDate(measured_at)} ${formatTime(measured_at)}`,
+    formatDateTimeWithSeconds(measured_at),
   ];
 }
 

@@ -12,3 +12,7 @@ export function formatDateTime(timestamp: number): string {
 export function formatTime(timestamp: number): string {
   return dayjs(timestamp).format('HH:mm:ss');
 }
+
+export function formatDateTimeWithSeconds(timestamp: number): string {
+  return dayjs(timestamp).format('YYYY/MM/DD HH:mm:ss');
+}

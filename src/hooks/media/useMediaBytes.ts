@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { keepSubscribed, RetryLoop } from '@/services/sync/RetryLoop';
+import { retryDownload } from '@/services/media/retryDownload';
 import { useMemberSession } from '../sync/useMemberSession';
 import { useMediaLibrary } from './useMediaLibrary';
 
@@ -17,20 +17,14 @@ export function useMediaBytes(path: string): MediaBytes {
   const [result, setResult] = useState<MediaBytes & { path: string }>();
 
   useEffect(() => {
-    const controller = new AbortController();
-    const { signal } = controller;
-    const publishState = (state: MediaBytes): void => {
-      if (!signal.aborted) setResult({ ...state, path });
-    };
-    const onProgress = (fraction: number): void => publishState({ fraction });
-    const loadBytes = async (): Promise<void> => {
+    const loadBytes = async (signal: AbortSignal): Promise<void> => {
+      const publishState = (state: MediaBytes): void => {
+        if (!signal.aborted) setResult({ ...state, path });
+      };
+      const onProgress = (fraction: number): void => publishState({ fraction });
       publishState({ bytes: await library.readBytes(path, { signal, onProgress }) });
-      controller.abort();
     };
-    const { requestRun } = new RetryLoop(loadBytes, (error) => publishState({ error }), signal);
-    keepSubscribed(() => connection.subscribe(requestRun), signal);
-    requestRun();
-    return () => controller.abort();
+    return retryDownload(loadBytes, (error) => setResult({ path, error }), connection);
   }, [library, connection, path]);
 
   return result?.path === path ? result : {};

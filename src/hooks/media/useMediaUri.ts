@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import type { LocalUri } from '@/services/media/BlobStore';
-import { keepSubscribed, RetryLoop } from '@/services/sync/RetryLoop';
+import { retryDownload } from '@/services/media/retryDownload';
 import { useMemberSession } from '../sync/useMemberSession';
 import { useMediaLibrary } from './useMediaLibrary';
 import { useUploadStatus } from './useUploadStatus';
@@ -17,18 +17,12 @@ export function useMediaUri(path: string): { uri: string | undefined; error: unk
   const [result, setResult] = useState<{ path: string; file?: LocalUri; error?: unknown }>();
 
   useEffect(() => {
-    const controller = new AbortController();
-    const { signal } = controller;
-    const loadFile = async (): Promise<void> => {
+    const loadFile = async (signal: AbortSignal): Promise<void> => {
       const file = await library.openUri(path, { signal });
-      if (signal.aborted) return file.release();
-      setResult({ path, file });
-      controller.abort();
+      if (signal.aborted) file.release();
+      else setResult({ path, file });
     };
-    const loader = new RetryLoop(loadFile, (error) => setResult({ path, error }), signal);
-    keepSubscribed(() => connection.subscribe(loader.requestRun), signal);
-    loader.requestRun();
-    return () => controller.abort();
+    return retryDownload(loadFile, (error) => setResult({ path, error }), connection);
   }, [library, connection, path, isSent]);
 
   useEffect(() => result?.file?.release, [result]);
