@@ -1,3 +1,4 @@
+import { readdirSync, readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import { PNG } from 'pngjs';
 import { encodeSplats } from '../../dev/media/encodeSplats';
@@ -19,11 +20,18 @@ async function measureSplatSpacing(page: Page) {
   return Math.min(red.pixelCount, green.pixelCount) > 200 ? green.left - red.left : NaN;
 }
 
+/** The bundles of all embedded pages are named `page-<hash>.js`. */
+function findRendererBundleName(): string {
+  const directory = 'dev/dist/_expo/static/js/web';
+  return readdirSync(directory).find((name) => readFileSync(`${directory}/${name}`).includes('numSplats'))!;
+}
+
 test('draws each format, with orbit, zoom and reset', async ({ page, openApp }) => {
+  const rendererBundleName = findRendererBundleName();
   const pageBundleUrls: string[] = [];
   page.on(
     'request',
-    (request) => /\/page-\w+\.js$/.test(request.url()) && pageBundleUrls.push(request.url()),
+    (request) => request.url().endsWith(rendererBundleName) && pageBundleUrls.push(request.url()),
   );
   const pollSpacing = () => expect.poll(() => measureSplatSpacing(page));
   await openApp('editor', 'models');
