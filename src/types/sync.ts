@@ -15,6 +15,10 @@ export type SyncedRecord = RecordEnvelope & { change_id: string; format_version:
 const coordinateSystemSchema = z.object({ zone: planeZoneSchema, frame: coordinateFrameSchema });
 export type CoordinateSystem = z.infer<typeof coordinateSystemSchema>;
 
+/** Limits of a large save, which the server validates in one transaction. The undo of the largest import fits. */
+export const MAX_LARGE_SAVE_PART_COUNT = 250;
+export const MAX_LARGE_SAVE_CHANGE_COUNT = 25_000;
+
 const sentChangeSchema = z.object({
   id: idSchema,
   /** Consecutive changes with one `save_id` are applied or refused together. */
@@ -30,6 +34,8 @@ const sentChangeSchema = z.object({
   coordinate_system: coordinateSystemSchema.optional(),
   /** Of a change of frame: the points that the rest of its save brings into the new frame. */
   recomputed_point_ids: z.array(idSchema).optional(),
+  /** Of the first change of a large save: the changesets that hold the rest of it, in order. */
+  part_ids: z.array(idSchema).max(MAX_LARGE_SAVE_PART_COUNT).optional(),
   /** Edit time on the device's clock. */
   created_at: timestampSchema,
 });
@@ -114,6 +120,10 @@ export interface SequenceCounter {
   /** The time of the scope's first write. Revisions are comparable only between counters with one `created_at`. */
   created_at: number;
   updated_at: number;
+  /** The first revision of the latest large save. */
+  large_save_revision?: number;
+  /** That save is being written. The other fields include none of it, and nothing else may write to the scope. */
+  is_locked?: boolean;
 }
 
 /** One state of a record. Without `record` it is a tombstone. */

@@ -7,7 +7,7 @@ import type { MemberRoles } from '@/types/directory';
 import type { RecordScope } from '@/types/records/table';
 import type { TableName } from '@/types/records/tables';
 import type { SequenceCounter } from '@/types/sync';
-import { getCounterPath } from '../changesets/sequenceCounter';
+import { assertScopeUnlocked, getCounterPath } from '../changesets/sequenceCounter';
 import { defineCallable, firestore } from '../shared';
 import { requireAdmin } from './requireAdmin';
 
@@ -20,6 +20,7 @@ async function countRecords(
   const scopePath = getScopePath(orgId, scope);
   const counterSnapshot = await transaction.get(firestore.doc(getCounterPath(scopePath)));
   const counter = counterSnapshot.data() as SequenceCounter | undefined;
+  assertScopeUnlocked(scopePath, counter);
   const writtenTables = listReplicatedTables(scope).filter((table) => counter?.table_revisions[table]);
   return Promise.all(
     writtenTables.map(async (table) => {

@@ -12,3 +12,11 @@ export interface DocumentTransaction {
   setDocument(path: string, document: object): void;
   deleteDocument(path: string): void;
 }
+
+export interface DocumentDatabase {
+  runTransaction<Result>(operation: (transaction: DocumentTransaction) => Promise<Result>): Promise<Result>;
+  /** Outside a transaction. */
+  deleteDocuments(paths: string[]): Promise<unknown>;
+  /** Logs `error` if every retry would repeat it, and rethrows it otherwise. */
+  reportPermanentFailure(error: unknown, message: string): void;
+}

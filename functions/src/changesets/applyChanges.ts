@@ -9,7 +9,7 @@ import type { ChangeResult, SentChange, SequenceCounter } from '@/types/sync';
 import type { DocumentTransaction } from './DocumentTransaction';
 import { loadScopeState, type ScopeState } from './loadScopeState';
 import { type RecordWrite, type Resolution, resolveSave, type TransmissionTimes } from './resolveSave';
-import { advanceCounter, getCounterPath } from './sequenceCounter';
+import { advanceCounter, assertScopeUnlocked, getCounterPath } from './sequenceCounter';
 
 export interface ChangesetContent extends TransmissionTimes {
   author: Author;
@@ -20,17 +20,18 @@ export interface ChangesetContent extends TransmissionTimes {
 export interface ChangesetOutcome {
   results: ChangeResult[];
   /** To delete after the commit: their size would count towards the transaction's 10 MiB limit. */
-  obsoleteChunkPaths: string[];
+  obsoletePaths: string[];
 }
 
 export function refuseSaves(changes: SentChange[], error: AppError): ChangesetOutcome {
   return {
     results: groupBySave(changes).map(([change]) => buildRefusal(change, error)),
-    obsoleteChunkPaths: [],
+    obsoletePaths: [],
   };
 }
 
-function resolveSaves(content: ChangesetContent, state: ScopeState, lastRevision: number): Resolution {
+/** Decides each save, and applies the accepted ones to `state`. */
+export function resolveSaves(content: ChangesetContent, state: ScopeState, lastRevision: number): Resolution {
   const { results, writes }: Resolution = { results: [], writes: [] };
   for (const save of groupBySave(content.changes)) {
     try {
@@ -46,7 +47,11 @@ function resolveSaves(content: ChangesetContent, state: ScopeState, lastRevision
   return { results, writes };
 }
 
-function writeRecords(transaction: DocumentTransaction, scopePath: string, writes: RecordWrite[]): void {
+export function writeRecords(
+  transaction: DocumentTransaction,
+  scopePath: string,
+  writes: RecordWrite[],
+): void {
   const lastWrites = new Map(writes.map((write) => [`${scopePath}/${write.table}/${write.id}`, write]));
   for (const [path, { table, id, revision, record }] of lastWrites) {
     if (record) {
@@ -59,11 +64,31 @@ function writeRecords(transaction: DocumentTransaction, scopePath: string, write
   }
 }
 
-function listObsoleteChunkIds(writes: RecordWrite[], { records }: ScopeState): string[] {
+export function listObsoleteChunkPaths(
+  scopePath: string,
+  writes: RecordWrite[],
+  { records }: ScopeState,
+): string[] {
   return writes.flatMap(({ table, id, previous }) => {
     const retainedIds = getIdList(records.getRecord(table, id), 'chunk_ids');
-    return getIdList(previous, 'chunk_ids').filter((chunkId) => !retainedIds.includes(chunkId));
+    return getIdList(previous, 'chunk_ids')
+      .filter((chunkId) => !retainedIds.includes(chunkId))
+      .map((chunkId) => `${scopePath}/chunks/${chunkId}`);
   });
+}
+
+/** `roles` is undefined unless the author is a member of the organization. Throws if the scope is locked. */
+export async function readRolesAndCounter(
+  transaction: DocumentTransaction,
+  { author, scope }: ChangesetContent,
+): Promise<{ roles?: MemberRoles; counter?: SequenceCounter }> {
+  const scopePath = getScopePath(author.org_id, scope);
+  const [roles, counter] = (await transaction.getDocuments([
+    `member_roles/${author.id}`,
+    getCounterPath(scopePath),
+  ])) as [MemberRoles?, SequenceCounter?];
+  assertScopeUnlocked(scopePath, counter);
+  return { roles: roles?.org_id === author.org_id ? roles : undefined, counter };
 }
 
 /** Validates and writes the changes of one scope, under the roles that their author holds now. */
@@ -73,17 +98,13 @@ export async function applyChanges(
 ): Promise<ChangesetOutcome> {
   const { author, scope, changes, receivedAt } = content;
   const scopePath = getScopePath(author.org_id, scope);
-  const [roles, counter] = (await transaction.getDocuments([
-    `member_roles/${author.id}`,
-    getCounterPath(scopePath),
-  ])) as [MemberRoles?, SequenceCounter?];
-  if (roles?.org_id !== author.org_id) return refuseSaves(changes, new AppError('sync:roleRequired'));
+  const { roles, counter } = await readRolesAndCounter(transaction, content);
+  if (!roles) return refuseSaves(changes, new AppError('sync:roleRequired'));
   const state = await loadScopeState(transaction, roles, scope, changes);
   const { results, writes } = resolveSaves(content, state, counter?.sequence_number ?? 0);
   writeRecords(transaction, scopePath, writes);
   if (writes.length > 0) {
     transaction.setDocument(getCounterPath(scopePath), advanceCounter(counter, writes, receivedAt));
   }
-  const obsoleteChunkPaths = listObsoleteChunkIds(writes, state).map((id) => `${scopePath}/chunks/${id}`);
-  return { results, obsoleteChunkPaths };
+  return { results, obsoletePaths: listObsoleteChunkPaths(scopePath, writes, state) };
 }

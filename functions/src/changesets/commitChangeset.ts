@@ -1,33 +1,25 @@
 import { GrpcStatus } from 'firebase-admin/firestore';
 import { error as logError } from 'firebase-functions/logger';
-import { type ChangeResult, MAX_CHANGESET_CHANGE_COUNT } from '@/types/sync';
+import type { ChangeResult } from '@/types/sync';
 import { firestore } from '../shared/firestore';
-import type { ChangesetOutcome } from './applyChanges';
+import type { DocumentDatabase } from './DocumentTransaction';
 import { processChangeset } from './processChangeset';
 import { runDocumentTransaction } from './runDocumentTransaction';
-
-/** A failure that every retry would repeat: data that Firestore rejects, or an exception in this code. */
-function isPermanentFailure(error: unknown): boolean {
-  const { code } = error as { code?: unknown };
-  return code === undefined || code === GrpcStatus.INVALID_ARGUMENT;
-}
-
-async function processWithRetries(path: string, failureCount: number): Promise<ChangesetOutcome> {
-  try {
-    return await runDocumentTransaction((transaction) => processChangeset(transaction, path, failureCount));
-  } catch (error) {
-    if (!isPermanentFailure(error) || 2 ** failureCount > MAX_CHANGESET_CHANGE_COUNT) throw error;
-    logError(`Attempt ${failureCount + 1} to apply changeset ${path} failed`, error);
-    return processWithRetries(path, failureCount + 1);
-  }
-}
 
 /** A change of frame reads every measured point of its site. A crash there would repeat, and block the queue. */
 export const CHANGESET_FUNCTION_OPTIONS = { memory: '2GiB', timeoutSeconds: 300 } as const;
 
-/** Writes results even after a permanent failure, which would otherwise block its author's queue. */
-export async function commitChangeset(path: string): Promise<ChangeResult[]> {
-  const { results, obsoleteChunkPaths } = await processWithRetries(path, 0);
-  await Promise.all(obsoleteChunkPaths.map((chunkPath) => firestore.doc(chunkPath).delete()));
-  return results;
+const database: DocumentDatabase = {
+  runTransaction: runDocumentTransaction,
+  deleteDocuments: (paths) => Promise.all(paths.map((path) => firestore.doc(path).delete())),
+  reportPermanentFailure(error, message) {
+    // Permanent: an exception in this code, which has no status, or data that Firestore rejects.
+    const { code } = error as { code?: unknown };
+    if (code !== undefined && code !== GrpcStatus.INVALID_ARGUMENT) throw error;
+    logError(message, error);
+  },
+};
+
+export function commitChangeset(path: string): Promise<ChangeResult[]> {
+  return processChangeset(database, path);
 }

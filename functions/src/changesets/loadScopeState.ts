@@ -10,6 +10,7 @@ import type { RecordScope } from '@/types/records/table';
 import type { TableName } from '@/types/records/tables';
 import type { SentChange, SyncedRecord } from '@/types/sync';
 import type { DocumentFilter, DocumentTransaction } from './DocumentTransaction';
+import { assertScopeUnlocked, getCounterPath } from './sequenceCounter';
 
 export interface SiteState {
   zone: number;
@@ -48,7 +49,7 @@ function listRequiredIds(changes: SentChange[]): Map<TableName, Set<string>> {
   return idsByTable;
 }
 
-async function loadRecords(
+export async function loadRecords(
   transaction: DocumentTransaction,
   scopePath: string,
   changes: SentChange[],
@@ -101,7 +102,12 @@ export async function loadSiteState(
   const sections = changesFrame ? await transaction.queryDocuments(`${sitePath}/sections`) : [];
   const filter: DocumentFilter = ['reduction.frame', '==', getFrame(settings)];
   const pointLists = await Promise.all(
-    sections.map(({ id }) => transaction.queryDocuments(`${sitePath}/sections/${id}/points`, filter)),
+    sections.map(async ({ id }) => {
+      const sectionPath = `${sitePath}/sections/${id}`;
+      const [counter] = await transaction.getDocuments([getCounterPath(sectionPath)]);
+      assertScopeUnlocked(sectionPath, counter);
+      return transaction.queryDocuments(`${sectionPath}/points`, filter);
+    }),
   );
   return {
     zone: site.plane_zone as number,

@@ -1,81 +1,76 @@
 import { AppError } from '@/domain/AppError';
-import { getRecordScope } from '@/domain/records/recordChanges';
-import { measureJsonBytes } from '@/domain/records/recordFields';
+import { isPartId } from '@/domain/records/buildChangeset';
 import { groupBySave } from '@/domain/records/saveOrder';
 import { buildRefusal } from '@/domain/records/settleResults';
 import { FORMAT_VERSION } from '@/types/directory';
-import { type ChangeResult, type Changeset, changesetPayloadSchema, type SentChange } from '@/types/sync';
+import { type ChangeResult, MAX_CHANGESET_CHANGE_COUNT } from '@/types/sync';
 import { applyChanges, type ChangesetOutcome, refuseSaves } from './applyChanges';
-import type { DocumentTransaction } from './DocumentTransaction';
-
-type StoredChangeset = Changeset & { received_at: { toMillis(): number }; results?: string };
-
-/** With recomputed fields, which are about as large as the payload, the results stay under Firestore's 1 MiB. */
-const MAX_REMOTE_VERSION_BYTES = 300 * 1024;
-
-function parsePayload({ payload, sent_at }: Changeset): SentChange[] | undefined {
-  try {
-    return Number.isFinite(sent_at) ? changesetPayloadSchema.parse(JSON.parse(payload)) : undefined;
-  } catch {
-    return undefined;
-  }
-}
-
-function truncateRemoteVersions(results: ChangeResult[]): ChangeResult[] {
-  let byteCount = 0;
-  return results.map((result) => {
-    if (result.status === 'refused' || !result.remote) return result;
-    byteCount += measureJsonBytes(result.remote);
-    if (byteCount <= MAX_REMOTE_VERSION_BYTES) return result;
-    const { x, y, h } = result.remote.fields;
-    return { ...result, remote: { ...result.remote, fields: { x, y, h }, is_truncated: true } };
-  });
-}
+import type { DocumentDatabase, DocumentTransaction } from './DocumentTransaction';
+import { beginLargeSave, finishLargeSave, type LockedScope } from './largeSave';
+import { ScopeLockedError } from './sequenceCounter';
+import { parseChangeset, readChangesets, type StoredChangeset, writeResults } from './storedChangeset';
 
 async function decideChangeset(
   transaction: DocumentTransaction,
   changesetId: string,
   changeset: StoredChangeset,
   failureCount: number,
-): Promise<ChangesetOutcome> {
-  const isSupported = changeset.format_version === FORMAT_VERSION;
-  const changes = isSupported ? parsePayload(changeset) : undefined;
-  if (!changes) {
-    const error = isSupported
-      ? new AppError('sync:invalidRecord', { field: 'payload' })
-      : new AppError('sync:updateRequired');
-    return { results: [buildRefusal({ id: changesetId }, error)], obsoleteChunkPaths: [] };
+): Promise<ChangesetOutcome | LockedScope> {
+  const content = parseChangeset(changeset);
+  if (!content) {
+    const error =
+      changeset.format_version === FORMAT_VERSION
+        ? new AppError('sync:invalidRecord', { field: 'payload' })
+        : new AppError('sync:updateRequired');
+    return { results: [buildRefusal({ id: changesetId }, error)], obsoletePaths: [] };
   }
-  const saves = groupBySave(changes);
-  const attemptedSaves = saves.slice(0, Math.floor(saves.length / 2 ** failureCount));
-  if (attemptedSaves.length === 0) return refuseSaves(saves[0], new AppError('sync:serverFailure'));
-  return applyChanges(transaction, {
-    author: { id: changeset.owner_id, org_id: changeset.org_id },
-    scope: getRecordScope(changeset),
-    changes: attemptedSaves.flat(),
-    sentAt: changeset.sent_at,
-    receivedAt: changeset.received_at.toMillis(),
-  });
+  const saves = groupBySave(content.changes);
+  const changes = saves.slice(0, Math.floor(saves.length / 2 ** failureCount)).flat();
+  if (changes.length === 0) return refuseSaves(saves[0], new AppError('sync:serverFailure'));
+  const partIds = changes[0].part_ids;
+  return partIds
+    ? beginLargeSave(transaction, content, changesetId, partIds)
+    : applyChanges(transaction, { ...content, changes });
+}
+
+async function attemptChangeset(
+  transaction: DocumentTransaction,
+  path: string,
+  failureCount: number,
+): Promise<ChangesetOutcome | LockedScope> {
+  const [changeset] = await readChangesets(transaction, [path]);
+  if (!changeset || changeset.results !== undefined) {
+    return { results: JSON.parse(changeset?.results ?? '[]'), obsoletePaths: [] };
+  }
+  const changesetId = path.slice(path.lastIndexOf('/') + 1);
+  const outcome = await decideChangeset(transaction, changesetId, changeset, failureCount);
+  if ('scopePath' in outcome) return outcome;
+  return { ...outcome, results: writeResults(transaction, path, changeset, outcome.results) };
 }
 
 /**
  * Replaces the payload of the changeset at `path` with its results. Idempotent: a changeset that has results is
- * left as it is. Each of `failureCount` earlier failures halves the saves that are attempted, until the first one
+ * left as it is. Each of `failureCount` permanent failures halves the saves that are attempted, until the first one
  * is refused. The device sends the saves without a result again, so only a save that fails alone is refused.
  */
 export async function processChangeset(
-  transaction: DocumentTransaction,
+  database: DocumentDatabase,
   path: string,
   failureCount: number = 0,
-): Promise<ChangesetOutcome> {
-  const [changeset] = (await transaction.getDocuments([path])) as [StoredChangeset?];
-  if (!changeset || changeset.results !== undefined) {
-    return { results: JSON.parse(changeset?.results ?? '[]'), obsoleteChunkPaths: [] };
+): Promise<ChangeResult[]> {
+  if (isPartId(path)) return [];
+  const outcome = await database
+    .runTransaction((transaction) => attemptChangeset(transaction, path, failureCount))
+    .catch((error: unknown): LockedScope | void => {
+      if (error instanceof ScopeLockedError) return error;
+      if (2 ** failureCount > MAX_CHANGESET_CHANGE_COUNT) throw error;
+      database.reportPermanentFailure(error, `Attempt ${failureCount + 1} to apply changeset ${path} failed`);
+    });
+  if (!outcome) return processChangeset(database, path, failureCount + 1);
+  if ('scopePath' in outcome) {
+    await finishLargeSave(database, outcome.scopePath);
+    return processChangeset(database, path, failureCount);
   }
-  const changesetId = path.slice(path.lastIndexOf('/') + 1);
-  const outcome = await decideChangeset(transaction, changesetId, changeset, failureCount);
-  const results = truncateRemoteVersions(outcome.results);
-  const { payload, ...envelope } = changeset;
-  transaction.setDocument(path, { ...envelope, results: JSON.stringify(results) });
-  return { ...outcome, results };
+  await database.deleteDocuments(outcome.obsoletePaths);
+  return outcome.results;
 }

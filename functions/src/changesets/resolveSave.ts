@@ -74,7 +74,9 @@ function validateChange(change: SentChange, state: ScopeState): Fields | undefin
     op === 'delete' ? undefined : preserveAssignee(change, parseFields(table, change.payload), state);
   const parsedChange = { ...change, payload };
   assertChangeAllowed(roles, scope, parsedChange, current);
-  if (op === 'update' && !current) throw new AppError('sync:recordDeleted');
+  // The undo of a refused import would leave a tombstone, which reveals the records that the import staged.
+  const isUndo = table === 'imports' && op === 'delete';
+  if ((op === 'update' || isUndo) && !current) throw new AppError('sync:recordDeleted');
   if (site && isFrameChange(parsedChange, current)) assertFrameChangeAllowed(parsedChange, roles.id, site);
   const currentChunkIds = getIdList(current, 'chunk_ids');
   const addedChunkIds = getIdList(payload, 'chunk_ids').filter((id) => !currentChunkIds.includes(id));

@@ -12,7 +12,7 @@ import {
   type TransferOwnershipResponse,
 } from '@/types/sync';
 import { defineCallable, firestore, requireMemberRoles } from '../shared';
-import { advanceCounter, getCounterPath } from './sequenceCounter';
+import { advanceCounter, assertScopeUnlocked, getCounterPath } from './sequenceCounter';
 
 interface OwnedDocument {
   table: TableName;
@@ -65,6 +65,7 @@ async function transferPage(
   }
   const { documents, isFull } = await readOwnedPage(transaction, scopePath, input, newRole);
   const counter = counterSnapshot.data() as SequenceCounter | undefined;
+  assertScopeUnlocked(scopePath, counter);
   const firstRevision = (counter?.sequence_number ?? 0) + 1;
   const writes = documents.map((document, index) => ({ ...document, revision: firstRevision + index }));
   for (const { reference, revision } of writes) {

@@ -4,15 +4,17 @@ import {
   type ClockReading,
   MAX_CHANGESET_BYTES,
   MAX_CHANGESET_CHANGE_COUNT,
+  MAX_LARGE_SAVE_CHANGE_COUNT,
+  MAX_LARGE_SAVE_PART_COUNT,
   type PendingChange,
   type SentChange,
 } from '@/types/sync';
-import { AppError } from '../AppError';
 import { type Author, measureJsonBytes } from './recordFields';
 import { isStagedChange } from './saveOrder';
 import { getScopeKey, getTableDefinition } from './scopes';
 
 const MAX_SUSPENSION_MS = 14 * 24 * 3_600_000;
+const PART_ID_SUFFIX = '-part';
 
 /**
  * Time since the edit. The monotonic clock ignores a clock adjustment but stops while the device sleeps, so a
@@ -39,7 +41,7 @@ function buildSentChange(change: PendingChange, createdAt: number = change.creat
     coordinate_system: change.coordinate_system,
     recomputed_point_ids: change.recomputed_point_ids,
     created_at: createdAt,
-  } satisfies Record<keyof SentChange, unknown>;
+  } satisfies Record<Exclude<keyof SentChange, 'part_ids'>, unknown>;
 }
 
 /**
@@ -83,20 +85,49 @@ export function selectBatch(
   return queue.slice(0, limitIndex < 0 ? queue.length : findSplitIndex(queue, limitIndex));
 }
 
-/** Throws if `save` is an import whose edits of existing records do not fit the changeset of its import record. */
-export function assertImportIsAtomic(save: readonly PendingChange[]): void {
-  const lastChange = save.at(-1);
-  if (lastChange?.table !== 'imports' || lastChange.op !== 'insert') return;
-  const firstVisibleIndex = save.findIndex((change) => !isStagedChange(change));
-  const edits = save.slice(firstVisibleIndex, -1);
-  const limit = selectBatch([lastChange, ...edits]).length - 1;
-  if (edits.length > limit) throw new AppError('sync:tooManyReplacedPoints', { total: edits.length, limit });
+/**
+ * If `batch`, a prefix of `queue`, ends within the visible changes of a save, the batches that hold the rest of that
+ * save in the same scope. The server applies them together with `batch`, as one large save.
+ */
+export function selectParts(
+  queue: readonly PendingChange[],
+  batch: readonly PendingChange[],
+): PendingChange[][] {
+  if (batch.every(isStagedChange)) return [];
+  const [{ save_id, scope }] = batch;
+  const endIndex = queue.findIndex(
+    (change) => change.save_id !== save_id || getScopeKey(change.scope) !== getScopeKey(scope),
+  );
+  const save = endIndex < 0 ? queue : queue.slice(0, endIndex);
+  const parts: PendingChange[][] = [];
+  for (let index = batch.length; index < save.length && parts.length < MAX_LARGE_SAVE_PART_COUNT;) {
+    const part = selectBatch(save.slice(index));
+    index += part.length;
+    if (index > MAX_LARGE_SAVE_CHANGE_COUNT) break;
+    parts.push(part);
+  }
+  return parts;
 }
 
-export function buildChangeset(author: Author, batch: PendingChange[], now: ClockReading): Changeset {
+/** Differs from the id under which the server stores the part's results, so an unused part never blocks the queue. */
+export function getPartId([{ id }]: readonly SentChange[]): string {
+  return `${id}${PART_ID_SUFFIX}`;
+}
+
+export function isPartId(changesetId: string): boolean {
+  return changesetId.endsWith(PART_ID_SUFFIX);
+}
+
+export function buildChangeset(
+  author: Author,
+  batch: PendingChange[],
+  now: ClockReading,
+  parts: readonly PendingChange[][] = [],
+): Changeset {
   const sentChanges = batch.map((change) =>
     buildSentChange(change, now.timestamp - computeAgeMs(change, now)),
   );
+  if (parts.length > 0) sentChanges[0].part_ids = parts.map(getPartId);
   return {
     owner_id: author.id,
     org_id: author.org_id,

@@ -11,7 +11,6 @@ import {
   type SyncedRecord,
 } from '@/types/sync';
 import { AppError } from '../AppError';
-import { assertImportIsAtomic } from './buildChangeset';
 import { assertChangeAllowed } from './changeRules';
 import { getFrame, hasCoordinates, isFrameChange } from './coordinateSystem';
 import { RecordDraft } from './RecordDraft';
@@ -106,6 +105,14 @@ export function prepareSave(requests: SaveRequest[], context: SaveContext): Pend
     const current = records.getRecord(table, scope, record_id);
     assertChangeAllowed(directory.roles, scope, change, current);
     if (change.op === 'update' && !current) throw new AppError('sync:recordDeleted');
+    // The undo of an import deleted the staged records that a retry of it would need.
+    if (
+      table === 'imports' &&
+      change.op === 'insert' &&
+      !current &&
+      records.hasHistory(table, scope, record_id)
+    )
+      throw new AppError('sync:chunkMissing');
     if (isFrameChange(change, current)) {
       change.recomputed_point_ids = requests
         .filter((request) => request.table === 'points')
@@ -123,6 +130,5 @@ export function prepareSave(requests: SaveRequest[], context: SaveContext): Pend
     draft.setRecord(table, record_id, buildRecord(directory.roles, scope, change, version));
   }
   draftsByScope.forEach((draft) => draft.assertVerticesExist());
-  assertImportIsAtomic(changes);
   return changes;
 }

@@ -180,7 +180,7 @@ export const cad: typeof japanese = {
     rename: { name: 'Rename', hint: 'Keeps both, and adds a suffix such as “_2” to the file’s names.' },
     replace: {
       name: 'Replace',
-      hint: 'Moves your own points, and the lines through them, to the file’s coordinates, and removes their observations. Undoing the import restores them. One import can replace about 800 points.',
+      hint: 'Moves your own points, and the lines through them, to the file’s coordinates, and removes their observations. Undoing the import restores them.',
     },
     notice: 'Point names already in use: {{total, number}}. “{{policy}}” applies unless you change it below.',
     identical: 'All of them have the same coordinates as the existing points.',

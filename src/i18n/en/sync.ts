@@ -147,8 +147,7 @@ export const sync: typeof japanese = {
     invalidRecord: 'One value cannot be saved ({{field}}).',
     recordDeleted: 'This was deleted on another device.',
     recordTooLarge: 'This is too large for one record. Split it and save again.',
-    tooManyReplacedPoints:
-      'Nothing was imported. This file would replace {{total, number}} points, and one import can replace {{limit, number}} of them. Choose Skip or Rename, or split the file.',
+    scopeLocked: 'A large change is being saved on this site. Try again in a moment.',
     pointInUse: 'Point “{{pointName}}” cannot be deleted because feature “{{featureName}}” uses it.',
     vertexMissing: 'A point of feature “{{featureName}}” was deleted or is in another section.',
     chunkMissing: 'This file’s data was deleted. Import the file again.',

@@ -144,8 +144,7 @@ export const sync = {
     invalidRecord: '保存できない値が含まれています（{{field}}）。',
     recordDeleted: 'このデータは別の端末で削除されています。',
     recordTooLarge: '1件のデータとしては大きすぎます。分割して保存してください。',
-    tooManyReplacedPoints:
-      '置き換える点が {{total, number}} 点あり、一度に置き換えられる {{limit, number}} 点を超えるため、取り込んでいません。「スキップ」か「別名」を選ぶか、ファイルを分けてください。',
+    scopeLocked: 'この現場では大量の変更を保存しています。少し待ってからやり直してください。',
     pointInUse: '測点「{{pointName}}」は図形「{{featureName}}」で使われているため削除できません。',
     vertexMissing: '図形「{{featureName}}」の構成点が、削除されたか別の工区にあります。',
     chunkMissing: 'このファイルのデータは削除されています。もう一度読み込んでください。',

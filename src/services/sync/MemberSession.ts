@@ -98,20 +98,25 @@ export class MemberSession {
     if (!tables && !isCached) await this.waitForDownload(Promise.all(firstPulls));
   }
 
-  /** Brings the offline copy of `scopes` up to their last known counters. Their tables stay loaded until `signal` aborts. */
-  async downloadScopes(scopes: readonly RecordScope[], signal: AbortSignal): Promise<void> {
+  /**
+   * Brings the offline copy of `scopes` up to their last known counters, or resolves to false if that needs a later
+   * counter. Their tables stay loaded until `signal` aborts.
+   */
+  async downloadScopes(scopes: readonly RecordScope[], signal: AbortSignal): Promise<boolean> {
     const { replica, dependencies } = this;
     const counters = scopes.map((scope) => replica.scopeStatuses.getStatus(scope).counter ?? undefined);
     const context = { replica, backend: dependencies.backend, signal };
     await this.retainTables(listTableAddresses(scopes), signal);
     for (const [index, scope] of scopes.entries()) {
-      if (!signal.aborted) await pullChanges(listTableAddresses([scope]), counters[index], context);
+      if (signal.aborted) break;
+      if (!(await pullChanges(listTableAddresses([scope]), counters[index], context))) return false;
     }
     await Promise.all(
       scopes.map((scope, index) =>
         replica.completeOfflineCopy(scope, counters[index]?.sequence_number ?? 0, signal),
       ),
     );
+    return true;
   }
 
   /** A loop whose failures show in `errors`. */
@@ -185,7 +190,7 @@ export class MemberSession {
           return this.runLoops();
         }
         const { counter } = latest;
-        await pullChanges(addresses, counter, { replica, backend, signal });
+        if (!(await pullChanges(addresses, counter, { replica, backend, signal }))) return;
         pulledSequenceNumber = counter?.sequence_number ?? 0;
         resolve();
         // With only some tables loaded, the chunks of the others would look unused and be evicted.

@@ -87,7 +87,9 @@ export class RecordCache implements LocalRecords {
   }
 
   async loadTables(addresses: TableAddress[]): Promise<void> {
-    await this.readSegments(addresses.filter((address) => !this.loadedTables.has(getTableKey(address))));
+    const unloaded = addresses.filter((address) => !this.loadedTables.has(getTableKey(address)));
+    await this.readSegments(unloaded);
+    if (unloaded.length > 0) this.changes.emit();
   }
 
   /** Loads these tables and frees the memory of all others. */
@@ -97,9 +99,14 @@ export class RecordCache implements LocalRecords {
     await this.loadTables([...retained.values()]);
   }
 
-  /** Takes in the segments that other tabs stored. */
-  async reloadTables(): Promise<void> {
+  /**
+   * Takes in the segments that other tabs stored. Subscribers are notified after `reloadQueue`, because the rest of a
+   * partly settled save is in the queue.
+   */
+  async reloadTables(reloadQueue: () => Promise<void>): Promise<void> {
     await this.readSegments([...this.loadedTables.values()]);
+    await reloadQueue();
+    this.changes.emit();
   }
 
   /** Never rejects: a segment that cannot be stored waits for `flushSegments`, or the next run fetches it again. */
@@ -171,7 +178,6 @@ export class RecordCache implements LocalRecords {
       if (!knownKeys) await this.compactSegments(address, entries).catch(() => undefined);
     };
     await Promise.all(addresses.map(readTable));
-    this.changes.emit();
   }
 
   private async compactSegments(address: TableAddress, entries: [string, Segment][]): Promise<void> {

@@ -1,5 +1,5 @@
 import { AppError } from '@/domain/AppError';
-import { buildChangeset, selectBatch } from '@/domain/records/buildChangeset';
+import { buildChangeset, getPartId, selectBatch, selectParts } from '@/domain/records/buildChangeset';
 import { buildRestoreRequest, buildRetryRequest, buildStagedDeletes } from '@/domain/records/noticeActions';
 import { prepareSave, type SaveContext, type SaveRequest } from '@/domain/records/prepareSave';
 import { getScopeRole } from '@/domain/records/roles';
@@ -59,6 +59,8 @@ export class Replica {
   private nextQueueIndex = 0;
   /** Set from a timeout until the queue is empty. */
   private preferredBatchBytes: number | undefined;
+  /** Only saves requests: a repeated upload changes nothing. */
+  private readonly uploadedPartIds = new Set<string>();
 
   constructor(private readonly dependencies: ReplicaDependencies) {
     const { storage, backend, getDirectory, createId } = dependencies;
@@ -109,7 +111,7 @@ export class Replica {
           errors.push(error);
         }
       }
-      await this.notices.removeItems(({ change }) => retryIds.has(change.id));
+      await this.notices.removeItems(({ change }) => retryIds.has(change.id), { isAtomic: true });
       if (errors.length > 0) throw errors[0];
     });
   }
@@ -118,7 +120,7 @@ export class Replica {
   discardRefusals(refusals: readonly RefusalNotice[]): Promise<void> {
     return this.runWrite(async () => {
       const changes = new Set((await this.listRefusalsOfSaves(refusals)).map(({ change }) => change));
-      await this.notices.removeItems(({ change }) => changes.has(change));
+      await this.notices.removeItems(({ change }) => changes.has(change), { isAtomic: true });
       await this.records.loadTables(listTableAddresses([...changes].map(({ scope }) => scope)));
       const deletes = [...changes].flatMap((change) => buildStagedDeletes(change, this.records));
       // A member who lost the role cannot delete them, and they stay invisible.
@@ -139,22 +141,15 @@ export class Replica {
 
   /** Sends one changeset and settles its results. Resolves to false if the queue was empty. */
   sendNextChangeset(): Promise<boolean> {
-    const { tabs, backend, getDirectory, readClock } = this.dependencies;
-    return tabs.runExclusive(`${this.topic}/send`, async () => {
+    return this.dependencies.tabs.runExclusive(`${this.topic}/send`, async () => {
       await this.reloadState();
       const batch = selectBatch(this.queue.getValue(), this.preferredBatchBytes);
       if (batch.length === 0) return false;
-      // The head's id was stored with the change, so every attempt, in any tab or run, uses one idempotency key.
-      const [head] = batch;
-      const changeset = buildChangeset(getDirectory().roles, batch, readClock());
-      const response = await backend
-        .submitChangeset(head.id, changeset)
-        .catch((error: { code?: unknown }) => {
-          if (error.code === 'deadline-exceeded') this.preferredBatchBytes = SLOW_CONNECTION_BATCH_BYTES;
-          throw error;
-        });
-      const results = response === 'denied' ? buildDenialResults(batch) : response;
-      await this.runWrite(() => this.settleChangeset(head, results));
+      const results = await this.submitBatch(batch).catch((error: { code?: unknown }) => {
+        if (error.code === 'deadline-exceeded') this.preferredBatchBytes = SLOW_CONNECTION_BATCH_BYTES;
+        throw error;
+      });
+      await this.runWrite(() => this.settleChangeset(batch[0], results));
       if (this.queue.getValue().length === 0) this.preferredBatchBytes = undefined;
       return true;
     });
@@ -228,8 +223,7 @@ export class Replica {
   }
 
   private async readStoredState(): Promise<void> {
-    await this.records.reloadTables();
-    await this.queue.reloadItems();
+    await this.records.reloadTables(() => this.queue.reloadItems());
     await this.notices.reloadItems();
   }
 
@@ -255,6 +249,22 @@ export class Replica {
     }
   }
 
+  private async submitBatch(batch: PendingChange[]): Promise<ChangeResult[]> {
+    const { backend, getDirectory, readClock } = this.dependencies;
+    const author = getDirectory().roles;
+    const parts = selectParts(this.queue.getValue(), batch);
+    for (const part of parts.filter((candidate) => !this.uploadedPartIds.has(getPartId(candidate)))) {
+      await backend.uploadPart(getPartId(part), buildChangeset(author, part, readClock()));
+      this.uploadedPartIds.add(getPartId(part));
+    }
+    // The head's id was stored with the change, so every attempt, in any tab or run, uses one idempotency key.
+    const response = await backend.submitChangeset(
+      batch[0].id,
+      buildChangeset(author, batch, readClock(), parts),
+    );
+    return response === 'denied' ? buildDenialResults(batch) : response;
+  }
+
   private async settleChangeset(head: PendingChange, results: ChangeResult[]): Promise<void> {
     const author = this.dependencies.getDirectory().roles;
     const { changeIds, notices, versionsByTable } = settleResults(author, this.queue.getValue(), results);
@@ -274,8 +284,6 @@ export class Replica {
         ]);
       }
     }
-    // AsyncStorage on iOS does not remove keys atomically. The head goes last, so that after an interruption it
-    // still names this changeset.
-    await this.queue.removeItems(({ id }) => changeIds.has(id), { isFirstRemovedLast: true });
+    await this.queue.removeItems(({ id }) => changeIds.has(id), { isAtomic: true });
   }
 }

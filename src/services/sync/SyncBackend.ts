@@ -9,6 +9,9 @@ export interface SyncBackend {
    * `denied` if the security rules refuse it from its signed-in author.
    */
   submitChangeset(changesetId: string, changeset: Changeset): Promise<ChangeResult[] | 'denied'>;
+  /** Creates a part of a large save unless `partId` exists. A denial is left to the changeset that lists the part. */
+  uploadPart(partId: string, changeset: Changeset): Promise<void>;
+  fetchCounter(scope: RecordScope): Promise<SequenceCounter | undefined>;
   /** In ascending order of revision. */
   fetchRecords(
     table: TableName,

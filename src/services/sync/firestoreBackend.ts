@@ -13,7 +13,7 @@ import * as lite from 'firebase/firestore/lite';
 import type { Author } from '@/domain/records/recordFields';
 import { getScopePath } from '@/domain/records/scopes';
 import type { RecordScope } from '@/types/records/table';
-import type { ChangeResult, SequenceCounter, SyncedRecord } from '@/types/sync';
+import type { ChangeResult, Changeset, SequenceCounter, SyncedRecord } from '@/types/sync';
 import { callFunction } from '../firebase/callFunction';
 import { createDocumentOnce } from '../firebase/createDocumentOnce';
 import { fetchDocuments } from '../firebase/fetchDocuments';
@@ -74,11 +74,16 @@ export function createFirestoreBackend(firebase: FirebaseConnection, author: Aut
     return fetchDocuments(changed);
   }
 
+  const createChangeset = (
+    reference: DocumentReference,
+    changeset: Changeset,
+  ): ReturnType<typeof createDocumentOnce> =>
+    createDocumentOnce(auth, author.id, reference, { ...changeset, received_at: serverTimestamp() });
+
   return {
     async submitChangeset(changesetId, changeset) {
       const reference = getReference(changeset, `changesets/${changesetId}`);
-      const data = { ...changeset, received_at: serverTimestamp() };
-      const previous = await createDocumentOnce(auth, author.id, reference, data);
+      const previous = await createChangeset(reference, changeset);
       if (previous === 'denied') return 'denied';
       const request = {
         site_id: changeset.site_id,
@@ -89,6 +94,15 @@ export function createFirestoreBackend(firebase: FirebaseConnection, author: Aut
         previous.get('results') ??
         (await waitForResults(reference, () => callFunction(firebase, 'reprocessChangeset', request)));
       return JSON.parse(results) as ChangeResult[];
+    },
+    async uploadPart(partId, changeset) {
+      await createChangeset(getReference(changeset, `changesets/${partId}`), changeset);
+    },
+    async fetchCounter(scope) {
+      const [counter] = await fetchDocuments(
+        lite.collection(firestoreLite, getScopePath(author.org_id, scope), 'counters'),
+      );
+      return counter as SequenceCounter | undefined;
     },
     fetchRecords: async (table, scope, afterRevision, pageSize) =>
       (await fetchAfterRevision(scope, table, afterRevision, lite.limit(pageSize))) as SyncedRecord[],

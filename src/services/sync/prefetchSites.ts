@@ -40,8 +40,8 @@ export async function prefetchSites(session: MemberSession, signal: AbortSignal)
     isPrefetching.setValue(scopes !== undefined);
     if (!scopes) return;
     download = new AbortController();
-    await session.downloadScopes(scopes, download.signal).finally(() => download.abort());
-    loop.requestRun();
+    const isComplete = await session.downloadScopes(scopes, download.signal).finally(() => download.abort());
+    if (isComplete) loop.requestRun();
   }, signal);
   const restartLoop = (): void => {
     download.abort();

@@ -19,6 +19,7 @@ import {
   SECTION_SCOPE,
   SITE_SCOPE,
 } from '../../support/sync/fixtures';
+import { buildPointInserts } from '../../support/sync/replacingImport';
 import { TestDevice } from '../../support/sync/TestDevice';
 
 let server: EmulatorServer;
@@ -29,10 +30,6 @@ beforeEach(async () => {
   device = await TestDevice.create(server, 'editor');
 });
 afterEach(() => server.close());
-
-function buildPointInserts(count: number) {
-  return Array.from({ length: count }, (_, index) => buildPointInsert(`K${index}`));
-}
 
 /** The changeset that the device would send for a new point K1. */
 async function buildPointChangeset() {

@@ -4,14 +4,20 @@ import { createSingleTabCoordinator } from '@/services/storage/TabCoordinator';
 import type { SyncBackend } from '@/services/sync/SyncBackend';
 import type { MemberRoles, Role } from '@/types/directory';
 import type { RecordScope } from '@/types/records/table';
-import type { ChangeResult, Fields, SyncedRecord } from '@/types/sync';
+import type { Changeset, Fields, SequenceCounter, SyncedRecord } from '@/types/sync';
 import type {
+  DocumentDatabase,
   DocumentFilter,
   DocumentTransaction,
 } from '../../../functions/src/changesets/DocumentTransaction';
 import { processChangeset } from '../../../functions/src/changesets/processChangeset';
+import { InjectedError } from './faults';
 import { buildDirectory, MEMBER_KEYS, MEMBER_ROLES, type MemberKey, SITE_SCOPE } from './fixtures';
 import type { TestServer } from './TestServer';
+
+function copyJson<Value>(value: Value): Value {
+  return JSON.parse(JSON.stringify(value));
+}
 
 function matchesFilter(document: Fields, [fieldPath, operator, operand]: DocumentFilter) {
   const value = fieldPath.split('.').reduce<unknown>((parent, key) => (parent as Fields)?.[key], document);
@@ -21,8 +27,12 @@ function matchesFilter(document: Fields, [fieldPath, operator, operand]: Documen
 }
 
 /** Runs the production changeset logic on documents in memory. */
-export class MemoryServer implements TestServer {
+export class MemoryServer implements TestServer, DocumentDatabase {
   readonly orgId = 'org';
+  /** An InjectedError from it is a transient failure of the transaction, and any other error a permanent one. */
+  beforeTransaction: () => unknown = () => undefined;
+  beforeQuery: () => unknown = () => undefined;
+  readonly permanentFailures: unknown[] = [];
   private readonly collections = new Map<string, Map<string, Fields>>();
   private readonly locks = createSingleTabCoordinator();
 
@@ -48,7 +58,23 @@ export class MemoryServer implements TestServer {
   }
 
   runTrigger(scope: RecordScope, changesetId: string) {
-    return this.locks.runExclusive('transaction', async (): Promise<ChangeResult[]> => {
+    return processChangeset(this, `${getScopePath(this.orgId, scope)}/changesets/${changesetId}`).then(
+      copyJson,
+    );
+  }
+
+  async deleteDocuments(paths: string[]) {
+    paths.forEach((path) => this.setDocument(path, undefined));
+  }
+
+  reportPermanentFailure(error: unknown) {
+    if (error instanceof InjectedError) throw error;
+    this.permanentFailures.push(error);
+  }
+
+  async runTransaction<Result>(operation: (transaction: DocumentTransaction) => Promise<Result>) {
+    await this.beforeTransaction();
+    return this.locks.runExclusive('transaction', async () => {
       const writes = new Map<string, object | undefined>();
       const transaction: DocumentTransaction = {
         getDocuments: async (paths) => paths.map((path) => this.getDocument(path)),
@@ -57,40 +83,31 @@ export class MemoryServer implements TestServer {
           [...this.getCollection(path).values()].filter(
             (document) => !filter || matchesFilter(document, filter),
           ),
-        setDocument: (path, document) => writes.set(path, JSON.parse(JSON.stringify(document))),
+        setDocument: (path, document) => writes.set(path, copyJson(document)),
         deleteDocument: (path) => writes.set(path, undefined),
       };
-      const outcome = await processChangeset(
-        transaction,
-        `${getScopePath(this.orgId, scope)}/changesets/${changesetId}`,
-      );
+      const result = await operation(transaction);
       writes.forEach((document, path) => this.setDocument(path, document));
-      outcome.obsoleteChunkPaths.forEach((path) => this.setDocument(path, undefined));
-      return JSON.parse(JSON.stringify(outcome.results));
+      return result;
     });
   }
 
   async connectBackend(member: MemberKey): Promise<SyncBackend> {
-    const listAfterRevision = async (scope: RecordScope, collectionName: string, afterRevision: number) =>
-      (await this.listDocuments<SyncedRecord>(scope, collectionName))
+    const listAfterRevision = async (scope: RecordScope, collectionName: string, afterRevision: number) => {
+      await this.beforeQuery();
+      return (await this.listDocuments<SyncedRecord>(scope, collectionName))
         .filter(({ revision }) => revision > afterRevision)
         .sort((left, right) => left.revision - right.revision);
+    };
     return {
-      submitChangeset: async (changesetId, changeset) => {
-        const path = `${getScopePath(this.orgId, changeset)}/changesets/${changesetId}`;
-        const role = getScopeRole(
-          this.getDocument(`member_roles/${this.orgId}-${member}`) as MemberRoles,
-          changeset,
-        );
-        if (role === undefined) return 'denied';
-        if (!this.getDocument(path)) {
-          if (!hasMinimumRole(role, changeset.tables.includes('processes') ? 'manager' : 'editor'))
-            return 'denied';
-          const receivedAt = this.getTime();
-          this.setDocument(path, { ...changeset, received_at: { toMillis: () => receivedAt } });
-        }
-        return this.runTrigger(changeset, changesetId);
+      submitChangeset: async (changesetId, changeset) =>
+        this.createChangeset(member, changesetId, changeset)
+          ? this.runTrigger(changeset, changesetId)
+          : 'denied',
+      uploadPart: async (partId, changeset) => {
+        if (this.createChangeset(member, partId, changeset)) await this.runTrigger(changeset, partId);
       },
+      fetchCounter: async (scope) => (await this.listDocuments<SequenceCounter>(scope, 'counters'))[0],
       fetchRecords: async (table, scope, afterRevision, pageSize) =>
         (await listAfterRevision(scope, table, afterRevision)).slice(0, pageSize),
       fetchTombstones: async (table, scope, afterRevision) =>
@@ -100,6 +117,20 @@ export class MemoryServer implements TestServer {
       fetchChunk: async (scope, chunkId) =>
         this.getDocument(`${getScopePath(this.orgId, scope)}/chunks/${chunkId}`)?.data as string | undefined,
     };
+  }
+
+  /** False if the security rules would deny it. */
+  private createChangeset(member: MemberKey, changesetId: string, changeset: Changeset) {
+    const path = `${getScopePath(this.orgId, changeset)}/changesets/${changesetId}`;
+    const role = getScopeRole(
+      this.getDocument(`member_roles/${this.orgId}-${member}`) as MemberRoles,
+      changeset,
+    );
+    if (this.getDocument(path)) return role !== undefined;
+    if (!hasMinimumRole(role, changeset.tables.includes('processes') ? 'manager' : 'editor')) return false;
+    const receivedAt = this.getTime();
+    this.setDocument(path, { ...changeset, received_at: { toMillis: () => receivedAt } });
+    return true;
   }
 
   private getCollection(path: string) {

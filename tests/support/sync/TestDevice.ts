@@ -62,7 +62,7 @@ export class TestDevice {
       }),
       createId: randomUUID,
     });
-    await replica.reloadState();
+    await Promise.all([replica.reloadState(), replica.scopeStatuses.loadStatuses()]);
     await replica.retainTables(listTableAddresses(SCOPES));
     return replica;
   }
@@ -83,7 +83,8 @@ export class TestDevice {
   async pullChanges(replica = this.replica) {
     for (const scope of SCOPES) {
       const [counter] = await this.server.listDocuments<SequenceCounter>(scope, 'counters');
-      await pullChanges(listTableAddresses([scope]), counter, { ...this.options, replica });
+      if (await pullChanges(listTableAddresses([scope]), counter, { ...this.options, replica }))
+        await replica.scopeStatuses.updateStatus(scope, { is_downloaded: true });
     }
   }
 

@@ -1,5 +1,6 @@
 import type { KeyValueStore } from '@/services/storage/KeyValueStore';
 import type { SyncBackend } from '@/services/sync/SyncBackend';
+import type { Changeset } from '@/types/sync';
 import { createMemoryStore } from '../memoryStore';
 import type { TestServer } from './TestServer';
 
@@ -49,11 +50,11 @@ export class FaultInjector {
 
   wrapBackend(backend: SyncBackend, server: TestServer): SyncBackend {
     let fetchCount = 0;
-    return {
-      ...backend,
-      submitChangeset: async (changesetId, changeset) => {
+    const injectWriteFault =
+      <Result>(write: (changesetId: string, changeset: Changeset) => Promise<Result>): typeof write =>
+      async (changesetId, changeset) => {
         const fault = this.networkFault;
-        const submitRequest = () => backend.submitChangeset(changesetId, changeset);
+        const submitRequest = () => write(changesetId, changeset);
         if (fault === 'delayedRequest') this.delayedRequests.push(submitRequest);
         if (fault === 'disconnect' || fault === 'delayedRequest') throw new InjectedError(fault);
         const results = await submitRequest();
@@ -61,7 +62,11 @@ export class FaultInjector {
           this.delayedRequests.push(() => server.runTrigger(changeset, changesetId));
         if (fault === 'lostAcknowledgement') throw new InjectedError(fault);
         return results;
-      },
+      };
+    return {
+      ...backend,
+      submitChangeset: injectWriteFault(backend.submitChangeset),
+      uploadPart: injectWriteFault(backend.uploadPart),
       fetchRecords: async (...args) => {
         fetchCount += 1;
         const isInterrupted = this.networkFault === 'interruptedPull' && fetchCount % 3 === 0;

@@ -2,6 +2,7 @@ import { expect } from 'vitest';
 import { AppError } from '@/domain/AppError';
 import { pickFields } from '@/domain/records/recordFields';
 import type { Replica } from '@/services/sync/Replica';
+import type { RecordChange } from '@/types/records/tables';
 import type { ChangeResult, PendingChange, SyncedRecord } from '@/types/sync';
 import { FaultInjector, InjectedError } from './faults';
 import { buildPointInsert, type MemberKey, SECTION_SCOPE } from './fixtures';
@@ -16,15 +17,36 @@ interface Participant {
   faults: FaultInjector;
 }
 
+/** What the devices of a simulation save. */
+export interface Workload {
+  initialChanges: RecordChange[];
+  buildEdit(step: Step, replica: Replica, serialNumber: number, deviceIndex: number): RecordChange[];
+  restoresConflicts?: boolean;
+  /** Called whenever the records of a tab change. */
+  inspectReplica?(replica: Replica): unknown;
+}
+
+const SMALL_EDITS: Workload = {
+  initialChanges: ['A', 'B', 'C'].map((name) => buildPointInsert(name)),
+  buildEdit,
+  restoresConflicts: true,
+};
+
 /** Only an owner edits a point, so conflicts on points need two devices of one member. */
 const DEVICE_MEMBERS = ['editor', 'editor', 'colleague'] as const;
-const TABLES = ['points', 'features', 'progress_cells'] as const;
+const TABLES = ['points', 'features', 'progress_cells', 'imports'] as const;
 const YEAR_MS = 365 * 86_400_000;
 
 function ignoreExpectedError(error: unknown) {
   const isRefusal = error instanceof AppError && error.code !== 'common:saveFailed';
   if (!isRefusal && !(error instanceof InjectedError || (error as Error).cause instanceof InjectedError))
     throw error;
+}
+
+async function repeatUntilSuccess(request: () => Promise<unknown>): Promise<unknown> {
+  return request().catch((error: unknown) =>
+    error instanceof InjectedError ? repeatUntilSuccess(request) : Promise.reject(error),
+  );
 }
 
 class Simulation {
@@ -38,19 +60,23 @@ class Simulation {
   constructor(
     private readonly server: TestServer,
     private readonly getTime: () => number,
+    private readonly workload: Workload,
   ) {}
 
   async runSchedule(schedule: Schedule) {
     for (const member of DEVICE_MEMBERS) await this.addParticipant(member);
-    await this.participants[0].device.syncChanges(...['A', 'B', 'C'].map((name) => buildPointInsert(name)));
-    for (const { device } of this.participants) await device.pullChanges();
+    for (const change of this.workload.initialChanges) await this.participants[0].device.syncChanges(change);
+    for (const participant of this.participants) {
+      await participant.device.pullChanges();
+      await this.restartApp(participant);
+    }
     for (const turns of schedule) {
       await Promise.all(turns.map((turn, index) => this.runTurn(this.participants[index], turn)));
     }
     for (const { member, device, faults } of this.participants) {
       await this.server.setRole(member, 'editor');
-      await device.sendChanges();
-      for (const deliverRequest of faults.delayedRequests) await deliverRequest();
+      await repeatUntilSuccess(() => device.sendChanges());
+      for (const deliverRequest of faults.delayedRequests) await repeatUntilSuccess(deliverRequest);
     }
     await this.assertConvergence();
     return this.assertExactlyOnce();
@@ -74,8 +100,10 @@ class Simulation {
     const { device, member } = participant;
     await device.restartApp();
     participant.secondTab = await device.openTab();
-    for (const { queue } of [device.replica, participant.secondTab]) {
-      queue.subscribe((changes) =>
+    for (const replica of [device.replica, participant.secondTab]) {
+      this.workload.inspectReplica?.(replica);
+      replica.records.subscribe(() => this.workload.inspectReplica?.(replica));
+      replica.queue.subscribe((changes) =>
         changes.forEach((change) => this.savedChanges.set(change.id, { ...change, member })),
       );
     }
@@ -90,7 +118,8 @@ class Simulation {
     if (needsRestart) await this.restartApp(participant);
   }
 
-  private async runStep({ member, device, secondTab, faults }: Participant, step: Step): Promise<unknown> {
+  private async runStep(participant: Participant, step: Step): Promise<unknown> {
+    const { member, device, secondTab, faults } = participant;
     const replica = step.tabIndex === 0 ? device.replica : secondTab;
     switch (step.action) {
       case 'send':
@@ -108,7 +137,9 @@ class Simulation {
         return this.server.setRole(member, step.selector < 4 ? 'viewer' : 'editor');
       default:
         this.serialNumber += 1;
-        return replica.saveChanges(buildEdit(step, replica, this.serialNumber));
+        return replica.saveChanges(
+          this.workload.buildEdit(step, replica, this.serialNumber, this.participants.indexOf(participant)),
+        );
     }
   }
 
@@ -118,7 +149,7 @@ class Simulation {
     replica.notices.getValue().forEach(({ change }) => this.listedChangeIds.add(change.id));
     const [conflict] = device.listConflicts();
     await replica.retryRefusals(device.listRefusals());
-    if (conflict) await replica.restoreOverwritten(conflict);
+    if (conflict && this.workload.restoresConflicts) await replica.restoreOverwritten(conflict);
   }
 
   private async assertConvergence() {
@@ -142,8 +173,9 @@ class Simulation {
 
   /** Replaying the applied changes in order of revision must give the server's records. */
   private async assertExactlyOnce() {
-    const changesets = await this.server.listDocuments<{ results: string }>(SECTION_SCOPE, 'changesets');
-    const results = changesets.flatMap((changeset): ChangeResult[] => JSON.parse(changeset.results));
+    const changesets = await this.server.listDocuments<{ results?: string }>(SECTION_SCOPE, 'changesets');
+    // An uploaded part that no accepted save lists has no results.
+    const results = changesets.flatMap((changeset): ChangeResult[] => JSON.parse(changeset.results ?? '[]'));
     const applied = results
       .filter((result) => result.status === 'applied')
       .sort((left, right) => left.revision - right.revision);
@@ -181,6 +213,11 @@ class Simulation {
  * Runs `schedule` on three devices with two tabs each. Asserts that they converge, and that every saved change is
  * applied once or listed for its user. Resolves to the server's results.
  */
-export function runSchedule(server: TestServer, schedule: Schedule, getTime: () => number = Date.now) {
-  return new Simulation(server, getTime).runSchedule(schedule);
+export function runSchedule(
+  server: TestServer,
+  schedule: Schedule,
+  getTime: () => number = Date.now,
+  workload = SMALL_EDITS,
+) {
+  return new Simulation(server, getTime, workload).runSchedule(schedule);
 }
