@@ -1,11 +1,15 @@
+import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { zipSync } from 'fflate';
 import { buildManualPointFields } from '@/domain/measurement/manualPoint';
 import { buildInsert } from '@/domain/records/recordChanges';
+import { buildPointInsert } from '../support/sync/fixtures';
 import { chooseFiles } from './support/chooseFiles';
 import { downloadFile } from './support/downloadFile';
 import { checkScreen, expect, getButton, getVisibleText, openMenuEntry, test } from './support/fixtures';
 import { expectMapColor, mapColors, pressMapAt, startMapTool } from './support/map';
+import { seedDrawing } from './support/mapSeed';
+import { getSyncIndicator } from './support/navigation';
 
 const ORIGIN = { x: -35_000, y: -6_000 };
 const toPosition = (north: number, east: number) => ({ x: ORIGIN.x + north, y: ORIGIN.y + east });
@@ -69,6 +73,23 @@ async function dropFile(page: Page, name: string, text: string, repeatCount = 1)
 
 async function downloadExport(page: Page) {
   return new TextDecoder('shift_jis').decode(await downloadFile(page.getByTestId('confirm-export')));
+}
+
+/** Holds each long task after its first time slice, by deferring the zero-delay timer with which `runTask` continues. */
+async function pauseTasks(page: Page) {
+  const resume = await page.evaluateHandle(() => {
+    const setTimer = window.setTimeout;
+    const callbacks: (() => void)[] = [];
+    Object.assign(window, {
+      setTimeout: (callback: () => void, delayMs: number) =>
+        delayMs === 0 ? -callbacks.push(callback) : setTimer(callback, delayMs),
+    });
+    return () => {
+      window.setTimeout = setTimer;
+      callbacks.forEach((callback) => callback());
+    };
+  });
+  return () => resume.evaluate((resumeTasks) => resumeTasks());
 }
 
 const getRadio = (page: Page, name: string) => page.getByRole('radio', { name, exact: true });
@@ -214,4 +235,89 @@ test('unreadable files are refused by cause, reading can be cancelled, and anoth
   await checkScreen(page, 'import-zone');
   await getButton(page, 'Convert and import').click();
   await expect(page.getByTestId('import-outcomes')).toContainText('Zone 8 → 9');
+});
+
+test('a corrected SIMA file replaces 5,000 points and is undone, and a colleague never exports a mixture', async ({
+  openApp,
+  createDevice,
+  organization,
+}) => {
+  const points = Array.from({ length: 5_000 }, (_, index) => ({
+    name: `K${index}`,
+    ...toPosition(Math.floor(index / 100), index % 100),
+  }));
+  await organization.seedRecords(
+    'editor',
+    points.map((point) => buildPointInsert(point.name, { ...point, h: 10 }, organization.sectionScope)),
+  );
+  const office = await openApp('colleague', 'export', await createDevice());
+  await expect(office.getByTestId('entity-counts')).toContainText('5,000 points');
+  const exportedCounts = new Set<number>();
+  async function waitForCorrectedCount(expectedCount: number) {
+    await expect(async () => {
+      const count = (await downloadExport(office)).split(',10.250,').length - 1;
+      exportedCounts.add(count);
+      expect(count).toBe(expectedCount);
+    }).toPass({ intervals: [500] });
+  }
+
+  const page = await openApp('editor', 'import');
+  const rows = points.map(({ name, x, y }, index) => `A01,${index + 1},${name},${x},${y},10.250,`);
+  await pickFile(page, 'corrected.sim', ['G00,01,,', 'A00,', ...rows, 'A99,'].join('\r\n'));
+  await getRadio(page, 'Replace').click();
+  await page.getByTestId('confirm-import').click();
+  await expect(page.getByTestId('import-outcomes')).toContainText(/Points replaced.*5,000/);
+  await waitForCorrectedCount(5_000);
+
+  await getButton(page, 'Undo import').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Undo import' }).click();
+  await waitForCorrectedCount(0);
+  expect(exportedCounts).toEqual(new Set([0, 5_000]));
+  await expect(getSyncIndicator(page)).toContainText('Synced');
+});
+
+test('an export can be cancelled, and a press before the file is ready downloads what was chosen then', async ({
+  page,
+  openApp,
+  organization,
+}) => {
+  const lineCount = 100_000;
+  await seedDrawing(organization, {
+    layers: [{ name: 'Wall' }],
+    entities: Array.from({ length: lineCount }, (_, index) => ({
+      type: 'polyline',
+      layer: 'Wall',
+      isClosed: false,
+      vertices: [index / 100, 0, NaN, index / 100, 5, NaN],
+    })),
+  });
+  const fileNames: string[] = [];
+  page.on('download', (download) => fileNames.push(download.suggestedFilename()));
+  await openApp('editor', 'export');
+  await expect(page.getByTestId('entity-counts')).toContainText('100,000 lines');
+  const progressBar = page.getByRole('progressbar', { name: 'Writing the file' });
+
+  const resumeTasks = await pauseTasks(page);
+  await getRadio(page, 'P21').click();
+  await expect(progressBar).toBeVisible();
+  await getButton(page, 'Cancel').click();
+  await expect(progressBar).toBeHidden();
+  await expect(page.getByTestId('diagnostics')).toBeHidden();
+  await page.getByTestId('confirm-export').click();
+  await getButton(page, 'Cancel').click();
+  await resumeTasks();
+  await expect(progressBar).toBeHidden();
+
+  const resumeExport = await pauseTasks(page);
+  await getRadio(page, 'DXF').click();
+  await page.getByTestId('confirm-export').click();
+  await getRadio(page, 'CSV').click();
+  await organization.seedRecords('colleague', [buildPointInsert('Late', {}, organization.sectionScope)]);
+  const [download] = await Promise.all([page.waitForEvent('download'), resumeExport()]);
+  expect((await readFile(await download.path(), 'latin1')).match(/^(POLY)?LINE\r?$/gm)).toHaveLength(
+    lineCount,
+  );
+  await expect(page.getByTestId('entity-counts')).toContainText('1 point');
+  expect(await downloadExport(page)).toContain('Late,100.000,200.000');
+  expect(fileNames).toEqual(['Test Site Section A.dxf', 'Test Site Section A.csv']);
 });

@@ -19,14 +19,15 @@ import { useOpenSite } from '@/hooks/site/useOpenSite';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 
 export function ExportScreen(): ReactElement {
-  const { t } = useTranslation('cad');
+  const { t } = useTranslation(['cad', 'common']);
   const { site, section, sections } = useOpenSite();
   const isPhone = useLayoutSize() === 'phone';
   const [scope, setScope] = useState<ExportScope>('section');
   const selection = useExportContent(scope);
   const { content } = selection;
-  const file = useExportFile(content.value?.drawing, scope);
-  const { writing, sharing } = file;
+  const file = useExportFile(selection, scope);
+  const { sharing } = file;
+  const error = content.error ?? file.writingError;
 
   return (
     <Page
@@ -35,12 +36,22 @@ export function ExportScreen(): ReactElement {
       width="wide"
       actions={
         <>
-          <TaskProgress label={t('export.writing')} fraction={content.progress ?? writing.progress} />
+          <TaskProgress label={t('export.writing')} fraction={sharing.progress} />
+          {sharing.progress !== undefined && (
+            <Button
+              isFlexible={isPhone}
+              variant="secondary"
+              label={t('common:actions.cancel')}
+              onPress={sharing.cancel}
+            />
+          )}
           <Button
             isFlexible={isPhone}
             icon="ios-share"
             label={t('export.confirm')}
-            isDisabled={!writing.value && !writing.isLoading && !content.isLoading}
+            isDisabled={
+              selection.isEmpty || error !== undefined || (!content.isLoading && !content.value?.bounds)
+            }
             isBusy={sharing.isBusy}
             onPress={sharing.run}
             testID="confirm-export"
@@ -48,7 +59,7 @@ export function ExportScreen(): ReactElement {
         </>
       }
     >
-      <ErrorBanner error={content.error ?? writing.error} onRetry={content.reload} />
+      <ErrorBanner error={error} onRetry={content.reload} />
       <ErrorBanner error={sharing.error} />
       {sections.length > 1 && (
         <ChoiceChips

@@ -35,6 +35,7 @@ export type ExportFormat = keyof typeof EXPORT_FORMATS;
 export const EXPORT_FORMAT_NAMES = Object.keys(EXPORT_FORMATS) as ExportFormat[];
 
 export interface ExportedFile {
+  format: ExportFormat;
   bytes: Uint8Array;
   /** What the format could not carry. */
   diagnostics: Diagnostic[];
@@ -51,9 +52,10 @@ export function* writeExportFile(
     0.7,
   );
   const { bytes, unencodableCharacters } = yield* scaleProgress(encodeTextInSlices(text, encoding), 0.7, 1);
-  if (unencodableCharacters.length === 0) return { bytes, diagnostics };
+  if (unencodableCharacters.length === 0) return { format, bytes, diagnostics };
   const characters = abbreviateList(unencodableCharacters, MAX_LISTED_CHARACTER_COUNT, { separator: ' ' });
   return {
+    format,
     bytes,
     diagnostics: [...diagnostics, { code: 'cad:unencodableCharacters', parameters: { characters } }],
   };

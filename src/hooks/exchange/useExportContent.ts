@@ -1,6 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
 import type { Drawing } from '@/domain/cad/drawing';
 import { buildExportContent, type ExportContent } from '@/domain/exchange/exportDrawing';
+import type { Task } from '@/domain/task';
 import { useSectionRecords, useSiteRecords } from '../records/useRecords';
 import { useOpenSite } from '../site/useOpenSite';
 import { type TaskValue, useTaskValue } from '../useTaskValue';
@@ -10,6 +11,8 @@ export type ExportScope = 'section' | 'site';
 
 export interface ExportSelection {
   content: TaskValue<ExportContent>;
+  /** Builds `content` again, from the records and choices of this render. */
+  createContentTask: () => Promise<Task<ExportContent>>;
   isEmpty: boolean;
   storedDrawings: (StoredDrawing & { isIncluded: boolean })[];
   setDrawingIncluded: (id: string, isIncluded: boolean) => void;
@@ -35,17 +38,17 @@ export function useExportContent(scope: ExportScope): ExportSelection {
         .map((stored) => ({ ...stored, isIncluded: inclusions.get(stored.id) ?? !stored.isParcelMap })),
     [siteDrawings, scope, sectionId, inclusions],
   );
-  const content = useTaskValue(
-    useCallback(async () => {
-      const drawings = new Map<string, Drawing>();
-      for (const stored of storedDrawings)
-        if (stored.isIncluded) drawings.set(stored.id, await loadDrawing(stored));
-      return buildExportContent({ points, features, drawings }, excludedLayers);
-    }, [points, features, storedDrawings, loadDrawing, excludedLayers]),
-  );
+  const createContentTask = useCallback(async () => {
+    const drawings = new Map<string, Drawing>();
+    for (const stored of storedDrawings)
+      if (stored.isIncluded) drawings.set(stored.id, await loadDrawing(stored));
+    return buildExportContent({ points, features, drawings }, excludedLayers);
+  }, [points, features, storedDrawings, loadDrawing, excludedLayers]);
+  const content = useTaskValue(createContentTask);
 
   return {
     content,
+    createContentTask,
     isEmpty: points.length === 0 && storedDrawings.length === 0,
     storedDrawings,
     setDrawingIncluded: (id, isIncluded) => setInclusions(new Map(inclusions).set(id, isIncluded)),

@@ -15,8 +15,8 @@ export function ExportFormatCard({
   hasContent: boolean;
 }): ReactElement {
   const { t } = useTranslation('cad');
-  const { settings, updateSettings, writing } = file;
-  const diagnostics = hasContent ? writing.latestValue?.diagnostics : undefined;
+  const { settings, updateSettings, losses } = file;
+  const diagnostics = hasContent ? losses : undefined;
   return (
     <Card>
       <ChoiceChips

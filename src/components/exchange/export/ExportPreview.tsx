@@ -17,7 +17,7 @@ export function ExportPreview({
   const { t } = useTranslation('cad');
   const zone = useOpenSite().site.plane_zone;
   if (!bounds) return <Banner severity="info" message={t('errors.noLayers')} />;
-  const byteCount = file.writing.value?.bytes.length;
+  const byteCount = file.output?.bytes.length;
   return (
     <>
       {file.isLocalFrame && <Banner severity="warning" message={t('export.localFrameNotice')} />}
