@@ -1,5 +1,6 @@
 import { AppError } from '../AppError';
 import { decodeText } from '../text/encoding';
+import { findControlCharacterError, trimPadding } from '../text/plainText';
 import { sliceEncodedText } from '../text/slicedEncoding';
 
 export type ImportFormat = 'dxf' | 'sfc' | 'p21' | 'landxml' | 'mojxml' | 'jsima' | 'sima' | 'csv';
@@ -20,16 +21,19 @@ const XML_FORMATS = new Map<string | undefined, ImportFormat>([
 ]);
 const XML_COMMENT = /<!--[^]*?(?:-->|$)/g;
 const XML_ROOT = /<(?![?!])(?:[\w.-]+:)?([^\s<>/]+)/;
+/** A block delimiter in any column, alone or after a row number, or the header with its version. */
+const SIMA_RECORD =
+  /^(?:(?:\d+[,;\t])?[ ,;"\t]*[AD](?:00|99)[ ,;"\t]*$|[ "]{0,8}G00"?[,;\t] ?"?0\d"?[,;\t])/m;
+const BINARY_CHARACTER = /[\x01-\x08\x0e-\x1a]/;
 
 function detectTextFormat(head: string): ImportFormat | undefined {
-  if (head.includes('\0')) return undefined;
   if (head.startsWith('ISO-10303-21')) {
     if (head.includes('/*SXF') || head.includes('feature_mode')) return 'sfc';
     return /AP202_mode|ASSOCIATIVE_DRAUGHTING/i.test(head) ? 'p21' : undefined;
   }
   if (/^<[?!\w地]/.test(head)) return XML_FORMATS.get(XML_ROOT.exec(head.replace(XML_COMMENT, ''))?.[1]);
   if (/^(0|999)\s/.test(head) && /0[ \t]*[\r\n]+[ \t]*SECTION\s/.test(head)) return 'dxf';
-  return /^[ "]{0,8}([AD](00|99)"?[ ,"\t]*$|G00"?, ?"?\d\d"?,)/m.test(head) ? 'sima' : 'csv';
+  return SIMA_RECORD.test(head) ? 'sima' : 'csv';
 }
 
 /**
@@ -40,9 +44,11 @@ export function detectFormat(bytes: Uint8Array): ImportFormat | AppError {
   const signature = String.fromCharCode(...bytes.subarray(0, SIGNATURE_BYTE_COUNT));
   const refusal = REFUSED_SIGNATURES.find(({ pattern }) => pattern.test(signature));
   if (refusal) return new AppError(refusal.code);
-  const head = bytes.length > 0 ? decodeText(sliceEncodedText(bytes, 0)).trimStart() : '';
-  if (head === '') return new AppError('cad:emptyFile');
-  return detectTextFormat(head) ?? new AppError('cad:unknownFormat');
+  const head = bytes.length > 0 ? trimPadding(decodeText(sliceEncodedText(bytes, 0))) : '';
+  if (head.trim() === '') return new AppError('cad:emptyFile');
+  if (!head.includes('\0')) return detectTextFormat(head.trimStart()) ?? new AppError('cad:unknownFormat');
+  const isBinary = BINARY_CHARACTER.test(signature + head);
+  return isBinary ? new AppError('cad:unknownFormat') : findControlCharacterError(head)!;
 }
 
 export function isParcelMap(format: ImportFormat): boolean {

@@ -8,6 +8,11 @@ const DXF = '999\ncomment\n  0\nSECTION\n2\nENTITIES\n0\nPOINT\n8\n境界\n10\n2
 const LANDXML =
   '<!-- <a> --><x:LandXML xmlns:x="urn:x"><x:CgPoints><x:CgPoint name="K1">1 2</x:CgPoint></x:CgPoints></x:LandXML>';
 const CSV = '点名,X,Y\nK1,1.000,2.000\n';
+const SIMA = 'Z00,座標,\r\nA00,\r\nA01,1,K1,1.000,2.000,,\r\nA99\r\n';
+
+function encodeUtf16(text: string): Uint8Array {
+  return new Uint8Array(Buffer.from(text, 'utf16le'));
+}
 
 function readDrawings(bytes: Uint8Array, settings?: TableSettings) {
   return runTaskSync(resolveSourceDrawings(runTaskSync(readSource(bytes)), settings));
@@ -20,9 +25,14 @@ it.each([
     zipSync({ 'list.csv': strToU8(CSV), 'plan.pdf': strToU8('%PDF-1.7'), 'a.dxf': strToU8(`\ufeff${DXF}`) }),
   ],
   ['landxml', strToU8(LANDXML)],
-  ['sima', encodeCp932('Z00,座標,\r\nA00,\r\nA01,1,K1,1.000,2.000,,\r\nA99\r\n')],
+  ['sima', encodeCp932(SIMA)],
+  ['sima', encodeCp932(SIMA.replaceAll(',', ';'))],
+  ['sima', encodeCp932(SIMA.padEnd(128, '\0'))],
+  ['sima', encodeUtf16(`\ufeff${SIMA.replaceAll(',', '\t')}`.padEnd(128, '\0'))],
+  ['csv', encodeCp932(CSV.padEnd(128, '\0'))],
+  ['csv', encodeCp932(CSV.trimEnd().padEnd(128, '\x1a'))],
   ['csv', strToU8('A00,1.000,2.000\nA01,3.000,4.000\n')],
-  ['csv', new Uint8Array(Buffer.from(`\ufeff${CSV.replaceAll(',', '\t')}`, 'utf16le'))],
+  ['csv', encodeUtf16(`\ufeff${CSV.replaceAll(',', '\t')}`)],
 ])('detects %s by its content', (format, bytes) => {
   const [source] = readDrawings(bytes);
   expect(source.format).toBe(format);
@@ -42,6 +52,11 @@ it.each([
   ['cad:onlySkippedEntities', strToU8(DXF.replace('POINT', 'IMAGE'))],
   ['tables:noCoordinates', strToU8('Dear colleague,\nthe plan is attached.')],
   ['formats:truncatedFile', strToU8(DXF.slice(0, -16))],
+  ['tables:simaFieldOrder', strToU8(',,,,,A00\n3.5,2.5,1.5,K1,1,A01\n,,,,,A99\n')],
+  ['tables:simaFieldOrder', strToU8('1,A00\n2,A01,1,101,1.5,2.5,3.5\n3,A99\n')],
+  ['tables:escapeCharacter', strToU8(CSV.replace('K1', '\x1b[31m境界'))],
+  ['tables:nulCharacter', encodeUtf16('K1,1.000,2.000\n')],
+  ['tables:nulCharacter', strToU8(`${CSV.repeat(2000)}K2,1.000,2\0\0\0\0`)],
 ])('refuses with %s', (code, bytes) => {
   expect(() => readDrawings(bytes)).toThrow(code);
 });

@@ -1,10 +1,10 @@
 import Encoding from 'encoding-japanese';
 
-/** Decodes UTF-8 or Shift_JIS (CP932), the encodings of Japanese survey files. A byte order mark is kept. */
+/** Decodes UTF-8, Shift_JIS (CP932) or the UTF-16 that Excel saves. A UTF-8 byte order mark is kept. */
 export function decodeText(bytes: Uint8Array): string {
   return Encoding.convert(bytes, {
     to: 'UNICODE',
-    from: Encoding.detect(bytes, ['UTF8', 'SJIS']) || undefined,
+    from: Encoding.detect(bytes, ['UTF8', 'SJIS', 'UTF16']) || undefined,
     type: 'string',
   });
 }

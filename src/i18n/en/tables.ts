@@ -6,6 +6,8 @@ export const tables: typeof japanese = {
       'Line {{line}}, “{{value}}”: it is unclear which columns are X and Y. Add the header “name,X,Y,H” as the first line.',
     ambiguousNumber:
       'Line {{line}}, column {{column}}: “{{value}}” is ambiguous. Write it like -1234.567, with a decimal point and no thousands separator.',
+    escapeCharacter:
+      'Line {{line}} has an invisible control character (ESC), which garbles the text. Retype the line, or save the file as UTF-8 or Shift_JIS without it.',
     extraCells:
       'Line {{line}}, “{{value}}”, has too many columns. Check for a comma inside a number or a name.',
     geographic: 'The header on line {{line}} is latitude and longitude. Use plane coordinates (X, Y).',
@@ -14,9 +16,13 @@ export const tables: typeof japanese = {
       'Line {{line}}, column {{column}}: the coordinate is empty. Enter it or delete the line.',
     nameTooLong: 'Line {{line}}: the name “{{value}}” is too long. Use at most {{limit}} characters.',
     noCoordinates: 'There are no rows of coordinates. Put one point on each line: name, X, Y.',
+    nulCharacter:
+      'Line {{line}} has a NUL character: the file is damaged, or is UTF-16 without a byte order mark. Save it again as UTF-8 or Shift_JIS.',
     outOfRange: 'Line {{line}}, column {{column}}: “{{value}}” is out of range. Check that it is in metres.',
     simaAmbiguousPoint:
       'Line {{line}}: point number {{number}} belongs to several points with different coordinates. Renumber the points and export again.',
+    simaFieldOrder:
+      'Line {{line}}, “{{value}}”: a SIMA column is missing or out of order. Write it as “A01,number,name,X,Y,height,”, keeping the commas of an empty name or height.',
     simaTruncated:
       'The SIMA file is truncated: the block from line {{line}} has no closing {{record}}. Export it again, or ask for it to be resent.',
     unclosedQuote: 'Line {{line}} has a quotation mark (") that is not closed. Correct the quotes.',

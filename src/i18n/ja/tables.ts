@@ -4,6 +4,8 @@ export const tables = {
       '{{line}}行目「{{value}}」のどの列が X・Y か判断できません。1行目に「点名,X,Y,H」の見出しを付けてください。',
     ambiguousNumber:
       '{{line}}行目 {{column}}列目の「{{value}}」は値を確定できません。桁区切りを付けず、-1234.567 の形にしてください。',
+    escapeCharacter:
+      '{{line}}行目に、文字化けの原因になる見えない制御文字（ESC）があります。その行を入力し直すか、制御文字を除いて UTF-8 または Shift_JIS で保存してください。',
     extraCells:
       '{{line}}行目「{{value}}」は列が多すぎます。数値や点名にカンマが入っていないか確認してください。',
     geographic: '{{line}}行目の見出しは緯度・経度です。平面直角座標（X・Y）の表にしてください。',
@@ -11,9 +13,13 @@ export const tables = {
     missingCoordinate: '{{line}}行目 {{column}}列目の座標が空です。値を入れるか、その行を削除してください。',
     nameTooLong: '{{line}}行目の点名「{{value}}」が長すぎます。{{limit}} 文字以内にしてください。',
     noCoordinates: '座標の行がありません。1行に1点ずつ、点名・X・Y を並べてください。',
+    nulCharacter:
+      '{{line}}行目に NUL 文字があります。ファイルが壊れているか、BOM なしの UTF-16 です。UTF-8 または Shift_JIS で保存し直してください。',
     outOfRange: '{{line}}行目 {{column}}列目の「{{value}}」は範囲外です。単位が m か確認してください。',
     simaAmbiguousPoint:
       '{{line}}行目の点番 {{number}} には座標の異なる点が複数あります。点番を振り直して出力してください。',
+    simaFieldOrder:
+      '{{line}}行目「{{value}}」は SIMA の列が足りないか、順序が違います。「A01,点番,点名,X,Y,標高,」の順にし、点名や標高が空でもカンマは残してください。',
     simaTruncated:
       'SIMA ファイルが途中で切れています（{{line}}行目からのデータに終了行 {{record}} がありません）。出力し直すか、再送を依頼してください。',
     unclosedQuote: '{{line}}行目の引用符（"）が閉じていません。引用符を直してください。',

@@ -3,6 +3,7 @@ import { AppError } from '../../AppError';
 import { runTaskSync, type Task } from '../../task';
 import { abbreviateValue } from '../../text/abbreviation';
 import { parseDecimal } from '../../text/numbers';
+import { requirePlainText } from '../../text/plainText';
 import { checkDrawingSize } from '../limits';
 
 export interface TableRow {
@@ -84,7 +85,7 @@ function findBlockEnd(text: string, start: number): number {
 }
 
 export function* scanDelimitedTable(source: string): Task<DelimitedTable> {
-  const text = source.replace(/\r\n?/g, '\n');
+  const text = requirePlainText(source).replace(/\r\n?/g, '\n');
   const delimiter = detectDelimiter(text);
   const table: DelimitedTable = { rows: [], columnCount: 0 };
   let lineNumber = 1;

@@ -1,6 +1,7 @@
 import { AppError } from '../../AppError';
 import { scaleProgress, type Task } from '../../task';
 import { abbreviateValue } from '../../text/abbreviation';
+import { requirePlainText } from '../../text/plainText';
 import { BATCH_SIZE, visitInBatches } from '../batches';
 import { readPositionCells } from '../csv/coordinateTable';
 import { POINT_LAYER } from '../csv/csvDrawing';
@@ -25,6 +26,12 @@ const CLOSING_CODES = new Map([
   ['D00', 'D99'],
   ['F00', 'F99'],
 ]);
+/** The separator after the first record code. A spreadsheet that saves the file can replace the comma. */
+const FIRST_DELIMITER = /^[ "]*[A-Z]\d\d[ "]*([,;\t])/m;
+/** Code, number, name, X, Y, height, and the empty field after the closing comma. */
+const POINT_FIELD_COUNT = 7;
+const SIGNED_OR_DECIMAL_NUMBER = /^(?:-\d+|-?\d+\.\d+)$/;
+const MILLIMETER_DECIMAL = /^-?\d+\.\d{3,}$/;
 
 interface Parcel {
   header: TableRow;
@@ -42,9 +49,9 @@ interface SimaDocument {
   points: PointLookup;
 }
 
-/** SIMA has no quoting, but a spreadsheet that saves the file can quote every field or separate them by tabs. */
-function splitFields(line: string): string[] {
-  const fields = line.split(line.includes(',') ? ',' : '\t');
+/** SIMA has no quoting, but a spreadsheet that saves the file can quote every field. */
+function splitFields(line: string, delimiter: string): string[] {
+  const fields = line.split(delimiter);
   for (let index = 0; index < fields.length; index += 1) fields[index] = fields[index].trim();
   return line.startsWith('"') ? fields.map((field) => field.replace(/^"(.*)"$/, '$1').trim()) : fields;
 }
@@ -71,8 +78,26 @@ function registerPoint(points: PointLookup, key: number | string, point: PointEn
   else if (existing && !isSamePosition(existing, point)) points.set(key, null);
 }
 
-function readPoint(row: TableRow, points: PointLookup): PointEntity {
+function createFieldOrderError({ cells, lineNumber }: TableRow): AppError {
+  return new AppError('tables:simaFieldOrder', { line: lineNumber, value: abbreviateValue(cells.join(',')) });
+}
+
+/**
+ * Whether the name of a point record was deleted or moved. A name can be a number, such as a chainage, so a record
+ * with all its fields is trusted. `isPadded` means that a spreadsheet has given all records the same field count.
+ */
+function isNameDisplaced({ cells }: TableRow, isPadded: boolean): boolean {
+  const name = cells[2] ?? '';
+  const height = cells[5];
+  if (Number.isNaN(+name) || name === '') return false;
+  if (Number.isNaN(+cells[1].normalize('NFKC'))) return true;
+  if (height) return !height.includes('.') && MILLIMETER_DECIMAL.test(name);
+  return (isPadded || cells.length < POINT_FIELD_COUNT) && SIGNED_OR_DECIMAL_NUMBER.test(name);
+}
+
+function readPoint(row: TableRow, points: PointLookup, isPadded: boolean): PointEntity {
   const { cells, lineNumber } = row;
+  if (isNameDisplaced(row, isPadded)) throw createFieldOrderError(row);
   // A decimal comma or a thousands separator splits each number in two.
   if (cells[6] && /^[\d.]+$/.test(cells[6]) && !(cells[3].includes('.') && cells[4].includes('.'))) {
     throw new AppError('tables:extraCells', { line: lineNumber, value: abbreviateValue(cells.join(',')) });
@@ -93,13 +118,15 @@ function readPoint(row: TableRow, points: PointLookup): PointEntity {
 }
 
 function* parseSima(source: string, builder: DrawingBuilder): Task<SimaDocument> {
-  const text = source.replace(/\r(?!\n)/g, '\n');
+  const text = requirePlainText(source).replace(/\r(?!\n)/g, '\n');
+  const delimiter = FIRST_DELIMITER.exec(text)?.[1] ?? ',';
   const getRecordCode = createNameTable((cell) => cell.normalize('NFKC').toUpperCase());
   const document: SimaDocument = { comments: [], parcels: [], points: new Map() };
   let block: { line: number; record: string } | undefined;
+  let isPadded = false;
   for (let offset = 0, lineNumber = 1; offset < text.length; lineNumber += 1) {
     const lineEnd = findLineEnd(text, offset);
-    const cells = splitFields(text.slice(offset, lineEnd));
+    const cells = splitFields(text.slice(offset, lineEnd), delimiter);
     offset = Math.min(lineEnd + 1, text.length);
     const row = { lineNumber, cells };
     const code = getRecordCode(cells[0]);
@@ -108,16 +135,18 @@ function* parseSima(source: string, builder: DrawingBuilder): Task<SimaDocument>
     else if (code === block?.record) block = undefined;
     if (block && offset === text.length) throw new AppError('tables:simaTruncated', block);
 
+    if (code === 'A00') isPadded = cells.length >= POINT_FIELD_COUNT;
     if (code === 'G00') document.title ??= cells[2] || undefined;
     if (code === 'G00' || code === 'Z00') document.comments.push(cells.join(' '));
-    else if (code === 'A01') builder.addEntity(readPoint(row, document.points));
+    else if (code === 'A01') builder.addEntity(readPoint(row, document.points, isPadded));
     else if (code === 'D00') document.parcels.push({ header: row, vertexRows: [] });
     else if (code === 'B01' && block?.record === 'D99')
       document.parcels[document.parcels.length - 1].vertexRows.push(row);
     // A route counts once. Joining its vertices would lose its curves.
     else if (code === 'F00') builder.countSkipped(code);
     else if (!RECORD_CODE.test(code)) {
-      const value = abbreviateValue(cells.join(' ').replace('\x1a', ''));
+      if (cells.includes('A01')) throw createFieldOrderError(row);
+      const value = abbreviateValue(cells.join(' '));
       if (value) builder.diagnostics.add('tables:simaUnknownLines', { line: lineNumber, value });
     } else if (block?.record !== 'F99' && !NON_GEOMETRY_CODE.test(code)) builder.countSkipped(code);
     if (lineNumber % BATCH_SIZE === 0) yield offset / text.length;
