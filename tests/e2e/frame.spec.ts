@@ -1,6 +1,6 @@
 import { buildInsert } from '@/domain/records/recordChanges';
 import { firestore } from '../../dev/backend/emulatorFirestore';
-import { checkScreen, expect, getButton, getVisibleText, test } from './support/fixtures';
+import { checkScreen, expect, getButton, getVisibleText, pressButtons, test } from './support/fixtures';
 
 test('each site and tab has a URL that survives reload and Back, and the section is remembered', async ({
   organization,
@@ -36,6 +36,26 @@ test('each site and tab has a URL that survives reload and Back, and the section
   await expect(getVisibleText(page, 'This site cannot be opened')).toBeVisible();
   await getButton(page, 'Back').click();
   await expect(page.getByTestId('site-item')).toBeVisible();
+});
+
+test('the browser’s Back and reload ask before they discard the input of a dialog', async ({ openApp }) => {
+  const page = await openApp('manager', 'progress');
+  await pressButtons(page, 'Edit processes', 'Add process');
+  const nameField = page.getByRole('textbox', { name: 'Process name' });
+  await nameField.fill('Staking');
+  await page.goBack();
+  await pressButtons(page, 'Keep editing');
+
+  const browserDialogTypes: string[] = [];
+  page.on('dialog', (dialog) => dialog.dismiss().then(() => browserDialogTypes.push(dialog.type())));
+  await page.evaluate(() => location.reload());
+  await expect.poll(() => browserDialogTypes).toEqual(['beforeunload']);
+
+  await nameField.press('Enter');
+  await expect(page.getByTestId('process-item')).toContainText('Staking');
+  await expect(nameField).toBeHidden();
+  await page.reload();
+  expect(browserDialogTypes).toHaveLength(1);
 });
 
 test.describe('on a Japanese device', () => {

@@ -1,13 +1,13 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useDiscardConfirmation } from '@/hooks/forms/useDiscardGuard';
+import { useDiscardConfirmation, useDiscardGuard } from '@/hooks/forms/useDiscardGuard';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { ErrorBanner } from './Banner';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
 
-interface FormDialogProps<Input extends FieldValues, Output> extends PropsWithChildren {
+interface FormDialogProps<Input extends FieldValues, Output> {
   title: string;
   form: UseFormReturn<Input, unknown, Output>;
   /** The dialog closes when this resolves. A rejection is shown, and the input is kept. */
@@ -15,6 +15,7 @@ interface FormDialogProps<Input extends FieldValues, Output> extends PropsWithCh
   onClose: () => void;
   /** Default: Save. */
   submitLabel?: string;
+  children: ReactNode | ((submitForm: () => void) => ReactNode);
 }
 
 export function FormDialog<Input extends FieldValues, Output>({
@@ -32,6 +33,9 @@ export function FormDialog<Input extends FieldValues, Output>({
     await onSubmit(values);
     onClose();
   });
+  const submitForm = form.handleSubmit((values) => submission.run(values));
+  // A browser's Back button closes the screen below the dialog.
+  useDiscardGuard(isDirty && !submission.isBusy);
 
   async function requestClose(): Promise<void> {
     if (!isDirty || (await confirmDiscard())) onClose();
@@ -48,13 +52,13 @@ export function FormDialog<Input extends FieldValues, Output>({
             isFlexible
             label={submitLabel ?? t('actions.save')}
             isBusy={submission.isBusy}
-            onPress={form.handleSubmit((values) => submission.run(values))}
+            onPress={submitForm}
           />
         </>
       }
     >
       <ErrorBanner error={submission.error} />
-      {children}
+      {typeof children === 'function' ? children(() => void submitForm()) : children}
     </Dialog>
   );
 }

@@ -26,7 +26,15 @@ export function NameDialog({
   const form = useSchemaForm(nameFormSchema, { name: initialName });
   return (
     <FormDialog title={title} form={form} onSubmit={({ name }) => onSubmit(name)} onClose={onClose}>
-      <FormTextField control={form.control} name="name" label={label} autoFocus />
+      {(submitForm) => (
+        <FormTextField
+          control={form.control}
+          name="name"
+          label={label}
+          autoFocus
+          onSubmitEditing={submitForm}
+        />
+      )}
     </FormDialog>
   );
 }

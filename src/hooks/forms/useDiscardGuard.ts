@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { enableUnloadWarning } from '@/services/unloadWarning';
 import { useNotifications } from '../useNotifications';
 
 export function useDiscardConfirmation(): () => Promise<boolean> {
@@ -16,7 +17,10 @@ export function useDiscardConfirmation(): () => Promise<boolean> {
     });
 }
 
-/** Asks before a screen with unsaved input closes. Call the returned function before navigating after a save. */
+/**
+ * Asks before a screen with unsaved input closes or its page reloads. Call the returned function before navigating
+ * after a save.
+ */
 export function useDiscardGuard(hasUnsavedInput: boolean): () => void {
   const navigation = useNavigation();
   const confirmDiscard = useDiscardConfirmation();
@@ -24,6 +28,7 @@ export function useDiscardGuard(hasUnsavedInput: boolean): () => void {
   usePreventRemove(hasUnsavedInput, async ({ data }) => {
     if (isDisabledRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });
+  useEffect(() => (hasUnsavedInput ? enableUnloadWarning() : undefined), [hasUnsavedInput]);
   return () => {
     isDisabledRef.current = true;
   };
