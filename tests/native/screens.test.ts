@@ -1,5 +1,6 @@
 import { expect, it, jest } from '@jest/globals';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 import { launchApp, pressButton } from './support/launchApp';
 
 async function pressElement(testId: string) {
@@ -13,7 +14,7 @@ async function findTestIds(pattern: RegExp): Promise<string[]> {
   return (await screen.findAllByTestId(pattern)).map(({ props }) => props.testID);
 }
 
-it('renders every tab of a site and every screen of its menu', async () => {
+it('renders every tab of a site and every screen of its menu, and hides the tabs above the keyboard', async () => {
   const consoleError = jest.spyOn(console, 'error');
   await launchApp();
   await pressButton(/Tsukuba/);
@@ -22,6 +23,13 @@ it('renders every tab of a site and every screen of its menu', async () => {
     await pressElement(testId);
     expect(screen.getByTestId(testId)).toBeSelected();
   }
+
+  const keyboardEvent = { endCoordinates: { screenX: 0, screenY: 370, width: 360, height: 270 } };
+  await act(async () => DeviceEventEmitter.emit('keyboardDidShow', keyboardEvent));
+  expect(screen.queryByTestId('tab-Map')).toBeNull();
+  expect(screen.getByTestId('accuracy-badge')).toBeOnTheScreen();
+  await act(async () => DeviceEventEmitter.emit('keyboardDidHide', keyboardEvent));
+  expect(screen.getByTestId('tab-Map')).toBeSelected();
 
   await pressElement('site-menu');
   for (const testId of await findTestIds(/^menu-/)) {

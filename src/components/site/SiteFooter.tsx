@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { brandColors } from '@/theme/colors';
 import { spacing } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/usePalette';
@@ -13,6 +14,8 @@ import { useHasStackedBars } from './useHasStackedBars';
 export function SiteFooter(tabBarProps: SiteTabBarProps): ReactElement {
   const styles = useStyles();
   const hasStackedBars = useHasStackedBars();
+  // Above the keyboard of a small phone, a row of tabs would leave no room for the focused field.
+  const isKeyboardVisible = useIsKeyboardVisible();
   return (
     <SafeAreaView edges={['bottom', 'left', 'right']} style={styles.footer}>
       <Row style={styles.row}>
@@ -22,7 +25,7 @@ export function SiteFooter(tabBarProps: SiteTabBarProps): ReactElement {
         </Row>
         <AccuracyBadge />
       </Row>
-      {hasStackedBars && <SiteTabBar {...tabBarProps} />}
+      {hasStackedBars && !isKeyboardVisible && <SiteTabBar {...tabBarProps} />}
     </SafeAreaView>
   );
 }
