@@ -89,6 +89,21 @@ test('shows the badge on all five tabs, where it overlaps no control', async ({ 
   }
 });
 
+test('shows the badge on the site’s other screens while a receiver is in use', async ({ openApp }) => {
+  const page = await openApp('editor', 'restoration');
+  const badge = page.getByTestId('accuracy-badge').filter({ visible: true });
+  await getButton(page, 'Add old plan').click();
+  await expect(getButton(page, 'Save')).toBeVisible();
+  await expect(badge).toHaveCount(0);
+  await connectSimulator(page);
+  await expect(badge).toContainText(/Fix.*GST.*H 0\.010 m/);
+  const { x, y, width } = (await badge.boundingBox())!;
+  const viewport = page.viewportSize()!;
+  expect([x + width > viewport.width * 0.9, y > viewport.height * 0.8]).toEqual([true, true]);
+  expect(await badge.evaluate(listOverlappingControls)).toEqual([]);
+  await checkScreen(page, 'badge-page');
+});
+
 test('flags delayed corrections, counts stale ones as Single and greys a silent receiver @acceptance-3', async ({
   openApp,
 }) => {

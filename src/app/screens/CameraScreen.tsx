@@ -39,6 +39,8 @@ export function CameraScreen(): ReactElement {
       tone="navy"
       width="full"
       isScrollable={false}
+      // The viewfinder has the accuracy badge.
+      status={null}
     >
       {canAddPhotos ? (
         <View style={[styles.flexible, isLandscape && styles.row]}>

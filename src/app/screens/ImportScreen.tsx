@@ -95,7 +95,7 @@ export function ImportScreen(): ReactElement {
       title={t('import.title')}
       subtitle={section.name}
       width="wide"
-      actions={reading.isBusy && <AccuracyBadge />}
+      status={reading.isBusy ? <AccuracyBadge /> : undefined}
     >
       <SplitColumns
         left={canEditSection ? chooser : <Banner severity="info" message={t('import.readOnly')} />}

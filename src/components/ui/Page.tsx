@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { createContext, type PropsWithChildren, type ReactElement, type ReactNode, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -12,6 +12,9 @@ import { Text } from './Text';
 
 const MAX_WIDTHS = { narrow: 720, wide: 1200, full: undefined } as const;
 
+/** The default `status` of the pages inside its provider. */
+export const PageStatusContext = createContext<ReactNode>(null);
+
 interface PageProps extends PropsWithChildren {
   title: string;
   subtitle?: string;
@@ -20,6 +23,8 @@ interface PageProps extends PropsWithChildren {
   headerActions?: ReactNode;
   /** The main buttons, which stay in view below the content. */
   actions?: ReactNode;
+  /** A readout in the lower right corner, after `actions`. */
+  status?: ReactNode;
   /** `full` also removes the padding. */
   width?: keyof typeof MAX_WIDTHS;
   /** False when the content is a list that scrolls by itself. */
@@ -59,7 +64,13 @@ function PageHeader({
   );
 }
 
-function PageBody({ actions, width = 'narrow', isScrollable = true, children }: PageProps): ReactElement {
+function PageBody({
+  actions,
+  status,
+  width = 'narrow',
+  isScrollable = true,
+  children,
+}: PageProps): ReactElement {
   const styles = useStyles();
   const widthStyle = [styles.centered, { maxWidth: MAX_WIDTHS[width] }];
   const contentStyle = [widthStyle, width !== 'full' && styles.padded];
@@ -76,10 +87,11 @@ function PageBody({ actions, width = 'narrow', isScrollable = true, children }: 
       ) : (
         <View style={[contentStyle, styles.flexible]}>{children}</View>
       )}
-      {actions ? (
+      {actions || status ? (
         <View style={styles.actionBar}>
           <Row canWrap justify="flex-end" style={[widthStyle, styles.actions]}>
             {actions}
+            {status}
           </Row>
         </View>
       ) : null}
@@ -90,13 +102,14 @@ function PageBody({ actions, width = 'narrow', isScrollable = true, children }: 
 /** The frame of every screen outside the site's tabs: a navy title bar, the content and the main buttons. */
 export function Page(props: PageProps): ReactElement {
   const styles = useStyles();
+  const defaultStatus = use(PageStatusContext);
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.flexible}>
       <ToneContext value="navy">
         <PageHeader {...props} />
       </ToneContext>
       <ToneContext value={props.tone ?? 'content'}>
-        <PageBody {...props} />
+        <PageBody {...props} status={props.status === undefined ? defaultStatus : props.status} />
       </ToneContext>
     </KeyboardAvoidingView>
   );
