@@ -1,8 +1,8 @@
 import type { Message } from '@/types/message';
 import { createObservable } from '../observable';
 import type { JsonStore } from '../storage/memberStorage';
+import { keepSubscribed } from '../sync/keepSubscribed';
 import type { MemberSession } from '../sync/MemberSession';
-import { keepSubscribed } from '../sync/RetryLoop';
 import type { ChatBackend } from './ChatBackend';
 import type { UnreadState } from './chatStores';
 

@@ -1,5 +1,6 @@
 import type { Observable } from '../observable';
-import { keepSubscribed, RetryLoop } from '../sync/RetryLoop';
+import { keepSubscribed } from '../sync/keepSubscribed';
+import { RetryLoop } from '../sync/RetryLoop';
 
 /** Runs `download` until it succeeds, after a delay or a change of `connection`. The returned function aborts it. */
 export function retryDownload(

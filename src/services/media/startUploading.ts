@@ -1,6 +1,6 @@
 import { parseStoragePath } from '@/domain/media/storagePath';
+import { keepSubscribed } from '../sync/keepSubscribed';
 import type { MemberSession } from '../sync/MemberSession';
-import { keepSubscribed } from '../sync/RetryLoop';
 import type { UploadQueue } from './UploadQueue';
 
 /** Sends `queue` until `signal` aborts, in a loop of its own, so that a large file never delays a record. */

@@ -3,10 +3,11 @@ import type { RecordScope } from '@/types/records/table';
 import type { TableName } from '@/types/records/tables';
 import type { SequenceCounter } from '@/types/sync';
 import { createObservable, type MutableObservable } from '../observable';
+import { keepSubscribed } from './keepSubscribed';
 import { pullChanges } from './pullChanges';
 import { listTableAddresses, type TableAddress } from './RecordCache';
 import { Replica, type ReplicaDependencies } from './Replica';
-import { keepSubscribed, RetryLoop } from './RetryLoop';
+import { RetryLoop } from './RetryLoop';
 import type { LiveSyncBackend } from './SyncBackend';
 
 interface SessionDependencies extends Omit<ReplicaDependencies, 'getDirectory'> {

@@ -8,10 +8,10 @@ import { createObservable, type Observable } from '../observable';
 import type { TabCoordinator } from '../storage/TabCoordinator';
 import { buildRemovedDirectory, DirectoryCache, isMemberRemoved, mergeDirectory } from './DirectoryCache';
 import { createFirestoreBackend } from './firestoreBackend';
+import { keepSubscribed } from './keepSubscribed';
 import { MemberSession } from './MemberSession';
 import type { OutboxRegistry } from './outboxes';
 import { prefetchSites } from './prefetchSites';
-import { keepSubscribed } from './RetryLoop';
 import { type DirectoryObserver, watchDirectory } from './watchDirectory';
 
 export type SessionServices = CoreServices &

@@ -1,7 +1,7 @@
 import { listSiteScopes, ORGANIZATION_SCOPE } from '@/domain/records/scopes';
 import type { RecordScope } from '@/types/records/table';
+import { keepSubscribed } from './keepSubscribed';
 import type { MemberSession } from './MemberSession';
-import { keepSubscribed } from './RetryLoop';
 
 /** An admin has a role on every site that the organization has ever had. */
 const MAX_PREFETCHED_SITE_COUNT = 10;

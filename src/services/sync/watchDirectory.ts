@@ -1,7 +1,7 @@
 import { collection, doc, type DocumentSnapshot, type Firestore, onSnapshot } from 'firebase/firestore';
 import { getScopePath, getSiteScope } from '@/domain/records/scopes';
 import type { Directory, MemberRoles, WorkSection } from '@/types/directory';
-import { keepSubscribed } from './RetryLoop';
+import { keepSubscribed } from './keepSubscribed';
 
 export interface DirectoryObserver {
   /** Undefined when the member has been removed. */
