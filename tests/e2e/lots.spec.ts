@@ -87,7 +87,7 @@ test('stakes to a line, and never reports arrival without Fix', async ({ openApp
   await getButton(page, 'Staked').click();
   await page.getByRole('textbox', { name: 'Antenna height' }).fill('2');
   await getButton(page, 'Start measuring').click();
-  await expect(panel).toContainText('P1+4.00 staked, off by 7 mm (north 0, east +7)');
+  await expect(panel).toContainText(/P1\+4\.00 staked\s*Off by 7 mm \(north 0, east \+7\)/);
 });
 
 test('makes a lot of a polygon on the map, and stakes its vertices', async ({ organization, openApp }) => {

@@ -1,4 +1,5 @@
-import { expect, getButton, test } from './support/fixtures';
+import type { Locator } from '@playwright/test';
+import { expect, getButton, getVisibleText, test } from './support/fixtures';
 import {
   expectMapColor,
   getMapFrame,
@@ -9,7 +10,7 @@ import {
   waitForMap,
 } from './support/map';
 import { seedDrawing, seedMap } from './support/mapSeed';
-import { expectStoredPoint, setAntennaHeight } from './support/measurement';
+import { expectStoredPoint, selectOption, setAntennaHeight } from './support/measurement';
 import { connectSimulator } from './support/simulator';
 import { dragFingers } from './support/touch';
 
@@ -68,7 +69,7 @@ test('stakes a vertex of a drawing with the whole readout in view, upright and s
   await seedDrawing(organization, {
     layers: [{ name: 'Wall', color: 0xff0000 }],
     entities: [
-      { type: 'polyline', layer: 'Wall', isClosed: false, vertices: [1, 2, NaN, vertex.x, vertex.y, NaN] },
+      { type: 'polyline', layer: 'Wall', isClosed: false, vertices: [1, 2, NaN, vertex.x, vertex.y, 20.1] },
     ],
   });
   const page = await openApp('editor');
@@ -79,23 +80,31 @@ test('stakes a vertex of a drawing with the whole readout in view, upright and s
   await startMapTool(page, 'Stakeout');
   await pressMapAt(page, vertex);
   await expect(panel).toContainText(/North\s*50\s*mm/);
-  for (const viewport of [LANDSCAPE, PORTRAIT]) {
-    await page.setViewportSize(viewport);
-    await waitForMap(page);
-    for (const locator of [
-      page.getByTestId('stakeout-guidance'),
-      getButton(page, 'Staked'),
-      page.getByTestId('accuracy-badge'),
-    ])
-      await expect(locator).toBeInViewport({ ratio: 1 });
+
+  async function expectReadoutInView(...otherLocators: Locator[]) {
+    for (const viewport of [PORTRAIT, LANDSCAPE]) {
+      await page.setViewportSize(viewport);
+      await waitForMap(page);
+      for (const locator of [
+        page.getByTestId('stakeout-guidance'),
+        getVisibleText(page, '0.100 m below the design height'),
+        getButton(page, /^Marker to set:/),
+        page.getByTestId('accuracy-badge'),
+        ...otherLocators,
+      ])
+        await expect(locator).toBeInViewport({ ratio: 1 });
+    }
   }
 
+  const result = page.getByTestId('stake-result');
+  await expectReadoutInView(getButton(page, 'Staked'));
+  await selectOption(page, 'Marker to set', 'Concrete post');
   await getButton(page, 'Staked').click();
-  await expect(panel).toContainText(/off by 50 mm.*record it again/s);
-  await expect(page.getByTestId('stakeout-guidance')).toBeInViewport({ ratio: 1 });
-  await simulator.moveTo(vertex);
+  await expect(result).toContainText(/Over 20 mm.*Off by 50 mm/);
+  await expectReadoutInView(result, getButton(page, 'Staked'));
+  await simulator.moveTo({ ...vertex, h: 20 });
   await getButton(page, 'Staked').click();
-  await expect(panel).toContainText('off by 0 mm');
-  await expect(getButton(page, 'Photograph')).toBeInViewport({ ratio: 1 });
-  await expectStoredPoint(organization, 'VertexS2', { ...vertex, design: vertex });
+  await expect(result).toContainText('Off by 0 mm');
+  await expectReadoutInView(result, getButton(page, 'Record again'), getButton(page, 'Photograph'));
+  await expectStoredPoint(organization, 'VertexS2', { ...vertex, design: vertex, marker_type: 'concrete' });
 });

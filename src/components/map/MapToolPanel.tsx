@@ -1,7 +1,8 @@
-import { type PropsWithChildren, type ReactElement, type ReactNode, useEffect, useId } from 'react';
+import { type PropsWithChildren, type ReactElement, type ReactNode, useId, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useMapShortcuts } from '@/hooks/map/useMapShortcuts';
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { FLOATING_SHADOW, radii, spacing, TOUCH_TARGET_SIZE } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/usePalette';
 import { Column, IconButton, Row, Text } from '../ui';
@@ -16,6 +17,8 @@ interface MapToolPanelProps extends PropsWithChildren {
   onClose?: () => void;
   /** Buttons that stay in view below the scrolling content. */
   actions?: ReactNode;
+  /** Follows the content. A phone in landscape lacks the height for both, and shows this in a card over the map. */
+  notes?: ReactNode;
   /** Lets a bottom card cover the map rather than scroll, for content that is read while walking. */
   canCoverMap?: boolean;
   testID?: string;
@@ -28,6 +31,7 @@ export function MapToolPanel({
   headerActions,
   onClose,
   actions,
+  notes,
   canCoverMap,
   testID,
   children,
@@ -38,43 +42,64 @@ export function MapToolPanel({
   const { arrangement, maxCardHeight, preferredCardHeight, setCardHeight } = useMapLayout();
   const maxHeight = canCoverMap ? maxCardHeight : preferredCardHeight;
   const isLandscape = arrangement === 'landscape';
-  useEffect(() => () => setCardHeight(cardId, 0), [setCardHeight, cardId]);
+  const hasNotesCard = isLandscape && notes !== undefined;
+  const [panelSize, handlePanelLayout] = useMeasuredSize();
+  const [notesSize, handleNotesLayout] = useMeasuredSize();
+  const bottomCardSize = arrangement === 'phone' ? panelSize : hasNotesCard && notesSize;
+  const coveredHeight = bottomCardSize ? bottomCardSize.height + spacing.sm : 0;
+  useLayoutEffect(() => {
+    setCardHeight(cardId, coveredHeight);
+    return () => setCardHeight(cardId, undefined);
+  }, [setCardHeight, cardId, coveredHeight]);
   useMapShortcuts({ Escape: onClose });
   return (
-    <View
-      testID={testID}
-      style={[styles.panel, styles[arrangement], arrangement === 'phone' && { maxHeight }]}
-      onLayout={({ nativeEvent }) => setCardHeight(cardId, nativeEvent.layout.height + spacing.sm)}
-    >
-      {title ? (
-        <Row gap="none" style={[styles.header, isLandscape && styles.shortHeader]}>
-          <Column gap="none" isFlexible>
-            <Text role="heading" aria-level={2} variant="heading" numberOfLines={2}>
-              {title}
-            </Text>
-            {subtitle ? (
-              <Text variant="caption" color="mutedText">
-                {subtitle}
-              </Text>
-            ) : null}
-          </Column>
-          {headerActions}
-          {onClose && <IconButton icon="close" label={t('actions.close')} onPress={onClose} />}
-        </Row>
-      ) : null}
-      <ScrollView
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, !title && styles.untitledContent]}
+    <>
+      <View
+        testID={testID}
+        style={[styles.panel, styles[arrangement], arrangement === 'phone' && { maxHeight }]}
+        onLayout={handlePanelLayout}
       >
-        {children}
-      </ScrollView>
-      {actions ? (
-        <Row canWrap style={[styles.actions, isLandscape && styles.shortActions]}>
-          {actions}
-        </Row>
-      ) : null}
-    </View>
+        {title ? (
+          <Row gap="none" style={[styles.header, isLandscape && styles.shortHeader]}>
+            <Column gap="none" isFlexible>
+              <Text role="heading" aria-level={2} variant="heading" numberOfLines={2}>
+                {title}
+              </Text>
+              {subtitle ? (
+                <Text variant="caption" color="mutedText">
+                  {subtitle}
+                </Text>
+              ) : null}
+            </Column>
+            {headerActions}
+            {onClose && <IconButton icon="close" label={t('actions.close')} onPress={onClose} />}
+          </Row>
+        ) : null}
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, !title && styles.untitledContent]}
+        >
+          {children}
+          {!hasNotesCard && notes}
+        </ScrollView>
+        {actions ? (
+          <Row canWrap style={[styles.actions, isLandscape && styles.shortActions]}>
+            {actions}
+          </Row>
+        ) : null}
+      </View>
+      {hasNotesCard && (
+        <View
+          style={[styles.panel, styles.phone, styles.notesCard, { maxHeight }]}
+          onLayout={handleNotesLayout}
+        >
+          <ScrollView tabIndex={0} contentContainerStyle={styles.notes}>
+            {notes}
+          </ScrollView>
+        </View>
+      )}
+    </>
   );
 }
 
@@ -100,6 +125,8 @@ const useStyles = createStylesHook((palette) => ({
   },
   desktop: FULL_HEIGHT_PANEL,
   landscape: FULL_HEIGHT_PANEL,
+  notesCard: { right: SIDE_PANEL_WIDTH + spacing.sm },
+  notes: { gap: spacing.sm, padding: spacing.sm },
   header: { minHeight: TOUCH_TARGET_SIZE + spacing.sm, padding: spacing.xs, paddingLeft: spacing.md },
   shortHeader: { minHeight: TOUCH_TARGET_SIZE, paddingVertical: 0 },
   shortActions: { paddingVertical: 2 },

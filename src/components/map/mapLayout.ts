@@ -26,8 +26,8 @@ export interface MapLayout {
   maxRailHeight: number;
   /** Reports the height of a tool's own rail; 0 when that rail closes. */
   setOwnRailHeight: (height: number) => void;
-  /** Reports how much of the map a bottom card covers; 0 when the card closes. */
-  setCardHeight: (cardId: string, height: number) => void;
+  /** Reports how much of the map a card covers: 0 beside the map, and undefined when the card closes. */
+  setCardHeight: (cardId: string, height: number | undefined) => void;
 }
 
 export const MapLayoutContext = createContext<MapLayout | undefined>(undefined);

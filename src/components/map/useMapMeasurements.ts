@@ -29,15 +29,14 @@ export function useMapMeasurements(): MapMeasurements {
   const [permanentRailHeight, setToolRailHeight] = useState(0);
   const [ownRailHeight, setOwnRailHeight] = useState(0);
   const [cardHeights, setCardHeights] = useState<Record<string, number>>({});
-  const setCardHeight = useCallback((cardId: string, height: number) => {
+  const setCardHeight = useCallback((cardId: string, height: number | undefined) => {
     setCardHeights(({ [cardId]: _previous, ...others }) =>
-      height > 0 ? { ...others, [cardId]: height } : others,
+      height === undefined ? others : { ...others, [cardId]: height },
     );
   }, []);
 
-  const cardHeight = Math.max(0, ...Object.values(cardHeights));
+  const bottomInset = Math.max(0, ...Object.values(cardHeights));
   const isHandheld = arrangement === 'phone' || arrangement === 'landscape';
-  const bottomInset = arrangement === 'phone' ? cardHeight : 0;
   const railHeight = ownRailHeight || permanentRailHeight;
   const railTop = isHandheld ? mapHeight - bottomInset - railHeight : 0;
   const innerHeight = Math.max(0, mapHeight - 2 * spacing.sm);
@@ -64,7 +63,7 @@ export function useMapMeasurements(): MapMeasurements {
       () => ({ bottom: bottomInset, toolRail: { top: railTop, bottom: railTop + railHeight } }),
       [bottomInset, railTop, railHeight],
     ),
-    hasCard: cardHeight > 0,
+    hasCard: Object.keys(cardHeights).length > 0,
     hasOwnRail: ownRailHeight > 0,
     handleMapLayout,
     setToolRailHeight,

@@ -13,8 +13,9 @@ import type { StakeDesign, SurveyPointFields } from '@/types/records/surveyPoint
 import { MapToolPanel } from '../map/MapToolPanel';
 import { Button } from '../ui';
 import { FitWarningChip } from './FitWarningChip';
+import { LinePositionNote } from './GuidanceNotes';
 import { LiveGuidance } from './LiveGuidance';
-import { MarkerTypeButton } from './MarkerTypeButton';
+import { StakeOptions } from './StakeOptions';
 import { StakeResult } from './StakeResult';
 
 export function LineStakeoutPanel({ start, end }: { start: StakeDesign; end: StakeDesign }): ReactElement {
@@ -39,6 +40,14 @@ export function LineStakeoutPanel({ start, end }: { start: StakeDesign; end: Sta
       title={`${t('stakeLine')} ${start.name} → ${end.name}`}
       canCoverMap
       onClose={stopTool}
+      notes={
+        <>
+          <LinePositionNote start={start} end={end} />
+          <FitWarningChip status={getWorstStatus([start.fit_status, end.fit_status])} />
+          {result && <StakeResult {...result} />}
+          <StakeOptions />
+        </>
+      }
       actions={
         <Button
           isFlexible
@@ -50,10 +59,7 @@ export function LineStakeoutPanel({ start, end }: { start: StakeDesign; end: Sta
         />
       }
     >
-      <FitWarningChip status={getWorstStatus([start.fit_status, end.fit_status])} />
       <LiveGuidance design={start} lineEnd={end} isSilent={staking.isBusy} />
-      {result && <StakeResult {...result} />}
-      {canEditSection && <MarkerTypeButton />}
     </MapToolPanel>
   );
 }

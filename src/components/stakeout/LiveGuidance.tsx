@@ -2,7 +2,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { meetsAcceptanceRule } from '@/domain/measurement/acceptance';
-import { computeGuidance, type LinePosition, locateOnLine } from '@/domain/stakeout/guidance';
+import { computeGuidance, locateOnLine } from '@/domain/stakeout/guidance';
 import { formatMeters } from '@/domain/text/numbers';
 import { useHasFrameProblem, useLivePosition } from '@/hooks/measurement/useLivePosition';
 import { useProximityFeedback } from '@/hooks/stakeout/useProximityFeedback';
@@ -10,35 +10,8 @@ import { useStakeoutCamera } from '@/hooks/stakeout/useStakeoutCamera';
 import type { MapMarker, MapShape } from '@/types/mapContent';
 import type { StakeDesign } from '@/types/records/surveyPoint';
 import { MapLayer } from '../map/MapLayer';
-import { Banner, Text } from '../ui';
+import { Banner } from '../ui';
 import { GuidanceReadout } from './GuidanceReadout';
-
-function LineReadout({
-  start,
-  end,
-  linePosition,
-}: {
-  start: StakeDesign;
-  end: StakeDesign;
-  linePosition: LinePosition;
-}): ReactElement {
-  const { t } = useTranslation('stakeout');
-  const { offset, station, remainingLength } = linePosition;
-  const offsetText = t(offset < 0 ? 'line.left' : 'line.right', { offset: formatMeters(Math.abs(offset)) });
-  return (
-    <Text variant="secondary" testID="stakeout-line-position">
-      {offsetText}
-      {Math.min(station, remainingLength) < 0 && ` · ${t('line.extension')}`}
-      {'\n'}
-      {t('line.station', {
-        start: start.name,
-        end: end.name,
-        station: formatMeters(station),
-        remaining: formatMeters(remainingLength),
-      })}
-    </Text>
-  );
-}
 
 interface LiveGuidanceProps {
   /** The point to stake, or the start of the line. */
@@ -54,8 +27,7 @@ export function LiveGuidance({ design, lineEnd, isSilent }: LiveGuidanceProps): 
   const { t } = useTranslation('stakeout');
   const position = useLivePosition();
   const hasFrameProblem = useHasFrameProblem();
-  const linePosition = position && lineEnd && locateOnLine(position, design, lineEnd);
-  const target = linePosition?.foot ?? design;
+  const target = position && lineEnd ? locateOnLine(position, design, lineEnd).foot : design;
   const guidance = position && computeGuidance(position, target);
   const designs = useMemo(() => (lineEnd ? [design, lineEnd] : [design]), [design, lineEnd]);
   useProximityFeedback(!isSilent && position && meetsAcceptanceRule(position.epoch) ? guidance : undefined);
@@ -87,8 +59,6 @@ export function LiveGuidance({ design, lineEnd, isSilent }: LiveGuidanceProps): 
       label,
     });
   }
-  const heightDifference =
-    !lineEnd && design.h !== undefined && position?.h !== undefined ? position.h - design.h : undefined;
 
   return (
     <>
@@ -98,12 +68,6 @@ export function LiveGuidance({ design, lineEnd, isSilent }: LiveGuidanceProps): 
         <GuidanceReadout guidance={guidance} position={position} />
       ) : (
         <Banner severity="warning" message={t(hasFrameProblem ? 'frameProblem' : 'errors.noPosition')} />
-      )}
-      {lineEnd && linePosition && <LineReadout start={design} end={lineEnd} linePosition={linePosition} />}
-      {heightDifference !== undefined && guidance?.proximity !== 'far' && (
-        <Text variant="secondary">
-          {t(heightDifference < 0 ? 'fill' : 'cut', { height: formatMeters(Math.abs(heightDifference)) })}
-        </Text>
       )}
     </>
   );

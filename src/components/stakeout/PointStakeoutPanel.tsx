@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { countProgress, findNearestUnstaked } from '@/domain/stakeout/stakeoutList';
 import { useMapTool } from '@/hooks/map/useMapTool';
 import { useLivePositionGetter } from '@/hooks/measurement/useLivePosition';
@@ -12,12 +11,12 @@ import { useRecordStake } from '@/hooks/stakeout/useRecordStake';
 import { useStakeoutEntries, useUncertaintyRadiusMm } from '@/hooks/stakeout/useStakeoutEntries';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import type { StakeoutSession } from '@/store/stakeout/stakeoutSlice';
-import { spacing } from '@/theme/metrics';
 import { MapToolPanel } from '../map/MapToolPanel';
-import { Button, IconButton, OptionDialog, Row } from '../ui';
+import { Button, IconButton, OptionDialog } from '../ui';
 import { FitWarningChip } from './FitWarningChip';
+import { HeightDifferenceNote } from './GuidanceNotes';
 import { LiveGuidance } from './LiveGuidance';
-import { MarkerTypeButton } from './MarkerTypeButton';
+import { StakeOptionButton, StakeOptions } from './StakeOptions';
 import { isStakeAcceptable, StakeResult } from './StakeResult';
 
 interface MarkerFoundButtonProps {
@@ -37,9 +36,7 @@ function MarkerFoundButton({ planId, recordedName, runMeasurement }: MarkerFound
   }
 
   return (
-    <Button
-      variant="text"
-      style={styles.option}
+    <StakeOptionButton
       icon="add-location-alt"
       label={t('markerFound')}
       onPress={() => runMeasurement(addMarker)}
@@ -100,6 +97,26 @@ export function PointStakeoutPanel({
       }
       canCoverMap
       onClose={stopTool}
+      notes={
+        <>
+          <HeightDifferenceNote design={design} />
+          <FitWarningChip status={design.fit_status} />
+          {stake && <StakeResult design={design} stake={stake} />}
+          <StakeOptions>
+            {plan && !stake && (
+              <MarkerFoundButton planId={plan.id} recordedName={design.name} runMeasurement={measuring.run} />
+            )}
+            {isStaked && (
+              <StakeOptionButton
+                icon="replay"
+                label={t('recordAgain')}
+                isBusy={measuring.isBusy}
+                onPress={measureStake}
+              />
+            )}
+          </StakeOptions>
+        </>
+      }
       actions={
         <>
           {stake && !hasNext ? (
@@ -142,27 +159,7 @@ export function PointStakeoutPanel({
         </>
       }
     >
-      <FitWarningChip status={design.fit_status} />
-      {stake && <StakeResult design={design} stake={stake} />}
       <LiveGuidance key={`${design.x},${design.y}`} design={design} isSilent={measuring.isBusy || isStaked} />
-      {canEditSection && (
-        <Row justify="space-between" style={styles.options}>
-          <MarkerTypeButton />
-          {plan && !stake && (
-            <MarkerFoundButton planId={plan.id} recordedName={design.name} runMeasurement={measuring.run} />
-          )}
-          {isStaked && (
-            <Button
-              variant="text"
-              icon="replay"
-              label={t('recordAgain')}
-              isBusy={measuring.isBusy}
-              onPress={measureStake}
-              style={styles.option}
-            />
-          )}
-        </Row>
-      )}
       {isListOpen && (
         <OptionDialog
           title={t('chooseTarget')}
@@ -179,9 +176,3 @@ export function PointStakeoutPanel({
     </MapToolPanel>
   );
 }
-
-const styles = StyleSheet.create({
-  // The buttons have no outline, so their touch targets replace the gaps above and below.
-  options: { marginTop: -spacing.sm, marginBottom: -spacing.md },
-  option: { flexShrink: 1, gap: spacing.xs, paddingHorizontal: spacing.xs },
-});

@@ -18,21 +18,21 @@ export function isStakeAcceptable(design: StakeDesign, stake: SurveyPointFields)
 export function StakeResult({ design, stake }: StakeResultProps): ReactElement {
   const { t } = useTranslation('stakeout');
   const { distanceMm, northMm, eastMm } = computeDisplacement(design, stake);
-  const summary = t('result.summary', {
-    name: design.name,
-    distance: distanceMm,
-    north: formatSigned(northMm, 0),
-    east: formatSigned(eastMm, 0),
-  });
-  const warnings = [
-    distanceMm > STAKE_TOLERANCE_MM && t('result.excessive', { tolerance: STAKE_TOLERANCE_MM }),
-    stake.fix !== 'fix' && t('result.withoutFix'),
-  ].filter(Boolean);
+  const isAcceptable = isStakeAcceptable(design, stake);
+  const problem = stake.fix === 'fix' ? 'excessive' : 'withoutFix';
   return (
     <Banner
       testID="stake-result"
-      severity={isStakeAcceptable(design, stake) ? 'success' : 'warning'}
-      message={[summary, ...warnings].join('\n')}
+      severity={isAcceptable ? 'success' : 'warning'}
+      title={t(`result.${isAcceptable ? 'staked' : problem}`, {
+        name: design.name,
+        tolerance: STAKE_TOLERANCE_MM,
+      })}
+      message={t('result.difference', {
+        distance: distanceMm,
+        north: formatSigned(northMm, 0),
+        east: formatSigned(eastMm, 0),
+      })}
     />
   );
 }

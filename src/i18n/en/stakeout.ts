@@ -62,9 +62,10 @@ export const stakeout: typeof japanese = {
   lowAccuracy: 'Inaccurate. Wait for Fix',
   fitWarnings: { unverified: 'From an unverified restoration', failed: 'From a failed restoration' },
   result: {
-    withoutFix: 'It was measured without Fix, so this difference is not reliable.',
-    summary: '{{name}} staked, off by {{distance}} mm (north {{north}}, east {{east}})',
-    excessive: 'That is over {{tolerance}} mm. Adjust the stake and record it again.',
+    staked: '{{name}} staked',
+    excessive: 'Over {{tolerance}} mm: adjust the stake',
+    withoutFix: 'Not reliable: record again with Fix',
+    difference: 'Off by {{distance}} mm (north {{north}}, east {{east}})',
     complete: 'All points are staked',
     design: 'Design point',
   },

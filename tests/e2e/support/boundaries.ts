@@ -1,4 +1,4 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { buildManualPointFields } from '@/domain/measurement/manualPoint';
 import { buildInsert } from '@/domain/records/recordChanges';
 import type { NamedPosition } from '@/types/primitives';
@@ -21,14 +21,6 @@ export async function readPosition(locator: Locator) {
 
 export async function downloadSheetCsv(page: Page) {
   return (await downloadFile(getButton(page, 'Export CSV'))).toString();
-}
-
-/** Returns the HTML that the app hands to the browser's print dialog. */
-export async function printSheet(page: Page, title: string) {
-  await getButton(page, 'PDF / Print').click();
-  const frame = page.locator('#print-frame');
-  await expect(frame).toHaveAttribute('title', new RegExp(`^${title}`));
-  return (await frame.getAttribute('srcdoc'))!;
 }
 
 export async function readRadiusMm(page: Page, cornerName: string) {

@@ -1,13 +1,16 @@
-import { type ReactElement, useState } from 'react';
+import { type ComponentProps, type PropsWithChildren, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useOpenSite } from '@/hooks/site/useOpenSite';
 import { useStakeMarkerType } from '@/hooks/stakeout/useRecordStake';
+import { spacing, TOUCH_TARGET_SIZE } from '@/theme/metrics';
 import { MARKER_TYPES } from '@/types/records/surveyPoint';
-import { Icon, OptionDialog, Text, Touchable } from '../ui';
+import { Button, Icon, OptionDialog, Row, Text, Touchable } from '../ui';
 
 /** Chooses the type of marker that the next stakes are recorded with. It needs one line, unlike a SelectField. */
-export function MarkerTypeButton(): ReactElement {
+function MarkerTypeButton(): ReactElement {
   const { t } = useTranslation(['stakeout', 'points']);
+  const { canEditSection } = useOpenSite();
   const [markerType, setMarkerType] = useStakeMarkerType();
   const [isOpen, setIsOpen] = useState(false);
   const getLabel = (value: typeof markerType): string =>
@@ -16,6 +19,7 @@ export function MarkerTypeButton(): ReactElement {
     <>
       <Touchable
         aria-label={`${t('markerType')}: ${getLabel(markerType)}`}
+        disabled={!canEditSection}
         onPress={() => setIsOpen(true)}
         style={styles.button}
       >
@@ -37,7 +41,27 @@ export function MarkerTypeButton(): ReactElement {
   );
 }
 
+export function StakeOptionButton(
+  props: Pick<ComponentProps<typeof Button>, 'icon' | 'label' | 'isBusy' | 'onPress'>,
+): ReactElement {
+  const { canEditSection } = useOpenSite();
+  return <Button {...props} variant="text" isDisabled={!canEditSection} style={styles.option} />;
+}
+
+/** The last row of a stakeout's notes: the marker type, then `children`. */
+export function StakeOptions({ children }: PropsWithChildren): ReactElement {
+  return (
+    <Row gap="none" justify="space-between" style={styles.row}>
+      <MarkerTypeButton />
+      {children}
+    </Row>
+  );
+}
+
 const styles = StyleSheet.create({
+  // The buttons have no outline, so their touch targets replace the gaps above and below.
+  row: { marginVertical: -spacing.sm },
+  option: { minHeight: TOUCH_TARGET_SIZE, gap: spacing.xs, paddingHorizontal: 0 },
   button: { flexShrink: 1, flexDirection: 'row', alignItems: 'center' },
   label: { flexShrink: 1, fontWeight: '700' },
 });
