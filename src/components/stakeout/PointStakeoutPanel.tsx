@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { judgeStake } from '@/domain/stakeout/guidance';
 import { countProgress, findNearestUnstaked } from '@/domain/stakeout/stakeoutList';
 import { useMapTool } from '@/hooks/map/useMapTool';
 import { useLivePositionGetter } from '@/hooks/measurement/useLivePosition';
@@ -17,7 +18,7 @@ import { FitWarningChip } from './FitWarningChip';
 import { HeightDifferenceNote } from './GuidanceNotes';
 import { LiveGuidance } from './LiveGuidance';
 import { StakeOptionButton, StakeOptions } from './StakeOptions';
-import { isStakeAcceptable, StakeResult } from './StakeResult';
+import { StakeResult } from './StakeResult';
 
 interface MarkerFoundButtonProps {
   planId: string;
@@ -63,7 +64,7 @@ export function PointStakeoutPanel({
   const [isListOpen, setIsListOpen] = useState(false);
   const entries = useStakeoutEntries(targets);
   const { design, stake, hasPhoto } = entries[activeIndex];
-  const isStaked = stake !== undefined && isStakeAcceptable(design, stake);
+  const isStaked = stake !== undefined && judgeStake(design, stake) === 'acceptable';
   const measureStake = (): void => void measuring.run(() => recordStake(design));
   const radiusMm = useUncertaintyRadiusMm(design);
   const plan = useRecord(

@@ -62,9 +62,9 @@ export const stakeout: typeof japanese = {
   lowAccuracy: 'Inaccurate. Wait for Fix',
   fitWarnings: { unverified: 'From an unverified restoration', failed: 'From a failed restoration' },
   result: {
-    staked: '{{name}} staked',
+    acceptable: '{{name}} staked',
     excessive: 'Over {{tolerance}} mm: adjust the stake',
-    withoutFix: 'Not reliable: record again with Fix',
+    unreliable: 'Not reliable: record again with Fix',
     difference: 'Off by {{distance}} mm (north {{north}}, east {{east}})',
     complete: 'All points are staked',
     design: 'Design point',

@@ -59,9 +59,9 @@ export const stakeout = {
   lowAccuracy: '精度不足：Fix 待ち',
   fitWarnings: { unverified: '未検証の復元による点', failed: '不合格の復元による点' },
   result: {
-    staked: '{{name}} を設置しました',
+    acceptable: '{{name}} を設置しました',
     excessive: '{{tolerance}} mm 超過：杭を直して再記録',
-    withoutFix: '精度不足：Fix を待って再記録',
+    unreliable: '精度不足：Fix を待って再記録',
     difference: '較差 {{distance}} mm（北 {{north}}、東 {{east}}）',
     complete: 'すべての点を設置しました',
     design: '設計点',
