@@ -38,6 +38,15 @@ test('each site and tab has a URL that survives reload and Back, and the section
   await expect(page.getByTestId('site-item')).toBeVisible();
 });
 
+test('the Tab key skips the controls of an inactive tab', async ({ openApp }) => {
+  const page = await openApp('editor');
+  await expect(page.getByTestId('measure-point')).toBeVisible();
+  await page.getByTestId('tab-Chat').click();
+  await expect(getVisibleText(page, 'No messages yet')).toBeVisible();
+  await page.getByTestId('site-menu').press('Tab');
+  await expect(getButton(page, 'Attach an image')).toBeFocused();
+});
+
 test('the browser’s Back and reload ask before they discard the input of a dialog', async ({ openApp }) => {
   const page = await openApp('manager', 'progress');
   await pressButtons(page, 'Edit processes', 'Add process');

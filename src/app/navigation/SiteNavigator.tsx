@@ -14,6 +14,7 @@ import { SiteNavigationContext, useRouteParams } from '@/hooks/navigation/useApp
 import { useOpenSite } from '@/hooks/site/useOpenSite';
 import { translateKey } from '@/i18n/messages';
 import { STACK_SCREEN_OPTIONS } from './stackOptions';
+import { TabScene } from './TabScene';
 
 const Stack = createNativeStackNavigator<ParamList<SiteRouteParams>>();
 const Tabs = createBottomTabNavigator<Record<SiteTabName, undefined>>();
@@ -29,6 +30,7 @@ function SiteHome(): ReactElement {
       <Tabs.Navigator
         backBehavior="fullHistory"
         screenOptions={{ headerShown: false, sceneStyle: { paddingLeft: left, paddingRight: right } }}
+        screenLayout={({ children }) => <TabScene>{children}</TabScene>}
         tabBar={({ state, navigation }) => (
           <SiteFooter
             activeTabName={state.routes[state.index].name}
