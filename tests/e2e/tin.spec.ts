@@ -122,3 +122,17 @@ test('a TIN correction changes the heights inside its triangles, and is reverted
   await getButton(colleaguePage, 'Revert').click();
   await expectStoredPoint(organization, 'C1', { h: 15 });
 });
+
+test('the stakeout of a corrected point applies its offset to the live height', async ({
+  organization,
+  openApp,
+}) => {
+  const target = { x: 30, y: 20, h: 20.08, tin_correction: { correction_id: 'correction', offset: 0.08 } };
+  await seedMap(organization, { B1: { x: 0, y: 0 }, Target: target });
+  const page = await openApp('editor');
+  await setAntennaHeight(page);
+  await connectSimulator(page, { position: { x: 29.95, y: 20, h: 20.03 } });
+  await startMapTool(page, 'Stakeout');
+  await pressMapAt(page, target);
+  await expect(page.getByTestId('stakeout-panel')).toContainText('0.030 m above the design height');
+});

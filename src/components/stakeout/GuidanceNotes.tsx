@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { computeGuidance, locateOnLine } from '@/domain/stakeout/guidance';
 import { formatMeters } from '@/domain/text/numbers';
 import { useLivePosition } from '@/hooks/measurement/useLivePosition';
+import { useRecord } from '@/hooks/records/useRecords';
 import type { StakeDesign } from '@/types/records/surveyPoint';
 import { Text } from '../ui';
 
@@ -37,9 +38,11 @@ export function LinePositionNote({
 export function HeightDifferenceNote({ design }: { design: StakeDesign }): ReactElement | null {
   const { t } = useTranslation('stakeout');
   const position = useLivePosition();
+  const targetPoint = useRecord('points', design.point_id);
   if (design.h === undefined || position?.h === undefined) return null;
   if (computeGuidance(position, design).proximity === 'far') return null;
-  const difference = position.h - design.h;
+  // `design.h` includes the point's TIN correction, which `position.h` lacks.
+  const difference = position.h + (targetPoint?.tin_correction?.offset ?? 0) - design.h;
   return (
     <Text variant="secondary">
       {t(difference < 0 ? 'fill' : 'cut', { height: formatMeters(Math.abs(difference)) })}
