@@ -72,6 +72,7 @@ test('a new office restores a lot from its 1995 plan, splits off 80 m², stakes 
       await simulator.moveTo(getMarker(name));
       await pressButtons(page, '準拠点を追加');
       await selectOption(page, '図面の点', name);
+      await selectOption(page, '境界標の種類', '石杭');
       await pressButtons(page, 'この境界標を今すぐ観測');
       if (name === 'K1') {
         await fillFields(page, { アンテナ高: '2' });
@@ -105,6 +106,8 @@ test('a new office restores a lot from its 1995 plan, splits off 80 m², stakes 
     await simulator.moveTo(getMarker('K7'));
     await expect(panel).toContainText('目標位置です');
     await pressButtons(page, '既設杭を発見');
+    await checkScreen(page, 'found-marker');
+    await pressButtons(page, '金属鋲');
     await expect(page.getByTestId('pair-K7')).toBeVisible();
     await expect(verdict).toContainText(/(?<!不)合格/);
     expect(await readRadiusMm(page, 'K5')).toBeLessThan(initialRadiusMm);
@@ -169,20 +172,22 @@ test('a new office restores a lot from its 1995 plan, splits off 80 m², stakes 
       await pressButtons(page, name === 'B1' ? '次に近い点' : '杭打ちリスト');
     }
     await expect(getVisibleText(page, '設置済み 5 / 5 点')).toBeVisible();
+    await expect(getVisible(page, 'stakeout-row-K4')).toHaveText([/設置済み/, /除外/]);
     await checkScreen(page, 'stakeout-list');
   });
 
   await test.step('photograph the markers that have no photo yet', async () => {
     await expect(getVisible(page, 'stakeout-row-K5')).toContainText('写真あり');
-    for (const name of ['B1', 'B2', 'K1', 'K2', 'K6', 'K7']) {
-      await expect(getVisible(page, `stakeout-row-${name}`)).toContainText('写真なし');
+    for (const name of ['B1', 'B2', 'K1', 'K2', 'K4', 'K6', 'K7']) {
+      const row = getVisible(page, `stakeout-row-${name}`).last();
+      await expect(row).toContainText('写真なし');
       await pressButtons(page, `${name} を撮影`);
       await photographMarker(page);
-      await expect(getVisible(page, `stakeout-row-${name}`)).toContainText('写真あり');
+      await expect(row).toContainText('写真あり');
     }
-    await expect.poll(() => emptyOrganization.readRecords('photos')).toHaveLength(18);
+    await expect.poll(() => emptyOrganization.readRecords('photos')).toHaveLength(20);
     const photos = await emptyOrganization.readRecords('photos');
-    expect(new Set(photos.map(({ point_id, view }) => `${point_id}/${view}`)).size).toBe(18);
+    expect(new Set(photos.map(({ point_id, view }) => `${point_id}/${view}`)).size).toBe(20);
     expect((await emptyOrganization.readRecords('points')).find(({ name }) => name === 'K5S')).toMatchObject({
       kind: 'staked',
       marker_type: 'concrete',
@@ -192,22 +197,35 @@ test('a new office restores a lot from its 1995 plan, splits off 80 m², stakes 
 
   await test.step('print and export the five sheets', async () => {
     await pressButtons(page, '杭打ち記録');
+    // The fit, the areas and the tolerance were recomputed in Python from the plan and the marker positions.
     const sheets = [
-      ['座標一覧表', `K1,${getMarker('K1').x.toFixed(3)},${getMarker('K1').y.toFixed(3)}`],
-      ['復元計算書', '総合判定,合格'],
+      [
+        '座標一覧表',
+        'K4,10256.691,24185.905,24.694,境界点,石杭,Fix,復元で除外（差 119 mm）',
+        'K4R,10256.782,24185.828,—,境界点,コンクリート杭,計算',
+      ],
+      ['復元計算書', '総合判定,合格', '12°23′47″', 'K3,116.205,106.973,10258.020,24181.735'],
       ['観測記録', 'K7,Fix,2.000'],
-      ['杭打ち記録', '+3,-4,5,範囲内'],
-      ['求積表', '地積,80.00'],
+      ['杭打ち記録', 'K5S,実測,10250.056,24184.627,+3,-4,5,範囲内'],
+      [
+        '求積表',
+        'K7,金属鋲,',
+        'B1,金属標,',
+        '倍面積,160.001568',
+        '地積,80.00',
+        '地積,120.02',
+        '地積（分筆後の合計）,200.00,200.02,+0.02,1.23,範囲内',
+      ],
     ];
     const printPage = await context.newPage();
     await page.bringToFront();
-    for (const [title, expectedCells] of sheets) {
+    for (const [title, ...expectedRows] of sheets) {
       await selectOption(page, '帳票の種類', title);
       await expect(page.getByTestId('sheet-preview').contentFrame().locator('h1')).toHaveText(title);
       const csv = (await downloadFile(getButton(page, 'CSV を出力'))).toString();
       const html = await printSheet(page, title);
       expect(csv.startsWith(`\ufeff${title}\r\n`)).toBe(true);
-      expect(csv).toContain(expectedCells);
+      for (const row of expectedRows) expect(csv).toContain(row);
       for (const output of [csv, html])
         expect(output).toMatch(/平面直角座標系 第(IX|Ⅸ)系[^]*測地成果2024[^]*JPGEO2024/);
       await printPage.setContent(html);

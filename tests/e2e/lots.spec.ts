@@ -34,6 +34,7 @@ test('adds a lot, checks its tolerances and divides it by an offset or through t
   );
   await page.getByTestId('side-P1').click();
   await page.getByLabel('Recorded or taped length').fill('10.02');
+  await checkScreen(page, 'recorded-length');
   await getButton(page, 'Save').click();
   await expect(page.getByTestId('side-P1')).toContainText(
     /-0\.020 from 10\.020 \(tolerance 0\.029\).*Within/,
@@ -107,6 +108,8 @@ test('makes a lot of a polygon on the map, and stakes its vertices', async ({ or
   await expect(page.getByTestId('legal-area')).toHaveText('200 m²');
   await getButton(page, 'Stake out vertices').click();
   await getButton(page, 'Choose target').click();
+  await checkScreen(page, 'stakeout-targets');
   await getButton(page, /^P3/).click();
   await expect(page.getByTestId('stakeout-panel')).toContainText(/Stakeout P3.*There is no position/);
+  await checkScreen(page, 'stakeout-no-position');
 });

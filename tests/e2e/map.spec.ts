@@ -50,6 +50,7 @@ test('a viewer sees the survey north up, inspects it, hides a layer and follows 
   await getButton(page, /^S3 /).click();
   await expect(page.getByTestId('point-y')).toHaveText('20.006');
   await expectMapColor(page, selection, POINTS.S3, 14);
+  await checkScreen(page, 'map-point');
 
   await pressMapAt(page, ON_PIPE);
   await expect(page.getByTestId('feature-panel')).toContainText(/30\.000 m.*150 mm/);

@@ -31,6 +31,7 @@ test(
     const page = await openApp('editor');
     await page.getByTestId('measure-point').click();
     await expect(getDialog(page)).toContainText('No receiver is connected');
+    await checkScreen(page, 'no-receiver');
     await getButton(page, 'Cancel').click();
 
     // JPGEO2024 is 36.5010 m at 139.675°E on this latitude and 36.3911 m at 139.7°E, so 36.500 m here.
@@ -105,6 +106,7 @@ test('pauses with a tone when the fix drops, and discards a set when the pole mo
   await simulator.moveTo({ x: 0.3, y: 0 });
   await simulator.updateSettings({ output: 'on', fix: 'fix' });
   await expect(getDialog(page)).toContainText('The pole moved');
+  await checkScreen(page, 'pole-moved');
   await getButton(page, 'Close').click();
   await expect.poll(() => deviceEvents).toContain('release');
   await openMenuEntry(page, 'Points');
@@ -133,6 +135,8 @@ test('observes two sets, and checks a known point', async ({ openApp, organizati
   }
 
   await page.getByTestId('measure-point').click();
+  await expect(getButton(page, 'Start set 2')).toBeVisible();
+  await checkScreen(page, 'second-set');
   await observeSecondSet(0.018);
   await expect(getDialog(page)).toContainText(/Over tolerance.*ΔX\+18 mm.*limit 15 mm/);
   await checkScreen(page, 'sets-differ');
@@ -146,6 +150,7 @@ test('observes two sets, and checks a known point', async ({ openApp, organizati
   await getButton(page, 'Start check').click();
   await observeSecondSet(0.03);
   await expect(getDialog(page)).toContainText(/Within tolerance.*ΔX\+6 mm/);
+  await checkScreen(page, 'check-result');
   await getButton(page, 'Done').click();
   await expectStoredPoint(organization, 'P1-check1', { checked_point: { name: 'P1', x: 0.02 } });
 });

@@ -1,10 +1,18 @@
 import { buildInsert } from '@/domain/records/recordChanges';
 import { encodeCp932 } from '@/domain/text/encoding';
-import { buildPointInserts, readPosition, readRadiusMm } from './support/boundaries';
+import { buildPointInserts, downloadSheetCsv, readPosition, readRadiusMm } from './support/boundaries';
 import { chooseFiles } from './support/chooseFiles';
-import { checkScreen, expect, getButton, getVisibleText, test } from './support/fixtures';
-import { expectMapColor, mapColors, moveMapCamera } from './support/map';
-import { selectOption } from './support/measurement';
+import {
+  checkScreen,
+  expect,
+  getButton,
+  getVisibleText,
+  openMenuEntry,
+  pressButtons,
+  test,
+} from './support/fixtures';
+import { expectMapColor, mapColors, moveMapCamera, startMapTool } from './support/map';
+import { expectStoredPoint, fillFields, selectOption } from './support/measurement';
 
 const PLAN_POINTS = [
   { name: 'A', x: -10, y: -10 },
@@ -101,6 +109,7 @@ test('reads a plan from a Shift_JIS file, checks its outline and corrects swappe
   await expect(page.getByTestId('fit-verdict')).toContainText('Unverified');
   await getButton(page, 'Tolerance 20 mm').click();
   await page.getByRole('textbox', { name: 'Residual tolerance' }).fill('150');
+  await checkScreen(page, 'fit-tolerance');
   await getButton(page, 'Save').click();
   await expect(getButton(page, 'Tolerance 150 mm')).toBeVisible();
   const [center, radiusMm] = [
@@ -113,4 +122,47 @@ test('reads a plan from a Shift_JIS file, checks its outline and corrects swappe
   await page.getByTestId('stakeout-row-L').click();
   await moveMapCamera(page, { type: 'centerOn', center, pixelsPerMeter: 200 });
   await expectMapColor(page, mapColors.light.warning, { x: center.x, y: center.y + radiusMm / 1000 }, 4);
+});
+
+test('a point constructed from a restored corner inherits the validation status of its fit', async ({
+  organization,
+  openApp,
+}) => {
+  const { sectionScope, siteId } = organization;
+  const plan = {
+    name: 'Old plan',
+    points: PLAN_POINTS,
+    rings: [{ name: '5-2', point_indexes: [0, 1, 2, 3] }],
+  };
+  await organization.seedRecords('editor', [
+    buildInsert('coordinate_sets', sectionScope, plan, 'plan'),
+    ...buildPointInserts(sectionScope, MEASURED_POINTS),
+  ]);
+  const page = await openApp('editor', 'restoration/fit/plan');
+  await pressButtons(page, 'Change the pair of C', 'Unpair (the marker is lost)');
+  await expect(page.getByTestId('fit-verdict')).toContainText('Unverified');
+  await pressButtons(page, 'Save and list for stakeout', 'Register as a lot', 'Save');
+  await expectStoredPoint(organization, 'L', { fit_status: 'unverified' });
+
+  await page.goto(`/sites/${siteId}/map`);
+  for (const [name, directionName] of [
+    ['E', 'L'],
+    ['F', 'A'],
+  ]) {
+    await startMapTool(page, 'Offset point');
+    await selectOption(page, 'From', 'B');
+    await selectOption(page, 'Towards', directionName);
+    await fillFields(page, { 'Forward (− back)': '10', 'Right (− left)': '1' });
+    if (name === 'E')
+      await expect(page.getByTestId('construction-panel')).toContainText('From an unverified restoration');
+    await pressButtons(page, 'Save as point');
+    await fillFields(page, { Name: name });
+    await pressButtons(page, 'Save');
+  }
+  await expectStoredPoint(organization, 'E', { is_computed: true, fit_status: 'unverified' });
+
+  await openMenuEntry(page, 'Sheets');
+  expect(await downloadSheetCsv(page)).toContain('判定が「未検証」の復元計算による点を含む：CR、E、L。');
+  await selectOption(page, 'Sheet', 'Staking record');
+  await checkScreen(page, 'sheets-empty');
 });

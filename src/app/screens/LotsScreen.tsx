@@ -38,15 +38,15 @@ export function LotsScreen(): ReactElement {
     >
       {lots.length === 0 ? (
         <>
+          {canEditSection &&
+            outlinedJobs.map((job) => (
+              <JobOutlineCard key={job.id} job={job} title={t('restoredFrom', { name: job.name })} />
+            ))}
           <EmptyState
             icon="square-foot"
             title={t('emptyTitle')}
             message={t(canEditSection ? 'emptyMessage' : 'emptyViewerMessage')}
           />
-          {canEditSection &&
-            outlinedJobs.map((job) => (
-              <JobOutlineCard key={job.id} job={job} title={t('restoredFrom', { name: job.name })} />
-            ))}
         </>
       ) : (
         <SplitColumns

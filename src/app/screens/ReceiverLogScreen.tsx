@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SentenceList } from '@/components/receiver/SentenceList';
-import { Button, ChoiceChips, EmptyState, ErrorBanner, Page } from '@/components/ui';
+import { ChoiceChips, EmptyState, ErrorBanner, MainButton, Page } from '@/components/ui';
 import { listSentences } from '@/domain/gnss/nmeaLog';
 import { usePolledValue } from '@/hooks/receiver/usePolledValue';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
@@ -40,14 +40,14 @@ export function ReceiverLogScreen(): ReactElement {
       isScrollable={false}
       actions={
         <>
-          <Button
+          <MainButton
             variant="secondary"
             icon={isPaused ? 'play-arrow' : 'pause'}
             label={t(isPaused ? 'log.resume' : 'log.pause')}
             isDisabled={isEmpty}
             onPress={() => setIsPaused(!isPaused)}
           />
-          <Button
+          <MainButton
             icon="share"
             label={t('log.share')}
             isDisabled={isEmpty}

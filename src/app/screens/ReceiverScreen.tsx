@@ -36,13 +36,6 @@ export function ReceiverScreen(): ReactElement {
 
   const { profiles, editor } = receiverProfiles;
   const addReceiverCard = <AddReceiverCard {...receiverProfiles} />;
-  const settingCards = (
-    <>
-      {profiles.length > 0 && addReceiverCard}
-      <AlertSoundCard />
-      <PhoneGpsCard />
-    </>
-  );
   return (
     <Page
       title={t('title')}
@@ -65,13 +58,15 @@ export function ReceiverScreen(): ReactElement {
               <ReceiverCard key={getDeviceKey(profile)} profile={profile} {...receiverProfiles} />
             ))}
             <SolutionCard />
-            {!isPhone && settingCards}
+            {!isPhone && profiles.length > 0 && addReceiverCard}
           </>
         }
         right={
           <>
             <SatellitesCard />
-            {isPhone && settingCards}
+            {isPhone && profiles.length > 0 && addReceiverCard}
+            <AlertSoundCard />
+            <PhoneGpsCard />
           </>
         }
       />

@@ -10,6 +10,7 @@ import { MAX_NOTE_LENGTH, type PlanePosition } from '@/types/primitives';
 import type { SurveyPoint } from '@/types/records/surveyPoint';
 import { MapToolPanel } from '../map/MapToolPanel';
 import { NewPointDialog } from '../points/NewPointDialog';
+import { FitWarningChip } from '../stakeout/FitWarningChip';
 import { Banner, Button, Column, ErrorBanner, Text } from '../ui';
 import { ConstructionOverlay, type ConstructionOverlayProps } from './ConstructionOverlay';
 
@@ -40,11 +41,13 @@ export function ConstructionPanel({
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const { value: result, error } = captureAppError(constructPoint);
   const crossingAngle = result?.crossingAngle;
+  const fitStatus = getWorstStatus(points.map((point) => point && getPointFitStatus(point)));
   return (
     <MapToolPanel
       testID="construction-panel"
       title={title}
       subtitle={t('pickHint')}
+      canCoverMap
       onClose={stopTool}
       actions={
         <>
@@ -57,6 +60,7 @@ export function ConstructionPanel({
       }
     >
       <ConstructionOverlay points={points} lines={getLines(result)} result={result} />
+      <FitWarningChip status={fitStatus} />
       <ErrorBanner error={error} />
       {crossingAngle !== undefined && crossingAngle < MIN_RELIABLE_CROSSING_ANGLE && (
         <Banner severity="warning" message={t('weakGeometry', { angle: formatFixed(crossingAngle, 1) })} />
@@ -72,7 +76,7 @@ export function ConstructionPanel({
           }}
           derivation={{
             is_computed: true,
-            fit_status: getWorstStatus(points.map((point) => point && getPointFitStatus(point))),
+            fit_status: fitStatus,
           }}
           onSaved={stopTool}
           onClose={() => setIsDialogOpen(false)}

@@ -19,7 +19,7 @@ interface MapToolPanelProps extends PropsWithChildren {
   actions?: ReactNode;
   /** Follows the content. A phone in landscape lacks the height for both, and shows this in a card over the map. */
   notes?: ReactNode;
-  /** Lets a bottom card cover the map rather than scroll, for content that is read while walking. */
+  /** Lets a bottom card cover the map rather than scroll, for content of which no part may go unseen. */
   canCoverMap?: boolean;
   testID?: string;
 }

@@ -2,8 +2,9 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { PointAttributesInput } from '@/hooks/points/usePointAttributesSchema';
-import { MARKER_TYPES, POINT_KINDS } from '@/types/records/surveyPoint';
+import { POINT_KINDS } from '@/types/records/surveyPoint';
 import { FormTextField, Row, SelectField } from '../ui';
+import { MarkerTypeField } from './MarkerTypeField';
 
 /** Name, kind, marker and note of the form in the enclosing FormProvider. `children` follow the name. */
 export function PointAttributeFields({ children }: PropsWithChildren): ReactElement {
@@ -23,13 +24,9 @@ export function PointAttributeFields({ children }: PropsWithChildren): ReactElem
           value={kind.value}
           onChange={kind.onChange}
         />
-        <SelectField
+        <MarkerTypeField
           isFlexible
           label={t('fields.markerType')}
-          options={[
-            { value: null, label: t('fields.noMarker') },
-            ...MARKER_TYPES.map((value) => ({ value, label: t(`markerTypes.${value}`) })),
-          ]}
           value={markerType.value}
           onChange={markerType.onChange}
         />

@@ -116,7 +116,7 @@ export function FitEditor({ plan }: { plan: CoordinateSet }): ReactElement {
                   {t('fit.pairsHint')}
                 </Text>
                 <Button
-                  variant="secondary"
+                  variant={solution ? 'secondary' : 'primary'}
                   icon="add"
                   label={t('fit.addPair')}
                   isDisabled={unpairedPoints.length === 0}

@@ -12,7 +12,7 @@ import { DeleteRecordButton } from '../records/DeleteRecordButton';
 import { SheetButton } from '../sheets/SheetButton';
 import { StakeoutCard } from '../stakeout/StakeoutCard';
 import { StartStakeoutButton } from '../stakeout/StartStakeoutButton';
-import { Banner, Button, Card, Page, Row, SplitColumns } from '../ui';
+import { Banner, Button, Card, Page, Row, SplitColumns, Text } from '../ui';
 import { DistanceCard, ResidualCard } from './FitResultCards';
 import { FitVerdict } from './FitVerdict';
 import { JobOutlineCard } from './JobOutlineCard';
@@ -33,7 +33,7 @@ export function JobDetails({ job }: { job: RestorationJob }): ReactElement {
   return (
     <Page
       title={t('job.title')}
-      subtitle={`${job.name} · ${formatDateTime(job.created_at)} · ${getMemberName(job.owner_id)}`}
+      subtitle={job.name}
       width="wide"
       headerActions={
         <DeleteRecordButton
@@ -66,6 +66,9 @@ export function JobDetails({ job }: { job: RestorationJob }): ReactElement {
         left={
           <>
             <FitVerdict solution={job} />
+            <Text variant="secondary" color="mutedText">
+              {t('job.savedBy', { time: formatDateTime(job.created_at), owner: getMemberName(job.owner_id) })}
+            </Text>
             {entries.length > 0 ? (
               <StakeoutCard title={t('stakeout:list.title')} entries={entries} />
             ) : (

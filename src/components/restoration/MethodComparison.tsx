@@ -22,10 +22,12 @@ function MethodSummary({
   method,
   fit,
   isSelected,
+  isSelectable,
 }: {
   method: FitMethod;
   fit: FitSummary;
   isSelected: boolean;
+  isSelectable: boolean;
 }): ReactElement {
   const { t } = useTranslation('restoration');
   const styles = useStyles();
@@ -38,11 +40,14 @@ function MethodSummary({
   return (
     <>
       <Row gap="xs">
-        <Icon
-          name={isSelected ? 'radio-button-checked' : 'radio-button-unchecked'}
-          size={20}
-          color={isSelected ? 'accent' : 'mutedText'}
-        />
+        {isSelectable && (
+          <Icon
+            name={isSelected ? 'radio-button-checked' : 'radio-button-unchecked'}
+            size={20}
+            color={isSelected ? 'accent' : 'mutedText'}
+          />
+        )}
+        {!isSelectable && isSelected && <Icon name="check" size={20} color="accent" />}
         <Text variant="label" color={isSelected ? 'accent' : 'text'} style={styles.title}>
           {t(`methods.${method}`)}
         </Text>
@@ -81,7 +86,14 @@ export function MethodComparison({ solution, onSelect }: MethodComparisonProps):
           const props = {
             testID: `method-${method}`,
             style: [styles.card, isSelected && styles.selected],
-            children: <MethodSummary method={method} fit={solution.fits[method]} isSelected={isSelected} />,
+            children: (
+              <MethodSummary
+                method={method}
+                fit={solution.fits[method]}
+                isSelected={isSelected}
+                isSelectable={onSelect !== undefined}
+              />
+            ),
           };
           if (!onSelect) return <View key={method} {...props} />;
           return (

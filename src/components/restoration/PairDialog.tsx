@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { PairChoice } from '@/domain/restoration/pairing';
 import type { NamedPosition } from '@/types/primitives';
 import type { ControlPair } from '@/types/records/restorationJob';
-import type { SurveyPoint } from '@/types/records/surveyPoint';
+import type { MarkerType, SurveyPoint } from '@/types/records/surveyPoint';
+import { MarkerTypeField } from '../points/MarkerTypeField';
 import { PointSelectField } from '../points/PointSelectField';
 import { Button, Dialog } from '../ui';
 
@@ -15,7 +16,7 @@ interface PairDialogProps {
   candidates: SurveyPoint[];
   onChoose: (choice: PairChoice) => void;
   /** Absent for a member who cannot add points. */
-  onMeasure?: (recordedName: string) => void;
+  onMeasure?: (recordedName: string, markerType?: MarkerType) => void;
   onClose: () => void;
 }
 
@@ -30,6 +31,7 @@ export function PairDialog({
 }: PairDialogProps): ReactElement {
   const { t } = useTranslation('restoration');
   const [recordedName, setRecordedName] = useState(() => pair?.recorded_id ?? unpairedPoints[0].name);
+  const [markerType, setMarkerType] = useState<MarkerType | null>(null);
 
   function chooseMeasuredPoint(measuredId: string | null): void {
     onClose();
@@ -47,12 +49,15 @@ export function PairDialog({
         />
       )}
       {onMeasure && (
+        <MarkerTypeField label={t('fit.markerType')} value={markerType} onChange={setMarkerType} />
+      )}
+      {onMeasure && (
         <Button
           icon="gps-fixed"
           label={t('fit.measureMarker')}
           onPress={() => {
             onClose();
-            onMeasure(recordedName);
+            onMeasure(recordedName, markerType ?? undefined);
           }}
         />
       )}

@@ -11,7 +11,7 @@ import { useMapLayout } from '../map/mapLayout';
 import { Column, Row, StatusChip, Text } from '../ui';
 import { StakeoutDial } from './StakeoutDial';
 
-const DIAL_SIZES = { phone: 104, landscape: 100, tablet: 120, desktop: 240 };
+const DIAL_SIZES = { phone: 104, landscape: 100, tablet: 144, desktop: 240 };
 const MAX_METERS_WITH_DECIMALS = 1_000;
 
 function AxisDifference({

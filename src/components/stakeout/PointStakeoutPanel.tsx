@@ -12,12 +12,13 @@ import { useRecordStake } from '@/hooks/stakeout/useRecordStake';
 import { useStakeoutEntries, useUncertaintyRadiusMm } from '@/hooks/stakeout/useStakeoutEntries';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import type { StakeoutSession } from '@/store/stakeout/stakeoutSlice';
+import type { MarkerType } from '@/types/records/surveyPoint';
 import { MapToolPanel } from '../map/MapToolPanel';
 import { Button, IconButton, OptionDialog } from '../ui';
 import { FitWarningChip } from './FitWarningChip';
 import { HeightDifferenceNote } from './GuidanceNotes';
 import { LiveGuidance } from './LiveGuidance';
-import { StakeOptionButton, StakeOptions } from './StakeOptions';
+import { MarkerTypeDialog, StakeOptionButton, StakeOptions } from './StakeOptions';
 import { StakeResult } from './StakeResult';
 
 interface MarkerFoundButtonProps {
@@ -31,17 +32,27 @@ function MarkerFoundButton({ planId, recordedName, runMeasurement }: MarkerFound
   const { t } = useTranslation('stakeout');
   const navigation = useAppNavigation();
   const measureMarker = useMeasureMarker(planId);
+  const [isChoosingType, setIsChoosingType] = useState(false);
 
-  async function addMarker(): Promise<void> {
-    if (await measureMarker(recordedName)) navigation.navigate('RestorationFit', { planId });
+  async function addMarker(markerType: MarkerType | undefined): Promise<void> {
+    if (await measureMarker(recordedName, markerType)) navigation.navigate('RestorationFit', { planId });
   }
 
   return (
-    <StakeOptionButton
-      icon="add-location-alt"
-      label={t('markerFound')}
-      onPress={() => runMeasurement(addMarker)}
-    />
+    <>
+      <StakeOptionButton
+        icon="add-location-alt"
+        label={t('markerFound')}
+        onPress={() => setIsChoosingType(true)}
+      />
+      {isChoosingType && (
+        <MarkerTypeDialog
+          title={t('foundMarkerType')}
+          onSelect={(markerType) => runMeasurement(() => addMarker(markerType))}
+          onClose={() => setIsChoosingType(false)}
+        />
+      )}
+    </>
   );
 }
 

@@ -4,8 +4,24 @@ import { StyleSheet } from 'react-native';
 import { useOpenSite } from '@/hooks/site/useOpenSite';
 import { useStakeMarkerType } from '@/hooks/stakeout/useRecordStake';
 import { spacing, TOUCH_TARGET_SIZE } from '@/theme/metrics';
-import { MARKER_TYPES } from '@/types/records/surveyPoint';
+import { MARKER_TYPES, type MarkerType } from '@/types/records/surveyPoint';
 import { Button, Icon, OptionDialog, Row, Text, Touchable } from '../ui';
+
+interface MarkerTypeDialogProps {
+  title: string;
+  value?: MarkerType;
+  onSelect: (markerType: MarkerType | undefined) => void;
+  onClose: () => void;
+}
+
+export function MarkerTypeDialog(props: MarkerTypeDialogProps): ReactElement {
+  const { t } = useTranslation('points');
+  const options = [undefined, ...MARKER_TYPES].map((value) => ({
+    value,
+    label: t(value ? `markerTypes.${value}` : 'fields.noMarker'),
+  }));
+  return <OptionDialog {...props} options={options} />;
+}
 
 /** Chooses the type of marker that the next stakes are recorded with. It needs one line, unlike a SelectField. */
 function MarkerTypeButton(): ReactElement {
@@ -13,25 +29,23 @@ function MarkerTypeButton(): ReactElement {
   const { canEditSection } = useOpenSite();
   const [markerType, setMarkerType] = useStakeMarkerType();
   const [isOpen, setIsOpen] = useState(false);
-  const getLabel = (value: typeof markerType): string =>
-    value ? t(`points:markerTypes.${value}`) : t('unspecifiedMarker');
+  const label = markerType && t(`points:markerTypes.${markerType}`);
   return (
     <>
       <Touchable
-        aria-label={`${t('markerType')}: ${getLabel(markerType)}`}
+        aria-label={`${t('markerType')}: ${label ?? t('points:fields.noMarker')}`}
         disabled={!canEditSection}
         onPress={() => setIsOpen(true)}
         style={styles.button}
       >
         <Text color="accent" numberOfLines={1} style={styles.label}>
-          {markerType ? getLabel(markerType) : t('markerType')}
+          {label ?? t('markerType')}
         </Text>
         <Icon name="arrow-drop-down" color="accent" />
       </Touchable>
       {isOpen && (
-        <OptionDialog
+        <MarkerTypeDialog
           title={t('markerType')}
-          options={[undefined, ...MARKER_TYPES].map((value) => ({ value, label: getLabel(value) }))}
           value={markerType}
           onSelect={setMarkerType}
           onClose={() => setIsOpen(false)}

@@ -30,9 +30,10 @@ function StakeoutRow({ entry, onGuide }: { entry: StakeoutEntry; onGuide: () => 
   const navigation = useAppNavigation();
   const { canEditSection } = useOpenSite();
   const showPoint = useShowPoint();
-  const { design, stake, marker, state, hasPhoto } = entry;
+  const { design, stake, marker, state, hasPhoto, isExcluded } = entry;
   const radiusMm = useUncertaintyRadiusMm(design);
   const errorMm = stake && computeDisplacement(design, stake).distanceMm;
+  const judgement = stake && judgeStake(design, stake);
   return (
     <Row gap="none" style={styles.row} testID={`stakeout-row-${design.name}`}>
       <Touchable onPress={() => onGuide()} style={styles.content}>
@@ -42,10 +43,11 @@ function StakeoutRow({ entry, onGuide }: { entry: StakeoutEntry; onGuide: () => 
             {state === 'pending' && (
               <StatusChip severity="info" icon="radio-button-unchecked" label={t('list.states.pending')} />
             )}
-            {stake && (
+            {isExcluded && <StatusChip severity="neutral" label={t('list.excluded')} />}
+            {judgement && (
               <StatusChip
-                severity={judgeStake(design, stake) === 'acceptable' ? 'success' : 'warning'}
-                label={t('list.states.staked')}
+                severity={judgement === 'acceptable' ? 'success' : 'warning'}
+                label={t(`list.judgements.${judgement}`)}
               />
             )}
             {state !== 'pending' && (

@@ -11,7 +11,7 @@ import { MAX_NAME_LENGTH, type NamedPosition } from '@/types/primitives';
 import type { StakeDesign } from '@/types/records/surveyPoint';
 import { MapToolPanel } from '../map/MapToolPanel';
 import { PointSelectField } from '../points/PointSelectField';
-import { ChoiceChips } from '../ui';
+import { ChoiceChips, Row } from '../ui';
 
 const MODES = ['point', 'line'] as const;
 
@@ -87,22 +87,23 @@ export function StakeoutSetupPanel(): ReactElement {
           onChange={chooseTarget}
         />
       ) : (
-        <>
+        <Row align="flex-start">
           <PointSelectField
+            isFlexible
             label={t('setup.start')}
             points={start && !options.some(({ id }) => id === start.id) ? [start, ...options] : options}
             value={start?.id}
             onChange={setStart}
           />
-          {start && (
-            <PointSelectField
-              label={t('setup.end')}
-              points={options}
-              value={undefined}
-              onChange={chooseTarget}
-            />
-          )}
-        </>
+          <PointSelectField
+            isFlexible
+            isDisabled={!start}
+            label={t('setup.end')}
+            points={options}
+            value={undefined}
+            onChange={chooseTarget}
+          />
+        </Row>
       )}
     </MapToolPanel>
   );

@@ -1,10 +1,17 @@
-import { formatLegalArea } from '../parcel/area';
+import { formatLegalArea, truncateArea } from '../parcel/area';
 import type { LotSurvey } from '../parcel/lot';
 import { formatLotNumber } from '../parcel/lotNumbers';
-import { formatAccuracyClass, formatTolerance } from '../parcel/tolerances';
+import { checkArea, formatAccuracyClass, formatTolerance } from '../parcel/tolerances';
 import { buildLotSketch } from '../sketch/sketches';
 import { formatMeters, formatSigned, toMillimeters } from '../text/numbers';
-import { formatFitWarning, formatJudgement, type Sheet, type SheetBlock, type SheetTable } from './sheet';
+import {
+  formatFitWarning,
+  formatJudgement,
+  type PointLabels,
+  type Sheet,
+  type SheetBlock,
+  type SheetTable,
+} from './sheet';
 
 /** Formats `value` × 10^−`decimalCount` without passing through floating point. */
 function formatScaledInteger(value: bigint, decimalCount: number): string {
@@ -13,15 +20,19 @@ function formatScaledInteger(value: bigint, decimalCount: number): string {
 }
 
 /** 座標法: 倍面積 = |Σ Xn (Yn+1 − Yn−1)|. Each term is exact, so the printed column adds up to the printed sum. */
-function buildAreaTable({ feature: { lot }, corners, sides, area }: LotSurvey): SheetTable {
+function buildAreaTable(
+  { feature: { lot }, corners, sides, area }: LotSurvey,
+  labels: PointLabels,
+): SheetTable {
   let sum = BigInt(0);
-  const rows = corners.map(({ name, x, y }, index) => {
+  const rows = corners.map(({ name, x, y, marker_type }, index) => {
     const previous = corners[(index + corners.length - 1) % corners.length];
     const differenceMm = toMillimeters(sides[index].to.y) - toMillimeters(previous.y);
     const term = BigInt(toMillimeters(x)) * BigInt(differenceMm);
     sum += term;
     return [
       name,
+      marker_type ? labels.markerTypes[marker_type] : '',
       ...[x, y, sides[index].length, differenceMm / 1000].map(formatMeters),
       formatScaledInteger(term, 6),
     ];
@@ -32,6 +43,7 @@ function buildAreaTable({ feature: { lot }, corners, sides, area }: LotSurvey): 
     title: `地番 ${formatLotNumber(lot.lot_number)}${lot.land_category ? `　地目 ${lot.land_category}` : ''}`,
     columns: [
       { title: '点名', kind: 'name' },
+      { title: '境界標', kind: 'text' },
       ...['Xn', 'Yn', '次点への辺長', 'Yn+1 − Yn−1', 'Xn・(Yn+1 − Yn−1)'].map((title) => ({ title })),
     ],
     rows,
@@ -43,13 +55,10 @@ function buildAreaTable({ feature: { lot }, corners, sides, area }: LotSurvey): 
   };
 }
 
-function buildCheckBlocks({
-  feature: { lot },
-  area,
-  areaCheck,
-  sides,
-  accuracyClass,
-}: LotSurvey): SheetBlock[] {
+function buildCheckBlocks(
+  { feature: { lot }, area, areaCheck, sides, accuracyClass }: LotSurvey,
+  isSubdivided = false,
+): SheetBlock[] {
   const rows = sides.flatMap(({ from, to, length, recordedLength, check }) => {
     if (check === undefined) return [];
     const values = [formatMeters(recordedLength), formatMeters(length), formatSigned(check.difference, 3)];
@@ -69,7 +78,7 @@ function buildCheckBlocks({
       formatSigned(areaCheck.difference, 2),
     ];
     rows.unshift([
-      '地積',
+      isSubdivided ? '地積（分筆後の合計）' : '地積',
       ...values,
       formatTolerance(areaCheck.tolerance, 2),
       formatJudgement(areaCheck.isWithinTolerance),
@@ -79,7 +88,7 @@ function buildCheckBlocks({
   return [
     {
       type: 'table',
-      title: `${formatLotNumber(lot.lot_number)} の公差の点検（精度区分 ${formatAccuracyClass(accuracyClass)}、国土調査法施行令 別表第四）`,
+      title: `${isSubdivided ? '分筆前 ' : ''}${formatLotNumber(lot.lot_number)} の公差の点検（精度区分 ${formatAccuracyClass(accuracyClass)}、国土調査法施行令 別表第四）`,
       columns: [
         { title: '項目', kind: 'name' },
         ...['公簿・図面値', '計算値', '差', '公差'].map((title) => ({ title })),
@@ -90,8 +99,22 @@ function buildCheckBlocks({
   ];
 }
 
-/** 求積表 of one or more lots, with one figure of them all. */
-export function buildAreaSheet(surveys: readonly LotSurvey[]): Sheet {
+/** The registry compares the total of the pieces with the registered area of the undivided lot. */
+function buildSubdivisionCheckBlocks(parent: LotSurvey, totalArea: number): SheetBlock[] {
+  const { registered_area, land_category } = parent.feature.lot;
+  const areaCheck =
+    registered_area === undefined
+      ? undefined
+      : checkArea(registered_area, truncateArea(totalArea, land_category), parent.accuracyClass);
+  return buildCheckBlocks({ ...parent, area: totalArea, areaCheck }, true);
+}
+
+/** 求積表 of one or more lots, with one figure of them all. `parent` is the lot that they were split from. */
+export function buildAreaSheet(
+  surveys: readonly LotSurvey[],
+  labels: PointLabels,
+  parent?: LotSurvey,
+): Sheet {
   const totalArea = surveys.reduce((sum, { area }) => sum + area, 0);
   const legend = surveys.length > 1 ? `合計面積 ${totalArea.toFixed(7)} m²` : undefined;
   return {
@@ -105,7 +128,8 @@ export function buildAreaSheet(surveys: readonly LotSurvey[]): Sheet {
           '単位は m、m²。ミリメートルに丸めた座標による座標法。地積は不動産登記規則第100条の位未満を切り捨て。',
         ],
       },
-      ...surveys.flatMap((survey) => [buildAreaTable(survey), ...buildCheckBlocks(survey)]),
+      ...surveys.flatMap((survey) => [buildAreaTable(survey, labels), ...buildCheckBlocks(survey)]),
+      ...(parent ? buildSubdivisionCheckBlocks(parent, totalArea) : []),
     ],
   };
 }

@@ -43,7 +43,7 @@ function describeCorrections({ observation, reduction, tin_correction }: SurveyP
       `基準面補正 ${formatMeters(reduction.height_datum_offset)}`,
     tin_correction && `TIN補正 ${formatSigned(tin_correction.offset, 3)}`,
   ];
-  return corrections.filter(Boolean).join('、');
+  return corrections.filter(Boolean).join('、') || 'なし';
 }
 
 const ACCURACY_BASIS_LABELS = { gst: 'GST', estimate: '推定' };

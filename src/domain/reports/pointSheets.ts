@@ -45,9 +45,6 @@ function listStakeRows(stake: StakedPoint, labels: PointLabels): string[][] {
     String(distanceMm),
     judgement === 'unreliable' ? '判定不可' : formatJudgement(judgement === 'acceptable'),
   ];
-  const stakeRemark = [labels.fixes[stake.fix], marker_type && labels.markerTypes[marker_type]]
-    .filter(Boolean)
-    .join(' ');
   return [
     [
       design.name,
@@ -55,6 +52,7 @@ function listStakeRows(stake: StakedPoint, labels: PointLabels): string[][] {
       formatMeters(design.x),
       formatMeters(design.y),
       ...errorCells.map(() => ''),
+      '',
       '',
       formatFitRemark(design.fit_status),
     ],
@@ -65,7 +63,8 @@ function listStakeRows(stake: StakedPoint, labels: PointLabels): string[][] {
       formatMeters(stake.y),
       ...errorCells,
       formatDateTime(measured_at),
-      stakeRemark,
+      marker_type ? labels.markerTypes[marker_type] : '',
+      labels.fixes[stake.fix],
     ],
   ];
 }
@@ -83,7 +82,7 @@ export function buildStakingSheet(stakes: readonly StakedPoint[], labels: PointL
           { title: '点名', kind: 'name' },
           { title: '区分', kind: 'text' },
           ...['X座標 (m)', 'Y座標 (m)', 'ΔX (mm)', 'ΔY (mm)', '較差 (mm)'].map((title) => ({ title })),
-          ...['判定', '設置日時', '備考'].map((title) => ({ title, kind: 'text' as const })),
+          ...['判定', '設置日時', '境界標', '備考'].map((title) => ({ title, kind: 'text' as const })),
         ],
         rows: ascendingStakes.flatMap((stake) => listStakeRows(stake, labels)),
       },

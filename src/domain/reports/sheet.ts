@@ -2,6 +2,7 @@ import type { FitStatus, MarkerType, PointFix, PointKind, SurveyPoint } from '@/
 import { getPointFitStatus } from '../parcel/lot';
 import type { Sketch } from '../sketch/sketch';
 import { abbreviateList } from '../text/abbreviation';
+import { sortByName } from '../text/search';
 import type { ReportField } from './reportPage';
 
 export const SHEET_KINDS = ['coordinates', 'area', 'restoration', 'observations', 'staking'] as const;
@@ -55,7 +56,7 @@ export function formatJudgement(isWithinTolerance: boolean): string {
 
 /** For a remarks column. Empty for a position that comes from no restoration. */
 export function formatFitRemark(status: FitStatus | undefined): string {
-  return status === undefined ? '' : `復元（${FIT_STATUS_LABELS[status]}）`;
+  return status === undefined ? '' : `復元計算（${FIT_STATUS_LABELS[status]}）に基づく`;
 }
 
 const MAX_LISTED_NAME_COUNT = 10;
@@ -64,7 +65,9 @@ const MAX_LISTED_NAME_COUNT = 10;
 export function formatFitWarning(points: readonly SurveyPoint[]): string | undefined {
   const sentences = (['failed', 'unverified'] as const).flatMap((status) => {
     const names = [
-      ...new Set(points.filter((point) => getPointFitStatus(point) === status).map(({ name }) => name)),
+      ...new Set(
+        sortByName(points.filter((point) => getPointFitStatus(point) === status)).map(({ name }) => name),
+      ),
     ];
     const nameList = abbreviateList(names, MAX_LISTED_NAME_COUNT, { separator: '、', omissionMark: ' ほか' });
     return names.length === 0

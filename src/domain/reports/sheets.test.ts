@@ -31,18 +31,21 @@ function buildRectangleSheet(firstName: string) {
     buildPoint('D', -35123.456, -6769.012),
   ];
   const lot = { lot_number: '12-3', land_category: '宅地', registered_area: 198.5 };
-  return buildAreaSheet([
-    surveyLot(
-      { ...buildEnvelope('lot'), name: '12-3', type: 'polygon', layer: '', vertex_ids: [], lot },
-      corners,
-      'ko2',
-    ),
-  ]);
+  return buildAreaSheet(
+    [
+      surveyLot(
+        { ...buildEnvelope('lot'), name: '12-3', type: 'polygon', layer: '', vertex_ids: [], lot },
+        corners,
+        'ko2',
+      ),
+    ],
+    LABELS,
+  );
 }
 
 it('lists every term of the area exactly, and the tolerance check', () => {
   const csv = formatCsv(buildRectangleSheet('A'));
-  expect(csv).toContain('A,-35123.456,-6789.012,10.000,-20.000,702469.120000');
+  expect(csv).toContain('A,,-35123.456,-6789.012,10.000,-20.000,702469.120000');
   expect(csv).toContain('倍面積,400.000000\r\n面積,200.0000000\r\n地積,200.00');
   expect(csv).toContain('地積,198.50,200.00,+1.50,1.23,超過');
 });

@@ -3,7 +3,7 @@ import type { FittedPair, RestorationJob, RestorationSolution } from '@/types/re
 import type { StakeDesign, SurveyPoint } from '@/types/records/surveyPoint';
 import { computeCentroid, computeDistance } from '../geometry/plane';
 import { listRingSides } from '../geometry/ring';
-import { type PlaneVector, subtractVectors } from '../geometry/vector';
+import { computeVectorLength, type PlaneVector, subtractVectors } from '../geometry/vector';
 import { roundToMillimeter, toMillimeters } from '../text/numbers';
 import type { Outline } from './plan';
 
@@ -73,6 +73,15 @@ export function listJobDesigns(job: RestorationSolution & { id: string }): Stake
 export function listCurrentJobs(jobs: readonly RestorationJob[]): RestorationJob[] {
   const ascendingJobs = [...jobs].sort((left, right) => left.created_at - right.created_at);
   return [...new Map(ascendingJobs.map((job) => [job.coordinate_set_id, job])).values()];
+}
+
+/** The residual in millimetres of each measured point that a current job excludes, by the point's id. */
+export function findExcludedMarkers(jobs: readonly RestorationJob[]): Map<string, number> {
+  return new Map(
+    listCurrentJobs(jobs)
+      .flatMap(({ control_pairs }) => control_pairs.filter((pair) => !pair.is_included))
+      .map(({ measured_id, residual }) => [measured_id, toMillimeters(computeVectorLength(residual))]),
+  );
 }
 
 /** Whether `design` is a corner of a job that was superseded or deleted. */

@@ -14,7 +14,7 @@ import {
   floorToRoundNumber,
   type Pixel,
 } from './sketchElements';
-import { createLabelLayout, type LabelLayout, LINE_HEIGHT_RATIO } from './sketchLabels';
+import { createLabelLayout, isShortSide, type LabelLayout, LINE_HEIGHT_RATIO } from './sketchLabels';
 
 // Lengths are pixels unless named otherwise.
 const MARGIN = 44;
@@ -72,7 +72,13 @@ function drawOutlines({ outlines, highlightedSide }: Sketch, { colors, toPixel }
   return paths;
 }
 
-function drawSideLengths({ outlines }: Sketch, canvas: Canvas, labels: LabelLayout): SketchElement[] {
+function drawSideLengths(
+  { outlines, hasSideLengths }: Sketch,
+  canvas: Canvas,
+  labels: LabelLayout,
+  sideKind: 'long' | 'short',
+): SketchElement[] {
+  if (!hasSideLengths) return [];
   const { colors, fontSize, toPixel } = canvas;
   const labelledSides = new Set<string>();
   return outlines.flatMap(({ vertices }) => {
@@ -82,7 +88,9 @@ function drawSideLengths({ outlines }: Sketch, canvas: Canvas, labels: LabelLayo
       if (labelledSides.has(key)) return [];
       labelledSides.add(key);
       const text = formatMeters(computeSideLength(start, end));
-      const label = labels.positionSideLabel(text, [toPixel(start), toPixel(end)], ring);
+      const side: Side = [toPixel(start), toPixel(end)];
+      if (isShortSide(text, side, fontSize) !== (sideKind === 'short')) return [];
+      const label = labels.positionSideLabel(text, side, ring);
       return label
         ? drawText(text, label.center, {
             fill: colors.mutedText,
@@ -121,14 +129,19 @@ function drawLabels(sketch: Sketch, canvas: Canvas, arrows: Side[]): SketchEleme
       ),
     );
   });
-  const sideLengths = sketch.hasSideLengths ? drawSideLengths(sketch, canvas, labels) : [];
+  const sideLengths = drawSideLengths(sketch, canvas, labels, 'long');
   const pointNames = sketch.points.flatMap((point) => {
     const center = labels.positionPointLabel(point.name, toPixel(point));
     return center
       ? drawText(point.name, center, { fill: colors[point.tone ?? 'text'], fontSize, isBold: true })
       : [];
   });
-  return [...outlineLabels, ...sideLengths, ...pointNames];
+  return [
+    ...outlineLabels,
+    ...sideLengths,
+    ...pointNames,
+    ...drawSideLengths(sketch, canvas, labels, 'short'),
+  ];
 }
 
 function drawLegend({ hasArbitraryAxes, vectors = [] }: Sketch, canvas: Canvas): SketchElement[] {

@@ -26,10 +26,15 @@ interface LabelBox {
   height: number;
 }
 
+/** The label of a short side overhangs its ends, where the names of the corners have priority. */
+export function isShortSide(text: string, [start, end]: Side, fontSize: number): boolean {
+  return computeDistance(start, end) < estimateTextWidth(text, fontSize);
+}
+
 export interface LabelLayout {
   /** Keeps later labels off `lines` of text around `center`. */
   reserveLines(lines: string[], center: Pixel): void;
-  /** Beside `side`, preferably at its middle, outside `ring`. Undefined when the side is too short for `text`. */
+  /** Beside `side`, preferably at its middle, outside `ring`. Undefined for a short side without vacant space. */
   positionSideLabel(text: string, side: Side, ring: Pixel[]): { center: Pixel; rotation: number } | undefined;
   /** Away from the lines that meet at `anchor`. Undefined when every position overlaps another label. */
   positionPointLabel(text: string, anchor: Pixel): Pixel | undefined;
@@ -55,18 +60,23 @@ export function createLabelLayout(rings: Pixel[][], arrows: Side[], fontSize: nu
     },
 
     positionSideLabel(text, [start, end], ring) {
-      if (computeDistance(start, end) < estimateTextWidth(text, fontSize)) return undefined;
+      if (computeDistance(start, end) < fontSize) return undefined;
       const direction = computeDirection(start, end);
       const [middle, normal] = [interpolatePosition(start, end, 0.5), rotateRight(direction)];
       const outwardSign = isPointInRing(addScaledVector(middle, normal, 0.5), ring) ? -1 : 1;
       const [width, height] = [direction.x, direction.y].map((share) =>
         Math.max(fontSize, Math.abs(share) * estimateTextWidth(text, fontSize)),
       );
-      const centers = [0.5, 0.25, 0.75].map((fraction) =>
-        addScaledVector(interpolatePosition(start, end, fraction), normal, outwardSign * 0.75 * fontSize),
-      );
+      const isShort = isShortSide(text, [start, end], fontSize);
+      const computeCenter = (fraction: number, offsetEm: number): Pixel =>
+        addScaledVector(interpolatePosition(start, end, fraction), normal, outwardSign * offsetEm * fontSize);
+      const centers = isShort
+        ? [1.1, 2.5].map((offsetEm) => computeCenter(0.5, offsetEm))
+        : [0.5, 0.25, 0.75].map((fraction) => computeCenter(fraction, 0.75));
       const center =
-        centers.find((candidate) => isCollisionFree({ center: candidate, width, height })) ?? centers[0];
+        centers.find((candidate) => isCollisionFree({ center: candidate, width, height })) ??
+        (isShort ? undefined : centers[0]);
+      if (center === undefined) return undefined;
       boxes.push({ center, width, height });
       return { center, rotation: Math.atan(direction.y / direction.x) / RADIANS_PER_DEGREE };
     },

@@ -3,6 +3,7 @@ import type { Side } from '../geometry/ring';
 import { computeRingArea, formatLegalArea } from '../parcel/area';
 import type { LotSurvey } from '../parcel/lot';
 import type { NamedSubdivision } from '../parcel/lotChanges';
+import { formatLotNumber } from '../parcel/lotNumbers';
 import { exceedsTolerance } from '../restoration/helmert';
 import { listPlanOutlines, type Plan } from '../restoration/plan';
 import { listMovedMarkerNames, listRestoredOutlines } from '../restoration/solution';
@@ -48,9 +49,11 @@ export function buildLotSketch(surveys: readonly LotSurvey[]): Sketch {
   return {
     outlines: surveys.map(({ corners, area, feature: { lot } }) => ({
       vertices: corners,
-      labels: [lot.lot_number, `${formatLegalArea(area, lot.land_category)} m²`],
+      labels: [formatLotNumber(lot.lot_number), `${formatLegalArea(area, lot.land_category)} m²`],
     })),
-    points: [...new Set(surveys.flatMap(({ corners }) => corners))],
+    points: [
+      ...new Map(surveys.flatMap(({ corners }) => corners).map((corner) => [corner.id, corner])).values(),
+    ],
     hasSideLengths: true,
   };
 }
@@ -63,7 +66,7 @@ export function buildOverviewSketch(surveys: readonly LotSurvey[]): Sketch {
     outlines: surveys.map(({ corners, feature: { lot } }) => ({
       vertices: corners,
       fill: 'accent',
-      labels: isLabelled ? [lot.lot_number] : [],
+      labels: isLabelled ? [formatLotNumber(lot.lot_number)] : [],
     })),
     points: [],
   };

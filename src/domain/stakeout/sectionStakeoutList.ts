@@ -2,7 +2,7 @@ import type { Feature } from '@/types/records/feature';
 import type { RestorationJob } from '@/types/records/restorationJob';
 import type { SurveyPoint } from '@/types/records/surveyPoint';
 import { getPositionKey } from '../geometry/vector';
-import { listCurrentJobs, listJobDesigns } from '../restoration/solution';
+import { findExcludedMarkers, listCurrentJobs, listJobDesigns } from '../restoration/solution';
 import { compareNames } from '../text/search';
 import { buildStakeoutEntries, isStakedPoint, type StakeoutEntry, toStakeDesign } from './stakeoutList';
 
@@ -54,9 +54,14 @@ export function buildSectionStakeoutList({
   const otherDesigns = points.flatMap(({ design }) =>
     design && !listedKeys.has(getPositionKey(design)) ? design : [],
   );
+  const excludedMarkers = findExcludedMarkers(jobs);
   const markerEntries = buildUniqueEntries(points.filter(isMarker).map(toStakeDesign))
     .filter(({ stake }) => stake === undefined)
-    .map((entry): StakeoutEntry => ({ ...entry, state: 'existing' }));
+    .map((entry): StakeoutEntry => ({
+      ...entry,
+      state: 'existing',
+      isExcluded: entry.marker && excludedMarkers.has(entry.marker.id),
+    }));
   return [...entries, ...buildUniqueEntries(otherDesigns), ...markerEntries].sort((left, right) =>
     compareNames(left.design.name, right.design.name),
   );

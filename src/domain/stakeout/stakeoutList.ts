@@ -30,6 +30,8 @@ export interface StakeoutEntry {
   /** `existing`: the design is a marker that was measured on the site. */
   state: 'pending' | 'staked' | 'existing';
   hasPhoto: boolean;
+  /** An existing marker that a current restoration does not accept as its corner. */
+  isExcluded?: boolean;
 }
 
 /**

@@ -1,4 +1,5 @@
 import { deriveUnusedName } from '@/domain/measurement/pointNames';
+import type { MarkerType } from '@/types/records/surveyPoint';
 import { useMeasurePoint } from '../measurement/useMeasurePoint';
 import { useSectionRecords } from '../records/useRecords';
 import { useFitDraft } from './useFitDraft';
@@ -6,14 +7,16 @@ import { useFitDraft } from './useFitDraft';
 const FOUND_SUFFIX = 'F';
 
 /** Returns a function that measures the marker of a recorded point and pairs them. It resolves to whether it did. */
-export function useMeasureMarker(planId: string): (recordedName: string) => Promise<boolean> {
+export function useMeasureMarker(
+  planId: string,
+): (recordedName: string, markerType?: MarkerType) => Promise<boolean> {
   const { choosePair } = useFitDraft(planId);
   const points = useSectionRecords('points');
   const measurePoint = useMeasurePoint();
-  return async (recordedName) => {
+  return async (recordedName, markerType) => {
     const isNameInUse = points.some(({ name }) => name === recordedName);
     const name = isNameInUse ? deriveUnusedName(recordedName, FOUND_SUFFIX, points) : recordedName;
-    const point = await measurePoint({ name, kind: 'boundary' });
+    const point = await measurePoint({ name, kind: 'boundary', marker_type: markerType });
     if (point) choosePair({ recordedName, measuredId: point.id, isIncluded: true });
     return point !== undefined;
   };

@@ -1,5 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { LotSurvey } from '@/domain/parcel/lot';
+import { annotatePoints } from '@/domain/reports/annotatePoints';
 import { buildAreaSheet } from '@/domain/reports/areaSheet';
 import { buildObservationSheet, isMeasuredPoint } from '@/domain/reports/observationSheet';
 import { buildCoordinateSheet, buildStakingSheet } from '@/domain/reports/pointSheets';
@@ -49,6 +51,12 @@ export function useSheetSubjects(kind: SheetKind): SheetSubject[] {
       ];
     }
 
+    const buildAnnotatedSheet = (selection: readonly SurveyPoint[]): Sheet =>
+      buildCoordinateSheet(annotatePoints(selection, { points, jobs }), pointLabels);
+    const annotateSurvey = (survey: LotSurvey): LotSurvey => ({
+      ...survey,
+      corners: annotatePoints(survey.corners, { points, jobs }),
+    });
     const getLotName = ({ feature: { lot }, pieces }: SectionLot): string =>
       pieces.length > 0 ? t('undividedLot', { name: lot.lot_number }) : lot.lot_number;
 
@@ -56,28 +64,40 @@ export function useSheetSubjects(kind: SheetKind): SheetSubject[] {
       const { feature, survey } = lot;
       const label = t('cornersOfLot', { name: getLotName(lot) });
       return survey
-        ? [{ value: feature.id, label, buildSheet: () => buildCoordinateSheet(survey.corners, pointLabels) }]
+        ? [{ value: feature.id, label, buildSheet: () => buildAnnotatedSheet(survey.corners) }]
         : [];
     }
 
-    function listSubdivisionSubjects({ feature, pieces }: SectionLot): SheetSubject[] {
+    function listSubdivisionSubjects({ feature, pieces, survey: parent }: SectionLot): SheetSubject[] {
       const surveys = pieces.flatMap(({ survey }) => survey ?? []);
       const label = t('subdivisionOfLot', { name: feature.lot.lot_number, total: surveys.length });
       return surveys.length > 1
-        ? [{ value: `${feature.id}-pieces`, label, buildSheet: () => buildAreaSheet(surveys) }]
+        ? [
+            {
+              value: `${feature.id}-pieces`,
+              label,
+              buildSheet: () => buildAreaSheet(surveys.map(annotateSurvey), pointLabels, parent),
+            },
+          ]
         : [];
     }
 
     function listLotSubjects(lot: SectionLot): SheetSubject[] {
       const { feature, survey } = lot;
       return survey
-        ? [{ value: feature.id, label: getLotName(lot), buildSheet: () => buildAreaSheet([survey]) }]
+        ? [
+            {
+              value: feature.id,
+              label: getLotName(lot),
+              buildSheet: () => buildAreaSheet([annotateSurvey(survey)], pointLabels),
+            },
+          ]
         : [];
     }
 
     switch (kind) {
       case 'coordinates':
-        return [...listPointSubjects(points, buildCoordinateSheet), ...lots.flatMap(listCornerSubjects)];
+        return [...listPointSubjects(points, buildAnnotatedSheet), ...lots.flatMap(listCornerSubjects)];
       case 'area':
         return [...lots.flatMap(listSubdivisionSubjects), ...lots.flatMap(listLotSubjects)];
       case 'restoration':

@@ -28,7 +28,7 @@ export const coordinates: typeof japanese = {
     imported: 'Imported {{name}}',
     period: '{{from}} – {{until}}',
     valid: 'Valid today',
-    notValid: 'Not for today',
+    notValid: 'Not valid today',
     notDownloaded: 'Not on device',
     delete: 'Delete {{name}}',
     deleteTitle: 'Delete {{name}}?',

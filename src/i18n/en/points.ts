@@ -26,7 +26,7 @@ export const points: typeof japanese = {
     name: 'Name',
     kind: 'Kind',
     markerType: 'Marker',
-    noMarker: 'None',
+    noMarker: 'Not set',
     note: 'Note',
     x: 'X (north)',
     y: 'Y (east)',

@@ -80,6 +80,7 @@ export const restoration: typeof japanese = {
     recordedPoint: 'Recorded point',
     measuredPoint: 'Measured point',
     measuredPointHint: 'Measured here, or imported from a total station.',
+    markerType: 'Type of marker',
     measureMarker: 'Measure this marker now',
     pairSummary: 'Point {{name}} · {{fix}}',
     excluded: 'Excluded',
@@ -110,6 +111,7 @@ export const restoration: typeof japanese = {
   },
   job: {
     title: 'Restoration result',
+    savedBy: 'Saved {{time}} by {{owner}}',
     refit: 'Fit again',
     outdated:
       'Changed or deleted since this was saved: {{names}}. This result keeps the coordinates it was saved with.',

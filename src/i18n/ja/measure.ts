@@ -49,7 +49,7 @@ export const measure = {
   },
   prompts: {
     no_receiver: {
-      title: '受信機が接続されていません',
+      title: '受信機が未接続です',
       message: '観測するには RTK 受信機を接続してください。',
     },
     no_fix: {
@@ -57,12 +57,12 @@ export const measure = {
       message: '上空の開けた場所で、精度が表示されるまでお待ちください。',
     },
     phone_only: {
-      title: '端末の GPS で観測しますか？',
+      title: '端末 GPS を使いますか？',
       message: '受信機が接続されていません。精度は約 {{sigma}} m で、標高なしの Single として保存されます。',
-      confirm: '端末の GPS で観測',
+      confirm: 'このまま観測',
     },
     below_limit: {
-      title: '精度不足のまま観測しますか？',
+      title: '精度が不足しています',
       message:
         '現在は {{fix}}、H {{sigma}} m です。基準は Fix かつ H {{limit}} m 以下です。このまま観測すると、実際の測位状態と精度で保存されます。',
       confirm: 'このまま観測',
@@ -84,7 +84,7 @@ export const measure = {
       message: 'ミス Fix の可能性があります。このまま平均値を保存すると、許容範囲外として記録されます。',
       confirm: 'このまま保存',
     },
-    save_failed: { title: '観測点はまだ保存されていません', discard: '観測を破棄', retry: 'もう一度保存' },
+    save_failed: { title: '観測点が未保存です', discard: '観測を破棄', retry: 'もう一度保存' },
   },
   farFromSite: {
     far_from_points: {

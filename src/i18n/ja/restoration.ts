@@ -76,6 +76,7 @@ export const restoration = {
     recordedPoint: '図面の点',
     measuredPoint: '現地の測点',
     measuredPointHint: '観測済みの点や、トータルステーションから取り込んだ点を使う場合に選びます。',
+    markerType: '境界標の種類',
     measureMarker: 'この境界標を今すぐ観測',
     pairSummary: '測点 {{name}}・{{fix}}',
     excluded: '除外',
@@ -106,6 +107,7 @@ export const restoration = {
   },
   job: {
     title: '復元結果',
+    savedBy: '{{time}} に {{owner}} が保存',
     refit: '再計算',
     outdated: '保存後に変更または削除された点があります：{{names}}。この結果は保存時の座標のままです。',
     superseded: 'この図面には新しい計算結果があります。',

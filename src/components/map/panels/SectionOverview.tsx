@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import type { ResolvedFeature } from '@/domain/features/featureGeometry';
@@ -8,11 +8,9 @@ import { compareNames } from '@/domain/text/search';
 import { useResolvedFeatures } from '@/hooks/features/useResolvedFeatures';
 import { useMapCamera } from '@/hooks/map/useMapCamera';
 import { useMapSelection } from '@/hooks/map/useMapSelection';
-import { useMapShortcuts } from '@/hooks/map/useMapShortcuts';
 import { spacing } from '@/theme/metrics';
 import { FEATURE_ICONS } from '../../features/featureIcons';
-import { Column, EmptyState, IconButton, ListRow, Row, Text } from '../../ui';
-import { ShortcutDialog } from './ShortcutDialog';
+import { Column, EmptyState, ListRow, Text } from '../../ui';
 
 /** Fills the details panel while nothing is selected: the section's features, which a keyboard can reach here. */
 export function SectionOverview(): ReactElement {
@@ -24,8 +22,6 @@ export function SectionOverview(): ReactElement {
     () => [...features].sort((left, right) => compareNames(left.feature.name, right.feature.name)),
     [features],
   );
-  const [isHelpOpen, setIsHelpOpen] = useState(false);
-  useMapShortcuts({ '?': () => setIsHelpOpen(true) });
 
   function showFeature({ feature, points }: ResolvedFeature): void {
     selectFeature(feature.id);
@@ -34,17 +30,9 @@ export function SectionOverview(): ReactElement {
 
   return (
     <Column gap="none" isFlexible testID="section-overview">
-      <Row justify="space-between" style={styles.header}>
-        <Text role="heading" aria-level={2} variant="heading">
-          {t('overview.title')}
-        </Text>
-        <IconButton
-          icon="keyboard"
-          color="accent"
-          label={t('shortcuts.title')}
-          onPress={() => setIsHelpOpen(true)}
-        />
-      </Row>
+      <Text role="heading" aria-level={2} variant="heading" style={styles.header}>
+        {t('overview.title')}
+      </Text>
       <FlatList
         data={sortedFeatures}
         keyExtractor={({ feature }) => feature.id}
@@ -62,12 +50,11 @@ export function SectionOverview(): ReactElement {
           />
         )}
       />
-      {isHelpOpen && <ShortcutDialog onClose={() => setIsHelpOpen(false)} />}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { padding: spacing.xs, paddingLeft: spacing.md },
-  list: { paddingHorizontal: spacing.md },
+  header: { padding: spacing.md },
+  list: { flexGrow: 1, paddingHorizontal: spacing.md },
 });

@@ -11,6 +11,7 @@ import { FLOATING_SHADOW, radii, spacing } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/usePalette';
 import { Column, IconButton } from '../../ui';
 import { useMapLayout } from '../mapLayout';
+import { ShortcutDialog } from '../panels/ShortcutDialog';
 import { FollowButton } from './FollowButton';
 import { LayerPanel } from './LayerPanel';
 
@@ -26,13 +27,15 @@ export function LayerRail(): ReactElement {
   const { isBoxSelecting, setBoxSelecting } = useMapSelection();
   const [hasPointTable, setHasPointTable] = usePreference(pointTablePreference);
   const [isPanelOpen, setIsPanelOpen] = useState(false);
+  const [isHelpOpen, setIsHelpOpen] = useState(false);
   const hasZoomButtons = maxRailHeight >= RAIL_HEIGHTS.zoom;
 
   const fitContent = (): void => channel.moveCamera({ type: 'fitContent' });
   const zoomIn = (): void => channel.moveCamera({ type: 'zoomBy', zoomDelta: 1 });
   const zoomOut = (): void => channel.moveCamera({ type: 'zoomBy', zoomDelta: -1 });
   const toggleBoxSelecting = (): void => setBoxSelecting(!isBoxSelecting);
-  useMapShortcuts({ F: fitContent, '+': zoomIn, '-': zoomOut, B: toggleBoxSelecting });
+  const openHelp = (): void => setIsHelpOpen(true);
+  useMapShortcuts({ F: fitContent, '+': zoomIn, '-': zoomOut, B: toggleBoxSelecting, '?': openHelp });
   useMapEvent('press', () => setIsPanelOpen(false));
 
   return (
@@ -71,7 +74,11 @@ export function LayerRail(): ReactElement {
             onPress={() => setHasPointTable(!hasPointTable)}
           />
         )}
+        {!isHandheld && (
+          <IconButton isFloating icon="keyboard" label={t('shortcuts.title')} onPress={openHelp} />
+        )}
       </Column>
+      {isHelpOpen && <ShortcutDialog onClose={() => setIsHelpOpen(false)} />}
       {isPanelOpen && <LayerPanel />}
     </>
   );
