@@ -18,7 +18,10 @@ export function BrowserTestApi(): null {
   useEffect(() => {
     if (!isSessionKnown) return;
     globalThis.signInForTest = (memberId) => signInAsTestMember(services, memberId);
-    globalThis.setLanguageForTest = (language) => void i18n.changeLanguage(language);
+    globalThis.setLanguageForTest = (language) => {
+      void i18n.changeLanguage(language);
+      document.documentElement.lang = language;
+    };
   }, [services, i18n, isSessionKnown]);
   return null;
 }

@@ -11,6 +11,7 @@ export const brandColors = {
   grey: '#B4BFC5',
   marker: '#FF6B00',
   white: '#FFFFFF',
+  hover: 'rgba(127, 159, 176, 0.14)',
   scrim: 'rgba(0, 0, 0, 0.55)',
 } as const;
 

@@ -43,7 +43,8 @@ const STYLE_SHEET = `
 ${renderColorVariables(palettes.light)}
 @media (prefers-color-scheme: dark) { ${renderColorVariables(palettes.dark)} }
 * { box-sizing: border-box; margin: 0 }
-body { font: 16px/1.5 system-ui, sans-serif; background: var(--background); color: var(--text) }
+body { font: 16px/1.5 system-ui, sans-serif; background: var(--background); color: var(--text);
+  word-break: auto-phrase }
 header { background: ${palettes.navy.background}; color: ${palettes.navy.text}; font-size: 20px; font-weight: 700 }
 header p, main { max-width: 440px; margin: auto; padding: 14px 20px }
 header span { margin-left: 6px; font-family: 'Roboto Slab', Rockwell, serif; color: ${palettes.navy.accent} }

@@ -30,6 +30,7 @@ export function MemberList({ selectedId, onSelect }: MemberListProps): ReactElem
             key={id}
             icon={id === selectedId ? 'account-circle' : 'person-outline'}
             iconColor={id === selectedId ? 'accent' : 'mutedText'}
+            isSelected={selectedId === undefined ? undefined : id === selectedId}
             title={display_name}
             description={email ?? undefined}
             onPress={() => onSelect(id)}

@@ -59,7 +59,7 @@ export function Button({
       ) : (
         icon && <Icon name={icon} size={20} color={content} />
       )}
-      <Text color={content} style={styles.label}>
+      <Text color={content} style={[styles.label, isFlexible && !icon && !isBusy && styles.flexibleLabel]}>
         {label}
       </Text>
     </Touchable>
@@ -81,4 +81,6 @@ const styles = StyleSheet.create({
   },
   flexible: { flexGrow: 1, minWidth: 120 },
   label: { fontWeight: '700', textAlign: 'center', flexShrink: 1 },
+  // Gives short labels the same flex basis, so that 保存 is as wide as キャンセル.
+  flexibleLabel: { minWidth: 86 },
 });

@@ -78,6 +78,6 @@ const useStyles = createStylesHook((palette) => ({
     borderBottomWidth: 1,
     borderColor: palette.border,
   },
-  header: { backgroundColor: palette.mutedSurface },
+  header: { paddingVertical: spacing.xs, backgroundColor: palette.mutedSurface },
   text: { maxWidth: '100%' },
 }));

@@ -10,7 +10,7 @@ interface DetailRowProps {
   testID?: string;
 }
 
-/** A label in one third of the row and its selectable value in two thirds. */
+/** A label in up to one third of the row, and its selectable value. */
 export function DetailRow({ label, value, isNumeric, testID }: DetailRowProps): ReactElement {
   return (
     <Row align="flex-start">
@@ -31,6 +31,6 @@ export function DetailRow({ label, value, isNumeric, testID }: DetailRowProps): 
 }
 
 const styles = StyleSheet.create({
-  label: { flex: 1, paddingTop: 2 },
+  label: { flex: 1, maxWidth: 160, paddingTop: 2 },
   value: { flex: 2 },
 });

@@ -40,7 +40,7 @@ function DialogCard({
         testID={testID}
         style={[styles.card, { marginTop: top + spacing.lg, marginBottom: bottom + spacing.lg }]}
       >
-        <Row gap="none" style={styles.header}>
+        <Row gap="none" align="flex-start" style={styles.header}>
           <Text role="heading" aria-level={2} variant="title" style={styles.title}>
             {title}
           </Text>
@@ -89,10 +89,12 @@ const useStyles = createStylesHook((palette) => ({
     maxWidth: 500,
     flexShrink: 1,
     borderRadius: radii.dialog,
+    // In dark mode the scrim alone does not show the card's edge.
+    boxShadow: `0 0 0 1px ${palette.border}`,
     backgroundColor: palette.background,
   },
   header: { paddingLeft: spacing.xl, paddingRight: spacing.sm, paddingTop: spacing.md },
-  title: { flex: 1 },
+  title: { flex: 1, paddingTop: spacing.sm },
   content: {
     gap: spacing.md,
     paddingHorizontal: spacing.xl,

@@ -1,5 +1,5 @@
-import { type PropsWithChildren, type ReactElement, useState } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { type KeyboardEvent, type PropsWithChildren, type ReactElement, useRef, useState } from 'react';
+import { Platform, View, type ViewStyle } from 'react-native';
 import { CONTROL_HEIGHT, radii, spacing } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/usePalette';
 import { Column } from './Stack';
@@ -47,8 +47,15 @@ export function InputFrame({
 }: PropsWithChildren<{ isInvalid?: boolean; style?: ViewStyle }>): ReactElement {
   const styles = useInputStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const isComposingRef = useRef(false);
+  // A browser dialog closes when Escape is released, also if that key only cancelled a kana-kanji conversion.
+  const compositionHandlers = {
+    onKeyDownCapture: ({ nativeEvent }: KeyboardEvent) => (isComposingRef.current = nativeEvent.isComposing),
+    onKeyUp: (event: KeyboardEvent) => isComposingRef.current && event.stopPropagation(),
+  };
   return (
     <View
+      {...(Platform.OS === 'web' && compositionHandlers)}
       onFocus={() => setIsFocused(true)}
       onBlur={() => setIsFocused(false)}
       style={[styles.frame, isFocused && styles.focused, isInvalid && styles.invalid, style]}

@@ -28,15 +28,21 @@ export function IconButton({
   testID,
 }: IconButtonProps): ReactElement {
   const styles = useStyles();
+  const inactiveColor = isFloating && isDisabled ? 'inputBorder' : color;
   return (
     <Touchable
       aria-label={label}
       onPress={() => onPress()}
       disabled={isDisabled}
       testID={testID}
-      style={[styles.button, isFloating && styles.floating, isActive && styles.active]}
+      style={[
+        styles.button,
+        isFloating && styles.floating,
+        isFloating && !isActive && styles.opaque,
+        isActive && styles.active,
+      ]}
     >
-      <Icon name={icon} color={isActive ? 'onPrimary' : color} />
+      <Icon name={icon} color={isActive ? 'onPrimary' : inactiveColor} />
     </Touchable>
   );
 }
@@ -49,5 +55,7 @@ const useStyles = createStylesHook((palette) => ({
     backgroundColor: palette.surface,
     boxShadow: FLOATING_SHADOW,
   },
+  // A picture would show through a disabled button, so only its icon is dimmed.
+  opaque: { opacity: 1 },
   active: { backgroundColor: palette.primary },
 }));

@@ -33,6 +33,8 @@ interface ListRowProps extends RowTextProps {
   indicator?: ReactNode;
   /** Buttons after the row, outside its touch target. */
   actions?: ReactNode;
+  /** In a list beside the details of one item: whether this is that item. */
+  isSelected?: boolean;
   testID?: string;
 }
 
@@ -44,6 +46,7 @@ export function ListRow({
   onPress,
   indicator,
   actions,
+  isSelected,
   testID,
 }: ListRowProps): ReactElement {
   const styles = useStyles();
@@ -57,7 +60,15 @@ export function ListRow({
   return (
     <View style={styles.row} testID={testID}>
       {onPress ? (
-        <Touchable onPress={() => onPress()} style={styles.content}>
+        <Touchable
+          aria-current={isSelected}
+          onPress={() => onPress()}
+          style={[
+            styles.content,
+            isSelected !== undefined && styles.selectable,
+            isSelected && styles.selected,
+          ]}
+        >
           {content}
         </Touchable>
       ) : (
@@ -78,5 +89,7 @@ const useStyles = createStylesHook((palette) => ({
     gap: spacing.md,
     paddingVertical: spacing.sm,
   },
+  selectable: { paddingHorizontal: spacing.sm },
+  selected: { backgroundColor: palette.accentSurface },
   text: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactElement, useLayoutEffect, useState } from 'react';
+import { type PropsWithChildren, type ReactElement, useEffect, useLayoutEffect, useState } from 'react';
 import { Modal, Platform, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
@@ -16,6 +16,18 @@ function useIsFirstWindow(): boolean {
   return isFirstWindow;
 }
 
+/** react-native-web records the focused element after mounting, when a field with `autoFocus` has already taken it. */
+function useFocusRestoration(): void {
+  const [openingElement] = useState(() => (Platform.OS === 'web' ? globalThis.document.activeElement : null));
+  useEffect(() => {
+    if (!openingElement) return undefined;
+    return () => {
+      const { activeElement, body } = openingElement.ownerDocument;
+      if (activeElement === body) (openingElement as HTMLElement).focus({ preventScroll: true });
+    };
+  }, [openingElement]);
+}
+
 interface ModalWindowProps extends PropsWithChildren {
   title: string;
   onClose: () => void;
@@ -28,6 +40,7 @@ interface ModalWindowProps extends PropsWithChildren {
  */
 export function ModalWindow({ title, onClose, children }: ModalWindowProps): ReactElement {
   const isFirstWindow = useIsFirstWindow();
+  useFocusRestoration();
   if (Platform.OS === 'ios' && !isFirstWindow) {
     return (
       <FullWindowOverlay>

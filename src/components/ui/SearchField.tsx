@@ -11,9 +11,10 @@ interface SearchFieldProps {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
+  autoFocus?: boolean;
 }
 
-export function SearchField({ label, value, onChangeText }: SearchFieldProps): ReactElement {
+export function SearchField({ label, value, onChangeText, autoFocus }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const styles = useInputStyles();
@@ -27,6 +28,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
         placeholderTextColor={palette.mutedText}
         value={value}
         onChangeText={onChangeText}
+        autoFocus={autoFocus}
         autoCapitalize="none"
         enterKeyHint="search"
         style={styles.input}

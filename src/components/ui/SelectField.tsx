@@ -33,7 +33,7 @@ export function SelectField<Value>({
           fieldProps.errorMessage ? styles.invalid : null,
         ]}
       >
-        <Text color={selectedOption ? 'text' : 'mutedText'} style={{ flex: 1 }}>
+        <Text color={selectedOption ? 'text' : 'mutedText'} style={{ flex: 1, paddingVertical: spacing.xs }}>
           {valueText}
         </Text>
         <Icon name="arrow-drop-down" />

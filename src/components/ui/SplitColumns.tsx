@@ -4,9 +4,10 @@ import { Column } from './Stack';
 
 /** Two equal columns on a tablet or PC; one above the other on a phone. */
 export function SplitColumns({ left, right }: { left: ReactNode; right: ReactNode }): ReactElement {
-  const isWide = useLayoutSize() !== 'phone';
+  const layoutSize = useLayoutSize();
+  const isWide = layoutSize !== 'phone';
   return (
-    <Column gap="lg" style={isWide && { flexDirection: 'row' }}>
+    <Column gap={layoutSize === 'desktop' ? 'xxl' : 'lg'} style={isWide && { flexDirection: 'row' }}>
       <Column gap="lg" isFlexible={isWide}>
         {left}
       </Column>

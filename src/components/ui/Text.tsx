@@ -1,5 +1,11 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 import type { ColorName } from '@/theme/colors';
 import { MAX_FONT_SCALE, type TextVariant, textVariants } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
@@ -14,8 +20,14 @@ export function Text({ variant = 'body', color = 'text', style, ...props }: Text
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      lineBreakStrategyIOS="standard"
       {...props}
-      style={[textVariants[variant], { color: palette[color] }, style]}
+      style={[styles.text, textVariants[variant], { color: palette[color] }, style]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // By default a browser breaks Japanese between any two characters, also inside a word.
+  text: Platform.select({ web: { wordBreak: 'auto-phrase', lineBreak: 'strict' } as TextStyle, default: {} }),
+});
