@@ -11,6 +11,7 @@ test('a provisioned admin creates a site, invites a member and measures a first 
   const domain = `${randomUUID()}.example.com`;
   await signInAt(page, '/', (await runProvisioning(`aoki@${domain}`)).member_id);
   await expect(getVisibleText(page, 'No sites assigned yet')).toBeVisible();
+  await checkScreen(page, 'sites-empty');
 
   await pressButtons(page, 'New site', 'Create site');
   await expect(page.getByRole('alert')).toHaveText(['Required', 'Select a zone']);
@@ -22,6 +23,7 @@ test('a provisioned admin creates a site, invites a member and measures a first 
   await checkScreen(page, 'admin-new-site');
   await pressButtons(page, 'Create site', 'Add section');
   await fillFields(page, { 'Section name': 'Road side' });
+  await checkScreen(page, 'admin-section-name');
   await pressButtons(page, 'Save');
   await expect(page.getByTestId('section-row')).toContainText(['Section 1', 'Road side']);
 
@@ -61,9 +63,15 @@ test('orders, renames and deletes sections, then copies and deletes the site', a
   await organization.seedRecords('editor', [buildPointInsert('K1', organization.sectionScope)]);
   const page = await openApp('admin', `/admin/site/${organization.siteId}`);
   const sectionRows = page.getByTestId('section-row');
+  await pressButtons(page, 'Move down: Section A');
+  await expect(sectionRows).toContainText(['Section B', 'Section A']);
+  await pressButtons(page, 'Move up: Section A');
+  await expect(sectionRows).toContainText(['Section A', 'Section B']);
   await pressButtons(page, 'Move up: Section B');
   await expect(sectionRows).toContainText(['Section B', 'Section A']);
-  await pressButtons(page, 'Edit: Section B', 'Rename');
+  await pressButtons(page, 'Edit: Section B');
+  await checkScreen(page, 'admin-section-menu');
+  await pressButtons(page, 'Rename');
   await fillFields(page, { 'Section name': 'North' });
   await pressButtons(page, 'Save', 'Edit: Section A', 'Delete');
   await expect(getVisibleText(page, 'Records to be deleted: 1')).toBeVisible();
@@ -75,7 +83,9 @@ test('orders, renames and deletes sections, then copies and deletes the site', a
 
   await pressButtons(page, 'Back', 'New site', /^Plane zone/, /^Zone 8/, /^Copy sections/, 'Test Site');
   await page.getByRole('textbox', { name: 'Site name' }).fill('Test Site');
-  await pressButtons(page, 'Back', 'Keep editing', 'Create site');
+  await pressButtons(page, 'Back');
+  await checkScreen(page, 'discard-confirmation');
+  await pressButtons(page, 'Keep editing', 'Create site');
   await expect(page.getByRole('alert')).toContainText('A site named “Test Site” already exists');
   await page.getByRole('textbox', { name: 'Site name' }).fill('Second Site');
   await pressButtons(page, 'Create site');
@@ -84,8 +94,11 @@ test('orders, renames and deletes sections, then copies and deletes the site', a
   await page.context().setOffline(true);
   await expect(getVisibleText(page, 'You are offline')).toBeVisible();
   await expect(getButton(page, 'Delete site')).toBeDisabled();
+  await checkScreen(page, 'admin-offline');
   await page.context().setOffline(false);
-  await pressButtons(page, 'Delete site', 'Delete');
+  await pressButtons(page, 'Delete site');
+  await checkScreen(page, 'admin-delete-site');
+  await pressButtons(page, 'Delete');
   await expect(getButton(page, 'New site')).toBeVisible();
   await expect(page.getByText('Second Site')).toHaveCount(0);
 });
@@ -116,6 +129,7 @@ test('a change of role, admin rights or membership reaches the member’s device
 }) => {
   const memberPage = await openApp('viewer', '/admin/members', await createDevice());
   await expect(getVisibleText(memberPage, 'This screen is for admins')).toBeVisible();
+  await checkScreen(memberPage, 'admin-only');
   await pressButtons(memberPage, 'Back');
   await expect(getVisibleText(memberPage, 'Test Site')).toBeVisible();
 
@@ -139,6 +153,7 @@ test('a change of role, admin rights or membership reaches the member’s device
     .toMatchObject([{ text: expect.stringContaining('Hello Ueda Yui') }]);
 
   await page.getByRole('switch', { name: /^Admin/ }).click();
+  await checkScreen(page, 'admin-promotion');
   await pressButtons(page, 'Make admin');
   await expect(getButton(memberPage, 'New site')).toBeVisible();
 

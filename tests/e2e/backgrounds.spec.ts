@@ -56,6 +56,7 @@ test('shows a GeoTIFF at its coordinates to every member, also offline after a r
   await checkScreen(editor, 'background-chooser');
   await chooseFiles(editor, 'Choose files', { 'Flight.tif': new Uint8Array(geoTiff) });
   await expect(getVisibleText(editor, '40.0 × 30.0 m')).toBeVisible();
+  await checkScreen(editor, 'background-placed');
   await getButton(editor, 'Add to map').click();
   await expectMarkOnMap(editor, MARK_POSITION);
 
@@ -115,6 +116,7 @@ test('reduces a large image with a world file, and refuses Tokyo Datum', async (
   await expect(getVisibleText(page, '10.0 cm')).toBeVisible();
   await getButton(page, 'Add to map').click();
   await expect(page.getByRole('dialog')).toContainText('The nearest is 100 m from its centre');
+  await checkScreen(page, 'background-distant');
   await getButton(page, 'Add anyway').click();
   await expectMarkOnMap(page, { x: -13322, y: 8000 });
 });

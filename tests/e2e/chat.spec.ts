@@ -19,6 +19,7 @@ test('a mention shows a badge of 1 and is highlighted, and reading clears every 
   await firestore.doc(`orgs/${organization.id}/members/${memberId}`).update({ display_name: 'B' });
   const sender = await openApp('editor', 'chat');
   await expect(getVisibleText(sender, 'No messages yet')).toBeVisible();
+  await checkScreen(sender, 'chat-empty');
   await getComposer(sender).fill('@mor');
   await getComposer(sender).press('Tab');
   await expect(getComposer(sender)).toHaveValue('@Mori ');

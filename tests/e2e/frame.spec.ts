@@ -34,6 +34,7 @@ test('each site and tab has a URL that survives reload and Back, and the section
 
   await page.goto('/sites/another-site/map');
   await expect(getVisibleText(page, 'This site cannot be opened')).toBeVisible();
+  await checkScreen(page, 'site-unavailable');
   await getButton(page, 'Back').click();
   await expect(page.getByTestId('site-item')).toBeVisible();
 });
@@ -84,6 +85,9 @@ test.describe('on a Japanese device', () => {
     await expect(getVisibleText(page, /Version \d+\.\d+\.\d+/)).toBeVisible();
     await expect(getVisibleText(page, 'proj4')).toBeAttached();
     await checkScreen(page, 'about');
+    await getButton(page, /^proj4/).click();
+    await expect(page.getByRole('dialog')).toContainText('Permission is hereby granted');
+    await checkScreen(page, 'about-license');
   });
 });
 

@@ -64,6 +64,25 @@ test('draws each format, with orbit, zoom and reset', async ({ page, openApp }) 
   await getButton(page, 'Reset view').click();
   await pollSpacing().toBeGreaterThan(initialSpacing * 0.85);
   await checkScreen(page, 'models');
+
+  // The up axis rotates about X, so these splats lie off that axis.
+  const tiltedSplats = SPLATS.map((splat) => ({
+    ...splat,
+    position: [1, 0.4, 0].map((factor) => factor * splat.position[0]),
+  }));
+  await chooseFiles(page, 'Add model', { 'Tilted.splat': encodeSplats(tiltedSplats) });
+  await expect(page.getByTestId('splat-page')).toHaveAttribute('title', 'Tilted');
+  await pollSpacing().toBeGreaterThan(100);
+  const uprightView = await page.getByTestId('splat-page').screenshot();
+  const uprightRegion = findColorRegion(PNG.sync.read(uprightView), 'red');
+  await getButton(page, 'Change which way is up').click();
+  await expect(async () => {
+    const { left, top } = findColorRegion(
+      PNG.sync.read(await page.getByTestId('splat-page').screenshot()),
+      'red',
+    );
+    expect(Math.hypot(left - uprightRegion.left, top - uprightRegion.top)).toBeGreaterThan(10);
+  }).toPass({ timeout: 30_000 });
 });
 
 test('shares a model that only its owner can delete, and reports a damaged one', async ({

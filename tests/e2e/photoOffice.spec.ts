@@ -18,6 +18,7 @@ const UPRIGHT_CELLS = [
   [0xffffff, 0xffff00, 0x00ffff, 0xff00ff],
   [0x000000, 0xffffff, 0x000000, 0xffffff],
 ];
+const LONG_TITLE = '<b>東側の擁壁と境界標の位置関係'.repeat(5);
 const CROP = { left: 1 / 4, top: 0, width: 3 / 4, height: 2 / 3 };
 const CROPPED_CELLS = UPRIGHT_CELLS.slice(0, 2).map((row) => row.slice(1));
 
@@ -128,12 +129,17 @@ test('grid, viewer and export agree for 8 orientations and 4 rotations with a cr
   await getTiles(page).filter({ hasText: CASES[0].name }).click();
   await page.setViewportSize({ width: 390, height: 844 });
   for (const [index, { name, expected }] of CASES.entries()) {
-    if (index > 0) await page.getByLabel('Next photo').click();
+    if (index % 2 === 1) await page.keyboard.press('ArrowRight');
+    else if (index > 0) await page.getByLabel('Next photo').click();
     await expect(page.getByTestId('photo-picture')).toHaveAccessibleName(name);
     const readCells = async () =>
       sampleCells(PNG.sync.read(await page.getByTestId('photo-picture').screenshot()), expected);
     await expect.poll(readCells, `viewer ${name}`).toEqual(expected);
   }
+  await getButton(page, 'Previous photo').click();
+  await expect(page.getByTestId('photo-picture')).toHaveAccessibleName(CASES.at(-2)!.name);
+  await page.keyboard.press('ArrowLeft');
+  await expect(page.getByTestId('photo-picture')).toHaveAccessibleName(CASES.at(-3)!.name);
   await getButton(page, 'Zoom in').click();
   expect((await page.getByTestId('photo-picture').boundingBox())!.width).toBeGreaterThan(390);
 });
@@ -175,7 +181,7 @@ test('a manager prints last week’s ledger and opens a photo from its pin', asy
         scene: { view, seed: index },
         reading: index === 3 ? { takenAt } : { takenAt, plane, solution, heading: (200 + 100 * index) % 360 },
         fields: {
-          title: index === 1 ? '<b>東側の擁壁と境界標の位置関係'.repeat(5) : '既設境界標',
+          title: index === 1 ? LONG_TITLE : '既設境界標',
           point_id: vertex_ids[index],
           view,
           rotation: index === 2 ? 90 : 0,
@@ -191,7 +197,7 @@ test('a manager prints last week’s ledger and opens a photo from its pin', asy
 
   await openApp('manager', 'photos');
   await expect(getTiles(page).locator('img')).toHaveCount(6);
-  await checkScreen(page, 'photos');
+  await checkScreen(page, 'photos', [LONG_TITLE]);
   await getButton(page, 'Filter').click();
   await page.getByRole('checkbox', { name: 'Only photos with no location' }).click();
   await expect(getButton(page, 'Show (1)')).toBeVisible();
@@ -225,7 +231,7 @@ test('a manager prints last week’s ledger and opens a photo from its pin', asy
   await getTiles(page).first().click();
   await expect(getVisibleText(page, '3 selected')).toBeVisible();
   await expect(getButton(page, 'Delete')).toBeDisabled();
-  await checkScreen(page, 'photos-selection');
+  await checkScreen(page, 'photos-selection', [LONG_TITLE]);
 
   await page.getByRole('tab', { name: 'Map' }).click();
   await pressMapAt(page, { x: 4, y: 2 });

@@ -86,6 +86,7 @@ test('a manager sets up processes, updates and assigns a cell, and sees the site
 }) => {
   const page = await openApp('manager', 'progress');
   await expect(getVisibleText(page, 'No processes yet')).toBeVisible();
+  await checkScreen(page, 'progress-empty');
   await getButton(page, 'Edit processes').click();
   await addProcess(page, 2, 'Culvert');
   for (const name of ['Staking', 'Survy', 'Spare']) await addProcess(page, 0, name);
@@ -117,6 +118,7 @@ test('a manager sets up processes, updates and assigns a cell, and sees the site
   await expect(getCell(page, 'Staking, Section A')).toContainText('Waiting for the neighbour');
   await checkScreen(page, 'progress', ['Waiting for the neighbour']);
 
+  await expect(page.getByTestId('grid-columns')).toContainText('Section A75%Section B0%');
   await page.getByTestId('leave-site').click();
   // (100 + 50) / 5 cells
   await expect(page.getByTestId('site-item')).toContainText(/30%.*1 on hold/);

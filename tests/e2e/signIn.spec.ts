@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
+import { renderSignInPage } from '../../functions/src/signIn/renderSignInPage';
 import { readLatestCode } from '../support/readMail';
 import { checkScreen, expect, getButton, getVisibleText, test } from './support/fixtures';
 import { expectStoredPoint, measurePoint, setAntennaHeight } from './support/measurement';
@@ -60,6 +61,20 @@ test('signs in with the mailed code, and reopens without the backend', async ({
   );
   await page.reload();
   await expect(getVisibleText(page, 'Section A')).toBeVisible();
+});
+
+test('the hosted page is accessible with its form and after the code has expired', async ({ page }) => {
+  for (const state of [{ status: 'incorrect', remainingAttemptCount: 4 }, { status: 'expired' }] as const) {
+    const documents = { ja: renderSignInPage('ja', state, ''), en: renderSignInPage('en', state, '') };
+    await page.setContent(documents.en);
+    await page.evaluate((htmlByLanguage) => {
+      globalThis.setLanguageForTest = async (language) =>
+        document.documentElement.replaceWith(
+          new DOMParser().parseFromString(htmlByLanguage[language], 'text/html').documentElement,
+        );
+    }, documents);
+    await checkScreen(page, `sign-in-page-${state.status}`);
+  }
 });
 
 test('keeps working after losing the credentials, and syncs after a new sign-in', async ({

@@ -37,7 +37,11 @@ test('a chat image reaches another member, whose site export holds every record 
     data: Buffer.alloc(64 * 48 * 4, Buffer.from([40, 120, 200, 255])),
   });
   await chooseFiles(sender, 'Attach an image', { 'marker.jpg': buffer }, 'image/jpeg');
+  await getButton(sender, 'Remove the image').click();
+  await expect(getButton(sender, 'Send')).toBeDisabled();
+  await chooseFiles(sender, 'Attach an image', { 'marker.jpg': buffer }, 'image/jpeg');
   await expect(getButton(sender, 'Remove the image')).toBeVisible();
+  await checkScreen(sender, 'chat-attachment');
   await getButton(sender, 'Send').click();
 
   const page = await openApp('viewer', 'chat', await createDevice());
@@ -62,4 +66,8 @@ test('a chat image reaches another member, whose site export holds every record 
   expect(jpeg.decode(files[`files/${message.attachment_path}`])).toMatchObject({ width: 64, height: 48 });
   await expect(getVisibleText(page, 'The site was exported.')).toBeVisible();
   await checkScreen(page, 'site-export');
+
+  await page.getByRole('switch', { name: /^Photos and files/ }).click();
+  const recordFiles = unzipSync(await downloadFile(getButton(page, 'Export ZIP')));
+  expect(Object.keys(recordFiles)).toEqual(Object.keys(files).filter((name) => !name.startsWith('files/')));
 });

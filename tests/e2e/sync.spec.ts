@@ -181,19 +181,20 @@ test('unsent work outlasts sign-out, revocation and removal, and cached records 
   await reloadDuringOutage(page, 'refused');
   await addManualPoint(page, 'Unsent');
 
-  async function signOut(expectedMessage: string) {
+  async function signOut(screenName: string, expectedMessage: string) {
     await page.goto('/settings');
     await getButton(page, 'Sign out').click();
     await expect(getConfirmation(page)).toContainText(expectedMessage);
+    await checkScreen(page, screenName);
     await getButton(page, 'Sign out').click();
     await expect.poll(() => readStoredText(page)).not.toMatch(/Private|Test Site/);
   }
-  await signOut('unsent work (Point: 1)');
+  await signOut('sign-out-unsent', 'unsent work (Point: 1)');
   await restoreConnection(page);
   await openApp('colleague', 'points');
   await expect(getPointRows(page)).toHaveText([/Private/]);
   await expect(getSyncIndicator(page)).toContainText('Synced');
-  await signOut('needs a connection');
+  await signOut('sign-out', 'needs a connection');
 
   const member_id = organization.getMemberId('editor');
   const { site_id, section_id } = organization.sectionScope;

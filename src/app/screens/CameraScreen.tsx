@@ -1,6 +1,6 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CameraPreview } from '@/components/photos/camera/CameraPreview';
 import { CaptionControls } from '@/components/photos/camera/CaptionControls';
 import { ShutterRow } from '@/components/photos/camera/ShutterRow';
@@ -11,6 +11,7 @@ import { useCanAddPhotos } from '@/hooks/photos/useCanAddPhotos';
 import { useCapturePhoto } from '@/hooks/photos/useCapturePhoto';
 import { useRecord } from '@/hooks/records/useRecords';
 import { useOpenSite } from '@/hooks/site/useOpenSite';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import type { Shutter } from '@/services/camera/CameraDevice';
 import { spacing } from '@/theme/metrics';
 import type { PhotoCaption } from '@/types/records/photo';
@@ -18,7 +19,7 @@ import type { PhotoCaption } from '@/types/records/photo';
 export function CameraScreen(): ReactElement {
   const { t } = useTranslation('photos');
   const { sections, sectionScope } = useOpenSite();
-  const { width, height } = useWindowDimensions();
+  const isLandscape = useIsLandscape();
   const point = useRecord('points', useRouteParams<'Camera'>()?.pointId);
   const scope = getRecordScope(point ?? sectionScope);
   const canAddPhotos = useCanAddPhotos(scope);
@@ -31,7 +32,6 @@ export function CameraScreen(): ReactElement {
   });
   const { run, error, isBusy, photoIds } = useCapturePhoto(scope, caption);
   const capturePhoto = (): void => void run(shutterRef.current);
-  const isLandscape = width > height;
   return (
     <Page
       title={t('camera.title')}

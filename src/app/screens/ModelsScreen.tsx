@@ -10,14 +10,14 @@ import { MAX_SPLAT_COUNT } from '@/domain/models/splatFile';
 import { useAddModel } from '@/hooks/models/useAddModel';
 import { useSectionRecords } from '@/hooks/records/useRecords';
 import { useOpenSite } from '@/hooks/site/useOpenSite';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { spacing } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/usePalette';
 
 export function ModelsScreen(): ReactElement {
   const { t } = useTranslation('models');
   const styles = useStyles();
-  const isWide = useLayoutSize() !== 'phone';
+  const isWide = useIsLandscape();
   const isFocused = useIsFocused();
   const { canEditSection } = useOpenSite();
   const models = [...useSectionRecords('splat_models')].sort(
@@ -28,7 +28,15 @@ export function ModelsScreen(): ReactElement {
   // A model that a colleague adds must not replace the one in view.
   if (selectedModel && selectedId === undefined) setSelectedId(selectedModel.id);
   const { run: addModel, isBusy, error } = useAddModel(setSelectedId);
-  const addButton = <Button icon="upload-file" label={t('add')} isBusy={isBusy} onPress={addModel} />;
+  const addButton = (
+    <Button
+      variant={selectedModel ? 'secondary' : 'primary'}
+      icon="upload-file"
+      label={t('add')}
+      isBusy={isBusy}
+      onPress={addModel}
+    />
+  );
   const limitText = t('limit', { megabytes: MAX_FILE_MEGABYTES.splat_models, splatCount: MAX_SPLAT_COUNT });
 
   if (!selectedModel) {
@@ -90,9 +98,14 @@ const useStyles = createStylesHook((palette) => ({
   wideScreen: { flexDirection: 'row' },
   empty: { flexGrow: 1 },
   centered: { textAlign: 'center' },
-  topPanel: { maxHeight: '40%', backgroundColor: palette.surface },
+  topPanel: {
+    maxHeight: '40%',
+    borderBottomWidth: 1,
+    borderColor: palette.inputBorder,
+    backgroundColor: palette.surface,
+  },
   sidePanel: {
-    width: 340,
+    width: 360,
     borderRightWidth: 1,
     borderColor: palette.border,
     backgroundColor: palette.surface,

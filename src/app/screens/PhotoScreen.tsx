@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { ExportPhotosButton } from '@/components/photos/ExportPhotosButton';
 import { PhotoDetails } from '@/components/photos/PhotoDetails';
 import { PhotoView } from '@/components/photos/PhotoView';
@@ -12,13 +12,14 @@ import { useAppNavigation, useRouteParams } from '@/hooks/navigation/useAppNavig
 import { useDeletePhotos } from '@/hooks/photos/useDeletePhotos';
 import { useViewerPhotos } from '@/hooks/photos/useViewerPhotos';
 import { useRecord } from '@/hooks/records/useRecords';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { spacing } from '@/theme/metrics';
 
 export function PhotoScreen(): ReactElement {
   const { t } = useTranslation(['photos', 'common']);
   const navigation = useAppNavigation();
   const { photoId, groupIds } = useRouteParams<'Photo'>();
-  const { width, height } = useWindowDimensions();
+  const isLandscape = useIsLandscape();
   const photo = useRecord('photos', photoId);
   const photos = useViewerPhotos(groupIds);
   const canChange = useCanChange();
@@ -30,7 +31,6 @@ export function PhotoScreen(): ReactElement {
     const target = index < 0 ? undefined : photos[index + step];
     return target && (() => navigation.setParams({ photoId: target.id }));
   });
-  const isLandscape = width > height;
   return (
     <Page
       title={t('viewer.title')}

@@ -2,7 +2,7 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ProgressMatrix } from '@/components/progress/ProgressMatrix';
 import { OnHoldChip, SiteProgress } from '@/components/sites/SiteProgress';
-import { Button, Column, EmptyState, IconButton, Toolbar } from '@/components/ui';
+import { Button, Column, EmptyState, IconButton, Text, Toolbar } from '@/components/ui';
 import { summarizeProgress } from '@/domain/progress/progressSummary';
 import { useDirectory } from '@/hooks/directory/useDirectory';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
@@ -50,6 +50,7 @@ export function ProgressScreen(): ReactElement {
   return (
     <Column gap="none" isFlexible>
       <Toolbar>
+        <Text variant="label">{t('overall')}</Text>
         <Column isFlexible>
           <SiteProgress percent={percent} />
         </Column>

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, EmptyState, Text } from '@/components/ui';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Button, Card, EmptyState, Text } from '@/components/ui';
+import { spacing } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 
 interface RecoveryScreenProps {
@@ -12,13 +14,21 @@ export function RecoveryScreen({ errorMessage, onRecover }: RecoveryScreenProps)
   const { t } = useTranslation();
   const { background } = usePalette();
   return (
-    <Column isFlexible style={{ backgroundColor: background }}>
+    <ScrollView style={{ backgroundColor: background }} contentContainerStyle={styles.content}>
       <EmptyState icon="error-outline" title={t('recovery.title')} message={t('recovery.message')}>
         <Button label={t('recovery.action')} onPress={onRecover} />
-        <Text selectable variant="caption" color="mutedText" numberOfLines={4}>
-          {errorMessage}
-        </Text>
+        <Card style={styles.details}>
+          <Text variant="label">{t('recovery.details')}</Text>
+          <Text selectable variant="caption" color="mutedText">
+            {errorMessage}
+          </Text>
+        </Card>
       </EmptyState>
-    </Column>
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  details: { width: '100%', maxWidth: 420, gap: spacing.xs, marginTop: spacing.xl },
+});

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useModuleEntries } from '@/components/modules/AppModule';
 import { LanguageSetting } from '@/components/settings/LanguageSetting';
 import { SignOutButton } from '@/components/sync/SignOutButton';
-import { Card, Column, DetailRow, ListRow, Page } from '@/components/ui';
+import { Card, Column, DetailRow, ListRow, Page, Row } from '@/components/ui';
 import { useDirectory, useMember } from '@/hooks/directory/useDirectory';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 
@@ -20,18 +20,22 @@ export function SettingsScreen(): ReactElement {
           <DetailRow label={t('account.organization')} value={organization.name} />
           <DetailRow label={t('account.email')} value={member.email} />
         </Column>
-        <SignOutButton />
       </Card>
       <LanguageSetting />
-      {sections.map((SettingsSection, index) => (
-        <SettingsSection key={index} />
-      ))}
-      <ListRow
-        icon="info-outline"
-        title={t('about.title')}
-        description={t('about.description')}
-        onPress={() => navigation.navigate('About')}
-      />
+      <Column gap="none">
+        {sections.map((SettingsSection, index) => (
+          <SettingsSection key={index} />
+        ))}
+        <ListRow
+          icon="info-outline"
+          title={t('about.title')}
+          description={t('about.description')}
+          onPress={() => navigation.navigate('About')}
+        />
+      </Column>
+      <Row>
+        <SignOutButton />
+      </Row>
     </Page>
   );
 }

@@ -2,10 +2,10 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Banner,
-  Button,
   Card,
   DetailRow,
   ErrorBanner,
+  MainButton,
   Page,
   SwitchRow,
   TaskProgress,
@@ -34,8 +34,8 @@ export function SiteExportScreen(): ReactElement {
       actions={
         <>
           <TaskProgress label={t('export.media')} fraction={progress} />
-          {isBusy && <Button variant="secondary" label={t('common:actions.cancel')} onPress={cancel} />}
-          <Button
+          {isBusy && <MainButton variant="secondary" label={t('common:actions.cancel')} onPress={cancel} />}
+          <MainButton
             icon="archive"
             label={t('export.action')}
             isBusy={isBusy}

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SiteList } from '@/components/sites/SiteList';
 import { SyncIndicator } from '@/components/sync/SyncIndicator';
-import { Button, IconButton, Page } from '@/components/ui';
+import { IconButton, MainButton, Page } from '@/components/ui';
 import { useDirectory } from '@/hooks/directory/useDirectory';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 
@@ -35,13 +35,17 @@ export function SiteListScreen(): ReactElement {
       actions={
         roles.is_admin && (
           <>
-            <Button
+            <MainButton
               variant="secondary"
               icon="group"
               label={t('members')}
               onPress={() => navigation.navigate('Members')}
             />
-            <Button icon="add" label={t('newSite')} onPress={() => navigation.navigate('SiteEditor', {})} />
+            <MainButton
+              icon="add"
+              label={t('newSite')}
+              onPress={() => navigation.navigate('SiteEditor', {})}
+            />
           </>
         )
       }

@@ -3,7 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { ConflictCard } from '@/components/sync/ConflictCard';
 import { formatSyncState, SYNC_APPEARANCE } from '@/components/sync/syncAppearance';
 import { UnsentWork } from '@/components/sync/UnsentWork';
-import { Button, Card, Column, ErrorBanner, Icon, Page, Row, Section, Text } from '@/components/ui';
+import {
+  Button,
+  Card,
+  Column,
+  ErrorBanner,
+  Icon,
+  MainButton,
+  Page,
+  Row,
+  Section,
+  Text,
+} from '@/components/ui';
 import { useMemberSession } from '@/hooks/sync/useMemberSession';
 import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
 import { useNotifications } from '@/hooks/useNotifications';
@@ -32,7 +43,7 @@ export function SyncStatusScreen(): ReactElement {
     <Page
       title={t('title')}
       actions={
-        <Button icon="sync" label={t('syncNow')} isDisabled={state === 'synced'} onPress={requestSync} />
+        <MainButton icon="sync" label={t('syncNow')} isDisabled={state === 'synced'} onPress={requestSync} />
       }
     >
       <Card testID="sync-summary">

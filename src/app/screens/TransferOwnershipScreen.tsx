@@ -2,10 +2,10 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Banner,
-  Button,
   Card,
   EmptyState,
   ErrorBanner,
+  MainButton,
   Page,
   SelectField,
   SplitColumns,
@@ -80,7 +80,7 @@ export function TransferOwnershipScreen(): ReactElement {
       title={t('transfer.title')}
       subtitle={site.name}
       actions={
-        <Button
+        <MainButton
           icon="swap-horiz"
           label={t('transfer.action')}
           isBusy={transfer.isBusy}

@@ -6,7 +6,7 @@ import { useAdminApi, useIsOffline } from '@/hooks/admin/useAdminApi';
 import { useSendInvitation } from '@/hooks/admin/useSendInvitation';
 import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
 import { memberFieldsSchema } from '@/types/admin';
-import { Button, CheckboxRow, FormDialog, FormTextField } from '../ui';
+import { CheckboxRow, FormDialog, FormTextField, MainButton } from '../ui';
 
 interface InvitationProps {
   onCreated?: (memberId: string) => void;
@@ -68,7 +68,7 @@ export function InviteMemberButton({
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <Button
+      <MainButton
         variant={variant}
         icon="person-add"
         label={t('invitation.title')}

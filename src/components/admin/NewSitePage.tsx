@@ -10,7 +10,7 @@ import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { siteFieldsSchema } from '@/types/admin';
 import { idSchema, nameSchema } from '@/types/primitives';
-import { Button, ErrorBanner, FormTextField, SelectField } from '../ui';
+import { ErrorBanner, FormTextField, MainButton, SelectField } from '../ui';
 import { AdminPage } from './AdminPage';
 import { ZoneField } from './ZoneField';
 
@@ -54,7 +54,7 @@ export function NewSitePage(): ReactElement {
     <AdminPage
       title={t('site.newTitle')}
       actions={
-        <Button
+        <MainButton
           label={t('site.create')}
           isBusy={creation.isBusy || createdSiteId !== null}
           isDisabled={isOffline || isSourcePending}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useCommandAction } from '@/hooks/admin/useAdminApi';
 import { useDirectory } from '@/hooks/directory/useDirectory';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
-import { Button, EmptyState, LoadingState, SplitColumns } from '../ui';
+import { Button, EmptyState, LoadingState, MainButton, SplitColumns } from '../ui';
 import { AdminPage } from './AdminPage';
 import { SectionsCard } from './SectionsCard';
 import { SiteAccessCard } from './SiteAccessCard';
@@ -46,7 +46,7 @@ export function SiteAdminPage({ siteId }: { siteId: string }): ReactElement {
       subtitle={site.name}
       width="wide"
       actions={
-        <Button
+        <MainButton
           icon="map"
           label={t('site.open')}
           onPress={() => navigation.popTo('Site', { siteId, screen: 'SiteHome', pop: true })}

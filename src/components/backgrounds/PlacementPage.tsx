@@ -14,6 +14,7 @@ import { useShowBounds } from '@/hooks/backgrounds/useShowBounds';
 import { useDiscardGuard } from '@/hooks/forms/useDiscardGuard';
 import { useSiteRecords } from '@/hooks/records/useRecords';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useNotifications } from '@/hooks/useNotifications';
 import { spacing } from '@/theme/metrics';
@@ -62,7 +63,8 @@ export function PlacementPage({
 }: PlacementPageProps): ReactElement {
   const { t } = useTranslation(['backgrounds', 'common']);
   const styles = useStyles();
-  const isWide = useLayoutSize() !== 'phone';
+  const isPhone = useLayoutSize() === 'phone';
+  const isWide = useIsLandscape() && !isPhone;
   const points = useSiteRecords('points');
   const saveBackground = useSaveBackground();
   const showBounds = useShowBounds();
@@ -129,7 +131,7 @@ export function PlacementPage({
           surveyPoints={surveyPoints}
           onPress={onPressPicture}
         />
-        <View style={isWide ? styles.sideForm : styles.bottomForm}>
+        <View style={isWide ? styles.sideForm : [styles.bottomForm, { flex: isPhone ? 1.3 : 0.8 }]}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
             {children}
             {distanceWarning && <Banner severity="warning" {...distanceWarning} />}
@@ -166,7 +168,7 @@ const useStyles = createStylesHook((palette) => ({
   panes: { flex: 1 },
   widePanes: { flexDirection: 'row' },
   sideForm: { width: 380, borderLeftWidth: 1, borderColor: palette.border },
-  bottomForm: { flex: 1.3, borderTopWidth: 1, borderColor: palette.border },
+  bottomForm: { borderTopWidth: 1, borderColor: palette.border },
   fields: { gap: spacing.md, padding: spacing.lg },
   saveError: { width: '100%' },
 }));

@@ -25,7 +25,7 @@ function ExportDialog({ photos, onClose }: ExportPhotosProps & { onClose: () => 
   const output = useExportPhotos(photos, variant, (result) =>
     result.failures.length > 0 ? setReport(result) : onClose(),
   );
-  const formats = photos.length === 1 ? (['jpeg', 'zip', 'ledger'] as const) : (['zip', 'ledger'] as const);
+  const formats = photos.length === 1 ? (['jpeg', 'ledger', 'zip'] as const) : (['ledger', 'zip'] as const);
 
   function renderStep(): ReactElement {
     if (report) {

@@ -13,8 +13,11 @@ import { useCoordinateSystem } from '@/hooks/site/useCoordinateSystem';
 import { useOpenSite } from '@/hooks/site/useOpenSite';
 import type { Photo } from '@/types/records/photo';
 import { UploadNotice } from '../media/UploadNotice';
-import { Banner, Card, Column, DetailRow, IconButton, StatusChip, Text } from '../ui';
+import { Banner, Card, Column, DetailRow, IconButton, Row, StatusChip, Text } from '../ui';
 import { EditCaptionButton } from './EditCaptionButton';
+
+/** Two cards share a row below the picture on a tablet. */
+const WRAPPING_CARD_STYLE = { flexGrow: 1, flexBasis: 280 };
 
 type Detail = [label: string, value: string | undefined, isNumeric?: boolean];
 
@@ -51,7 +54,11 @@ function CaptionCard({
   const { t } = useTranslation('photos');
   const canChange = useCanChange();
   return (
-    <Card title={t('caption.title')} actions={canChange(photo) && <EditCaptionButton photos={[photo]} />}>
+    <Card
+      style={WRAPPING_CARD_STYLE}
+      title={t('caption.title')}
+      actions={canChange(photo) && <EditCaptionButton photos={[photo]} />}
+    >
       <DetailRows
         details={[
           [t('fields.title'), photo.title],
@@ -83,6 +90,7 @@ function LocationCard({ photo, position }: PhotoDescription): ReactElement {
 
   return (
     <Card
+      style={WRAPPING_CARD_STYLE}
       title={t('location.title')}
       testID="photo-location"
       actions={
@@ -175,8 +183,10 @@ export function PhotoDetails({ photo }: { photo: Photo }): ReactElement {
   return (
     <Column key={photo.id}>
       <UploadNotice paths={listPhotoPaths(photo)} />
-      <CaptionCard {...description} />
-      <LocationCard {...description} />
+      <Row canWrap gap="md" align="stretch">
+        <CaptionCard {...description} />
+        <LocationCard {...description} />
+      </Row>
       <FileCard photo={photo} />
       {!isOwner && <Banner severity="info" message={t('ownerOnly', { name: ownerName })} />}
     </Column>

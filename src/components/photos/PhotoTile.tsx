@@ -67,19 +67,24 @@ export function PhotoTile({ photo, size, onPress, isSelected }: PhotoTileProps):
   const marks = useTileMarks(photo);
   const point = useRecord('points', photo.point_id);
   const time = photo.is_time_unknown ? t('timeUnknown') : formatTime(photo.taken_at);
-  const caption =
-    [point?.name, photo.view && t(`views.${photo.view}`), photo.title].filter(Boolean).join(' ') || time;
+  const subject = [point?.name, photo.view && t(`views.${photo.view}`)].filter(Boolean).join(' ');
+  const captionLines = subject || photo.title ? [subject, photo.title].filter(Boolean) : [time];
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'checkbox'}
       aria-checked={isSelected}
-      aria-label={[caption, ...marks.map(({ label }) => label)].join(', ')}
+      aria-label={[captionLines.join(' '), ...marks.map(({ label }) => label)].join(', ')}
       onPress={() => onPress()}
       testID="photo-tile"
       style={styles.tile}
     >
       <PhotoThumbnail photo={photo} size={size} />
       <Row gap="xs" canWrap style={styles.marks}>
+        {isSelected !== undefined && (
+          <View style={styles.checkbox}>
+            <Icon name={isSelected ? 'check-box' : 'check-box-outline-blank'} color={brandColors.white} />
+          </View>
+        )}
         {marks.map(({ icon, label, color }) => (
           <Row key={icon} gap="xs" style={styles.mark}>
             <Icon name={icon} size={14} color={color ?? brandColors.white} />
@@ -91,14 +96,13 @@ export function PhotoTile({ photo, size, onPress, isSelected }: PhotoTileProps):
           </Row>
         ))}
       </Row>
-      <Row gap="xs" style={styles.captionBar}>
-        {isSelected !== undefined && (
-          <Icon name={isSelected ? 'check-box' : 'check-box-outline-blank'} color={brandColors.white} />
-        )}
-        <Text variant="caption" numberOfLines={1} style={styles.caption}>
-          {caption}
-        </Text>
-      </Row>
+      <View style={styles.captionBar}>
+        {captionLines.map((line, index) => (
+          <Text key={index} variant="caption" numberOfLines={1} style={styles.caption}>
+            {line}
+          </Text>
+        ))}
+      </View>
       {isSelected && <View style={[StyleSheet.absoluteFill, styles.selection]} />}
     </Touchable>
   );
@@ -121,15 +125,16 @@ const useStyles = createStylesHook((palette) => ({
     borderRadius: radii.chip,
     backgroundColor: brandColors.navy,
   },
+  checkbox: { borderRadius: radii.chip, backgroundColor: brandColors.navy },
   captionBar: {
     position: 'absolute',
     left: 0,
     right: 0,
     bottom: 0,
     paddingHorizontal: 6,
-    paddingVertical: spacing.xs,
+    paddingVertical: 2,
     backgroundColor: `${brandColors.navy}D9`,
   },
-  caption: { flex: 1, color: brandColors.white },
+  caption: { color: brandColors.white },
   selection: { borderWidth: 3, borderRadius: radii.chip, borderColor: brandColors.marker },
 }));

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { fitSize } from '@/domain/media/imageGeometry';
@@ -7,6 +8,7 @@ import { getThumbnailPath } from '@/domain/photos/photoFiles';
 import { useMediaUri } from '@/hooks/media/useMediaUri';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { translateError } from '@/i18n/messages';
+import { subscribeToKeyStrokes } from '@/services/map/keyboard';
 import { brandColors } from '@/theme/colors';
 import { spacing } from '@/theme/metrics';
 import type { Photo } from '@/types/records/photo';
@@ -29,6 +31,16 @@ export function PhotoView({ photo, onPrevious, onNext }: PhotoViewProps): ReactE
   const [frame, handleLayout] = useMeasuredSize();
   const thumbnail = useMediaUri(getThumbnailPath(photo));
   const { uri, error } = useMediaUri(photo.storage_path);
+  useFocusEffect(
+    useCallback(
+      () =>
+        subscribeToKeyStrokes(({ key, hasModifier }) => {
+          if (key === 'ArrowLeft' && !hasModifier) onPrevious?.();
+          if (key === 'ArrowRight' && !hasModifier) onNext?.();
+        }),
+      [onPrevious, onNext],
+    ),
+  );
   return (
     <PictureStage onLayout={handleLayout}>
       <ZoomableView key={photo.id} onSwipe={(step) => (step > 0 ? onNext : onPrevious)?.()}>

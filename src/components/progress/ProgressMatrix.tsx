@@ -2,7 +2,12 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { INITIAL_PROGRESS } from '@/domain/progress/progressStatus';
-import { getProgressCellId, isOpenAssignment, isProcessInSection } from '@/domain/progress/progressSummary';
+import {
+  getProgressCellId,
+  isOpenAssignment,
+  isProcessInSection,
+  summarizeProgress,
+} from '@/domain/progress/progressSummary';
 import { useDirectory, useMemberName } from '@/hooks/directory/useDirectory';
 import { useRecordLookup } from '@/hooks/records/useRecords';
 import { useOpenSite } from '@/hooks/site/useOpenSite';
@@ -15,10 +20,10 @@ import { CellDialog } from './CellDialog';
 import { type CellAddress, MatrixCell } from './MatrixCell';
 import { type GridMetrics, VirtualGrid } from './VirtualGrid';
 
-function MatrixHeader({ title, caption }: { title?: string; caption?: string }): ReactElement {
+function MatrixLabel({ title, caption }: { title?: string; caption?: string }): ReactElement {
   const styles = useStyles();
   return (
-    <View style={styles.header}>
+    <View style={styles.label}>
       {title !== undefined && (
         <Text variant="label" numberOfLines={2}>
           {title}
@@ -38,7 +43,7 @@ function useGridMetrics(): GridMetrics {
   const scale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   return {
     rowHeaderWidth: isPhone ? 108 : 220,
-    columnHeaderHeight: 48 * scale,
+    columnHeaderHeight: 60 * scale,
     minColumnWidth: 124 * scale,
     maxColumnWidth: 420,
     rowHeight: 78 * scale,
@@ -53,22 +58,29 @@ export function ProgressMatrix({ processes }: { processes: readonly WorkProcess[
   const getMemberName = useMemberName();
   const metrics = useGridMetrics();
   const [openAddress, setOpenAddress] = useState<CellAddress>();
+
+  function formatSectionPercent(sectionId: string): string | undefined {
+    const cells = processes.flatMap(({ id }) => findCell(getProgressCellId(sectionId, id)) ?? []);
+    const { percent } = summarizeProgress([sectionId], processes, cells, memberId);
+    return percent === undefined ? undefined : `${percent}%`;
+  }
+
   return (
     <>
       <VirtualGrid
         rows={processes}
         columns={sections}
         metrics={metrics}
-        corner={<MatrixHeader caption={t('process')} />}
-        renderColumnHeader={({ name }) => <MatrixHeader title={name} />}
+        corner={<MatrixLabel caption={t('process')} />}
+        renderColumnHeader={({ id, name }) => <MatrixLabel title={name} caption={formatSectionPercent(id)} />}
         renderRowHeader={({ name, section_id }) => (
-          <MatrixHeader
+          <MatrixLabel
             title={name}
             caption={sections.find(({ id }) => id === section_id)?.name ?? t('common')}
           />
         )}
         renderCell={(process, section) => {
-          if (!isProcessInSection(process, section.id)) return null;
+          if (!isProcessInSection(process, section.id)) return <MatrixLabel caption={t('notApplicable')} />;
           const progress = findCell(getProgressCellId(section.id, process.id)) ?? INITIAL_PROGRESS;
           const assigneeName = progress.assignee_id && getMemberName(progress.assignee_id);
           return (
@@ -86,7 +98,7 @@ export function ProgressMatrix({ processes }: { processes: readonly WorkProcess[
 }
 
 const useStyles = createStylesHook((palette) => ({
-  header: {
+  label: {
     flex: 1,
     justifyContent: 'center',
     paddingLeft: spacing.md,

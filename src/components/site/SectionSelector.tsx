@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useOpenSite } from '@/hooks/site/useOpenSite';
 import { radii, spacing } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/usePalette';
-import { Icon, OptionDialog, Text, Touchable } from '../ui';
+import { Column, Icon, OptionDialog, Text, Touchable } from '../ui';
 
 export function SectionSelector({ onPress }: { onPress: () => void }): ReactElement {
   const { t } = useTranslation('sites');
@@ -16,14 +16,16 @@ export function SectionSelector({ onPress }: { onPress: () => void }): ReactElem
       onPress={onPress}
       style={styles.selector}
     >
-      <Text variant="label" numberOfLines={1} style={styles.name}>
-        {section.name}
-      </Text>
-      {!canEditSection && (
-        <Text variant="caption" color="mutedText">
-          {t('readOnly')}
+      <Column gap="none" style={styles.texts}>
+        <Text variant="label" numberOfLines={1} style={styles.name}>
+          {section.name}
         </Text>
-      )}
+        {!canEditSection && (
+          <Text variant="caption" color="mutedText">
+            {t('readOnly')}
+          </Text>
+        )}
+      </Column>
       <Icon name="arrow-drop-down" />
     </Touchable>
   );
@@ -55,5 +57,6 @@ const useStyles = createStylesHook((palette) => ({
     borderRadius: radii.control,
     backgroundColor: palette.mutedSurface,
   },
-  name: { flexShrink: 1, fontSize: 16 },
+  texts: { flexShrink: 1 },
+  name: { fontSize: 16 },
 }));

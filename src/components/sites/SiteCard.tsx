@@ -12,18 +12,20 @@ export function SiteCard({ summary, onPress }: { summary: SiteSummary; onPress: 
   const { site, percent, isCurrent, onHoldCount, assignedCount, lastActivityAt } = summary;
   return (
     <Touchable testID="site-item" onPress={onPress} style={styles.card}>
-      <Row>
-        <Column isFlexible gap="xs">
-          <Text variant="heading">{site.name}</Text>
-          <Text variant="secondary" color="mutedText">
-            {t('common:zone', { zone: site.plane_zone })}
-            {lastActivityAt !== undefined &&
-              ` · ${t('lastActivity', { time: formatDateTime(lastActivityAt) })}`}
+      <Column gap="xs">
+        <Row>
+          <Text variant="heading" style={{ flex: 1 }}>
+            {site.name}
           </Text>
-        </Column>
-        <SiteBadges siteId={site.id} />
-        <Icon name="chevron-right" color="mutedText" />
-      </Row>
+          <SiteBadges siteId={site.id} />
+          <Icon name="chevron-right" color="mutedText" />
+        </Row>
+        <Text variant="secondary" color="mutedText">
+          {t('common:zone', { zone: site.plane_zone })}
+          {lastActivityAt !== undefined &&
+            ` · ${t('lastActivity', { time: formatDateTime(lastActivityAt) })}`}
+        </Text>
+      </Column>
       <SiteProgress percent={percent} isCurrent={isCurrent} />
       {onHoldCount + assignedCount > 0 && (
         <Row canWrap>

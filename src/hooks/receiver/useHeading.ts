@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useIsLandscape } from '../useIsLandscape';
 import { useObservable } from '../useObservable';
 import { useServices } from '../useServices';
 
@@ -10,12 +10,12 @@ import { useServices } from '../useServices';
 export function useHeading(): number | undefined {
   const { location } = useServices();
   const permission = useObservable(location.permission);
-  const { width, height } = useWindowDimensions();
+  const isLandscape = useIsLandscape();
   const [heading, setHeading] = useState<number>();
   // True north needs the location permission, so the watch starts again when that changes.
   useEffect(
     () => location.watchHeading((degrees) => setHeading(degrees && Math.round(degrees) % 360)),
     [location, permission],
   );
-  return width > height ? undefined : heading;
+  return isLandscape ? undefined : heading;
 }

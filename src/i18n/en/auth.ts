@@ -27,7 +27,7 @@ export const auth: typeof japanese = {
     invalidGrant: 'Sign-in could not be completed. Please start again.',
     popupBlocked: 'The browser blocked the sign-in page. Allow pop-ups, then press “Enter the code”.',
     signInRequired: 'Sign in again to do this.',
-    permissionDenied: 'You do not have the right to do this. Ask your administrator.',
+    permissionDenied: 'You do not have permission to do this. Ask your administrator.',
     serverUnreachable: 'The server did not answer. Check your connection, then try again.',
   },
 };

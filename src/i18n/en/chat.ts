@@ -14,14 +14,14 @@ export const chat: typeof japanese = {
   unread: '{{total}} unread',
   unreadWithMentions: '{{total}} unread, {{mentions}} for you',
   offline: 'You are offline. Messages are sent and received once you reconnect.',
-  readOnly: 'Viewers can read messages but cannot send them.',
+  readOnly: 'Viewers cannot send messages.',
   empty: {
     title: 'No messages yet',
     message: 'Every member of this site can read this channel. Type @ to mention someone.',
     offline: 'No messages are saved on this device',
   },
   errors: {
-    refused: 'You have no right to post in this site',
+    refused: 'You are not allowed to post in this site',
     tooLong: 'Use at most {{limit}} characters in a message',
     tooManyMentions: 'Mention at most {{limit}} members in a message',
   },

@@ -32,6 +32,7 @@ export const common: typeof japanese = {
     title: 'This screen could not be shown',
     message: 'Your saved data and unsent changes are still on this device.',
     action: 'Back to sites',
+    details: 'If it happens again, send this to your administrator',
   },
   roles: { viewer: 'Viewer', editor: 'Editor', manager: 'Manager', admin: 'Admin' },
   zone: 'Zone {{zone}}',

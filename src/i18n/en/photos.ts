@@ -135,8 +135,8 @@ export const photos: typeof japanese = {
     summary: '{{dates}}\nPhotos: {{total}} (edited: {{edited}})',
     variant: 'Version',
     variantHints: {
-      original: 'The pictures as they were taken. Use these for public clients, who forbid edited photos.',
-      edited: 'Applies rotation and crop, and keeps the EXIF. Public clients require the original.',
+      original: 'The pictures as they were taken. Use these for public works, which allow no edited photos.',
+      edited: 'Applies rotation and crop, and keeps the EXIF. Public works require the original.',
     },
     formats: { jpeg: 'JPEG', zip: 'ZIP with CSV index', ledger: 'Photo ledger PDF' },
     formatHints: {

@@ -3,6 +3,8 @@ import type { progress as japanese } from '../ja/progress';
 export const progress: typeof japanese = {
   title: 'Progress',
   process: 'Process',
+  overall: 'Total',
+  notApplicable: 'Not applicable',
   common: 'Common',
   statuses: { not_started: 'Not started', in_progress: 'In progress', done: 'Done', on_hold: 'On hold' },
   status: 'Status',

@@ -11,8 +11,8 @@ export const chat = {
   loadEarlier: '以前のメッセージを表示',
   unread: '未読 {{total}} 件',
   unreadWithMentions: '未読 {{total}} 件（自分宛て {{mentions}} 件）',
-  offline: 'オフラインです。メッセージは接続後に送受信されます。',
-  readOnly: '閲覧者はメッセージを読めますが、送信はできません。',
+  offline: 'オフラインです。接続後に送受信します。',
+  readOnly: '閲覧者はメッセージを送信できません。',
   empty: {
     title: 'メッセージはまだありません',
     message: 'この現場のメンバー全員が読めます。@ を入力すると宛先を指定できます。',

@@ -30,6 +30,7 @@ export const common = {
     title: '画面を表示できませんでした',
     message: '保存済みのデータと未送信の変更は端末に残っています。',
     action: '現場一覧に戻る',
+    details: '繰り返すときは、次の内容を管理者にお伝えください',
   },
   roles: { viewer: '閲覧者', editor: '編集者', manager: '責任者', admin: '管理者' },
   zone: '{{zone}}系',

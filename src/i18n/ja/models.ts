@@ -1,7 +1,7 @@
 export const models = {
   title: '3D',
-  add: 'モデル追加',
-  limit: '.ply・.splat・.spz\n{{megabytes}} MB・{{splatCount, number}}点まで',
+  add: 'モデルを追加',
+  limit: 'PLY・SPLAT・SPZ\n{{megabytes}} MB・{{splatCount, number}}点まで',
   empty: {
     title: 'この工区の3Dモデルはありません',
     editor: '3Dガウシアンスプラッティングのファイルを追加すると、現場を立体で確認できます。',

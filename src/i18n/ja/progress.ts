@@ -1,6 +1,8 @@
 export const progress = {
   title: '進捗',
   process: '工程',
+  overall: '全体',
+  notApplicable: '対象外',
   common: '共通',
   statuses: { not_started: '未着手', in_progress: '作業中', done: '完了', on_hold: '保留' },
   status: '状態',

@@ -33,7 +33,7 @@ export const sites = {
   leaveSite: '現場一覧へ',
   export: {
     title: '現場データの一括出力',
-    description: 'すべての記録とファイルを ZIP に',
+    description: 'すべての記録とファイルを ZIP で出力',
     explanation:
       '閲覧できるすべての工区の記録（観測の生データ、図面、進捗、チャットを含む）を、他のソフトで読める JSON と CSV にして、1つの ZIP に保存します。',
     tables: { points: '測点', features: '図形', restoration_jobs: '境界復元', photos: '写真' },
@@ -41,7 +41,7 @@ export const sites = {
     mediaDescription: '写真の原本、チャットの画像、3Dモデル、背景画像を含めます',
     action: 'ZIP を出力',
     unavailable: '記録をもれなく出力するため、接続して同期が終わってから実行してください。',
-    complete: '出力しました。',
+    complete: '現場データを出力しました。',
     missingFiles:
       '出力しました。他の端末から未送信のファイル {{total}} 件は含まれていません（一覧は missing_files.json）。',
   },

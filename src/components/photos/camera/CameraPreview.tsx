@@ -1,10 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, type Ref, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { fitSize } from '@/domain/media/imageGeometry';
 import { useCameraPermission } from '@/hooks/photos/useCameraPermission';
 import { usePositionSource } from '@/hooks/photos/useShutterReader';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { useObservable } from '@/hooks/useObservable';
 import { useServices } from '@/hooks/useServices';
@@ -38,7 +39,7 @@ export function CameraPreview({ shutterRef, onReadyChange }: CameraPreviewProps)
   const { t } = useTranslation(['photos', 'common']);
   const { Viewfinder } = useServices().camera;
   const permission = useCameraPermission();
-  const windowSize = useWindowDimensions();
+  const isLandscape = useIsLandscape();
   const isFocused = useIsFocused();
   const [frame, handleLayout] = useMeasuredSize();
   const [isUnavailable, setIsUnavailable] = useState(false);
@@ -64,7 +65,7 @@ export function CameraPreview({ shutterRef, onReadyChange }: CameraPreviewProps)
     );
   }
   // iOS crops the picture to the preview, so the preview has the sensor's proportions.
-  const sensor = windowSize.width > windowSize.height ? { width: 4, height: 3 } : { width: 3, height: 4 };
+  const sensor = isLandscape ? { width: 4, height: 3 } : { width: 3, height: 4 };
   return (
     <PictureStage onLayout={handleLayout} isCentered>
       {frame && (
