@@ -36,7 +36,7 @@ Object.defineProperties(NativeModules, Object.getOwnPropertyDescriptors(nativeMo
 
 export const printModule = { printToFileAsync: jest.fn<(options: object) => Promise<{ uri: string }>>() };
 export const sharingModule = { shareAsync: jest.fn<(uri: string) => void>() };
-const secrets = new Map<string, string>();
+export const secrets = new Map<string, string>();
 
 Object.assign(globalThis.expo.modules, {
   ExpoAudio: {
