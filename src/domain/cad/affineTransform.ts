@@ -44,8 +44,12 @@ export function createTransform(parameters: TransformParameters = {}): AffineTra
   };
 }
 
-/** The transform that applies `inner` first and `outer` second. */
-export function composeTransforms(outer: AffineTransform, inner: AffineTransform): AffineTransform {
+/** The transform that applies `inner` first and `outer` second. An absent `outer` is the identity. */
+export function composeTransforms(
+  outer: AffineTransform | undefined,
+  inner: AffineTransform,
+): AffineTransform {
+  if (!outer) return inner;
   const composeRow = ({ x, y, h, offset }: AffineRow): AffineRow => ({
     x: x * inner.x.x + y * inner.y.x + h * inner.h.x,
     y: x * inner.x.y + y * inner.y.y + h * inner.h.y,
@@ -174,7 +178,10 @@ function transformArc(arc: ArcEntity, transform: AffineTransform): ArcEntity | P
   // A reflection reverses the direction, so the end of the arc becomes its start.
   const isReflection = computeDeterminant(transform) < 0;
   const start = transformDirection(arc.startAngle + (isReflection ? arc.sweepAngle : 0), transform);
-  return { ...transformPosition(arc, transform), radius: arc.radius * start.length, startAngle: start.angle };
+  const result = transformPosition(arc, transform);
+  result.radius = arc.radius * start.length;
+  result.startAngle = start.angle;
+  return result;
 }
 
 function transformText(text: TextEntity, transform: AffineTransform): TextEntity {

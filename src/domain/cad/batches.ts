@@ -15,16 +15,6 @@ export function* visitInBatches<Item>(
   }
 }
 
-/** Equals `items.filter(isSelected)`, and reports progress from 0 to 1. */
-export function* filterInBatches<Item, Selected extends Item>(
-  items: readonly Item[],
-  isSelected: (item: Item) => item is Selected,
-): Task<Selected[]> {
-  const selectedItems: Selected[] = [];
-  yield* visitInBatches(items, (item) => isSelected(item) && selectedItems.push(item));
-  return selectedItems;
-}
-
 /** Concatenates `format(index)` for each index below `itemCount`, and reports progress from 0 to 1. */
 export function* formatInBatches(itemCount: number, format: (index: number) => string): Task<string> {
   let text = '';

@@ -1,11 +1,12 @@
 import Flatbush from 'flatbush';
 import { MAX_NAME_LENGTH } from '@/types/primitives';
 import { computeDistance } from '../geometry/plane';
-import { scaleProgress, type Task } from '../task';
-import { filterInBatches, visitInBatches } from './batches';
+import type { Task } from '../task';
+import { visitInBatches } from './batches';
 import type { DrawingEntity, PointEntity, TextEntity } from './drawing';
 import type { DrawingBuilder } from './drawingBuilder';
 import { measureTextDistances } from './textBox';
+import { getFirstLine } from './textLines';
 
 /** From the label's box, since a label on the left of its point has its anchor at the far end. */
 const MAX_DISTANCE_IN_TEXT_HEIGHTS = 3;
@@ -21,6 +22,7 @@ const OFFSET_STEPS_PER_TEXT_HEIGHT = 120;
 const MIN_STYLE_OCCURRENCES = 3;
 /** A spot height, a length, an area or a coordinate, such as `12.34`, `(12.34)` or `H=12.3`. */
 const MEASUREMENT = /^\(?(?:[A-Z]{1,3}\s*=\s*[+-]?[\d.]+|[+-]?\d+\.\d+)\s?(?:m2?)?\)?$/i;
+const MEASUREMENT_SIGN = /[.=．＝]/;
 
 export interface LabelMatch<Point> {
   label: TextEntity;
@@ -28,29 +30,33 @@ export interface LabelMatch<Point> {
 }
 
 interface Candidate<Point = PointEntity> extends LabelMatch<Point> {
+  labelIndex: number;
+  pointIndex: number;
   isAdjacent: boolean;
-  /** Other points that are about as near to the label. */
-  alternativePoints: Point[];
   isNearest: boolean;
+  /** Of the other points that are about as near to the label. Only the nearest candidate has them. */
+  alternativeIndexes?: number[];
   distance: number;
-  /** Shared by all candidates with the same offset from point to label. */
-  offset: { occurrenceCount: number };
+  /** Equal for candidates with the same offset from point to label. */
+  offsetKey: number;
+  /** The number of candidates with that offset if it is a label style, and otherwise 0. */
+  styleWeight: number;
 }
 
 /** A text that can be a name, alone or above the point's height or coordinates. */
-export function isNameLabel(entity: DrawingEntity): entity is TextEntity {
-  if (entity.type !== 'text' || entity.height <= 0) return false;
-  const [name, ...values] = entity.text.split('\n');
-  return name.length <= MAX_NAME_LENGTH && !isMeasurement(name) && values.every(isMeasurement);
+export function isNameLabel(label: TextEntity): boolean {
+  const name = getFirstLine(label);
+  if (label.height <= 0 || name.length > MAX_NAME_LENGTH || isMeasurement(name)) return false;
+  return name === label.text || label.text.split('\n').slice(1).every(isMeasurement);
 }
 
 function isMeasurement(text: string): boolean {
-  return MEASUREMENT.test(text.normalize('NFKC').trim());
+  return MEASUREMENT_SIGN.test(text) && MEASUREMENT.test(text.normalize('NFKC').trim());
 }
 
 /** Adds `label` to `consumedLabels` unless it says more than the name. */
 export function namePoint(point: PointEntity, label: TextEntity, consumedLabels: Set<DrawingEntity>): void {
-  [point.name] = label.text.split('\n');
+  point.name = getFirstLine(label);
   if (point.name === label.text) consumedLabels.add(label);
 }
 
@@ -67,19 +73,8 @@ export function addEntityOrName(builder: DrawingBuilder, entity: DrawingEntity):
   builder.addEntity(entity);
 }
 
-function isUnnamedPoint(entity: DrawingEntity): entity is PointEntity {
+export function isUnnamedPoint(entity: DrawingEntity): entity is PointEntity {
   return entity.type === 'point' && entity.name === undefined;
-}
-
-/** Gives each unnamed point, in place, the text of the label beside it. Returns `entities` without those labels. */
-export function* namePointsByLabels(entities: DrawingEntity[]): Task<DrawingEntity[]> {
-  const points = yield* scaleProgress(filterInBatches(entities, isUnnamedPoint), 0, 0.1);
-  if (points.length === 0) return entities;
-  const labels = yield* scaleProgress(filterInBatches(entities, isNameLabel), 0.1, 0.2);
-  const consumedLabels = new Set<DrawingEntity>();
-  for (const { point, label } of yield* scaleProgress(matchLabels(points, labels), 0.2, 1))
-    namePoint(point, label, consumedLabels);
-  return entities.filter((entity) => entity.type !== 'text' || !consumedLabels.has(entity));
 }
 
 /**
@@ -91,14 +86,14 @@ export function* matchLabels<Point extends PointEntity>(
   labels: TextEntity[],
 ): Task<LabelMatch<Point>[]> {
   if (points.length === 0 || labels.length === 0) return [];
-  const matchesByPoint = new Map<Point, LabelMatch<Point>>();
-  const matchedLabels = new Set<TextEntity>();
-  for (const candidate of yield* rankCandidates(points, labels)) {
-    if (matchesByPoint.has(candidate.point) || matchedLabels.has(candidate.label)) continue;
-    matchesByPoint.set(candidate.point, candidate);
-    matchedLabels.add(candidate.label);
+  const matchesByPointIndex = new Array<LabelMatch<Point> | undefined>(points.length);
+  const isLabelMatched = new Uint8Array(labels.length);
+  for (const candidate of rankCandidates(yield* findCandidates(points, labels), points.length, labels)) {
+    if (matchesByPointIndex[candidate.pointIndex] || isLabelMatched[candidate.labelIndex]) continue;
+    matchesByPointIndex[candidate.pointIndex] = candidate;
+    isLabelMatched[candidate.labelIndex] = 1;
   }
-  return points.flatMap((point) => matchesByPoint.get(point) ?? []);
+  return matchesByPointIndex.filter((match) => match !== undefined);
 }
 
 function isCoincidentName(label: TextEntity, point: PointEntity): boolean {
@@ -127,61 +122,72 @@ function findNameLayers(labels: TextEntity[], candidates: Candidate[], pointCoun
   return new Set(nameLayers.map(([layer]) => layer));
 }
 
-function* rankCandidates<Point extends PointEntity>(
+function* findCandidates<Point extends PointEntity>(
   points: Point[],
   labels: TextEntity[],
 ): Task<Candidate<Point>[]> {
   const spatialIndex = new Flatbush(points.length);
-  for (const { x, y } of points) spatialIndex.add(x, y);
+  points.forEach(({ x, y }) => spatialIndex.add(x, y));
   spatialIndex.finish();
 
-  const offsets = new Map<number, Candidate['offset']>();
   const candidates: Candidate<Point>[] = [];
-  yield* visitInBatches(labels, (label) => {
+  yield* visitInBatches(labels, (label, labelIndex) => {
     const maxDistance = label.height * MAX_STYLED_DISTANCE_IN_TEXT_HEIGHTS;
     const step = label.height / OFFSET_STEPS_PER_TEXT_HEIGHT;
-    const neighbors = spatialIndex
-      .neighbors(label.x, label.y, NEIGHBOR_COUNT, maxDistance)
-      .map((index) => points[index]);
-    const gaps = neighbors.map((point) => measureTextDistances(label, point).toBox / label.height);
-    neighbors.forEach((point, rank) => {
-      const key = Math.round((label.x - point.x) / step) * 0x10000 + Math.round((label.y - point.y) / step);
-      const offset = offsets.get(key) ?? { occurrenceCount: 0 };
-      offsets.set(key, offset);
-      offset.occurrenceCount += 1;
-      const distance = computeDistance(label, point);
-      const isAdjacent = gaps[rank] <= MAX_DISTANCE_IN_TEXT_HEIGHTS;
-      const alternativePoints = neighbors.filter(
-        (_, index) => distance > 0 && index !== rank && gaps[index] < gaps[rank] + AMBIGUITY_IN_TEXT_HEIGHTS,
-      );
+    const pointIndexes = spatialIndex.neighbors(label.x, label.y, NEIGHBOR_COUNT, maxDistance);
+    let nearestGap = 0;
+    for (let rank = 0; rank < pointIndexes.length; rank += 1) {
+      const pointIndex = pointIndexes[rank];
+      const point = points[pointIndex];
+      const gap = measureTextDistances(label, point).toBox / label.height;
+      const isAdjacent = gap <= MAX_DISTANCE_IN_TEXT_HEIGHTS;
       candidates.push({
         label,
         point,
-        offset,
-        distance,
-        alternativePoints,
+        labelIndex,
+        pointIndex,
         isAdjacent,
         isNearest: isAdjacent && rank === 0,
+        alternativeIndexes: undefined,
+        distance: computeDistance(label, point),
+        offsetKey: Math.round((label.x - point.x) / step) * 0x10000 + Math.round((label.y - point.y) / step),
+        styleWeight: 0,
       });
-    });
+      const nearest = candidates[candidates.length - 1 - rank];
+      if (rank === 0) nearestGap = gap;
+      else if (nearest.distance > 0 && gap < nearestGap + AMBIGUITY_IN_TEXT_HEIGHTS)
+        (nearest.alternativeIndexes ??= []).push(pointIndex);
+    }
   });
+  return candidates;
+}
 
+/** Sets `styleWeight`, and returns the plausible candidates from the best to the worst. */
+function rankCandidates<Point extends PointEntity>(
+  candidates: Candidate<Point>[],
+  pointCount: number,
+  labels: TextEntity[],
+): Candidate<Point>[] {
+  const countsByOffset = new Map<number, number>();
+  const isPointLabelled = new Uint8Array(pointCount);
+  candidates.forEach(({ offsetKey, isNearest, pointIndex }) => {
+    countsByOffset.set(offsetKey, (countsByOffset.get(offsetKey) ?? 0) + 1);
+    if (isNearest) isPointLabelled[pointIndex] = 1;
+  });
   // Among many hand-placed labels some offsets coincide by chance, so a style also needs a share of the labels.
-  const minOccurrenceCount = Math.max(MIN_STYLE_OCCURRENCES, Math.min(labels.length, points.length) / 10);
-  const minDistantCount = Math.max(minOccurrenceCount, points.length * MIN_DISTANT_STYLE_SHARE);
-  const getStyleWeight = ({ offset: { occurrenceCount }, isAdjacent }: Candidate): number =>
-    occurrenceCount >= (isAdjacent ? minOccurrenceCount : minDistantCount) ? occurrenceCount : 0;
-  const nameLayers = findNameLayers(labels, candidates, points.length);
-  const labelledPoints = new Set<PointEntity>(
-    candidates.filter(({ isNearest }) => isNearest).map(({ point }) => point),
-  );
+  const minOccurrenceCount = Math.max(MIN_STYLE_OCCURRENCES, Math.min(labels.length, pointCount) / 10);
+  const minDistantCount = Math.max(minOccurrenceCount, pointCount * MIN_DISTANT_STYLE_SHARE);
+  candidates.forEach((candidate) => {
+    const occurrenceCount = countsByOffset.get(candidate.offsetKey)!;
+    if (occurrenceCount >= (candidate.isAdjacent ? minOccurrenceCount : minDistantCount))
+      candidate.styleWeight = occurrenceCount;
+  });
+  const nameLayers = findNameLayers(labels, candidates, pointCount);
   // No name is safer than the name of the next boundary marker.
-  const isPlausibleName = ({ label, point, alternativePoints }: Candidate): boolean =>
+  const isPlausibleName = ({ label, point, alternativeIndexes = [] }: Candidate): boolean =>
     (label.layer === point.layer || nameLayers.has(label.layer)) &&
-    alternativePoints.every((alternative) => labelledPoints.has(alternative));
+    alternativeIndexes.every((pointIndex) => isPointLabelled[pointIndex]);
   return candidates
-    .filter(
-      (candidate) => (candidate.isNearest && isPlausibleName(candidate)) || getStyleWeight(candidate) > 0,
-    )
-    .sort((left, right) => getStyleWeight(right) - getStyleWeight(left) || left.distance - right.distance);
+    .filter((candidate) => candidate.styleWeight > 0 || (candidate.isNearest && isPlausibleName(candidate)))
+    .sort((left, right) => right.styleWeight - left.styleWeight || left.distance - right.distance);
 }

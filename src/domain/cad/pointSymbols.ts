@@ -1,8 +1,8 @@
 import { scaleProgress, type Task } from '../task';
-import { filterInBatches, visitInBatches } from './batches';
-import type { ArcEntity, DrawingEntity, PointEntity, TextEntity } from './drawing';
+import { visitInBatches } from './batches';
+import type { DrawingEntity, PointEntity, TextEntity } from './drawing';
 import type { DrawingBuilder } from './drawingBuilder';
-import { isNameLabel, type LabelMatch, matchLabels, namePoint, namePointsByLabels } from './pointLabels';
+import { isNameLabel, isUnnamedPoint, type LabelMatch, matchLabels, namePoint } from './pointLabels';
 import { PositionIndex } from './PositionIndex';
 import { measureTextDistances } from './textBox';
 
@@ -12,19 +12,20 @@ export interface PointSymbol extends PointEntity {
   blockName?: string;
 }
 
+/** The entities that take part in naming, collected in one pass over the drawing. */
+interface NamingContext {
+  builder: DrawingBuilder;
+  points: PointEntity[];
+  labels: TextEntity[];
+  /** The labels that have become names, and leave the drawing. */
+  consumedLabels: Set<DrawingEntity>;
+}
+
 const MAX_RADIUS_IN_TEXT_HEIGHTS = 2;
 /** Fewer plain numbers beside circles are more likely dimensions. */
 const MIN_NUMERIC_NAME_COUNT = 3;
 /** Ends in a number, as K1, 4-09 and No.7+10.5 do and map annotations such as M, 池 and φ600 do not. */
 const POINT_NAME = /^[^\n=＝:：/φΦø×]{0,15}[\d０-９][A-Z']?(?:\n|$)/i;
-
-function isPointName(entity: DrawingEntity): entity is TextEntity {
-  return entity.type === 'text' && POINT_NAME.test(entity.text) && isNameLabel(entity);
-}
-
-function isCircle(entity: DrawingEntity): entity is ArcEntity {
-  return entity.type === 'arc' && entity.sweepAngle >= 360;
-}
 
 /** True for a circled number, such as that of a lot. */
 function isLabelEnclosed(label: TextEntity, symbol: PointSymbol): boolean {
@@ -36,10 +37,10 @@ function getSymbolKind({ layer, radius, blockName }: PointSymbol): string {
 }
 
 /** Of concentric symbols the first remains, and none at the position of a point. */
-function* listDistinctSymbols(symbols: PointSymbol[], entities: DrawingEntity[]): Task<PointSymbol[]> {
+function* listDistinctSymbols(symbols: PointSymbol[], points: PointEntity[]): Task<PointSymbol[]> {
   const positions = new PositionIndex();
   yield* scaleProgress(
-    visitInBatches(entities, (entity) => entity.type === 'point' && positions.add(entity)),
+    visitInBatches(points, (point) => positions.add(point)),
     0,
     0.5,
   );
@@ -76,26 +77,26 @@ function findPointKinds(symbols: PointSymbol[], matches: LabelMatch<PointSymbol>
   return new Set(pointKinds.map(([kind]) => kind));
 }
 
-function* addSymbolPoints(builder: DrawingBuilder, allSymbols: PointSymbol[]): Task<void> {
+function* addSymbolPoints(context: NamingContext, allSymbols: PointSymbol[]): Task<void> {
+  const { builder, points, consumedLabels } = context;
   if (allSymbols.length === 0) return;
-  const labels = yield* scaleProgress(filterInBatches(builder.entities, isPointName), 0, 0.1);
+  const labels = context.labels.filter((label) => !consumedLabels.has(label) && POINT_NAME.test(label.text));
   const maxHeight = labels.reduce((maximum, { height }) => Math.max(maximum, height), 0);
   const smallSymbols = allSymbols.filter(({ radius }) => radius <= maxHeight * MAX_RADIUS_IN_TEXT_HEIGHTS);
   if (labels.length === 0 || smallSymbols.length === 0) return;
-  const symbols = yield* scaleProgress(listDistinctSymbols(smallSymbols, builder.entities), 0.1, 0.2);
+  const symbols = yield* scaleProgress(listDistinctSymbols(smallSymbols, points), 0, 0.2);
   const pointKinds = findPointKinds(symbols, yield* scaleProgress(matchSymbols(symbols, labels), 0.2, 0.6));
 
   // Matching again recovers the labels that were nearer to a symbol of another kind.
   const pointSymbols = symbols.filter((symbol) => pointKinds.has(getSymbolKind(symbol)));
-  const consumedLabels = new Set<DrawingEntity>();
   for (const match of yield* scaleProgress(matchSymbols(pointSymbols, labels), 0.6, 1)) {
     const { type, layer, color, x, y, h } = match.point;
     const point = { type, layer, color, x, y, h };
     namePoint(point, match.label, consumedLabels);
     builder.addEntity(point);
+    points.push(point);
     builder.diagnostics.add('formats:symbolsReadAsPoints');
   }
-  builder.entities = builder.entities.filter((entity) => !consumedLabels.has(entity));
 }
 
 /**
@@ -103,10 +104,24 @@ function* addSymbolPoints(builder: DrawingBuilder, allSymbols: PointSymbol[]): T
  * labelled block instance and circle. The symbols' own geometry stays.
  */
 export function* identifySurveyPoints(builder: DrawingBuilder, blockSymbols: PointSymbol[] = []): Task<void> {
-  builder.entities = yield* scaleProgress(namePointsByLabels(builder.entities), 0, 0.6);
-  yield* scaleProgress(addSymbolPoints(builder, blockSymbols), 0.6, 0.8);
-  const circleSymbols = builder.entities
-    .filter(isCircle)
-    .map<PointSymbol>((circle) => ({ ...circle, type: 'point' }));
-  yield* scaleProgress(addSymbolPoints(builder, circleSymbols), 0.8, 1);
+  const context: NamingContext = { builder, points: [], labels: [], consumedLabels: new Set() };
+  const { points, labels, consumedLabels } = context;
+  const circleSymbols: PointSymbol[] = [];
+  function collectEntity(entity: DrawingEntity): void {
+    if (entity.type === 'point') points.push(entity);
+    else if (entity.type === 'text' && isNameLabel(entity)) labels.push(entity);
+    else if (entity.type === 'arc' && entity.sweepAngle >= 360) {
+      const { layer, color, x, y, h, radius } = entity;
+      circleSymbols.push({ type: 'point', layer, color, x, y, h, radius, blockName: undefined });
+    }
+  }
+  yield* scaleProgress(visitInBatches(builder.entities, collectEntity), 0, 0.2);
+  const matches = yield* scaleProgress(matchLabels(points.filter(isUnnamedPoint), labels), 0.2, 0.6);
+  matches.forEach(({ point, label }) => namePoint(point, label, consumedLabels));
+  yield* scaleProgress(addSymbolPoints(context, blockSymbols), 0.6, 0.8);
+  yield* scaleProgress(addSymbolPoints(context, circleSymbols), 0.8, 1);
+  if (consumedLabels.size > 0)
+    builder.entities = builder.entities.filter(
+      (entity) => entity.type !== 'text' || !consumedLabels.has(entity),
+    );
 }

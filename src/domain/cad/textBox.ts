@@ -2,6 +2,7 @@ import type { PlanePosition } from '@/types/primitives';
 import { RADIANS_PER_DEGREE } from '../geometry/plane';
 import { countCp932Bytes } from '../text/encoding';
 import type { TextEntity } from './drawing';
+import { getFirstLine } from './textLines';
 
 interface TextDistances {
   toCenter: number;
@@ -12,7 +13,7 @@ interface TextDistances {
 /** From `position` to the first line of `entity`, whose half-width characters are half as wide as high. */
 export function measureTextDistances(entity: TextEntity, position: PlanePosition): TextDistances {
   const { height, anchor = 1 } = entity;
-  const width = (height * countCp932Bytes(entity.text.split('\n', 1)[0])) / 2;
+  const width = (height * countCp932Bytes(getFirstLine(entity))) / 2;
   const cosine = Math.cos(entity.angle * RADIANS_PER_DEGREE);
   const sine = Math.sin(entity.angle * RADIANS_PER_DEGREE);
   const north = position.x - entity.x;

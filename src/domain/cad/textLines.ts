@@ -1,8 +1,13 @@
 import { RADIANS_PER_DEGREE } from '../geometry/plane';
 import type { TextEntity } from './drawing';
+import { findLineEnd } from './findLineEnd';
 
 /** AutoCAD's default distance between MTEXT baselines, in text heights. */
 const LINE_SPACING = 5 / 3;
+
+export function getFirstLine({ text }: TextEntity): string {
+  return text.slice(0, findLineEnd(text, 0));
+}
 
 /** One positioned entity per non-blank line, for formats whose text has a single line. */
 export function splitTextLines(entity: TextEntity): TextEntity[] {

@@ -97,22 +97,22 @@ export function readEntity(scanner: DxfScanner, block: DxfBlock, document: DxfDo
     block.hatchCollector.addHatch(type, outlines);
     return;
   }
-  const handle = scanner.getString(5);
+  const handleOffset = scanner.getValueOffset(5);
   const entity = ENTITY_PARSERS.get(type)?.(scanner, style);
   if (!entity) {
     builder.countSkipped(type);
     return;
   }
   if (type === 'SPLINE' || type === 'ELLIPSE') builder.diagnostics.add('formats:curvesApproximated');
-  block.hatchCollector.registerEntity(entity, handle);
+  block.hatchCollector.registerEntity(entity, handleOffset);
   if (block === document.modelSpace) return document.placer.addEntity(entity);
   block.entities.push(entity);
   countParsedEntity(entity, document);
 }
 
 /** Adds the outlines of the hatches. One that adds none counts as skipped. */
-export function finishBlock(block: DxfBlock, { builder }: DxfDocument): Task<void> {
-  return block.hatchCollector.visitHatches((typeName, outlines) => {
+export function finishBlock(scanner: DxfScanner, block: DxfBlock, { builder }: DxfDocument): Task<void> {
+  return block.hatchCollector.visitHatches(scanner, (typeName, outlines) => {
     if (outlines.length === 0) builder.countSkipped(typeName);
     else builder.diagnostics.add('formats:hatchesOutlined');
     for (const outline of outlines) block.entities.push(outline);

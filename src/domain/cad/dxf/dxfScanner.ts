@@ -91,6 +91,17 @@ export class DxfScanner {
     return index < 0 ? '' : this.getLineAt(index).trim();
   }
 
+  /** Where the value of the first group with `code` starts in the text, or -1. It is cheaper to keep than a string. */
+  getValueOffset(code: number): number {
+    const index = this.groupNumbers[code] - this.firstGroupNumber;
+    return index < 0 ? -1 : this.groups.valueStarts[this.firstIndex + index];
+  }
+
+  /** The trimmed value at a result of `getValueOffset`, also of an earlier record. */
+  getStringAtOffset(offset: number): string {
+    return this.text.slice(offset, findLineEnd(this.text, offset)).trim();
+  }
+
   /** The value of the first group with `code`. Throws AppError when it is not a finite number. */
   getNumber(code: number, defaultValue: number = 0): number {
     const index = this.groupNumbers[code] - this.firstGroupNumber;

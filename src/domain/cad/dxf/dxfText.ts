@@ -16,11 +16,13 @@ const CONTROL_CHARACTERS: Record<string, string> = {
   '^J': '\n',
   '^M': '',
 };
-/** In order: a literal, a stacked fraction, a line break, a hard space, a setting, a toggle, a group brace. */
-const MTEXT_COMMAND = /\\([\\{}])|\\S([^;\\]*);|\\([PNX])|\\(~)|\\[ACcFfHQTWp][^;\\]*;|\\[LlOoKk]|[{}]/g;
+/** In order: a literal, a stacked fraction, a line break, a hard space, a colour, a setting, a toggle, a group brace. */
+const MTEXT_COMMAND =
+  /\\([\\{}])|\\S([^;\\]*);|\\([PNX])|\\(~)|\\[Cc]\d+;?|\\[ACcFfHQTWp][^;\\]*;|\\[LlOoKk]|[{}]/g;
 
 /** Decodes `\U+XXXX` (UTF-16) and `\M+1XXXX` (CP932), which names and text use before AutoCAD 2007. */
 export function decodeCharacterEscapes(value: string): string {
+  if (!value.includes('\\')) return value;
   return value.replace(CHARACTER_ESCAPE, (_, codeUnit?: string, leadByte = '', trailByte = '') => {
     if (codeUnit) return String.fromCharCode(parseInt(codeUnit, 16));
     const bytes = [parseInt(leadByte, 16), parseInt(trailByte, 16)];

@@ -1,11 +1,6 @@
 import { runTaskSync, scaleProgress, type Task } from '../../task';
-import {
-  composeTransforms,
-  createTransform,
-  transformPosition,
-  type AffineTransform,
-} from '../affineTransform';
-import { visitInBatches } from '../batches';
+import { composeTransforms, createTransform, transformPosition } from '../affineTransform';
+import { BATCH_SIZE, visitInBatches } from '../batches';
 import type { DrawingEntity } from '../drawing';
 import { computeDrawingBounds, computeExtent } from '../drawingBounds';
 import { checkNesting } from '../limits';
@@ -15,50 +10,47 @@ import type { Instance } from './entityPlacer';
 import { DEFAULT_LAYER } from './entityStyles';
 import type { BlockReference } from './parseInsert';
 
-const IDENTITY = createTransform();
 const MAX_SYMBOL_ENTITY_COUNT = 32;
 
 /**
- * Adds the rest of the model space to the document's builder, with every block reference replaced by its entities. Returns the
- * instances that can be symbols of survey points.
+ * Adds the rest of the model space to the document's builder, with every block reference replaced by its entities.
+ * Returns the instances that can be symbols of survey points.
  */
 export function* expandBlocks(document: DxfDocument): Task<PointSymbol[]> {
   const { modelSpace, blocks, builder, placer } = document;
   checkNesting(modelSpace, (name) => blocks.get(name));
   const symbols: PointSymbol[] = [];
   const symbolRadii = new Map(Array.from(blocks.values(), (block) => [block, measureSymbolRadius(block)]));
+  let placedCount = 0;
 
-  /** Yields after each batch of entities. */
-  function* expandReference(reference: BlockReference, parent: Instance): Generator<unknown, void, void> {
-    const { name, pointName, columnCount, placement } = reference;
+  /** Yields after each batch of entities and instances. */
+  function* expandReference(reference: BlockReference, parent: Instance): Generator<void, void, void> {
+    const { name, pointName, getInstanceShift } = reference;
     const block = blocks.get(name);
     if (!block) {
       builder.countSkipped('INSERT');
       builder.diagnostics.add('formats:missingBlock', { name });
       return;
     }
-    const parentTransform = parent.transform ?? IDENTITY;
     const style = { ...reference.style };
     placer.resolveStyle(style, parent);
     const entities = pointName === undefined ? block.entities : addNamedPoint(block, pointName);
     const radius = symbolRadii.get(block);
     const { x, y, h } = block.basePoint;
-    const fromBlock = composeTransforms(
-      createTransform(reference.scale),
-      createTransform({ x: -x, y: -y, h: -h }),
-    );
-    const firstPlacement = composeTransforms(placement, fromBlock);
+    const toParent =
+      x || y || h
+        ? composeTransforms(reference.transform, createTransform({ x: -x, y: -y, h: -h }))
+        : reference.transform;
 
     for (let index = 0; index < reference.instanceCount; index += 1) {
-      const cell = {
-        x: Math.floor(index / columnCount) * reference.rowSpacing,
-        y: (index % columnCount) * reference.columnSpacing,
-        h: 0,
-      };
-      const cellTransform =
-        index === 0 ? parentTransform : composeTransforms(parentTransform, createCellShift(placement, cell));
-      const instance = { transform: composeTransforms(cellTransform, firstPlacement), style };
-      yield* visitInBatches(entities, (entity) => placer.addEntity(entity, instance));
+      const cellTransform = getInstanceShift
+        ? composeTransforms(parent.transform, getInstanceShift(index))
+        : parent.transform;
+      const instance = { transform: composeTransforms(cellTransform, toParent), style };
+      for (const entity of entities) {
+        placer.addEntity(entity, instance);
+        if (++placedCount % BATCH_SIZE === 0) yield;
+      }
       if (radius !== undefined && pointName === undefined) {
         const position = transformPosition(block.basePoint, instance.transform);
         symbols.push({
@@ -76,7 +68,7 @@ export function* expandBlocks(document: DxfDocument): Task<PointSymbol[]> {
         placer.addEntity(attribute, { transform: cellTransform, style: parent.style });
       }
       for (const child of block.references) yield* expandReference(child, instance);
-      yield;
+      if (++placedCount % BATCH_SIZE === 0) yield;
     }
   }
 
@@ -99,12 +91,6 @@ function measureSymbolRadius({ entities, basePoint: { x, y } }: DxfBlock): numbe
   if (!bounds || x < bounds.min_x || x > bounds.max_x || y < bounds.min_y || y > bounds.max_y)
     return undefined;
   return computeExtent(bounds) / 2;
-}
-
-/** The translation from the first cell of an array to `cell`, which is given along the array's own axes. */
-function createCellShift(placement: AffineTransform, cell: DxfBlock['basePoint']): AffineTransform {
-  const { x, y, h } = transformPosition(cell, placement);
-  return createTransform({ x: x - placement.x.offset, y: y - placement.y.offset, h: h - placement.h.offset });
 }
 
 /** The entities of a survey point's symbol, with exactly one point at its insertion point. */

@@ -1,6 +1,7 @@
 import { scaleProgress, type Task } from '../../task';
 import { visitInBatches } from '../batches';
 import type { DrawingEntity, PolylineEntity } from '../drawing';
+import type { DxfScanner } from './dxfScanner';
 import type { HatchOutline } from './parseHatch';
 
 /** Per file unit. Programs round a boundary and its polyline separately. */
@@ -21,6 +22,14 @@ function getRingKey({ vertices, bulges }: PolylineEntity): string {
   return segments.sort().join();
 }
 
+/** Rings with equal keys share it, and it is far cheaper to compute. */
+function getMinNorthing({ vertices }: PolylineEntity): number {
+  let minNorthing = Infinity;
+  for (let offset = 0; offset < vertices.length; offset += 3)
+    minNorthing = Math.min(minNorthing, vertices[offset]);
+  return Math.round(minNorthing * STEPS_PER_UNIT);
+}
+
 function isRing(entity: DrawingEntity): entity is PolylineEntity {
   return entity.type === 'polyline' && entity.isClosed;
 }
@@ -28,32 +37,45 @@ function isRing(entity: DrawingEntity): entity is PolylineEntity {
 /** Keeps the hatches of a block until its end, because the entities of a boundary can follow their hatch. */
 export class HatchCollector {
   private readonly hatches: { typeName: string; outlines: HatchOutline[] }[] = [];
-  private readonly curveHandles: string[] = [];
+  private readonly curveHandleOffsets: number[] = [];
   private readonly rings: PolylineEntity[] = [];
 
   addHatch(typeName: string, outlines: HatchOutline[]): void {
     this.hatches.push({ typeName, outlines });
   }
 
-  /** Records an entity of the block that is drawn. `handle` is empty in a file without handles. */
-  registerEntity(entity: DrawingEntity, handle: string): void {
-    if (handle !== '' && (entity.type === 'polyline' || entity.type === 'arc'))
-      this.curveHandles.push(handle);
+  /** Records an entity of the block that is drawn. `handleOffset` is -1 in a file without handles. */
+  registerEntity(entity: DrawingEntity, handleOffset: number): void {
+    if (handleOffset >= 0 && (entity.type === 'polyline' || entity.type === 'arc'))
+      this.curveHandleOffsets.push(handleOffset);
     if (isRing(entity)) this.rings.push(entity);
   }
 
   /** Passes on, per hatch, the outlines that neither their source entities nor an equal polyline already draw. */
-  *visitHatches(visit: (typeName: string, entities: DrawingEntity[]) => void): Task<void> {
+  *visitHatches(
+    scanner: DxfScanner,
+    visit: (typeName: string, entities: DrawingEntity[]) => void,
+  ): Task<void> {
     if (this.hatches.length === 0) return;
-    const handles = new Set(this.curveHandles);
-    const ringKeys = new Set<string>();
-    yield* scaleProgress(
-      visitInBatches(this.rings, (ring) => ringKeys.add(getRingKey(ring))),
-      0,
-      0.5,
+    const allOutlines = this.hatches.flatMap(({ outlines }) => outlines);
+    const missingHandles = new Set(allOutlines.flatMap(({ sourceHandles }) => sourceHandles));
+    if (missingHandles.size > 0) {
+      const deleteHandle = (offset: number): boolean =>
+        missingHandles.delete(scanner.getStringAtOffset(offset));
+      yield* scaleProgress(visitInBatches(this.curveHandleOffsets, deleteHandle), 0, 0.2);
+    }
+    const minNorthings = new Set(
+      allOutlines
+        .map(({ entity }) => entity)
+        .filter(isRing)
+        .map(getMinNorthing),
     );
+    const ringKeys = new Set<string>();
+    const addRingKey = (ring: PolylineEntity): unknown =>
+      minNorthings.has(getMinNorthing(ring)) && ringKeys.add(getRingKey(ring));
+    yield* scaleProgress(visitInBatches(this.rings, addRingKey), 0.2, 0.5);
     const isDrawn = ({ entity, sourceHandles }: HatchOutline): boolean =>
-      (sourceHandles.length > 0 && sourceHandles.every((handle) => handles.has(handle))) ||
+      (sourceHandles.length > 0 && !sourceHandles.some((handle) => missingHandles.has(handle))) ||
       (ringKeys.size > 0 && isRing(entity) && ringKeys.has(getRingKey(entity)));
     const visitAll = visitInBatches(this.hatches, ({ typeName, outlines }) =>
       visit(

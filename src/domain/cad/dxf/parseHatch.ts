@@ -1,4 +1,5 @@
 import { normalizeDegrees, RADIANS_PER_DEGREE } from '../../geometry/plane';
+import { createTransform, transformEntity } from '../affineTransform';
 import type { DrawingEntity, PolylineEntity } from '../drawing';
 import { checkDrawingSize } from '../limits';
 import { convertPathToPolyline, createStraightPath, joinPaths, type Path } from '../paths';
@@ -10,7 +11,6 @@ import { GroupRange } from './groupRange';
 import { convertToWorld, readObjectTransform, readVector } from './objectCoordinates';
 import { sampleEllipse, sampleSpline } from './parseCurves';
 import { createPolyline } from './parsePolylines';
-import { createTransform, transformEntity } from '../affineTransform';
 
 const EdgeType = { Line: 1, Arc: 2, Ellipse: 3, Spline: 4 };
 /** The first other code after group 91 ends the boundary. Seed points and patterns reuse some of these. */

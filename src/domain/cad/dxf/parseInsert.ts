@@ -1,4 +1,9 @@
-import { composeTransforms, createTransform, type AffineTransform } from '../affineTransform';
+import {
+  composeTransforms,
+  createTransform,
+  transformPosition,
+  type AffineTransform,
+} from '../affineTransform';
 import type { DrawingEntity } from '../drawing';
 import { AttributeFlag } from './dxfFlags';
 import type { DxfScanner } from './dxfScanner';
@@ -14,13 +19,11 @@ const POINT_NAME_TAG = /^(?:測?点(?:名称?|番号?)|測点|(?:POINT|PNT|PT)[_
 export interface BlockReference {
   name: string;
   style: EntityStyle;
-  /** Rotation, position and extrusion. The scale is separate because the array spacing is not scaled. */
-  placement: AffineTransform;
-  scale: { eastScale: number; northScale: number; heightScale: number };
+  /** Of the first instance: from the block, with its base point at the origin, to the INSERT's parent. */
+  transform: AffineTransform;
   instanceCount: number;
-  columnCount: number;
-  columnSpacing: number;
-  rowSpacing: number;
+  /** Of a MINSERT: the translation from the first instance to instance `index`. */
+  getInstanceShift?: (index: number) => AffineTransform;
   /** Visible attributes of the first instance, in the coordinates of the INSERT's parent. */
   attributes: DrawingEntity[];
   pointName?: string;
@@ -31,29 +34,43 @@ export function readBlockName(scanner: DxfScanner): string {
   return decodeCharacterEscapes(scanner.getString(2)).toUpperCase();
 }
 
+/** The spacing is along the rotated axes of the INSERT, and is not scaled. */
+function readInstanceShifts(scanner: DxfScanner, columnCount: number): BlockReference['getInstanceShift'] {
+  const axes = composeTransforms(
+    readObjectTransform(scanner),
+    createTransform({ angle: scanner.getNumber(50) }),
+  );
+  const columnSpacing = scanner.getNumber(44);
+  const rowSpacing = scanner.getNumber(45);
+  return (index) => {
+    const cell = {
+      x: Math.floor(index / columnCount) * rowSpacing,
+      y: (index % columnCount) * columnSpacing,
+      h: 0,
+    };
+    return createTransform(transformPosition(cell, axes));
+  };
+}
+
 /** Also consumes the ATTRIB records that follow. */
 export function parseInsert(scanner: DxfScanner, style: EntityStyle): BlockReference {
-  const objectTransform = readObjectTransform(scanner);
   const placement = createTransform({
     x: scanner.getNumber(20),
     y: scanner.getNumber(10),
     h: scanner.getNumber(30),
     angle: scanner.getNumber(50),
+    eastScale: scanner.getNumber(41) || 1,
+    northScale: scanner.getNumber(42) || 1,
+    heightScale: scanner.getNumber(43) || 1,
   });
   const columnCount = Math.max(1, Math.trunc(scanner.getNumber(70)));
+  const instanceCount = columnCount * Math.max(1, Math.trunc(scanner.getNumber(71)));
   const reference: BlockReference = {
     name: readBlockName(scanner),
     style,
-    placement: objectTransform ? composeTransforms(objectTransform, placement) : placement,
-    scale: {
-      eastScale: scanner.getNumber(41) || 1,
-      northScale: scanner.getNumber(42) || 1,
-      heightScale: scanner.getNumber(43) || 1,
-    },
-    instanceCount: columnCount * Math.max(1, Math.trunc(scanner.getNumber(71))),
-    columnCount,
-    columnSpacing: scanner.getNumber(44),
-    rowSpacing: scanner.getNumber(45),
+    transform: composeTransforms(readObjectTransform(scanner), placement),
+    instanceCount,
+    getInstanceShift: instanceCount > 1 ? readInstanceShifts(scanner, columnCount) : undefined,
     attributes: [],
   };
 

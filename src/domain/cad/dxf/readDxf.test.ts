@@ -78,6 +78,10 @@ describe('entities', () => {
     ]);
   });
 
+  it('removes an MTEXT colour code that has no semicolon', () => {
+    expect(readEntities('0 MTEXT 1 {\\C1市道}\\C3;5号')).toMatchObject([{ text: '市道5号' }]);
+  });
+
   it('counts unsupported and paper space entities', () => {
     expect(readText(createDxf('0 XLINE 0 XLINE 0 LINE 67 1')).skippedCounts).toEqual({ XLINE: 2, LINE: 1 });
   });

@@ -60,7 +60,7 @@ export function* readDxf(text: string): Task<ReadResult> {
   if (unitCode === INCH_UNIT_CODE) builder.diagnostics.add('formats:inchUnitIgnored');
   yield* scaleProgress(readSections(scanner, document), 0, 0.85);
   for (const block of [document.modelSpace, ...document.blocks.values()])
-    yield* scaleProgress(finishBlock(block, document), 0.85, 0.85);
+    yield* scaleProgress(finishBlock(scanner, block, document), 0.85, 0.85);
   const blockSymbols = yield* scaleProgress(expandBlocks(document), 0.85, 0.92);
   yield* scaleProgress(identifySurveyPoints(builder, blockSymbols), 0.92, 1);
 

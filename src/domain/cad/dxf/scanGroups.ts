@@ -1,6 +1,6 @@
-import { composeDecimal } from '../composeDecimal';
 import { findLineEnd } from '../findLineEnd';
 import { parseNumberField } from '../numberFields';
+import { DIGIT_NINE, DIGIT_ZERO, scanDecimal } from '../scanDecimal';
 import { type GroupBuffer, isNumberCode } from './groupBuffer';
 
 const GROUPS_PER_BATCH = 2048;
@@ -8,10 +8,6 @@ const MAX_CODE_LENGTH = 9;
 const LINE_FEED = 10;
 const CARRIAGE_RETURN = 13;
 const SPACE = 32;
-const MINUS = 45;
-const DECIMAL_POINT = 46;
-const DIGIT_ZERO = 48;
-const DIGIT_NINE = 57;
 
 /**
  * Appends a batch of the groups from `start` to `groups`, and returns the offset after them. It stops before a line
@@ -35,33 +31,22 @@ export function scanGroups(text: string, start: number, groups: GroupBuffer): nu
     if (character !== LINE_FEED || ++offset >= text.length) break;
 
     const valueStart = offset;
-    let value = NaN;
-    character = text.charCodeAt(offset);
     if (isNumberCode(code)) {
-      while (character === SPACE) character = text.charCodeAt(++offset);
-      const isNegative = character === MINUS;
-      if (isNegative) character = text.charCodeAt(++offset);
-      const integerStart = offset;
-      let integer = 0;
-      for (; character >= DIGIT_ZERO && character <= DIGIT_NINE; character = text.charCodeAt(++offset))
-        integer = integer * 10 + (character - DIGIT_ZERO);
-      const hasInteger = offset > integerStart;
-      if (character === DECIMAL_POINT) character = text.charCodeAt(++offset);
-      const fractionStart = offset;
-      let fraction = 0;
-      for (; character >= DIGIT_ZERO && character <= DIGIT_NINE; character = text.charCodeAt(++offset))
-        fraction = fraction * 10 + (character - DIGIT_ZERO);
-      const magnitude = composeDecimal(integer, fraction, offset - fractionStart);
+      while (text.charCodeAt(offset) === SPACE) offset += 1;
+      offset = scanDecimal(text, offset, numbers, count);
+      character = text.charCodeAt(offset);
       if (character === CARRIAGE_RETURN) character = text.charCodeAt(++offset);
-      if (hasInteger && character === LINE_FEED && magnitude >= 0)
-        value = isNegative ? 0 - magnitude : magnitude;
-      else value = parseNumberField(text.slice(valueStart, findLineEnd(text, offset)));
+      if (character !== LINE_FEED || Number.isNaN(numbers[count])) {
+        offset = findLineEnd(text, offset);
+        numbers[count] = parseNumberField(text.slice(valueStart, offset));
+      }
+    } else {
+      offset = findLineEnd(text, offset);
+      numbers[count] = NaN;
     }
-    if (character !== LINE_FEED) offset = findLineEnd(text, offset);
     codes[count] = code;
     valueStarts[count] = valueStart;
     valueEnds[count] = offset;
-    numbers[count] = value;
     groupStart = offset + 1;
   }
   groups.count = count;

@@ -53,6 +53,12 @@ it('gives each Struct the Invert elements that the schema requires, without clai
   ]);
 });
 
+it('reads back the known and unknown heights of a pipe whose Invert elevations are NaN', () => {
+  const vertices = [1, 2, 3.5, 4, 5, NaN];
+  const { entities } = exportEntities([{ ...PIPE, vertices, vertexPoints: undefined }]);
+  expect(entities.at(-1)).toMatchObject({ role: 'pipe', vertices });
+});
+
 it('writes a clockwise face counterclockwise', () => {
   const { text } = exportEntities([
     { type: 'surface', layer: 'TIN', vertices: [0, 0, 1, 9, 0, 1, 0, 9, 1], faces: [0, 1, 2] },
