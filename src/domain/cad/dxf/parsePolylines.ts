@@ -28,10 +28,9 @@ export function createPolyline(
     isClosed: isClosed || repeatsFirstVertex,
   };
   if (sparseBulges) {
-    polyline.bulges = Array.from(
-      { length: polyline.vertices.length / 3 },
-      (_, index) => sparseBulges[index] ?? 0,
-    );
+    const bulges = new Array<number>(polyline.vertices.length / 3);
+    for (let index = 0; index < bulges.length; index += 1) bulges[index] = sparseBulges[index] ?? 0;
+    polyline.bulges = bulges;
   }
   return polyline;
 }

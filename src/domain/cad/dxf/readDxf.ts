@@ -15,7 +15,6 @@ import { LayerTable } from './entityStyles';
 import { expandBlocks } from './expandBlocks';
 import { readBlockName } from './parseInsert';
 
-const BINARY_SENTINEL = 'AutoCAD Binary DXF';
 const LAYOUT_BLOCK_NAME = /^[*$](?:MODEL|PAPER)_SPACE/;
 
 // Templates preset $INSUNITS to inches, millimetres or metres whatever is then drawn, so those are only hints.
@@ -36,7 +35,6 @@ const COMMENT_UNITS: Record<string, number | undefined> = {
 
 /** Reads the model space of an ASCII DXF file, R12 to 2018. */
 export function* readDxf(text: string): Task<ReadResult> {
-  if (text.startsWith(BINARY_SENTINEL)) throw new AppError('formats:binaryDxf');
   const scanner = new DxfScanner(text);
   scanner.readRecord();
   const comment = scanner.getStrings(999).join(' ');
