@@ -10,11 +10,13 @@ interface LayerChecklistProps {
 }
 
 const INITIAL_ROW_COUNT = 6;
+const MIN_HIDDEN_ROW_COUNT = 3;
 const ROWS_PER_PAGE = 100;
 
 export function LayerChecklist({ layerCounts, excludedLayers, onChange }: LayerChecklistProps): ReactElement {
   const { t } = useTranslation('cad');
-  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  const [rowLimit, setRowLimit] = useState(INITIAL_ROW_COUNT);
+  const rowCount = layerCounts.size - rowLimit < MIN_HIDDEN_ROW_COUNT ? layerCounts.size : rowLimit;
 
   function setLayerIncluded(name: string, isIncluded: boolean): void {
     const layers = new Set(excludedLayers).add(name);
@@ -44,7 +46,7 @@ export function LayerChecklist({ layerCounts, excludedLayers, onChange }: LayerC
             variant="text"
             icon="expand-more"
             label={t('layers.showMore', { total: layerCounts.size - rowCount })}
-            onPress={() => setRowCount(rowCount + ROWS_PER_PAGE)}
+            onPress={() => setRowLimit(rowCount + ROWS_PER_PAGE)}
           />
         )}
         {layerCounts.size > 3 && (

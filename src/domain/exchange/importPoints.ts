@@ -55,9 +55,26 @@ export function findDuplicates(
   });
 }
 
-/** Neither default loses a coordinate. */
-export function proposeDuplicatePolicy(duplicates: readonly DuplicatePoint[]): DuplicatePolicy {
-  return duplicates.every(({ point, existing }) => isAtVertex(existing, point)) ? 'skip' : 'rename';
+/** Whether the file only gives a height to a point that was imported without one, as from a 2D drawing. */
+export function isHeightAddition({ point, existing }: DuplicatePoint): boolean {
+  return (
+    existing.import_id !== undefined &&
+    existing.h === undefined &&
+    point.h !== undefined &&
+    isAtVertex(point, existing)
+  );
+}
+
+/** No default loses a coordinate. */
+export function proposeDuplicatePolicy(
+  duplicates: readonly DuplicatePoint[],
+  canChange: PointImportRules['canChange'],
+): DuplicatePolicy {
+  const differing = duplicates.filter(({ point, existing }) => !isAtVertex(existing, point));
+  if (differing.length === 0) return 'skip';
+  return differing.every((duplicate) => isHeightAddition(duplicate) && canChange(duplicate.existing))
+    ? 'replace'
+    : 'rename';
 }
 
 /** One outcome for each of `points`, in order. A point without a name is named P1, P2… */

@@ -20,6 +20,7 @@ import {
   type SourceDrawing,
   type TableSettings,
 } from '@/domain/exchange/readSource';
+import { useCanChange } from '../directory/useDirectory';
 import { useCoordinateSettings } from '../measurement/useCoordinateSettings';
 import { useSitePointsGetter } from '../points/useSitePointsGetter';
 import { useSectionRecords } from '../records/useRecords';
@@ -54,6 +55,7 @@ export function useImportReview(source: Source): ImportReview {
   const sectionPoints = useSectionRecords('points');
   const [tableSettings, setTableSettings] = useState<TableSettings>({});
   const [choices, setChoices] = useState<ImportChoices>({});
+  const canChange = useCanChange();
   const [policy, setPolicy] = useState<DuplicatePolicy>();
 
   const reading = useTaskValue(
@@ -98,7 +100,7 @@ export function useImportReview(source: Source): ImportReview {
     tableSettings,
     setTableSettings,
     duplicates,
-    policy: policy ?? proposeDuplicatePolicy(duplicates),
+    policy: policy ?? proposeDuplicatePolicy(duplicates, canChange),
     setPolicy,
   };
 }

@@ -184,6 +184,7 @@ export const cad: typeof japanese = {
     },
     notice: 'Point names already in use: {{total, number}}. “{{policy}}” applies unless you change it below.',
     identical: 'All of them have the same coordinates as the existing points.',
+    heightsOnly: 'X and Y all match. Points that have a height only in the file: {{total, number}}',
     differences: 'Differences from the existing points',
     distance: 'Distance mm',
     height: 'Height mm',

@@ -7,7 +7,7 @@ export const drawing: typeof japanese = {
   fields: {
     name: 'Name',
     layer: 'CAD layer',
-    layerHint: 'The layer that it has in an exported CAD file',
+    layerHint: 'Its layer in an exported CAD file',
     diameter: 'Diameter',
     length: 'Length',
     slopeLength: 'Slope length',

@@ -182,6 +182,7 @@ export const cad = {
     },
     notice: '同じ点名が {{total, number}} 点あり、「{{policy}}」で取り込みます。下で変更できます。',
     identical: '座標はすべて既存の点と一致しています。',
+    heightsOnly: 'X・Y はすべて一致しています。{{total, number}} 点は、ファイルにだけ標高があります。',
     differences: '既存の点との差',
     distance: '水平差 mm',
     height: '標高差 mm',

@@ -40,7 +40,7 @@ export const tin = {
   heights: {
     title: '観測点の標高',
     emptyTitle: '三角形になる既知点が3点必要です',
-    emptyMessage: 'そろうと、適用する前にここで補正後の標高を確認できます。',
+    emptyMessage: '3点を追加すると、補正後の標高を適用前にここで確認できます。',
     point: '点名',
     measured: '観測標高',
     corrected: '補正後',

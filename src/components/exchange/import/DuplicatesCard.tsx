@@ -1,7 +1,7 @@
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isAtVertex } from '@/domain/cad/PositionIndex';
-import { DUPLICATE_POLICIES, type DuplicatePoint } from '@/domain/exchange/importPoints';
+import { DUPLICATE_POLICIES, type DuplicatePoint, isHeightAddition } from '@/domain/exchange/importPoints';
 import { computeDistance } from '@/domain/geometry/plane';
 import { formatSigned, toMillimeters } from '@/domain/text/numbers';
 import { useCanChange, useMemberName } from '@/hooks/directory/useDirectory';
@@ -51,8 +51,12 @@ export function DuplicatesCard({
       {protectedCount > 0 && (
         <Banner severity="info" message={t('duplicates.protected', { total: protectedCount })} />
       )}
-      {differing.length === 0 ? (
-        <Text variant="secondary">{t('duplicates.identical')}</Text>
+      {differing.every(isHeightAddition) ? (
+        <Text variant="secondary">
+          {differing.length === 0
+            ? t('duplicates.identical')
+            : t('duplicates.heightsOnly', { total: differing.length })}
+        </Text>
       ) : (
         <DataTable
           label={t('duplicates.differences')}

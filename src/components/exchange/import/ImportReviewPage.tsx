@@ -53,8 +53,8 @@ export function ImportReviewPage({
           })}
         />
       )}
-      <ImportSummaryCard fileName={fileName} review={review} />
       {preview && <DiagnosticsBanner title={t('import.notes')} diagnostics={preview.diagnostics} />}
+      <ImportSummaryCard fileName={fileName} review={review} />
       {!isPhone && skipped}
     </>
   );
