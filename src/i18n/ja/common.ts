@@ -15,7 +15,7 @@ export const common = {
     retry: '再試行',
     save: '保存',
     search: '検索',
-    select: '選択してください',
+    select: '未選択',
   },
   loading: '読み込み中',
   noMatches: '該当するものがありません',

@@ -51,7 +51,7 @@ export const parcel = {
     method: '分筆線の決め方',
     methods: { area: '面積指定', offset: '辺に平行', two_points: '2 点を通る' },
     side: '基準の辺',
-    sideHint: 'この辺に平行に分け、辺に接する側を (A) とします。',
+    sideHint: 'この辺に平行に分けます。辺の側が (A) です。',
     targetArea: '分筆する面積',
     offset: '辺からの距離',
     start: '1 点目',
