@@ -13,6 +13,7 @@ const CORNERS = [
   { name: 'K3', x: -34_980, y: -5_970, h: 22.5 },
   { name: 'K4', x: -35_000, y: -5_970, h: 21.5 },
 ];
+const UNNAMED_POINT = { x: -34_990, y: -5_950 };
 /** The end of a wall, which is in the drawing only. It adds a triangle of 150 m² to the lot of 600 m². */
 const WALL_END = { x: -35_010, y: -5_985 };
 
@@ -24,6 +25,7 @@ function createSfc() {
       `point_marker_feature('1','1',${formatPosition(corner)},'3','0','1')`,
       `text_string_feature('1','1','1',\\'${corner.name}\\',${formatPosition(corner)},'900','900','0','0','0','1','1')`,
     ]),
+    `point_marker_feature('2','1',${formatPosition(UNNAMED_POINT)},'3','0','1')`,
     `line_feature('2','1','1','1',${formatPosition(WALL_END)},${formatPosition({ ...WALL_END, y: -5_960 })})`,
     "sfig_org_feature(\\'平面図\\','2')",
     "sfig_locate_feature('0',\\'平面図\\','0','0','0','0.002','0.002')",
@@ -52,6 +54,8 @@ test('a CAD operator imports an SFC and a SIMA file, draws a boundary and a TIN,
   await createSite(page, { name: '春日', sectionNames: ['第1工区'] });
   await pressButtons(page, '現場を開く', 'インポート');
   await chooseFiles(page, 'ファイルを選ぶ', { '平面図.sfc': createSfc() });
+  await expect(page.getByText(/点名のない 1 点/)).toBeVisible();
+  await checkScreen(page, 'import-unnamed');
   await pressButtons(page, '取り込む', '続けて取り込む');
   await chooseFiles(page, 'ファイルを選ぶ', { '成果.sim': createSima() });
   await expect(page.getByTestId('duplicate-names')).toContainText('4 点は、ファイルにだけ標高があります');
@@ -68,7 +72,7 @@ test('a CAD operator imports an SFC and a SIMA file, draws a boundary and a TIN,
   await expect(page.getByTestId('feature-panel')).toContainText('4 点・三角形 2 面');
   await expect
     .poll(() => emptyOrganization.readRecords('points', 'name'))
-    .toMatchObject([...CORNERS, WALL_END]);
+    .toMatchObject([...CORNERS, { name: 'P1', ...UNNAMED_POINT }, WALL_END]);
 
   await startMapTool(page, 'エクスポート');
   const p21 = await downloadExport(page, 'P21');

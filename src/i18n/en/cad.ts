@@ -37,6 +37,8 @@ export const cad: typeof japanese = {
   preview: {
     label: 'Preview of the geometry, north up',
     size: 'E–W {{width}} × N–S {{height}}',
+    unnamedPoints:
+      'Points without a name ({{total, number}}) are named P1, P2… Turn their layer off to leave them out.',
     sitePoints: '○ Existing points',
     range: '{{min}} to {{max}}',
   },

@@ -36,6 +36,8 @@ export const cad = {
   preview: {
     label: '図形のプレビュー（上が北）',
     size: '東西 {{width}} × 南北 {{height}}',
+    unnamedPoints:
+      '点名のない {{total, number}} 点には P1、P2… の名前を付けます。不要な点はレイヤを外してください。',
     sitePoints: '○ 現場の既存点',
     range: '{{min}} 〜 {{max}}',
   },

@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { listSurveyPoints } from '@/domain/exchange/importPoints';
 import { formatMeters } from '@/domain/text/numbers';
 import type { ImportReview } from '@/hooks/exchange/useImportReview';
-import { Card, Column, DetailRow, StatusChip } from '../../ui';
+import { Card, Column, DetailRow, StatusChip, Text } from '../../ui';
 import { DrawingPreview } from '../DrawingPreview';
 import { EntityCountList } from '../EntityCountList';
 
@@ -14,6 +15,10 @@ export function ImportSummaryCard({
   review: ImportReview;
 }): ReactElement | null {
   const { t } = useTranslation(['cad', 'common']);
+  const unnamedPointCount = useMemo(
+    () => listSurveyPoints(preview?.drawing.entities ?? []).filter(({ name }) => !name).length,
+    [preview],
+  );
   if (!settings || !preview) return null;
   const { source, placement, destination } = settings;
   const { drawing, bounds, counts } = preview;
@@ -30,6 +35,11 @@ export function ImportSummaryCard({
         sitePositions={destination === 'coordinateSet' ? undefined : site.positions}
       />
       <EntityCountList counts={counts} />
+      {destination === 'section' && unnamedPointCount > 0 && (
+        <Text variant="secondary" color="mutedText">
+          {t('preview.unnamedPoints', { total: unnamedPointCount })}
+        </Text>
+      )}
       <Column gap="none" testID="import-bounds">
         {zone !== undefined && (
           <DetailRow
