@@ -61,11 +61,12 @@ export function isHeightAddition({ point, existing }: DuplicatePoint): boolean {
     existing.import_id !== undefined &&
     existing.h === undefined &&
     point.h !== undefined &&
+    (!existing.note || (point.note ?? existing.note) === existing.note) &&
     isAtVertex(point, existing)
   );
 }
 
-/** No default loses a coordinate. */
+/** No default loses a coordinate or a note. */
 export function proposeDuplicatePolicy(
   duplicates: readonly DuplicatePoint[],
   canChange: PointImportRules['canChange'],
