@@ -48,6 +48,11 @@ function writeProgress(transaction: DocumentTransaction, scopePath: string, prog
   transaction.setDocument(getProgressPath(scopePath), { progress: JSON.stringify(progress) });
 }
 
+function unlockScope(transaction: DocumentTransaction, scopePath: string, counter: SequenceCounter): void {
+  transaction.setDocument(getCounterPath(scopePath), counter);
+  transaction.deleteDocument(getProgressPath(scopePath));
+}
+
 /** Those of `partIds` that the author of `head` uploaded, and whose results would overwrite no changeset. */
 async function readParts(
   transaction: DocumentTransaction,
@@ -159,8 +164,14 @@ async function runNextStep(
   const index = progress.writtenCount;
   const [changeset] = await readChangesets(transaction, [paths[index]]);
   const content = parseChangeset(changeset);
-  if (!changeset || !content)
-    throw new Error(`Changeset ${paths[index]} of an accepted large save has no payload`);
+  if (!changeset || !content) {
+    // The refusal of another head that lists the same part deletes it outside a transaction.
+    const [head] = await readChangesets(transaction, [paths[0]]);
+    if (!head) throw new Error(`Head ${paths[0]} of an accepted large save does not exist`);
+    writeResults(transaction, paths[0], head, progress.headResults);
+    unlockScope(transaction, scopePath, progress.counter);
+    return [];
+  }
   const { results, obsoletePaths, counter } = isAborted
     ? { ...refuseSaves(content.changes, new AppError('sync:serverFailure')), counter: progress.counter }
     : await writeChanges(transaction, scopePath, content, progress);
@@ -175,8 +186,7 @@ async function runNextStep(
     writeProgress(transaction, scopePath, { ...progress, writtenCount: index + 1, counter, headResults });
   } else {
     writeResults(transaction, paths[0], changeset, headResults);
-    transaction.setDocument(getCounterPath(scopePath), counter);
-    transaction.deleteDocument(getProgressPath(scopePath));
+    unlockScope(transaction, scopePath, counter);
   }
   return obsoletePaths;
 }

@@ -4,7 +4,7 @@ import { groupBySave } from '@/domain/records/saveOrder';
 import { buildRefusal } from '@/domain/records/settleResults';
 import { FORMAT_VERSION } from '@/types/directory';
 import { type ChangeResult, MAX_CHANGESET_CHANGE_COUNT } from '@/types/sync';
-import { applyChanges, type ChangesetOutcome, refuseSaves } from './applyChanges';
+import { applyChanges, type ChangesetOutcome, readRolesAndCounter, refuseSaves } from './applyChanges';
 import type { DocumentDatabase, DocumentTransaction } from './DocumentTransaction';
 import { beginLargeSave, finishLargeSave, type LockedScope } from './largeSave';
 import { ScopeLockedError } from './sequenceCounter';
@@ -26,7 +26,11 @@ async function decideChangeset(
   }
   const saves = groupBySave(content.changes);
   const changes = saves.slice(0, Math.floor(saves.length / 2 ** failureCount)).flat();
-  if (changes.length === 0) return refuseSaves(saves[0], new AppError('sync:serverFailure'));
+  if (changes.length === 0) {
+    // Throws if the scope is locked: a concurrent invocation may have accepted this changeset as a large save.
+    await readRolesAndCounter(transaction, content);
+    return refuseSaves(saves[0], new AppError('sync:serverFailure'));
+  }
   const partIds = changes[0].part_ids;
   return partIds
     ? beginLargeSave(transaction, content, changesetId, partIds)

@@ -59,7 +59,8 @@ export function writeResults(
   results: ChangeResult[],
 ): ChangeResult[] {
   const storedResults = truncateRemoteVersions(results);
-  const { payload, ...envelope } = changeset;
+  // The rules do not limit the size of `tables`, and a write above 1 MiB could not unlock its scope.
+  const { payload, tables, ...envelope } = changeset;
   transaction.setDocument(path, { ...envelope, results: JSON.stringify(storedResults) });
   return storedResults;
 }

@@ -1,6 +1,8 @@
 import { expect, it, vi } from 'vitest';
-import { buildChangeset, selectBatch } from '@/domain/records/buildChangeset';
+import { buildChangeset, getPartId, selectBatch, selectParts } from '@/domain/records/buildChangeset';
 import { buildDelete, buildInsert, buildUpdate } from '@/domain/records/recordChanges';
+import { measureJsonBytes } from '@/domain/records/recordFields';
+import { getScopePath } from '@/domain/records/scopes';
 import { InjectedError } from '../../support/sync/faults';
 import { buildLineInsert, buildPointInsert, SECTION_SCOPE, SITE_SCOPE } from '../../support/sync/fixtures';
 import type { MemoryServer } from '../../support/sync/MemoryServer';
@@ -198,4 +200,41 @@ it('finishes a queued undo whose first changeset was applied without a list of p
   await phone.sendChanges();
   expect(await server.listDocuments(SECTION_SCOPE, 'points')).toEqual([]);
   expect(phone.listRefusals()).toEqual([]);
+});
+
+it('does not refuse a save that a concurrent invocation accepted during a failed validation', async () => {
+  const { server, phone, colleague, colleagueCounts } = await setUpInterruptedImport();
+  server.beforeTransaction = vi.fn().mockRejectedValueOnce(new TypeError('The transaction has expired'));
+  await phone.sendChanges();
+  await colleague.pullChanges();
+  expect(phone.listRefusals().length).toBe(0);
+  expect(colleagueCounts).toEqual([0, TOTAL_COUNT]);
+});
+
+it('unlocks the section if a part of an accepted save was deleted', async () => {
+  const { server, phone, colleague } = await setUpInterruptedImport();
+  const queue = phone.replica.queue.getValue();
+  const partId = getPartId(selectParts(queue, selectBatch(queue))[0]);
+  await server.deleteDocuments([`${getScopePath(server.orgId, SECTION_SCOPE)}/changesets/${partId}`]);
+  await colleague.syncChanges(buildPointInsert('Measured'));
+  expect(colleague.listRefusals()).toEqual([]);
+
+  await phone.syncChanges();
+  await phone.replica.retryRefusals(phone.listRefusals());
+  await phone.sendChanges();
+  await colleague.pullChanges();
+  expect(countImportedPoints(colleague)).toBe(TOTAL_COUNT);
+});
+
+it("stores results within Firestore's 1 MiB if a part has an oversized `tables` list", async () => {
+  const { server, phone } = await setUpImport();
+  const { backend } = phone.options;
+  const { uploadPart } = backend;
+  vi.spyOn(backend, 'uploadPart').mockImplementation((partId, part) => {
+    const tableCount = Math.floor((2 ** 20 - 1_000 - measureJsonBytes(part)) / '"points",'.length);
+    return uploadPart(partId, { ...part, tables: Array(tableCount).fill('points') });
+  });
+  await phone.sendChanges();
+  const changesets = await server.listDocuments(SECTION_SCOPE, 'changesets');
+  expect(Math.max(...changesets.map(measureJsonBytes))).toBeLessThan(2 ** 20);
 });
