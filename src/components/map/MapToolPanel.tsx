@@ -62,7 +62,12 @@ export function MapToolPanel({
         {title ? (
           <Row gap="none" style={[styles.header, isLandscape && styles.shortHeader]}>
             <Column gap="none" isFlexible>
-              <Text role="heading" aria-level={2} variant="heading" numberOfLines={2}>
+              <Text
+                role="heading"
+                aria-level={2}
+                variant="heading"
+                numberOfLines={isLandscape && subtitle ? 1 : 2}
+              >
                 {title}
               </Text>
               {subtitle ? (

@@ -117,6 +117,7 @@ function drawLabels(sketch: Sketch, canvas: Canvas, arrows: Side[]): SketchEleme
     sketch.outlines.map(({ vertices }) => vertices.map(toPixel)),
     arrows,
     fontSize,
+    canvas.width,
   );
   const outlineLabels = sketch.outlines.flatMap(({ vertices, labels: lines = [] }) => {
     const { x, y } = toPixel(findClearPosition(vertices));

@@ -41,7 +41,12 @@ export interface LabelLayout {
 }
 
 /** Positions labels one by one, clear of `rings`, `arrows` and the labels before them. */
-export function createLabelLayout(rings: Pixel[][], arrows: Side[], fontSize: number): LabelLayout {
+export function createLabelLayout(
+  rings: Pixel[][],
+  arrows: Side[],
+  fontSize: number,
+  canvasWidth: number,
+): LabelLayout {
   const lines = [...rings.flatMap((ring) => listRingSides(ring)), ...arrows];
   const boxes: LabelBox[] = [];
 
@@ -91,12 +96,19 @@ export function createLabelLayout(rings: Pixel[][], arrows: Side[], fontSize: nu
         .filter(([start]) => computeDistance(start, anchor) < LABEL_CLEARANCE)
         .map(([start, end]) => computeDirection(start, end));
       const candidates = CANDIDATE_DIRECTIONS.map((direction) => {
+        const preferredX = anchor.x + direction.x * (LABEL_CLEARANCE + width / 2);
         const center = {
-          x: anchor.x + direction.x * (LABEL_CLEARANCE + width / 2),
+          x: Math.max(width / 2, Math.min(canvasWidth - width / 2, preferredX)),
           y: anchor.y + direction.y * (LABEL_CLEARANCE + 2 + height / 2),
         };
         const alignment = Math.max(-1, ...lineDirections.map((line) => computeDotProduct(line, direction)));
-        const penalty = alignment + (rings.some((ring) => isPointInRing(center, ring)) ? 1.5 : 0);
+        // A label that the canvas edge pushed back covers its point unless it is above or below it.
+        const coversAnchor =
+          Math.abs(center.x - anchor.x) < width / 2 + LABEL_CLEARANCE / 2 &&
+          center.x !== preferredX &&
+          Math.abs(direction.y) < 0.9;
+        const penalty =
+          alignment + (coversAnchor ? 4 : 0) + (rings.some((ring) => isPointInRing(center, ring)) ? 1.5 : 0);
         return { center, width, height, penalty };
       });
       const box = candidates.sort((left, right) => left.penalty - right.penalty).find(isCollisionFree);
