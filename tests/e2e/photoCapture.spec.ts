@@ -70,6 +70,8 @@ test(
     await expect(office.getByRole('button', { name: /Delete|Rotate and crop|Edit details/ })).toHaveCount(0);
     await checkScreen(office, 'photo-read-only');
     expect(computeSha256(await downloadExport(office, 'Original', /^JPEG/))).toBe(photo.sha256);
+    await getButton(office, 'Show on map').click();
+    await expect(office).toHaveURL(/\/map$/);
   },
 );
 
@@ -90,6 +92,9 @@ test('a point’s photo survives a restart and a refusal, is cropped, and is del
   await getButton(page, 'Save').click();
   await takePhoto(page, 1);
   await checkScreen(page, 'camera');
+  await getButton(page, 'Open the latest photo').click();
+  await expect(page.getByTestId('photo-picture')).toHaveAccessibleName('既設境界標');
+  await getButton(page, 'Back').click();
   await getButton(page, 'Done').click();
   await expect(page.getByTestId('point-photos')).toContainText(/K1 Wide.*既設境界標/);
 
@@ -114,11 +119,12 @@ test('a point’s photo survives a restart and a refusal, is cropped, and is del
   await page.getByTestId('crop-handle-top-left').hover();
   await page.mouse.down();
   await page.mouse.move(toPixel(0.25, 0).x, toPixel(0, 0.2).y, { steps: 4 });
+  // Gesture Handler ignores a move that crosses the handle's edge, so the pointer rests before the release.
+  await page.mouse.move(toPixel(0.25, 0).x, toPixel(0, 0.2).y, { steps: 2 });
   await page.mouse.up();
   await expect
     .poll(async () => (await page.getByTestId('crop-area').boundingBox())!.x)
     .toBeCloseTo(toPixel(0.25, 0).x, 0);
-  await page.getByTestId('crop-handle-bottom-right').hover();
   const session = await page.context().newCDPSession(page);
   await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [toPixel(1, 1)] });
   for (const fraction of [0.95, 0.9, 0.85]) {
@@ -138,6 +144,7 @@ test('a point’s photo survives a restart and a refusal, is cropped, and is del
   expect(await exifr.parse(edited)).toEqual(await exifr.parse(original));
 
   await getButton(page, 'Rotate and crop').click();
+  await getButton(page, 'Rotate left').click();
   await page.getByRole('radio', { name: '1:1' }).click();
   const square = (await page.getByTestId('crop-area').boundingBox())!;
   expect(square.width).toBeCloseTo(square.height, 0);

@@ -232,6 +232,11 @@ test('a manager prints last week’s ledger and opens a photo from its pin', asy
   await expect(getVisibleText(page, '3 selected')).toBeVisible();
   await expect(getButton(page, 'Delete')).toBeDisabled();
   await checkScreen(page, 'photos-selection', [LONG_TITLE]);
+  await getButton(page, 'Select all').click();
+  await getButton(page, 'Deselect').click();
+  await expect(getVisibleText(page, '0 selected')).toBeVisible();
+  await getButton(page, 'End selection').click();
+  await expect(getButton(page, 'Select photos')).toBeVisible();
 
   await page.getByRole('tab', { name: 'Map' }).click();
   await pressMapAt(page, { x: 4, y: 2 });

@@ -86,6 +86,7 @@ test('a point measured offline survives reloads and reaches a second browser', a
   await getSyncIndicator(page).click();
   await expect(page.getByTestId('pending-changes')).toContainText('Add: Point “P1”');
   await checkScreen(page, 'sync-pending');
+  expect((await downloadFile(getButton(page, 'All data'))).toString()).toContain('"P1"');
   await getButton(page, 'Back').click();
   await openMenuEntry(page, 'Points');
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackgroundCard, ImageBackgroundCard } from '@/components/backgrounds/BackgroundCard';
-import { EmptyState, Icon, ListRow, Page, Section, SplitColumns, Text } from '@/components/ui';
+import { Column, EmptyState, Icon, ListRow, Page, Section, SplitColumns, Text } from '@/components/ui';
 import { listImageBackgrounds } from '@/domain/backgrounds/imageBackgrounds';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useSiteRecords } from '@/hooks/records/useRecords';
@@ -61,9 +61,11 @@ function AddOptions(): ReactElement {
   );
   return (
     <Section title={t('add.title')}>
-      {renderOption('ortho', 'AddOrthomosaic')}
-      {renderOption('basemap', 'AddSitePlan')}
-      {canEditSection && renderOption('parcel', 'Import')}
+      <Column gap="none">
+        {renderOption('ortho', 'AddOrthomosaic')}
+        {renderOption('basemap', 'AddSitePlan')}
+        {canEditSection && renderOption('parcel', 'Import')}
+      </Column>
     </Section>
   );
 }

@@ -5,12 +5,12 @@ import { useNotifications } from '@/hooks/useNotifications';
 import { Button, Text } from '../ui';
 
 /** A page cannot open the browser's settings, so there this says where they are. */
-export function DeviceSettingsButton(): ReactElement {
+export function DeviceSettingsButton({ isCentered }: { isCentered?: boolean }): ReactElement {
   const { t } = useTranslation(['receiver', 'common']);
   const { showError } = useNotifications();
   if (Platform.OS === 'web')
     return (
-      <Text variant="secondary" color="mutedText">
+      <Text variant="secondary" color="mutedText" style={isCentered && { textAlign: 'center' }}>
         {t('browser.permissionHint')}
       </Text>
     );

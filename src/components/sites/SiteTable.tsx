@@ -29,13 +29,15 @@ function SiteTableRow({ summary, onPress }: { summary: SiteSummary; onPress: () 
   const { site, percent, isCurrent, onHoldCount, assignedCount, lastActivityAt } = summary;
   const cells: Record<SiteSortKey, ReactNode> = {
     name: (
-      <Row canWrap>
-        <Text variant="heading" style={styles.name}>
-          {site.name}
-        </Text>
-        <SiteBadges siteId={site.id} />
+      <Column gap="xs">
+        <Row>
+          <Text variant="heading" style={styles.name}>
+            {site.name}
+          </Text>
+          <SiteBadges siteId={site.id} />
+        </Row>
         <AssignmentChip assignedCount={assignedCount} />
-      </Row>
+      </Column>
     ),
     zone: <Text variant="secondary">{t('zone', { zone: site.plane_zone })}</Text>,
     progress: <SiteProgress percent={percent} isCurrent={isCurrent} />,

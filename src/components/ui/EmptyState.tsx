@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, Platform, StyleSheet } from 'react-native';
 import { spacing } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 import { Icon, type IconName } from './Icon';
@@ -43,5 +43,5 @@ export function LoadingState(): ReactElement {
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, paddingVertical: spacing.xxl, paddingHorizontal: spacing.xl },
-  text: { maxWidth: 420, textAlign: 'center' },
+  text: { maxWidth: 420, textAlign: 'center', ...Platform.select({ web: { textWrap: 'balance' } }) },
 });

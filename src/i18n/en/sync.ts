@@ -9,7 +9,7 @@ export const sync: typeof japanese = {
     downloading: 'Updating',
     pending: '{{count}} pending',
     offline: 'Offline',
-    offlinePending: 'Offline, {{count}} pending',
+    offlinePending: 'Offline, {{count}}\u00a0pending',
     failed: 'Sync failed',
   },
   descriptions: {

@@ -49,7 +49,7 @@ export function CameraPreview({ shutterRef, onReadyChange }: CameraPreviewProps)
   if (permission !== 'granted') {
     return (
       <EmptyState icon="no-photography" title={t('camera.denied')} message={t('camera.deniedHint')}>
-        <DeviceSettingsButton />
+        <DeviceSettingsButton isCentered />
       </EmptyState>
     );
   }
