@@ -1,4 +1,5 @@
 import { RADIANS_PER_DEGREE } from '../geometry/plane';
+import { computeCrossProduct, normalizeVector, type SpaceVector } from '../geometry/spaceVector';
 
 /** In the device's axes: x to the right, y to the top edge and z out of the screen. The rear camera faces −z. */
 export interface DeviceVector {
@@ -17,18 +18,7 @@ export interface DeviceAttitude {
 /** A steeper photo shows the ground or the sky, and a slight tilt changes its azimuth arbitrarily. */
 const MAX_CAMERA_PITCH_DEGREES = 65;
 
-function computeCrossProduct(left: DeviceVector, right: DeviceVector): DeviceVector {
-  return {
-    x: left.y * right.z - left.z * right.y,
-    y: left.z * right.x - left.x * right.z,
-    z: left.x * right.y - left.y * right.x,
-  };
-}
-
-function normalizeVector({ x, y, z }: DeviceVector): DeviceVector {
-  const length = Math.hypot(x, y, z);
-  return { x: x / length, y: y / length, z: z / length };
-}
+const listComponents = ({ x, y, z }: DeviceVector): SpaceVector => [x, y, z];
 
 /** The arguments are the intrinsic Z-X'-Y'' angles of the W3C Device Orientation specification, in degrees. */
 export function convertEulerAngles(alpha: number, beta: number, gamma: number): DeviceAttitude {
@@ -53,11 +43,12 @@ export function computeCameraHeading(
   attitude: DeviceAttitude,
   declinationDegrees: number,
 ): number | undefined {
-  const up = normalizeVector(attitude.up);
-  const east = normalizeVector(computeCrossProduct(attitude.magneticNorth, up));
+  const up = normalizeVector(listComponents(attitude.up));
+  const east = up && normalizeVector(computeCrossProduct(listComponents(attitude.magneticNorth), up));
+  if (!up || !east) return undefined;
   const north = computeCrossProduct(up, east);
-  const pitch = Math.asin(-up.z) / RADIANS_PER_DEGREE;
-  const azimuth = Math.atan2(-east.z, -north.z) / RADIANS_PER_DEGREE;
-  if (Number.isNaN(azimuth) || Math.abs(pitch) > MAX_CAMERA_PITCH_DEGREES) return undefined;
+  const pitch = Math.asin(-up[2]) / RADIANS_PER_DEGREE;
+  const azimuth = Math.atan2(-east[2], -north[2]) / RADIANS_PER_DEGREE;
+  if (Math.abs(pitch) > MAX_CAMERA_PITCH_DEGREES) return undefined;
   return Math.round(azimuth + declinationDegrees + 720) % 360;
 }

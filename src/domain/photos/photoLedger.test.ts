@@ -1,20 +1,13 @@
 import { expect, it } from 'vitest';
 import { buildPhoto } from '../../../tests/support/photoFixtures';
+import { REPORT_CONTEXT } from '../../../tests/support/reportContext';
 import { countUtf8Bytes } from '../text/utf8';
 import { type LedgerOptions, renderPhotoLedger } from './photoLedger';
 
 const OPTIONS: LedgerOptions = {
   variant: 'original',
   surroundings: { points: [], polylines: [] },
-  context: {
-    organizationName: 'Office',
-    siteName: 'Site',
-    authorName: 'Endo',
-    zone: 9,
-    geoidModel: 'JPGEO2024',
-    isLocalFrame: false,
-    createdAt: 0,
-  },
+  context: REPORT_CONTEXT,
 };
 /** Each is 100 kB in base64. */
 const ENTRIES = Array.from({ length: 14 }, () => ({

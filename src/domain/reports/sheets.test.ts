@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 import { buildEnvelope, buildJob, buildPoint } from '../../../tests/support/boundaryRecords';
+import { REPORT_CONTEXT } from '../../../tests/support/reportContext';
 import { surveyLot } from '../parcel/lot';
 import { isStakedPoint } from '../stakeout/stakeoutList';
 import { formatSpreadsheetCsv } from '../text/spreadsheet';
@@ -7,21 +8,12 @@ import { buildAreaSheet } from './areaSheet';
 import { buildObservationSheet } from './observationSheet';
 import { buildCoordinateSheet, buildStakingSheet } from './pointSheets';
 import { listSheetRows, renderSheetHtml } from './renderSheet';
-import type { ReportContext } from './reportPage';
 import { buildRestorationSheet } from './restorationSheet';
 import type { PointLabels, Sheet } from './sheet';
 
-const CONTEXT: ReportContext = {
-  organizationName: 'Office',
-  siteName: 'Site',
-  authorName: 'Endo',
-  zone: 9,
-  geoidModel: 'JPGEO2024',
-  isLocalFrame: false,
-  createdAt: 0,
-};
 const LABELS = { kinds: { boundary: '境界点' }, fixes: { fix: 'Fix' }, markerTypes: {} } as PointLabels;
-const formatCsv = (sheet: Sheet, context = CONTEXT) => formatSpreadsheetCsv(listSheetRows(sheet, context));
+const formatCsv = (sheet: Sheet, context = REPORT_CONTEXT) =>
+  formatSpreadsheetCsv(listSheetRows(sheet, context));
 
 function buildRectangleSheet(firstName: string) {
   const corners = [
@@ -51,7 +43,7 @@ it('lists every term of the area exactly, and the tolerance check', () => {
 });
 
 it('draws the figure at 1/250, so that 20 m is 80 mm on paper', () => {
-  const html = renderSheetHtml(buildRectangleSheet('A'), CONTEXT);
+  const html = renderSheetHtml(buildRectangleSheet('A'), REPORT_CONTEXT);
   const [, left, right] = /<path d="M[\d.]+ [\d.]+L([\d.]+) [\d.]+L([\d.]+)/.exec(html)!.map(Number);
   expect(((right - left) * 25.4) / 96).toBeCloseTo(80, 1);
   expect(html).toContain('縮尺 1/250');
@@ -59,7 +51,7 @@ it('draws the figure at 1/250, so that 20 m is 80 mm on paper', () => {
 
 it('keeps names as text in HTML and in a spreadsheet', () => {
   expect(
-    renderSheetHtml(buildRectangleSheet('<img src=x>'), { ...CONTEXT, siteName: '<img>' }),
+    renderSheetHtml(buildRectangleSheet('<img src=x>'), { ...REPORT_CONTEXT, siteName: '<img>' }),
   ).not.toContain('<img');
   const csv = formatCsv(buildCoordinateSheet([buildPoint('=1+1', 1, 2), buildPoint('12-3', 3, 4)], LABELS));
   expect(csv).toContain(`"'=1+1",1.000,2.000`);
@@ -67,7 +59,7 @@ it('keeps names as text in HTML and in a spreadsheet', () => {
 });
 
 it('claims no zone or datum for a site in local coordinates', () => {
-  const csv = formatCsv(buildRectangleSheet('A'), { ...CONTEXT, isLocalFrame: true });
+  const csv = formatCsv(buildRectangleSheet('A'), { ...REPORT_CONTEXT, isLocalFrame: true });
   expect(csv).toContain('座標系,任意座標系');
   expect(csv).not.toMatch(/平面直角|測地成果/);
 });
@@ -91,7 +83,7 @@ it('warns on each sheet that shows the result of a fit that did not pass', () =>
     }),
   ].filter(isStakedPoint);
   for (const buildSheet of [buildCoordinateSheet, buildObservationSheet, buildStakingSheet]) {
-    expect(renderSheetHtml(buildSheet(stakes, LABELS), CONTEXT)).toContain(
+    expect(renderSheetHtml(buildSheet(stakes, LABELS), REPORT_CONTEXT)).toContain(
       '「不合格」の復元計算による点を含む：K3S',
     );
   }

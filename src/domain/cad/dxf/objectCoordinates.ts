@@ -1,35 +1,19 @@
+import { computeCrossProduct, normalizeVector, type SpaceVector } from '../../geometry/spaceVector';
 import { transformEntity, type AffineTransform } from '../affineTransform';
 import type { DrawingEntity } from '../drawing';
 import type { DxfScanner } from './dxfScanner';
 
-/** In DXF's right-handed axis order. */
-export type Vector = [east: number, north: number, up: number];
-
-const NORTH: Vector = [0, 1, 0];
-const UP: Vector = [0, 0, 1];
+const NORTH: SpaceVector = [0, 1, 0];
+const UP: SpaceVector = [0, 0, 1];
 /** From the "Arbitrary Axis Algorithm" of the DXF Reference. */
 const POLAR_THRESHOLD = 1 / 64;
 
-export function computeCrossProduct(left: Vector, right: Vector): Vector {
-  return [
-    left[1] * right[2] - left[2] * right[1],
-    left[2] * right[0] - left[0] * right[2],
-    left[0] * right[1] - left[1] * right[0],
-  ];
-}
-
-/** Returns undefined for a zero vector. */
-export function normalizeVector([east, north, up]: Vector): Vector | undefined {
-  const length = Math.hypot(east, north, up);
-  return length > 0 ? [east / length, north / length, up / length] : undefined;
-}
-
-/** The vector in groups `code`, `code` + 10 and `code` + 20. */
-export function readVector(groups: Pick<DxfScanner, 'getNumber'>, code: number): Vector {
+/** The vector in groups `code`, `code` + 10 and `code` + 20: east, north and up. */
+export function readVector(groups: Pick<DxfScanner, 'getNumber'>, code: number): SpaceVector {
   return [groups.getNumber(code), groups.getNumber(code + 10), groups.getNumber(code + 20)];
 }
 
-export function readExtrusion(scanner: DxfScanner): Vector {
+export function readExtrusion(scanner: DxfScanner): SpaceVector {
   return normalizeVector(readVector(scanner, 210)) ?? UP;
 }
 

@@ -1,18 +1,11 @@
 import { normalizeDegrees } from '../../geometry/plane';
+import { computeCrossProduct, normalizeVector, type SpaceVector } from '../../geometry/spaceVector';
 import type { ArcEntity, PolylineEntity } from '../drawing';
 import { countArcSegments } from '../tessellation';
 import { SplineFlag } from './dxfFlags';
 import type { DxfScanner } from './dxfScanner';
 import type { EntityParser, EntityStyle } from './entityStyles';
-import {
-  computeCrossProduct,
-  convertToWorld,
-  normalizeVector,
-  readExtrusion,
-  readObjectTransform,
-  readVector,
-  type Vector,
-} from './objectCoordinates';
+import { convertToWorld, readExtrusion, readObjectTransform, readVector } from './objectCoordinates';
 import { createPolyline } from './parsePolylines';
 import { sampleFitSpline, sampleNurbs, type AxisValues } from './splines';
 
@@ -67,7 +60,12 @@ function createCurve(style: EntityStyle, vertices: number[]): PolylineEntity | u
 }
 
 /** Vertices from parameter `start` to `end`, both included, counterclockwise about `normal`. Equal ends are a turn. */
-export function sampleEllipse(groups: CurveGroups, normal: Vector, start: number, end: number): number[] {
+export function sampleEllipse(
+  groups: CurveGroups,
+  normal: SpaceVector,
+  start: number,
+  end: number,
+): number[] {
   const center = readVector(groups, 10);
   const majorAxis = readVector(groups, 11);
   const minorAxis = computeCrossProduct(normal, majorAxis);
