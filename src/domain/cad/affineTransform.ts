@@ -1,4 +1,6 @@
 import { normalizeDegrees, RADIANS_PER_DEGREE } from '../geometry/plane';
+import type { Task } from '../task';
+import { visitInBatches } from './batches';
 import type { ArcEntity, DrawingEntity, PointEntity, PolylineEntity, TextEntity, Vertices } from './drawing';
 import { isEntityClosed, tessellateEntity } from './tessellation';
 import type { PlanePosition } from '@/types/primitives';
@@ -96,6 +98,17 @@ export function transformEntity(
     case 'surface':
       return { ...entity, vertices: transformVertices(entity.vertices, transform) };
   }
+}
+
+/** Returns transformed copies, whose `vertexPoints` refer to the copied points. */
+export function* transformEntities(
+  entities: readonly DrawingEntity[],
+  transform: AffineTransform,
+): Task<DrawingEntity[]> {
+  const points = new Map<PointEntity, PointEntity>();
+  const result: DrawingEntity[] = [];
+  yield* visitInBatches(entities, (entity) => result.push(transformEntity(entity, transform, points)));
+  return result;
 }
 
 function applyRow(row: AffineRow, x: number, y: number, h: number): number {

@@ -31,6 +31,7 @@ describe.each([
   { format: 'DXF', unit: 'm', write: writeDxf, read: readDxf },
   { format: 'DXF', unit: 'mm', write: writeDxf, read: readDxf },
   { format: 'LandXML', unit: 'm', write: writeLandXml, read: readLandXml },
+  { format: 'LandXML', unit: 'mm', write: writeLandXml, read: readLandXml },
 ] as const)('$format in $unit', ({ unit, write, read }) => {
   function convertEntities<Entity extends DrawingEntity>(entities: Entity[]) {
     const options = { title: '現場', zone: 9, isLocalFrame: false, createdAt: new Date(0), unit };

@@ -26,9 +26,9 @@ export const EXPORT_FORMATS = {
   dxf: { write: writeDxf, extension: '.dxf', mimeType: BINARY_MIME_TYPE, units: ['m', 'mm'] },
   sfc: { write: writeSfc, extension: '.sfc', mimeType: BINARY_MIME_TYPE, units: ['mm'] },
   p21: { write: writeP21, extension: '.p21', mimeType: BINARY_MIME_TYPE, units: ['mm'] },
-  landxml: { write: writeLandXml, extension: '.xml', mimeType: 'application/xml', units: ['m'] },
+  landxml: { write: writeLandXml, extension: '.xml', mimeType: 'application/xml', units: ['m', 'mm'] },
   jlandxml: { write: writeJLandXml, extension: '.xml', mimeType: 'application/xml', units: ['m'] },
-  csv: { write: writeCsv, extension: '.csv', mimeType: 'text/csv', units: ['m'] },
+  csv: { write: writeCsv, extension: '.csv', mimeType: 'text/csv', units: ['m', 'mm'] },
 } satisfies Record<string, ExportFormatDefinition>;
 
 export type ExportFormat = keyof typeof EXPORT_FORMATS;

@@ -1,7 +1,12 @@
 import type { PlanePosition } from '@/types/primitives';
 import { AppError } from '../AppError';
-import { type AffineTransform, transformEntity, transformPosition } from '../cad/affineTransform';
-import { BATCH_SIZE, visitInBatches } from '../cad/batches';
+import {
+  type AffineTransform,
+  transformEntities,
+  transformEntity,
+  transformPosition,
+} from '../cad/affineTransform';
+import { BATCH_SIZE } from '../cad/batches';
 import type { DrawingEntity, PointEntity, Vertices } from '../cad/drawing';
 import { projectToGeographic, projectToPlane } from '../geodesy/planeProjection';
 import { scaleProgress, type Task } from '../task';
@@ -121,13 +126,8 @@ export function* placeEntities(
   const project = createProjector(placement.sourceZone, siteZone);
   let scaled = entities;
   if (placement.unit !== 'm' || placement.isAxisSwapped) {
-    const transform = createUnitTransform(placement);
-    const points = new Map<PointEntity, PointEntity>();
-    scaled = [];
-    const task = visitInBatches(entities, (entity) =>
-      scaled.push(transformEntity(entity, transform, points)),
-    );
-    yield* scaleProgress(task, 0, project ? 0.2 : 1);
+    const task = transformEntities(entities, createUnitTransform(placement));
+    scaled = yield* scaleProgress(task, 0, project ? 0.2 : 1);
   }
   return project ? yield* scaleProgress(projectEntities(scaled, project), 0.2, 1) : scaled;
 }

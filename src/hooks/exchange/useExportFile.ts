@@ -5,7 +5,12 @@ import { formatFrameLabel } from '@/domain/cad/frameLabel';
 import { EXPORT_FORMATS, type ExportedFile, writeExportFile } from '@/domain/exchange/exportFile';
 import { runTask, type TaskOptions } from '@/domain/task';
 import { sanitizeFileName } from '@/services/files/FileService';
-import { exportPreference, type ExportSettings } from '@/store/exchange/exportPreference';
+import {
+  exportPreference,
+  type ExportSettings,
+  getExportSettings,
+  updateExportChoices,
+} from '@/store/exchange/exportPreference';
 import { useCoordinateSettings } from '../measurement/useCoordinateSettings';
 import { useOpenSite } from '../site/useOpenSite';
 import { type CancellableAction, useCancellableAction } from '../useCancellableAction';
@@ -43,9 +48,8 @@ export function useExportFile(
   const { site, section } = useOpenSite();
   const isLocalFrame = useCoordinateSettings().settings.frame === 'local';
   const [preferred, setPreferred] = usePreference(exportPreference);
-  const { format } = preferred;
-  const { extension, mimeType, units } = EXPORT_FORMATS[format];
-  const unit = units.length > 1 ? preferred.unit : units[0];
+  const { format, unit } = getExportSettings(preferred);
+  const { extension, mimeType } = EXPORT_FORMATS[format];
   const zone = site.plane_zone;
   const title = scope === 'site' ? site.name : `${site.name} ${section.name}`;
   const frameSuffix = isLocalFrame ? ` ${formatFrameLabel({ isLocalFrame })}` : '';
@@ -87,7 +91,7 @@ export function useExportFile(
   const latestOutput = output ?? writing.latestValue;
   return {
     settings: { format, unit },
-    updateSettings: (patch) => setPreferred({ ...preferred, ...patch }),
+    updateSettings: (patch) => setPreferred(updateExportChoices(preferred, patch)),
     fileName,
     isLocalFrame,
     output,

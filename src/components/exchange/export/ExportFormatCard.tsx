@@ -17,22 +17,22 @@ export function ExportFormatCard({
   const { t } = useTranslation('cad');
   const { settings, updateSettings, losses } = file;
   const diagnostics = hasContent ? losses : undefined;
+  const { format, unit } = settings;
   return (
     <Card>
       <ChoiceChips
         label={t('export.format')}
-        hint={t(`export.formatHints.${settings.format}`)}
+        hint={t(`export.formatHints.${format}`)}
         options={EXPORT_FORMAT_NAMES.map((value) => ({ value, label: t(`formats.${value}`) }))}
-        value={settings.format}
-        onChange={(format) => updateSettings({ format })}
+        value={format}
+        onChange={(value) => updateSettings({ format: value })}
       />
-      {EXPORT_FORMATS[settings.format].units.length > 1 && (
-        <UnitChips
-          value={settings.unit}
-          hint={t('export.unitHint')}
-          onChange={(unit) => updateSettings({ unit })}
-        />
-      )}
+      <UnitChips
+        units={EXPORT_FORMATS[format].units}
+        value={unit}
+        hint={t(`export.unitHints.${format}`)}
+        onChange={(value) => updateSettings({ unit: value })}
+      />
       {diagnostics && <DiagnosticsBanner title={t('export.losses')} diagnostics={diagnostics} />}
       {diagnostics?.length === 0 && <Banner severity="success" message={t('export.noLosses')} />}
     </Card>

@@ -1,5 +1,5 @@
 import { scaleProgress, type Task } from '../../task';
-import { formatMeters } from '../../text/numbers';
+import { formatMeters, toMillimeters } from '../../text/numbers';
 import { formatSpreadsheetCsv, toTextCell } from '../../text/spreadsheet';
 import { BATCH_SIZE, visitInBatches } from '../batches';
 import { DiagnosticCounter } from '../diagnosticCounter';
@@ -13,7 +13,10 @@ import type { DelimitedTable } from './delimitedTable';
 /** The layer of points from a format that has no layers. */
 export const POINT_LAYER = '測点';
 
-const HEADER = ['点名', 'X', 'Y', 'H', '備考'];
+const HEADERS = {
+  m: ['点名', 'X', 'Y', 'H', '備考'],
+  mm: ['点名', 'X(mm)', 'Y(mm)', 'H(mm)', '備考'],
+};
 
 export function* readCsvDrawing(
   table: DelimitedTable,
@@ -38,12 +41,14 @@ function formatText(text: string): string {
   return toTextCell(text.replace(/^'+[=+\-@]/, "'$&"));
 }
 
-function formatRow({ name = '', x, y, h, note = '' }: PointEntity): string[] {
+function formatRow({ name = '', x, y, h, note = '' }: PointEntity, unit: 'm' | 'mm'): string[] {
+  const formatLength = (meters: number): string =>
+    unit === 'mm' ? String(toMillimeters(meters)) : formatMeters(meters);
   return [
     formatText(name),
-    formatMeters(x),
-    formatMeters(y),
-    h === undefined ? '' : formatMeters(h),
+    formatLength(x),
+    formatLength(y),
+    h === undefined ? '' : formatLength(h),
     formatText(note),
   ];
 }
@@ -51,11 +56,13 @@ function formatRow({ name = '', x, y, h, note = '' }: PointEntity): string[] {
 /** Other programs expect the header first, so only a local frame gets a title row. */
 export function* writeCsv(drawing: Drawing, options: WriteOptions): Task<WriteResult> {
   const losses = new DiagnosticCounter();
-  let text = formatSpreadsheetCsv(options.isLocalFrame ? [[formatFrameLabel(options)], HEADER] : [HEADER]);
+  const { unit = 'm' } = options;
+  const header = HEADERS[unit];
+  let text = formatSpreadsheetCsv(options.isLocalFrame ? [[formatFrameLabel(options)], header] : [header]);
   for (let start = 0; start < drawing.entities.length; start += BATCH_SIZE) {
     const rows: string[][] = [];
     for (const entity of drawing.entities.slice(start, start + BATCH_SIZE)) {
-      if (entity.type === 'point') rows.push(formatRow(entity));
+      if (entity.type === 'point') rows.push(formatRow(entity, unit));
       else losses.add('tables:csvPointsOnly');
     }
     // Only the first part keeps its byte order mark.

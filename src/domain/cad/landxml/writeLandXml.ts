@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import { getPlaneZone } from '../../geodesy/planeZones';
 import { scaleProgress, type Task } from '../../task';
+import { createTransform, transformEntities } from '../affineTransform';
 import { concatenateTasks, formatInBatches } from '../batches';
 import type { Drawing, PolylineEntity, WriteOptions, WriteResult } from '../drawing';
 import { formatFrameLabel } from '../frameLabel';
@@ -16,8 +17,10 @@ import {
   type PointNames,
 } from './formatElements';
 
-const METRIC_UNITS =
-  'linearUnit="meter" areaUnit="squareMeter" volumeUnit="cubicMeter" temperatureUnit="celsius" pressureUnit="HPA"';
+const LINEAR_UNITS = { m: 'meter', mm: 'millimeter' };
+const METERS_TO_MILLIMETERS = createTransform({ northScale: 1000, eastScale: 1000, heightScale: 1000 });
+const OTHER_UNITS =
+  'areaUnit="squareMeter" volumeUnit="cubicMeter" temperatureUnit="celsius" pressureUnit="HPA"';
 const J_LANDXML_FEATURE =
   '<Feature><Property label="applicationCriterion" value="MlitLandXmlVer.1.7"/></Feature>';
 
@@ -26,13 +29,17 @@ export function writeLandXml(drawing: Drawing, options: WriteOptions): Task<Writ
   return writeDocument(drawing, options, 'landxml');
 }
 
-/** J-LandXML 1.7: points and surfaces. Its schema has no plan features, parcels or pipe networks. */
+/** J-LandXML 1.7: points and surfaces, always in metres. Its schema has no plan features, parcels or pipe networks. */
 export function writeJLandXml(drawing: Drawing, options: WriteOptions): Task<WriteResult> {
-  return writeDocument(drawing, options, 'j-landxml');
+  return writeDocument(drawing, { ...options, unit: 'm' }, 'j-landxml');
 }
 
 function* writeDocument(drawing: Drawing, options: WriteOptions, profile: Profile): Task<WriteResult> {
-  const contents = yield* scaleProgress(collectContents(drawing, profile), 0, 0.2);
+  const entities =
+    options.unit === 'mm'
+      ? yield* scaleProgress(transformEntities(drawing.entities, METERS_TO_MILLIMETERS), 0, 0.1)
+      : drawing.entities;
+  const contents = yield* scaleProgress(collectContents({ ...drawing, entities }, profile), 0.1, 0.2);
   const body = yield* scaleProgress(formatCollections(contents), 0.2, 1);
   return {
     text: `${formatHeader(options, profile)}${NEWLINE}${body}</LandXML>${NEWLINE}`,
@@ -50,7 +57,7 @@ function formatHeader(options: WriteOptions, profile: Profile): string {
     `<Project${formatAttribute('name', options.title)}>${isJapanese ? J_LANDXML_FEATURE : ''}</Project>`,
     '<Application name="Kuimori"/>',
     formatCoordinateSystem(options, profile),
-    `<Units><Metric ${METRIC_UNITS}${isJapanese ? '' : ' diameterUnit="millimeter"'}/></Units>`,
+    `<Units><Metric linearUnit="${LINEAR_UNITS[options.unit ?? 'm']}" ${OTHER_UNITS}${isJapanese ? '' : ' diameterUnit="millimeter"'}/></Units>`,
   ].join(NEWLINE);
 }
 
