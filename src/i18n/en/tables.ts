@@ -21,6 +21,8 @@ export const tables: typeof japanese = {
     outOfRange: 'Line {{line}}, column {{column}}: “{{value}}” is out of range. Check that it is in metres.',
     simaAmbiguousPoint:
       'Line {{line}}: point number {{number}} belongs to several points with different coordinates. Renumber the points and export again.',
+    simaDeletedColumn:
+      'From line {{line}}, “{{value}}”, the points are one column short and their Y values look like heights. Restore the deleted name, X or Y column: “A01,number,name,X,Y,height,”. If X and Y are right, enter “-” as a height.',
     simaFieldOrder:
       'Line {{line}}, “{{value}}”: a SIMA column is missing or out of order. Write it as “A01,number,name,X,Y,height,”, keeping the commas of an empty name or height.',
     simaTruncated:
@@ -37,6 +39,8 @@ export const tables: typeof japanese = {
     simaSurfacesOmitted: 'TINs that are not exported: {{count, number}}.',
     simaUnknownLines:
       'Lines left out because they are not SIMA records: {{count, number}} (first: “{{value}}” on line {{line}})',
+    simaNoHeightField:
+      'The points have no height column (line {{line}}, “{{value}}”). Check that the last two numbers are X and Y.',
     simaZeroHeights: 'Every height is 0.000. Some programs write 0 for an unknown height.',
     simaInvalidParcels:
       'Parcels left out because their points are missing: {{count, number}} (first: “{{value}}” on line {{line}})',

@@ -18,6 +18,8 @@ export const tables = {
     outOfRange: '{{line}}行目 {{column}}列目の「{{value}}」は範囲外です。単位が m か確認してください。',
     simaAmbiguousPoint:
       '{{line}}行目の点番 {{number}} には座標の異なる点が複数あります。点番を振り直して出力してください。',
+    simaDeletedColumn:
+      '{{line}}行目「{{value}}」以降は列が1つ足りず、Y の位置に標高らしい値があります。削除した点名・X・Y の列を戻し、「A01,点番,点名,X,Y,標高,」の順にしてください。X・Y が正しい場合は、標高に「-」を入れてください。',
     simaFieldOrder:
       '{{line}}行目「{{value}}」は SIMA の列が足りないか、順序が違います。「A01,点番,点名,X,Y,標高,」の順にし、点名や標高が空でもカンマは残してください。',
     simaTruncated:
@@ -33,6 +35,8 @@ export const tables = {
     simaSurfacesOmitted: 'TIN の面は書き出しません：{{count, number}} 件',
     simaUnknownLines:
       'SIMA のレコードでない行は読み込みません：{{count, number}} 行（最初は {{line}}行目の「{{value}}」）',
+    simaNoHeightField:
+      '標高の列がありません（{{line}}行目「{{value}}」）。最後の2つの数値が X・Y であることを確認してください。',
     simaZeroHeights: '標高がすべて 0.000 です。標高なしの意味で 0 を書くソフトもあります。',
     simaInvalidParcels:
       '構成点が不足、または座標データにない画地は読み込みません：{{count, number}} 件（最初は {{line}}行目の「{{value}}」）',

@@ -1,8 +1,10 @@
-import { AppError } from '../../AppError';
+import { AppError, type ErrorParameters } from '../../AppError';
+import { computeBounds } from '../../geometry/plane';
 import { scaleProgress, type Task } from '../../task';
 import { abbreviateValue } from '../../text/abbreviation';
 import { requirePlainText } from '../../text/plainText';
 import { BATCH_SIZE, visitInBatches } from '../batches';
+import { MAX_PLAUSIBLE_HEIGHT_METERS } from '../csv/columnMapping';
 import { readPositionCells } from '../csv/coordinateTable';
 import { POINT_LAYER } from '../csv/csvDrawing';
 import type { TableRow } from '../csv/delimitedTable';
@@ -32,6 +34,10 @@ const FIRST_DELIMITER = /^[ "]*[A-Z]\d\d[ "]*([,;\t])/m;
 const POINT_FIELD_COUNT = 7;
 const SIGNED_OR_DECIMAL_NUMBER = /^(?:-\d+|-?\d+\.\d+)$/;
 const MILLIMETER_DECIMAL = /^-?\d+\.\d{3,}$/;
+/** The lowest land in Japan, at Hachirōgata, is at about -4 m. */
+const MIN_GROUND_HEIGHT_METERS = -10;
+/** Of the height range to the extent of a site. A plan is rarely this narrow along the X axis. */
+const MAX_GROUND_SLOPE = 0.1;
 
 interface Parcel {
   header: TableRow;
@@ -47,6 +53,9 @@ interface SimaDocument {
   parcels: Parcel[];
   /** By point number and, where numbers repeat, by `number,name`. */
   points: PointLookup;
+  firstPointRow?: TableRow;
+  /** Whether any point record has a height, or an empty field for it before the closing comma. */
+  hasHeightField: boolean;
 }
 
 /** SIMA has no quoting, but a spreadsheet that saves the file can quote every field. */
@@ -78,8 +87,8 @@ function registerPoint(points: PointLookup, key: number | string, point: PointEn
   else if (existing && !isSamePosition(existing, point)) points.set(key, null);
 }
 
-function createFieldOrderError({ cells, lineNumber }: TableRow): AppError {
-  return new AppError('tables:simaFieldOrder', { line: lineNumber, value: abbreviateValue(cells.join(',')) });
+function describeRow({ cells, lineNumber }: TableRow): ErrorParameters {
+  return { line: lineNumber, value: abbreviateValue(cells.join(',')) };
 }
 
 /**
@@ -96,11 +105,11 @@ function isNameDisplaced({ cells }: TableRow, isPadded: boolean): boolean {
 }
 
 function readPoint(row: TableRow, points: PointLookup, isPadded: boolean): PointEntity {
-  const { cells, lineNumber } = row;
-  if (isNameDisplaced(row, isPadded)) throw createFieldOrderError(row);
+  const { cells } = row;
+  if (isNameDisplaced(row, isPadded)) throw new AppError('tables:simaFieldOrder', describeRow(row));
   // A decimal comma or a thousands separator splits each number in two.
   if (cells[6] && /^[\d.]+$/.test(cells[6]) && !(cells[3].includes('.') && cells[4].includes('.'))) {
-    throw new AppError('tables:extraCells', { line: lineNumber, value: abbreviateValue(cells.join(',')) });
+    throw new AppError('tables:extraCells', describeRow(row));
   }
   const position = readPositionCells(row, { x: 3, y: 4, h: 5 });
   const pointNumber = getPointNumber(row);
@@ -121,7 +130,7 @@ function* parseSima(source: string, builder: DrawingBuilder): Task<SimaDocument>
   const text = requirePlainText(source).replace(/\r(?!\n)/g, '\n');
   const delimiter = FIRST_DELIMITER.exec(text)?.[1] ?? ',';
   const getRecordCode = createNameTable((cell) => cell.normalize('NFKC').toUpperCase());
-  const document: SimaDocument = { comments: [], parcels: [], points: new Map() };
+  const document: SimaDocument = { comments: [], parcels: [], points: new Map(), hasHeightField: false };
   let block: { line: number; record: string } | undefined;
   let isPadded = false;
   for (let offset = 0, lineNumber = 1; offset < text.length; lineNumber += 1) {
@@ -138,20 +147,42 @@ function* parseSima(source: string, builder: DrawingBuilder): Task<SimaDocument>
     if (code === 'A00') isPadded = cells.length >= POINT_FIELD_COUNT;
     if (code === 'G00') document.title ??= cells[2] || undefined;
     if (code === 'G00' || code === 'Z00') document.comments.push(cells.join(' '));
-    else if (code === 'A01') builder.addEntity(readPoint(row, document.points, isPadded));
-    else if (code === 'D00') document.parcels.push({ header: row, vertexRows: [] });
+    else if (code === 'A01') {
+      builder.addEntity(readPoint(row, document.points, isPadded));
+      document.firstPointRow ??= row;
+      document.hasHeightField ||= cells.length >= POINT_FIELD_COUNT || Boolean(cells[5]);
+    } else if (code === 'D00') document.parcels.push({ header: row, vertexRows: [] });
     else if (code === 'B01' && block?.record === 'D99')
       document.parcels[document.parcels.length - 1].vertexRows.push(row);
     // A route counts once. Joining its vertices would lose its curves.
     else if (code === 'F00') builder.countSkipped(code);
     else if (!RECORD_CODE.test(code)) {
-      if (cells.includes('A01')) throw createFieldOrderError(row);
+      if (cells.includes('A01')) throw new AppError('tables:simaFieldOrder', describeRow(row));
       const value = abbreviateValue(cells.join(' '));
       if (value) builder.diagnostics.add('tables:simaUnknownLines', { line: lineNumber, value });
     } else if (block?.record !== 'F99' && !NON_GEOMETRY_CODE.test(code)) builder.countSkipped(code);
     if (lineNumber % BATCH_SIZE === 0) yield offset / text.length;
   }
   return document;
+}
+
+/**
+ * Deleting the name, X or Y column moves the heights into Y. Some programs omit the height field, and a spreadsheet
+ * drops an empty one, so records of that length are refused only when the values or the parcels confirm the shift.
+ */
+function checkDeletedColumn(
+  { firstPointRow, hasHeightField, parcels }: SimaDocument,
+  builder: DrawingBuilder,
+): void {
+  if (hasHeightField || !firstPointRow) return;
+  const points = builder.entities.filter((entity) => entity.type === 'point');
+  const { min_x, max_x, min_y, max_y } = computeBounds(points)!;
+  if (min_y < MIN_GROUND_HEIGHT_METERS || max_y > MAX_PLAUSIBLE_HEIGHT_METERS) return;
+  const isGroundProfile = points.length > 2 && max_y - min_y < (max_x - min_x) * MAX_GROUND_SLOPE;
+  const areParcelTypesMissing = parcels.length > 0 && parcels.every(({ header }) => !header.cells[3]);
+  const parameters = describeRow(firstPointRow);
+  if (isGroundProfile || areParcelTypesMissing) throw new AppError('tables:simaDeletedColumn', parameters);
+  builder.diagnostics.add('tables:simaNoHeightField', parameters);
 }
 
 function findVertexPoint(row: TableRow, points: PointLookup): PointEntity | undefined {
@@ -196,7 +227,9 @@ function addParcel({ header, vertexRows }: Parcel, points: PointLookup, builder:
 /** `Z01` is not read: some programs write the zone there, and others a datum code. */
 export function* readSima(text: string): Task<ReadResult> {
   const builder = new DrawingBuilder();
-  const { title, comments, parcels, points } = yield* scaleProgress(parseSima(text, builder), 0, 0.9);
+  const document = yield* scaleProgress(parseSima(text, builder), 0, 0.9);
+  const { title, comments, parcels, points } = document;
+  checkDeletedColumn(document, builder);
   if (
     builder.entities.length > 0 &&
     builder.entities.every((entity) => entity.type === 'point' && entity.h === 0)

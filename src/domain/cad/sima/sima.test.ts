@@ -1,5 +1,8 @@
 import { describe, expect, it } from 'vitest';
+import { buildImportPreview, resolveImportSettings } from '../../exchange/importPreview';
+import { readSource, resolveSourceDrawings } from '../../exchange/readSource';
 import { runTaskSync } from '../../task';
+import { encodeCp932 } from '../../text/encoding';
 import type { DrawingEntity } from '../drawing';
 import { readSima } from './readSima';
 import { writeSima } from './writeSima';
@@ -109,6 +112,61 @@ describe('readSima', () => {
     [SIMA.replaceAll(',', ';').replaceAll('.', ','), /ambiguousNumber.*"line":4/],
   ])('refuses a damaged file %#', (text, expectedError) => {
     expect(() => readText(text)).toThrow(expectedError);
+  });
+});
+
+describe('a deleted column', () => {
+  const Column = { Name: 2, X: 3, Y: 4, Height: 5 };
+  const LEVEL_LOT = ['-35000.1,-6000.2,12.3', '-34980.1,-6000.4,12.9', '-34980.3,-5985.2,12.1'];
+  const STEEP_LOT = ['-35000.1,-6000.2,12.3', '-34980.1,-6000.4,19.9', '-34980.3,-5985.2,24.1'];
+  const INTEGER_LOT = ['100,200,12', '120,200,13', '120,230,12'];
+  const PARCEL = 'D00,1,10-1,1,\nB01,1,K1,\nB01,2,K2,\nB01,3,K3,\nD99,\n';
+  const createSima = (positions: string[]) =>
+    `A00,\n${positions.map((position, index) => `A01,${index + 1},K${index + 1},${position},\n`).join('')}A99,\n`;
+  const deleteColumn = (text: string, columnIndex: number) =>
+    text.replace(/.+/g, (line) =>
+      line
+        .split(',')
+        .filter((_, index) => index !== columnIndex)
+        .join(),
+    );
+
+  it.each([
+    ['X', createSima(LEVEL_LOT), Column.X],
+    ['Y', createSima(LEVEL_LOT) + PARCEL, Column.Y],
+    ['X on steep ground, with a parcel', createSima(STEEP_LOT) + PARCEL, Column.X],
+    ['the name before integers', createSima(INTEGER_LOT), Column.Name],
+  ])('is refused when it is %s', (_, validText, columnIndex) => {
+    const text = deleteColumn(validText, columnIndex);
+    expect(() => readText(text)).toThrow(/simaDeletedColumn.*"line":2/);
+    expect(() => readText(text.replace(/,$/gm, ''))).toThrow(/simaDeletedColumn.*"line":2/);
+  });
+
+  it.each([
+    ['plane coordinates', LEVEL_LOT],
+    ['local coordinates', INTEGER_LOT],
+    ['a lot beside the central meridian', ['-35000,12,', '-34980,12,', '-34980,27,']],
+    ['a road that runs north', ['-35000,-6000,', '-34900,-6000,', '-34900,-5996,']],
+  ])('is not assumed for %s without the height field', (_, positions) => {
+    const text = deleteColumn(createSima(positions) + PARCEL, Column.Height);
+    const [x, y] = positions[0].split(',').map(Number);
+    expect(readEntities(text)[0]).toEqual({ type: 'point', layer: '測点', name: 'K1', x, y });
+  });
+
+  it('is not assumed for points on the X axis that have an empty or a dashed height', () => {
+    expect(readText(createSima(['0,0,', '20,0,', '40,0,'])).diagnostics).toEqual([]);
+    expect(readText(createSima(['0,0,-', '20,0', '40,0']).replace(/,$/gm, '')).diagnostics).toEqual([]);
+  });
+
+  it('is reported, and placed far from the site, when the rest equals a valid file', () => {
+    const bytes = encodeCp932(deleteColumn(createSima(STEEP_LOT), Column.Y));
+    const site = { zone: 9, isLocalFrame: false, positions: [{ x: -35000, y: -6000 }] };
+    const sources = runTaskSync(resolveSourceDrawings(runTaskSync(readSource(bytes))));
+    const settings = runTaskSync(resolveImportSettings(sources, site, {}));
+    expect(runTaskSync(buildImportPreview(settings, site, {}))).toMatchObject({
+      distanceWarning: { reason: 'far_from_points', distanceMeters: expect.closeTo(6012.3, 1) },
+      diagnostics: [{ code: 'tables:simaNoHeightField', parameters: { line: 2 } }],
+    });
   });
 });
 
