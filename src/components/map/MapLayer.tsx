@@ -60,11 +60,11 @@ export function MapLayer({ id, content, panelEntry, onPress, onDeselect, ...prop
   }, [pressRouter, id, isPressable]);
 
   const { label, hasOpacity = false } = panelEntry ?? {};
-  const cadLayers = content.kind === 'drawing' ? content.drawing.layers : undefined;
+  const drawing = content.kind === 'drawing' ? content.drawing : undefined;
   useEffect(() => {
     if (label !== undefined && itemCount !== 0)
-      return listLayer({ id, label, level, hasOpacity, itemCount, cadLayers });
-  }, [listLayer, id, label, level, hasOpacity, itemCount, cadLayers]);
+      return listLayer({ id, label, level, hasOpacity, itemCount, drawing });
+  }, [listLayer, id, label, level, hasOpacity, itemCount, drawing]);
 
   return null;
 }

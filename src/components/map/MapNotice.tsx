@@ -18,7 +18,7 @@ export function MapNotice({ icon, caption, onPress, testID, children }: MapNotic
     <Touchable onPress={onPress} testID={testID} style={styles.notice}>
       <Icon name={icon} color="accent" />
       <View style={styles.text}>
-        <Text variant="caption" color="mutedText" numberOfLines={1}>
+        <Text variant="caption" color="mutedText" numberOfLines={2}>
           {caption}
         </Text>
         {children}

@@ -25,6 +25,10 @@ export function computeBounds(positions: readonly PlanePosition[]): PlaneBounds 
   return bounds;
 }
 
+export function getSquareBounds({ x, y }: PlanePosition, radius: number): PlaneBounds {
+  return { min_x: x - radius, min_y: y - radius, max_x: x + radius, max_y: y + radius };
+}
+
 export function computeBoundsCenter({ min_x, min_y, max_x, max_y }: PlaneBounds): PlanePosition {
   return { x: (min_x + max_x) / 2, y: (min_y + max_y) / 2 };
 }

@@ -24,7 +24,7 @@ it('carries each kind of entity through JSON, with the colour of its layer', () 
     },
     { type: 'arc', layer, color: 0, x: 5, y: 6, radius: 7, startAngle: 30, sweepAngle: 90 },
     { type: 'text', layer, x: 8, y: 9, text: '表\n裏', height: 2.5, angle: -15, anchor: 5 },
-    { type: 'surface', layer, vertices, faces: [0, 1, 2] },
+    { type: 'surface', layer, vertices: [0, 0, -1.234, 1, 2, NaN, 3, 4, 0], faces: [0, 1, 2] },
   ];
   expect(transferEntities(entities).decoded).toEqual(
     entities.map((entity) => ({ color: 0xff0000, ...entity })),

@@ -4,11 +4,13 @@ import type { Drawing, DrawingEntity, Vertices } from '../cad/drawing';
 
 /*
  * A WebView takes only text, so a drawing crosses as JSON. Coordinates are integer differences from the previous
- * position, which are several times shorter than decimals. Heights are left out: the page does not draw them.
+ * position, which are several times shorter than decimals. Only a surface has its heights, for the shading.
  */
 const UNITS_PER_METER = 10_000;
 const BATCH_VALUE_COUNT = 60_000;
 const NO_COLOR = -1;
+/** JSON has no NaN. Every known height is an integer. */
+const NO_HEIGHT = 0.5;
 const ENTITY_TYPES = ['point', 'polyline', 'arc', 'text', 'surface'] as const;
 
 class BatchWriter {
@@ -40,6 +42,7 @@ class BatchWriter {
         return this.writeText(entity.text);
       case 'surface':
         this.writeVertices(entity.vertices);
+        this.writeHeights(entity.vertices);
         return this.writeNumbers(entity.faces);
     }
   }
@@ -65,6 +68,13 @@ class BatchWriter {
     this.batch.values.push(vertices.length / 3);
     for (let index = 0; index < vertices.length; index += 3) {
       this.writePosition(vertices[index], vertices[index + 1]);
+    }
+  }
+
+  private writeHeights(vertices: Vertices): void {
+    for (let index = 2; index < vertices.length; index += 3) {
+      const height = vertices[index];
+      this.batch.values.push(Number.isNaN(height) ? NO_HEIGHT : Math.round(height * UNITS_PER_METER));
     }
   }
 
@@ -110,6 +120,15 @@ export function decodeBatch({ values, texts }: DrawingBatch): DrawingEntity[] {
     return vertices;
   }
 
+  function readSurfaceVertices(): number[] {
+    const vertices = readVertices();
+    for (let index = 2; index < vertices.length; index += 3) {
+      const value = readNumber();
+      if (value !== NO_HEIGHT) vertices[index] = value / UNITS_PER_METER;
+    }
+    return vertices;
+  }
+
   function readEntity(): DrawingEntity {
     const type = ENTITY_TYPES[readNumber()];
     const colorValue = readNumber();
@@ -152,7 +171,7 @@ export function decodeBatch({ values, texts }: DrawingBatch): DrawingEntity[] {
           text: readText(),
         };
       case 'surface':
-        return { type, layer, color, vertices: readVertices(), faces: readList(readNumber) ?? [] };
+        return { type, layer, color, vertices: readSurfaceVertices(), faces: readList(readNumber) ?? [] };
     }
   }
 

@@ -1,5 +1,5 @@
 import { createContext } from 'react';
-import type { DrawingLayer } from '@/domain/cad/drawing';
+import type { Drawing } from '@/domain/cad/drawing';
 import type { MapChannel } from '@/services/map/MapChannel';
 import type { PressRouter } from '@/services/map/PressRouter';
 import type { MapLevel } from '@/types/mapContent';
@@ -12,7 +12,7 @@ export interface ListedLayer {
   level: MapLevel;
   hasOpacity: boolean;
   itemCount?: number;
-  cadLayers?: DrawingLayer[];
+  drawing?: Drawing;
 }
 
 /** What the map offers the layers and tools inside it. Its identity never changes. */

@@ -76,11 +76,17 @@ export class Scene {
   }
 
   drawLevels(levels: readonly MapLevel[], frame: Omit<RenderFrame, 'options'>): void {
-    for (const { renderer, options } of this.listVisibleLayers(levels)) {
-      frame.context.save();
-      frame.context.globalAlpha = options.opacity;
-      renderer?.draw({ ...frame, options });
-      frame.context.restore();
+    function drawLayers(layers: SceneLayer[], methodName: 'draw' | 'drawSurfaces'): void {
+      for (const { renderer, options } of layers) {
+        frame.context.save();
+        frame.context.globalAlpha = options.opacity;
+        renderer?.[methodName]?.({ ...frame, options });
+        frame.context.restore();
+      }
+    }
+    for (const level of levels) {
+      if (level === 'surfaces') drawLayers(this.listVisibleLayers(levels), 'drawSurfaces');
+      drawLayers(this.listVisibleLayers([level]), 'draw');
     }
   }
 

@@ -6,6 +6,8 @@ import { getEntityCategory } from '@/domain/exchange/entityCounts';
 import { measureEntity } from '@/domain/exchange/entityMeasures';
 import { formatLegalArea } from '@/domain/parcel/area';
 import { formatMeters } from '@/domain/text/numbers';
+import { hasHeights } from '@/domain/tin/surfaceFaces';
+import { SurfaceFigures } from '../../tin/TinFigures';
 import { Column, DetailRow, Text } from '../../ui';
 
 export function EntityDetails({
@@ -23,6 +25,7 @@ export function EntityDetails({
   const polyline = entity.type === 'polyline' ? entity : undefined;
   return (
     <>
+      {entity.type === 'surface' && hasHeights(entity) && <SurfaceFigures surface={entity} />}
       <Column gap="none">
         {measures?.area !== undefined && (
           <DetailRow

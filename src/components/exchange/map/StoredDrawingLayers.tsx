@@ -1,5 +1,6 @@
 import { type ReactElement, useCallback, useEffect, useEffectEvent, useMemo, useState } from 'react';
 import type { MapLayerContent, MapLayerPress } from '@/domain/map/layerContent';
+import { separateSurfaceLayers } from '@/domain/map/surfaceLayers';
 import { type StoredDrawing, useDrawingLoader, useStoredDrawings } from '@/hooks/exchange/useStoredDrawings';
 import { useOpenSite } from '@/hooks/site/useOpenSite';
 import { useAsyncValue } from '@/hooks/useAsyncValue';
@@ -20,7 +21,7 @@ function StoredDrawingLayer({ stored }: { stored: StoredDrawing }): ReactElement
     reload,
   } = useAsyncValue(useCallback(() => loadDrawing(initialStored), [loadDrawing, initialStored]));
   const content = useMemo<MapLayerContent | undefined>(
-    () => drawing && { kind: 'drawing', drawing },
+    () => drawing && { kind: 'drawing', drawing: separateSurfaceLayers(drawing) },
     [drawing],
   );
   const [press, setPress] = useState<MapLayerPress>();

@@ -46,7 +46,7 @@ export function LayerPanel(): ReactElement {
   const sections = layers.map((layer) => ({
     key: layer.id,
     layer,
-    data: layer.id === expandedId ? (layer.cadLayers ?? []) : [],
+    data: layer.id === expandedId ? (layer.drawing?.layers ?? []) : [],
   }));
   return (
     <View style={styles.panel} testID="layer-panel">

@@ -50,7 +50,7 @@ interface LayerRowProps {
 export function LayerRow({ layer, isExpanded, onToggleExpanded }: LayerRowProps): ReactElement {
   const { t, i18n } = useTranslation('map');
   const [settings, setSettings] = useLayerSettings(layer.id);
-  const { label, itemCount, cadLayers = [], hasOpacity } = layer;
+  const { label, itemCount, drawing, hasOpacity } = layer;
   return (
     <View>
       <Row gap="xs">
@@ -64,7 +64,7 @@ export function LayerRow({ layer, isExpanded, onToggleExpanded }: LayerRowProps)
         <Text variant="secondary" color="mutedText">
           {itemCount?.toLocaleString(i18n.language)}
         </Text>
-        {cadLayers.length > 1 && (
+        {drawing && drawing.layers.length > 1 && (
           <IconButton
             icon={isExpanded ? 'expand-less' : 'expand-more'}
             label={t('layers.cadLayers', { name: label })}

@@ -10,6 +10,7 @@ import { unpackVertices } from '@/domain/cad/vertices';
 import { isEntityClosed, tessellateEntity } from '@/domain/cad/tessellation';
 import { RADIANS_PER_DEGREE } from '@/domain/geometry/plane';
 import { findLabelPosition } from '@/domain/geometry/ring';
+import { hasHeights } from '@/domain/tin/surfaceFaces';
 import { FONT_FAMILY, type Label } from '../canvas/LabelLayout';
 import { OccupancyGrid } from '../canvas/OccupancyGrid';
 import { traceLine } from '../canvas/paths';
@@ -45,7 +46,7 @@ export class EntityPainter {
     frame.context.beginPath();
   }
 
-  /** `size` is the entity's extent in pixels. */
+  /** `size` is the entity's extent in pixels. A surface with heights is left to `shadeSurfaces`. */
   drawEntity(entity: DrawingEntity, size: number): void {
     if (entity.color !== this.entityColor) this.setColor(entity.color);
     if (entity.type === 'point') return this.drawPoint(entity);
@@ -56,6 +57,7 @@ export class EntityPainter {
         : this.drawArc(entity);
     if (size < MIN_ENTITY_SIZE) return this.drawDot(entity.vertices[0], entity.vertices[1], 1);
     if (entity.type === 'polyline') return this.drawPolyline(entity, size);
+    if (hasHeights(entity)) return;
     for (let offset = 0; offset < entity.faces.length; offset += 3)
       this.addLine(getFaceVertices(entity, offset), true);
   }

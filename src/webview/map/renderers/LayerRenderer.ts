@@ -22,6 +22,8 @@ export interface LayerRenderer {
   applyUpdate(update: LayerUpdate): boolean;
   getBounds(): PlaneBounds | undefined;
   draw(frame: RenderFrame): void;
+  /** Draws what belongs on the `surfaces` level, whatever the level of the layer. */
+  drawSurfaces?(frame: RenderFrame): void;
   findHit?(query: HitQuery, options: LayerOptions): HitCandidate | undefined;
 }
 

@@ -1,8 +1,8 @@
-import { computeBounds, computeDistance } from '@/domain/geometry/plane';
+import { computeBounds, computeDistance, getSquareBounds } from '@/domain/geometry/plane';
 import type { MapMarker } from '@/types/mapContent';
 import type { PlaneBounds } from '@/types/primitives';
 import { OccupancyGrid } from '../canvas/OccupancyGrid';
-import { getSquareBounds, HIT_RADIUS, HIT_RANKS, type HitCandidate, type HitQuery } from './hitTesting';
+import { HIT_RADIUS, HIT_RANKS, type HitCandidate, type HitQuery } from './hitTesting';
 import type { RenderFrame } from './LayerRenderer';
 import { IndexedItems } from './SpatialIndex';
 import { drawSymbol, getMarkerColor, SYMBOLS } from './symbols';

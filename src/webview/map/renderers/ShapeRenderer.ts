@@ -1,14 +1,13 @@
 import type { Vertices } from '@/domain/cad/drawing';
 import { packVertices } from '@/domain/cad/vertices';
 import { tessellateEntity } from '@/domain/cad/tessellation';
-import { computeDistance } from '@/domain/geometry/plane';
+import { computeDistance, getSquareBounds } from '@/domain/geometry/plane';
 import { isPointInRing } from '@/domain/geometry/ring';
 import type { MapShape } from '@/types/mapContent';
 import type { PlaneBounds, PlanePosition } from '@/types/primitives';
 import { clipSegment, traceLine, tracePolygon } from '../canvas/paths';
 import {
   computeDistanceToLine,
-  getSquareBounds,
   HIT_RADIUS,
   HIT_RANKS,
   type HitCandidate,

@@ -42,6 +42,10 @@ export class SpatialIndex<Item> {
   findIndexes({ min_x, min_y, max_x, max_y }: PlaneBounds): Uint32Array {
     return new Uint32Array(this.tree?.search(min_x, min_y, max_x, max_y) ?? []).sort();
   }
+
+  findItems(bounds: PlaneBounds): Item[] {
+    return Array.from(this.findIndexes(bounds), (index) => this.items[index]);
+  }
 }
 
 /** The base of layers whose items change one by one. The index is rebuilt at the first query after a change. */
@@ -64,8 +68,7 @@ export abstract class IndexedItems<Item extends { id: string }> {
   protected abstract getItemBounds(item: Item): PlaneBounds;
 
   protected findItems(bounds: PlaneBounds): Item[] {
-    const index = this.getIndex();
-    return Array.from(index.findIndexes(bounds), (itemIndex) => index.items[itemIndex]);
+    return this.getIndex().findItems(bounds);
   }
 
   private getIndex(): SpatialIndex<Item> {

@@ -1,11 +1,12 @@
-import type { DrawingEntity, SurfaceEntity, TextEntity, Vertices } from '@/domain/cad/drawing';
+import type { DrawingEntity, TextEntity, Vertices } from '@/domain/cad/drawing';
 import { unpackVertices } from '@/domain/cad/vertices';
 import { isEntityClosed, tessellateEntity } from '@/domain/cad/tessellation';
-import { RADIANS_PER_DEGREE } from '@/domain/geometry/plane';
+import { RADIANS_PER_DEGREE, getSquareBounds } from '@/domain/geometry/plane';
 import { isPointInRing } from '@/domain/geometry/ring';
 import { getSnapVertices } from '@/domain/map/drawingVertices';
+import type { Surface } from '@/domain/tin/surfaceFaces';
 import type { PlaneBounds, PlanePosition } from '@/types/primitives';
-import { computeDistanceToLine, getSquareBounds, HIT_RANKS, type HitCandidate } from './hitTesting';
+import { computeDistanceToLine, HIT_RANKS, type HitCandidate } from './hitTesting';
 import { computeVertexBounds } from './SpatialIndex';
 
 /** Ratio of the distance between lines of text to the text height. */
@@ -55,7 +56,7 @@ export function computeEntityBounds(entity: DrawingEntity): PlaneBounds {
   }
 }
 
-export function getFaceVertices({ vertices, faces }: SurfaceEntity, faceOffset: number): Vertices {
+export function getFaceVertices({ vertices, faces }: Surface, faceOffset: number): Vertices {
   const [first, second, third] = [
     faces[faceOffset] * 3,
     faces[faceOffset + 1] * 3,

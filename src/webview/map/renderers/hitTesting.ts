@@ -1,13 +1,21 @@
 import type { Vertices } from '@/domain/cad/drawing';
 import { clampValue } from '@/domain/math';
+import { createHeightInterpolator, type Surface } from '@/domain/tin/surfaceFaces';
 import type { LayerHit } from '@/types/mapProtocol';
-import type { PlaneBounds, PlanePosition } from '@/types/primitives';
+import type { PlanePosition } from '@/types/primitives';
 
 /** Half of a 44 px touch target. */
 export const HIT_RADIUS = 22;
 
 /** A lower rank wins at any distance. */
-export const HIT_RANKS = { marker: 0, shapeEdge: 1, drawingVertex: 2, drawingEdge: 3, area: 4 } as const;
+export const HIT_RANKS = {
+  marker: 0,
+  shapeEdge: 1,
+  drawingVertex: 2,
+  drawingEdge: 3,
+  area: 4,
+  drawingSurface: 5,
+} as const;
 
 export interface HitQuery {
   position: PlanePosition;
@@ -32,8 +40,8 @@ export function pickBestHit(candidates: (HitCandidate | undefined)[]): HitCandid
     .sort((left, right) => left.rank - right.rank || left.distance - right.distance)[0];
 }
 
-export function getSquareBounds({ x, y }: PlanePosition, radius: number): PlaneBounds {
-  return { min_x: x - radius, min_y: y - radius, max_x: x + radius, max_y: y + radius };
+export function isOnSurface(position: PlanePosition, surface: Surface): boolean {
+  return createHeightInterpolator(surface)(position) !== undefined;
 }
 
 export function computeDistanceToLine(
