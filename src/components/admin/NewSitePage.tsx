@@ -10,7 +10,7 @@ import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { siteFieldsSchema } from '@/types/admin';
 import { idSchema, nameSchema } from '@/types/primitives';
-import { ErrorBanner, FormTextField, MainButton, SelectField } from '../ui';
+import { ErrorBanner, Form, FormTextField, MainButton, SelectField } from '../ui';
 import { AdminPage } from './AdminPage';
 import { ZoneField } from './ZoneField';
 
@@ -43,6 +43,9 @@ export function NewSitePage(): ReactElement {
   const creation = useAsyncAction<Parameters<typeof changeDirectory>>(async (command) =>
     setCreatedSiteId((await changeDirectory(command)).created_id),
   );
+  const submitForm = handleSubmit((command) => creation.run(command));
+  const isBusy = creation.isBusy || createdSiteId !== null;
+  const isDisabled = isOffline || isSourcePending;
 
   // The directory receives the site shortly after the function returns.
   const receivedSiteId = sites.find(({ id }) => id === createdSiteId)?.id;
@@ -54,41 +57,38 @@ export function NewSitePage(): ReactElement {
     <AdminPage
       title={t('site.newTitle')}
       actions={
-        <MainButton
-          label={t('site.create')}
-          isBusy={creation.isBusy || createdSiteId !== null}
-          isDisabled={isOffline || isSourcePending}
-          onPress={handleSubmit((command) => creation.run(command))}
-        />
+        <MainButton label={t('site.create')} isBusy={isBusy} isDisabled={isDisabled} onPress={submitForm} />
       }
     >
       <ErrorBanner error={creation.error} />
-      <FormTextField control={control} name="name" label={t('site.name')} />
-      <ZoneField control={control} />
-      {sites.length > 0 && (
-        <SelectField
-          label={t('site.copyFrom')}
-          hint={t(isSourcePending ? 'site.copyPending' : 'site.copyHint')}
-          options={[
-            { value: null, label: t('site.noCopy') },
-            ...sites.map(({ id, name }) => ({ value: id, label: name })),
-          ]}
-          value={sourceField.value}
-          onChange={(siteId) => {
-            sourceField.onChange(siteId);
-            // A hidden field must not fail validation.
-            if (siteId !== null) resetField('section_name');
-          }}
-        />
-      )}
-      {sourceField.value === null && (
-        <FormTextField
-          control={control}
-          name="section_name"
-          label={t('site.firstSection')}
-          hint={t('site.firstSectionHint')}
-        />
-      )}
+      <Form onSubmit={submitForm} isDisabled={isBusy || isDisabled}>
+        <FormTextField control={control} name="name" label={t('site.name')} />
+        <ZoneField control={control} />
+        {sites.length > 0 && (
+          <SelectField
+            label={t('site.copyFrom')}
+            hint={t(isSourcePending ? 'site.copyPending' : 'site.copyHint')}
+            options={[
+              { value: null, label: t('site.noCopy') },
+              ...sites.map(({ id, name }) => ({ value: id, label: name })),
+            ]}
+            value={sourceField.value}
+            onChange={(siteId) => {
+              sourceField.onChange(siteId);
+              // A hidden field must not fail validation.
+              if (siteId !== null) resetField('section_name');
+            }}
+          />
+        )}
+        {sourceField.value === null && (
+          <FormTextField
+            control={control}
+            name="section_name"
+            label={t('site.firstSection')}
+            hint={t('site.firstSectionHint')}
+          />
+        )}
+      </Form>
     </AdminPage>
   );
 }

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { useSignIn } from '@/hooks/auth/useSignIn';
 import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
 import { emailSchema } from '@/types/directory';
-import { Banner, Button, Column, ErrorBanner, FormTextField } from '../ui';
+import { Banner, Button, Column, ErrorBanner, Form, FormTextField } from '../ui';
 
 const signInFormSchema = z.object({ email: emailSchema });
 
@@ -31,18 +31,19 @@ export function SignInForm({ fixedEmail }: { fixedEmail?: string }): ReactElemen
   }
   return (
     <Column gap="lg">
-      <FormTextField
-        control={form.control}
-        name="email"
-        label={t('email')}
-        hint={t('instruction')}
-        readOnly={fixedEmail !== undefined}
-        inputMode="email"
-        autoComplete="email"
-        autoCorrect={false}
-        enterKeyHint="go"
-        onSubmitEditing={() => submitForm()}
-      />
+      <Form onSubmit={submitForm}>
+        <FormTextField
+          control={form.control}
+          name="email"
+          label={t('email')}
+          hint={t('instruction')}
+          readOnly={fixedEmail !== undefined}
+          inputMode="email"
+          autoComplete="email"
+          autoCorrect={false}
+          enterKeyHint="go"
+        />
+      </Form>
       <ErrorBanner error={error} />
       <Button label={t('continue')} isBusy={isBusy} onPress={submitForm} />
     </Column>

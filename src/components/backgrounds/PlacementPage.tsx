@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { ComponentProps, PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import type { ImageBackgroundType } from '@/domain/backgrounds/imageBackgrounds';
@@ -22,7 +22,7 @@ import { createStylesHook } from '@/theme/usePalette';
 import type { DecodedImage } from '@/types/filePageProtocol';
 import type { RasterCorners } from '@/types/mapContent';
 import { MAX_NAME_LENGTH, type PlanePosition } from '@/types/primitives';
-import { Banner, Column, DetailRow, ErrorBanner, MainButton, Page, Text, TextField } from '../ui';
+import { Banner, Column, DetailRow, ErrorBanner, Form, MainButton, Page, Text, TextField } from '../ui';
 import { type PictureMark, PlacementPicture } from './PlacementPicture';
 
 export interface BackgroundDraft {
@@ -97,6 +97,15 @@ export function PlacementPage({
     disableGuard();
     showBounds(bounds);
   });
+  const mainAction: ComponentProps<typeof MainButton> = nextStep
+    ? { icon: 'arrow-forward', ...nextStep }
+    : {
+        icon: 'check',
+        label: t('place.save'),
+        isDisabled: !corners || !hasName,
+        isBusy: save.isBusy,
+        onPress: save.run,
+      };
 
   return (
     <Page
@@ -110,17 +119,7 @@ export function PlacementPage({
               <ErrorBanner error={error ?? save.error} />
             </View>
           )}
-          {nextStep ? (
-            <MainButton icon="arrow-forward" {...nextStep} />
-          ) : (
-            <MainButton
-              icon="check"
-              label={t('place.save')}
-              isDisabled={!corners || !hasName}
-              isBusy={save.isBusy}
-              onPress={save.run}
-            />
-          )}
+          <MainButton {...mainAction} />
         </>
       }
     >
@@ -133,30 +132,32 @@ export function PlacementPage({
         />
         <View style={isWide ? styles.sideForm : [styles.bottomForm, { flex: isPhone ? 1.3 : 0.8 }]}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
-            {children}
-            {distanceWarning && <Banner severity="warning" {...distanceWarning} />}
-            {surveyPoints.length > 0 && <Text variant="secondary">{t('place.checkPoints')}</Text>}
-            {corners && (
-              <Column gap="none">
-                <DetailRow
-                  isNumeric
-                  label={t('place.extent')}
-                  value={`${[1, 3].map((index) => computeDistance(corners[0], corners[index]).toFixed(1)).join(' × ')} m`}
-                />
-                <DetailRow
-                  isNumeric
-                  label={t('place.resolution')}
-                  value={`${(100 * computeResolution(corners, image.size)).toFixed(1)} cm`}
-                />
-              </Column>
-            )}
-            <TextField
-              label={t('place.name')}
-              value={name}
-              maxLength={MAX_NAME_LENGTH}
-              errorMessage={hasName ? undefined : t('common:validation.required')}
-              onChangeText={draft.setName}
-            />
+            <Form onSubmit={mainAction.onPress} isDisabled={mainAction.isDisabled}>
+              {children}
+              {distanceWarning && <Banner severity="warning" {...distanceWarning} />}
+              {surveyPoints.length > 0 && <Text variant="secondary">{t('place.checkPoints')}</Text>}
+              {corners && (
+                <Column gap="none">
+                  <DetailRow
+                    isNumeric
+                    label={t('place.extent')}
+                    value={`${[1, 3].map((index) => computeDistance(corners[0], corners[index]).toFixed(1)).join(' × ')} m`}
+                  />
+                  <DetailRow
+                    isNumeric
+                    label={t('place.resolution')}
+                    value={`${(100 * computeResolution(corners, image.size)).toFixed(1)} cm`}
+                  />
+                </Column>
+              )}
+              <TextField
+                label={t('place.name')}
+                value={name}
+                maxLength={MAX_NAME_LENGTH}
+                errorMessage={hasName ? undefined : t('common:validation.required')}
+                onChangeText={draft.setName}
+              />
+            </Form>
           </ScrollView>
         </View>
       </View>

@@ -11,7 +11,7 @@ import type { SurveyPoint } from '@/types/records/surveyPoint';
 import { MapToolPanel } from '../map/MapToolPanel';
 import { NewPointDialog } from '../points/NewPointDialog';
 import { FitWarningChip } from '../stakeout/FitWarningChip';
-import { Banner, Button, Column, ErrorBanner, Text } from '../ui';
+import { Banner, Button, Column, ErrorBanner, Form, Text } from '../ui';
 import { ConstructionOverlay, type ConstructionOverlayProps } from './ConstructionOverlay';
 
 export interface Construction extends PlanePosition {
@@ -65,7 +65,9 @@ export function ConstructionPanel({
       {crossingAngle !== undefined && crossingAngle < MIN_RELIABLE_CROSSING_ANGLE && (
         <Banner severity="warning" message={t('weakGeometry', { angle: formatFixed(crossingAngle, 1) })} />
       )}
-      {children}
+      <Form onSubmit={() => setIsDialogOpen(true)} isDisabled={!result}>
+        {children}
+      </Form>
       {isDialogOpen && result && (
         <NewPointDialog
           title={title}

@@ -5,7 +5,7 @@ import { createNumberInputSchema } from '@/hooks/forms/inputSchemas';
 import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
 import { useAntennaHeight } from '@/hooks/measurement/useAntennaHeight';
 import { antennaHeightSchema } from '@/types/records/pointObservation';
-import { Button, FormNumberField } from '../ui';
+import { Button, Form, FormNumberField } from '../ui';
 
 export const antennaHeightFormSchema = z.object({
   antennaHeight: createNumberInputSchema(antennaHeightSchema),
@@ -21,7 +21,7 @@ export function AntennaHeightPrompt({ onSaved }: { onSaved: () => void }): React
     onSaved();
   });
   return (
-    <>
+    <Form onSubmit={submitForm}>
       <FormNumberField
         autoFocus
         control={form.control}
@@ -29,9 +29,9 @@ export function AntennaHeightPrompt({ onSaved }: { onSaved: () => void }): React
         label={t('antenna.label')}
         hint={t('antenna.hint')}
         unit="m"
-        onSubmitEditing={() => submitForm()}
+        enterKeyHint="done"
       />
       <Button label={t('antenna.submit')} onPress={submitForm} />
-    </>
+    </Form>
   );
 }

@@ -18,7 +18,7 @@ import { translateDiagnostic, translateError } from '@/i18n/messages';
 import { nameSchema } from '@/types/primitives';
 import type { CoordinateSet } from '@/types/records/coordinateSet';
 import { DeleteRecordButton } from '../records/DeleteRecordButton';
-import { Banner, Button, FormTextField, MainButton, Page, Row, SplitColumns, TextField } from '../ui';
+import { Banner, Button, Form, FormTextField, MainButton, Page, Row, SplitColumns, TextField } from '../ui';
 import { OutlineCard } from './OutlineCard';
 import { PlanCard } from './PlanCard';
 
@@ -52,6 +52,7 @@ export function PlanForm({ record }: { record?: CoordinateSet }): ReactElement {
     navigation.popTo('RestorationFit', { planId: change.id });
   }
   const saving = useAsyncAction((name: string) => savePlan(name).catch(showError));
+  const submitForm = form.handleSubmit(({ name }) => saving.run(name));
 
   async function importFile(): Promise<void> {
     const fileName = await editor.importFile();
@@ -83,7 +84,7 @@ export function PlanForm({ record }: { record?: CoordinateSet }): ReactElement {
             icon="check"
             label={t(record === ownRecord ? 'common:actions.save' : 'plan.saveCopy')}
             isBusy={saving.isBusy}
-            onPress={form.handleSubmit(({ name }) => saving.run(name))}
+            onPress={submitForm}
           />
         )
       }
@@ -94,13 +95,15 @@ export function PlanForm({ record }: { record?: CoordinateSet }): ReactElement {
       <SplitColumns
         left={
           <>
-            <FormTextField
-              control={form.control}
-              name="name"
-              label={t('plan.name')}
-              placeholder={t('plan.namePlaceholder')}
-              readOnly={!canEditSection}
-            />
+            <Form onSubmit={submitForm} isDisabled={!canEditSection}>
+              <FormTextField
+                control={form.control}
+                name="name"
+                label={t('plan.name')}
+                placeholder={t('plan.namePlaceholder')}
+                readOnly={!canEditSection}
+              />
+            </Form>
             <TextField
               label={t('plan.table')}
               hint={t('plan.tableHint')}

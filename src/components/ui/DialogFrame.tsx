@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { brandColors } from '@/theme/colors';
 import { radii, spacing } from '@/theme/metrics';
 import { createStylesHook, ToneContext } from '@/theme/usePalette';
+import { FormContext } from './Form';
 import { IconButton } from './IconButton';
 import { ModalWindow } from './ModalWindow';
 import { Row } from './Stack';
@@ -69,7 +70,9 @@ export function DialogFrame({ overlay, ...props }: DialogProps & { overlay?: Rea
   return (
     <ModalWindow title={props.title} onClose={props.onClose}>
       <ToneContext value="content">
-        <DialogCard {...props} />
+        <FormContext value={undefined}>
+          <DialogCard {...props} />
+        </FormContext>
         {overlay}
       </ToneContext>
     </ModalWindow>

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDiscardConfirmation, useDiscardGuard } from '@/hooks/forms/useDiscardGuard';
@@ -6,8 +6,9 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { ErrorBanner } from './Banner';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
+import { Form } from './Form';
 
-interface FormDialogProps<Input extends FieldValues, Output> {
+interface FormDialogProps<Input extends FieldValues, Output> extends PropsWithChildren {
   title: string;
   form: UseFormReturn<Input, unknown, Output>;
   /** The dialog closes when this resolves. A rejection is shown, and the input is kept. */
@@ -15,7 +16,6 @@ interface FormDialogProps<Input extends FieldValues, Output> {
   onClose: () => void;
   /** Default: Save. */
   submitLabel?: string;
-  children: ReactNode | ((submitForm: () => void) => ReactNode);
 }
 
 export function FormDialog<Input extends FieldValues, Output>({
@@ -58,7 +58,7 @@ export function FormDialog<Input extends FieldValues, Output>({
       }
     >
       <ErrorBanner error={submission.error} />
-      {typeof children === 'function' ? children(() => void submitForm()) : children}
+      <Form onSubmit={submitForm}>{children}</Form>
     </Dialog>
   );
 }

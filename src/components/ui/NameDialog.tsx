@@ -26,15 +26,7 @@ export function NameDialog({
   const form = useSchemaForm(nameFormSchema, { name: initialName });
   return (
     <FormDialog title={title} form={form} onSubmit={({ name }) => onSubmit(name)} onClose={onClose}>
-      {(submitForm) => (
-        <FormTextField
-          control={form.control}
-          name="name"
-          label={label}
-          autoFocus
-          onSubmitEditing={submitForm}
-        />
-      )}
+      <FormTextField control={form.control} name="name" label={label} autoFocus enterKeyHint="done" />
     </FormDialog>
   );
 }

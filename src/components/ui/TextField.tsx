@@ -1,8 +1,9 @@
-import type { ReactElement, Ref } from 'react';
+import { type ReactElement, type Ref, useImperativeHandle, useRef } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { fontFamilies, spacing } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 import { Field, type FieldProps, InputFrame, useInputStyles } from './Field';
+import { useReturnKeyProps } from './Form';
 import { Text } from './Text';
 
 export interface TextFieldProps extends FieldProps, TextInputProps {
@@ -17,17 +18,23 @@ export function TextField({
   isFlexible,
   unit,
   style,
+  ref,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const palette = usePalette();
   const inputStyles = useInputStyles();
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => inputRef.current!, []);
+  const returnKeyProps = useReturnKeyProps(inputRef, inputProps);
   return (
     <Field label={label} hint={hint} errorMessage={errorMessage} isFlexible={isFlexible}>
       <InputFrame isInvalid={Boolean(errorMessage)}>
         <TextInput
+          ref={inputRef}
           aria-label={label}
           autoCapitalize="none"
           placeholderTextColor={palette.mutedText}
+          {...returnKeyProps}
           {...inputProps}
           style={[inputStyles.input, inputProps.multiline && styles.multiline, style]}
         />

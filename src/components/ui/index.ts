@@ -6,6 +6,7 @@ export { DataTable, type TableColumn } from './DataTable';
 export { DetailRow } from './DetailRow';
 export { Dialog } from './Dialog';
 export { EmptyState, LoadingState } from './EmptyState';
+export { Form } from './Form';
 export { FormDialog } from './FormDialog';
 export { FormNumberField, FormTextField } from './FormFields';
 export { Icon, type IconName } from './Icon';
