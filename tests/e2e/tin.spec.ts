@@ -1,3 +1,4 @@
+import { buildInsert } from '@/domain/records/recordChanges';
 import { buildPointInsert } from '../support/sync/fixtures';
 import { checkScreen, expect, getButton, getVisibleText, test } from './support/fixtures';
 import { countMapPixels, expectMapColor, mapColors, pressMapAt, startMapTool } from './support/map';
@@ -123,16 +124,37 @@ test('a TIN correction changes the heights inside its triangles, and is reverted
   await expectStoredPoint(organization, 'C1', { h: 15 });
 });
 
-test('the stakeout of a corrected point applies its offset to the live height', async ({
+test('the live height, a design surface and the stake all include the applied TIN correction', async ({
   organization,
   openApp,
 }) => {
-  const target = { x: 30, y: 20, h: 20.08, tin_correction: { correction_id: 'correction', offset: 0.08 } };
-  await seedMap(organization, { B1: { x: 0, y: 0 }, Target: target });
+  const corners = { D1: { x: 0, y: 0, h: 20 }, D2: { x: 90, y: 0, h: 20 }, D3: { x: 0, y: 90, h: 20 } };
+  const target = { x: 30, y: 20, h: 20 };
+  const tin_correction = { correction_id: 'correction', offset: 0.08 };
+  await seedMap(
+    organization,
+    { ...corners, Target: target, B1: { x: 9, y: 9, h: 5, fix: 'fix', tin_correction } },
+    [{ name: 'Design', type: 'tin', vertex_ids: Object.keys(corners) }],
+  );
+  const control_points = Object.entries(corners).map(([name, corner]) => ({
+    ...corner,
+    name,
+    point_id: name,
+    offset: 0.08,
+  }));
+  await organization.seedRecords('editor', [
+    buildInsert('tin_corrections', organization.sectionScope, { name: 'C', control_points }, 'correction'),
+  ]);
   const page = await openApp('editor');
   await setAntennaHeight(page);
-  await connectSimulator(page, { position: { x: 29.95, y: 20, h: 20.03 } });
+  await connectSimulator(page, { position: { ...target, h: 19.95 } });
+  await expect(page.getByTestId('surface-readout')).toContainText('Above Design+0.030 m');
   await startMapTool(page, 'Stakeout');
   await pressMapAt(page, target);
-  await expect(page.getByTestId('stakeout-panel')).toContainText('0.030 m above the design height');
+  const panel = page.getByTestId('stakeout-panel');
+  await expect(panel).toContainText('0.030 m above the design height · TIN-corrected');
+  await getButton(page, 'Staked').click();
+  await expect(panel).toContainText('Height +30 mm');
+  await checkScreen(page, 'stakeout-height');
+  await expectStoredPoint(organization, 'TargetS', { h: 20.03, tin_correction });
 });

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { computeGuidance, locateOnLine } from '@/domain/stakeout/guidance';
+import { computeGuidance, computeHeightErrorMm, locateOnLine } from '@/domain/stakeout/guidance';
 import { formatMeters } from '@/domain/text/numbers';
 import { useLivePosition } from '@/hooks/measurement/useLivePosition';
-import { useRecord } from '@/hooks/records/useRecords';
+import { useSectionRecords } from '@/hooks/records/useRecords';
 import type { StakeDesign } from '@/types/records/surveyPoint';
 import { Text } from '../ui';
 
@@ -38,14 +38,14 @@ export function LinePositionNote({
 export function HeightDifferenceNote({ design }: { design: StakeDesign }): ReactElement | null {
   const { t } = useTranslation('stakeout');
   const position = useLivePosition();
-  const targetPoint = useRecord('points', design.point_id);
-  if (design.h === undefined || position?.h === undefined) return null;
-  if (computeGuidance(position, design).proximity === 'far') return null;
-  // `design.h` includes the point's TIN correction, which `position.h` lacks.
-  const difference = position.h + (targetPoint?.tin_correction?.offset ?? 0) - design.h;
+  const hasCorrections = useSectionRecords('tin_corrections').length > 0;
+  if (!position || computeGuidance(position, design).proximity === 'far') return null;
+  const errorMm = computeHeightErrorMm(design, position);
+  if (errorMm === undefined) return null;
   return (
     <Text variant="secondary">
-      {t(difference < 0 ? 'fill' : 'cut', { height: formatMeters(Math.abs(difference)) })}
+      {t(errorMm < 0 ? 'fill' : 'cut', { height: formatMeters(Math.abs(errorMm) / 1000) })}
+      {hasCorrections && ` · ${t(position.tin_correction ? 'heightCorrected' : 'heightUncorrected')}`}
     </Text>
   );
 }

@@ -1,6 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { computeDisplacement, judgeStake, STAKE_TOLERANCE_MM } from '@/domain/stakeout/guidance';
+import {
+  computeDisplacement,
+  computeHeightErrorMm,
+  judgeStake,
+  STAKE_TOLERANCE_MM,
+} from '@/domain/stakeout/guidance';
 import { formatSigned } from '@/domain/text/numbers';
 import type { StakeDesign, SurveyPointFields } from '@/types/records/surveyPoint';
 import { Banner } from '../ui';
@@ -15,6 +20,15 @@ export function StakeResult({ design, stake }: StakeResultProps): ReactElement {
   const { t } = useTranslation('stakeout');
   const { distanceMm, northMm, eastMm } = computeDisplacement(design, stake);
   const judgement = judgeStake(design, stake);
+  const heightErrorMm = computeHeightErrorMm(design, stake);
+  const lines = [
+    t('result.difference', {
+      distance: distanceMm,
+      north: formatSigned(northMm, 0),
+      east: formatSigned(eastMm, 0),
+    }),
+    heightErrorMm !== undefined && t('result.height', { height: formatSigned(heightErrorMm, 0) }),
+  ];
   return (
     <Banner
       testID="stake-result"
@@ -23,11 +37,7 @@ export function StakeResult({ design, stake }: StakeResultProps): ReactElement {
         name: design.name,
         tolerance: STAKE_TOLERANCE_MM,
       })}
-      message={t('result.difference', {
-        distance: distanceMm,
-        north: formatSigned(northMm, 0),
-        east: formatSigned(eastMm, 0),
-      })}
+      message={lines.filter(Boolean).join('\n')}
     />
   );
 }

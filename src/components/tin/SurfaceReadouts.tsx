@@ -8,8 +8,8 @@ import { hasHeight } from '@/domain/tin/tinSurface';
 import { useResolvedFeatures } from '@/hooks/features/useResolvedFeatures';
 import { useLayerSettings } from '@/hooks/map/useLayerSettings';
 import { useMapSelection } from '@/hooks/map/useMapSelection';
+import { useHeightCorrector } from '@/hooks/measurement/useHeightCorrector';
 import { useLivePosition } from '@/hooks/measurement/useLivePosition';
-import { useSectionRecords } from '@/hooks/records/useRecords';
 import { getFeatureLayerId } from '../map/layers/FeatureLayers';
 import { MapNotice } from '../map/MapNotice';
 import { Text } from '../ui';
@@ -17,13 +17,13 @@ import { Text } from '../ui';
 function SurfaceReadout({ feature, points }: ResolvedFeature): ReactElement | null {
   const { t } = useTranslation('tin');
   const { selectFeature } = useMapSelection();
-  const corrections = useSectionRecords('tin_corrections');
+  const correctHeight = useHeightCorrector();
   const position = useLivePosition();
   const hasLiveHeight = position !== undefined && hasHeight(position);
   // Indexing a large TIN is wasted work in the office, where there is no live height.
   const compareWithSurface = useMemo(
-    () => (hasLiveHeight ? createSurfaceComparer(points, corrections) : undefined),
-    [hasLiveHeight, points, corrections],
+    () => (hasLiveHeight ? createSurfaceComparer(points.map(correctHeight)) : undefined),
+    [hasLiveHeight, points, correctHeight],
   );
   const exactDifference = hasLiveHeight ? compareWithSurface?.(position) : undefined;
   if (exactDifference === undefined) return null;

@@ -2,13 +2,14 @@ import { AppError } from '@/domain/AppError';
 import { projectToGeographic } from '@/domain/geodesy/planeProjection';
 import type { CoordinateEpoch, GnssEpoch } from '@/domain/gnss/gnssEpoch';
 import type { GeographicPosition, PlanePosition } from '@/types/primitives';
+import type { SurveyPointFields } from '@/types/records/surveyPoint';
 import { hasPosition } from './acceptance';
 import { buildRawObservation } from './measuredPoint';
 import { applyReduction, buildReduction, type ReductionContext } from './reduction';
 
 /** The ground position below the antenna, corrected exactly as a stored point is. */
-export interface LivePosition extends PlanePosition, GeographicPosition {
-  h?: number;
+export interface LivePosition
+  extends PlanePosition, GeographicPosition, Pick<SurveyPointFields, 'h' | 'tin_correction'> {
   epoch: GnssEpoch;
 }
 

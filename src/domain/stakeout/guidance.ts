@@ -27,6 +27,13 @@ export function computeDisplacement(from: PlanePosition, to: PlanePosition): Dis
   return { northMm, eastMm, distanceMm: Math.round(Math.hypot(northMm, eastMm)) };
 }
 
+/** `position` minus `design` in millimetres; undefined unless both have a height. */
+export function computeHeightErrorMm(design: { h?: number }, position: { h?: number }): number | undefined {
+  return design.h === undefined || position.h === undefined
+    ? undefined
+    : toMillimeters(position.h) - toMillimeters(design.h);
+}
+
 /** `unreliable`: the stake's measurement fails the point acceptance rule, so its difference proves nothing. */
 export type StakeJudgement = 'acceptable' | 'excessive' | 'unreliable';
 

@@ -3,6 +3,7 @@ import { expect, it } from 'vitest';
 import {
   buildHeightControl,
   buildHeightPatch,
+  createHeightCorrector,
   type MeasuredHeightPoint,
   planCorrection,
   refreshControl,
@@ -70,11 +71,36 @@ it('is idempotent and reverts to exactly the measured height', () => {
   );
 });
 
-it('compares a live height with a TIN on the same height basis', () => {
-  const corrections = [{ id: 'first', control_points: CONTROLS }];
-  for (const points of [CONTROL_POINTS, applyCorrection(CONTROL_POINTS)]) {
-    const compareWithSurface = createSurfaceComparer(points, corrections);
-    expect(compareWithSurface({ x: 50, y: 10, h: 11 })).toBeCloseTo(0.3, 6);
-    expect(compareWithSurface({ x: 60, y: 60, h: 11 })).toBeUndefined();
+const CORRECTIONS = [
+  { id: 'first', control_points: CONTROLS, updated_at: 1 },
+  { id: 'second', control_points: CONTROLS.map((control) => ({ ...control, offset: 0.1 })), updated_at: 2 },
+];
+
+it('corrects a new height inside the triangles of the latest correction that is applied', () => {
+  const position = { x: 50, y: 10, h: 20 };
+  const points = applyCorrection(CONTROL_POINTS);
+  const correctHeight = createHeightCorrector(CORRECTIONS, points);
+  expect(correctHeight(position)).toEqual({
+    ...position,
+    h: 20.016,
+    tin_correction: { correction_id: 'first', offset: 0.016 },
+  });
+  for (const point of [...points, buildPoint(60, 60, 20), buildPoint(5, 5, 20, 'manual'), buildPoint(6, 6)]) {
+    expect(correctHeight(point)).toEqual(point);
+  }
+  expect(createHeightCorrector(CORRECTIONS, CONTROL_POINTS)(position)).toEqual(position);
+  const allPoints = [...points, ...applyCorrection(CONTROL_POINTS, 'second')];
+  expect(createHeightCorrector(CORRECTIONS, allPoints)(position).h).toBe(20.1);
+});
+
+it('compares a live height with a TIN on the same height basis, whether or not its points are corrected', () => {
+  const correctedPoints = applyCorrection(CONTROL_POINTS);
+  for (const corrections of [CORRECTIONS, []]) {
+    const correctHeight = createHeightCorrector(corrections, correctedPoints);
+    for (const points of [CONTROL_POINTS, correctedPoints]) {
+      const compareWithSurface = createSurfaceComparer(points.map(correctHeight));
+      expect(compareWithSurface(correctHeight({ x: 50, y: 10, h: 11 }))).toBeCloseTo(0.3, 6);
+      expect(compareWithSurface({ x: 60, y: 60, h: 11 })).toBeUndefined();
+    }
   }
 });

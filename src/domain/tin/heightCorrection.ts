@@ -1,5 +1,6 @@
-import type { SurveyPoint, SurveyPointFields } from '@/types/records/surveyPoint';
-import type { HeightControl } from '@/types/records/tinCorrection';
+import type { PlanePosition } from '@/types/primitives';
+import type { PointFix, SurveyPoint, SurveyPointFields } from '@/types/records/surveyPoint';
+import type { HeightControl, TinCorrection } from '@/types/records/tinCorrection';
 import type { AppError } from '../AppError';
 import { roundToMillimeter } from '../text/numbers';
 import { findSampleError } from './tinSurface';
@@ -80,4 +81,36 @@ export function planCorrection(
     const correction = offset === undefined ? undefined : { correction_id: correctionId, offset };
     return { point, offset, patch: buildHeightPatch(point, correction) };
   });
+}
+
+/** Takes a live position, a new measurement or a stored point. A height that was not measured is returned as it is. */
+export type HeightCorrector = <Position extends PlanePosition & Partial<HeightFields & { fix: PointFix }>>(
+  position: Position,
+) => Position & Partial<HeightFields>;
+
+/**
+ * Brings measured heights onto one basis, so that any two can be compared. A correction is in effect while one of the
+ * section's `points` includes it. Where several cover a position, the one saved last applies.
+ */
+export function createHeightCorrector(
+  corrections: readonly Pick<TinCorrection, 'id' | 'control_points' | 'updated_at'>[],
+  points: readonly SurveyPoint[],
+): HeightCorrector {
+  const interpolators = corrections
+    .filter(({ id }) => points.some(({ tin_correction }) => tin_correction?.correction_id === id))
+    .sort((left, right) => right.updated_at - left.updated_at)
+    .map(({ id, control_points }) => ({ id, interpolateOffset: createOffsetInterpolator(control_points) }));
+  return (position) => {
+    const { h, fix, tin_correction } = position;
+    if (h === undefined || fix === 'manual') return position;
+    const correction = interpolators
+      .flatMap(({ id, interpolateOffset }) => {
+        const offset = interpolateOffset(position);
+        return offset === undefined ? [] : { correction_id: id, offset };
+      })
+      .at(0);
+    return correction || tin_correction
+      ? { ...position, ...buildHeightPatch({ h, tin_correction }, correction) }
+      : position;
+  };
 }

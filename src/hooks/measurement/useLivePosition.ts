@@ -5,6 +5,7 @@ import { computeLivePosition, type LivePosition } from '@/domain/measurement/liv
 import { useGnssSolution } from '../receiver/useGnssSolution';
 import { useServices } from '../useServices';
 import { useAntennaHeight } from './useAntennaHeight';
+import { useHeightCorrector } from './useHeightCorrector';
 import { useReductionContext } from './useReductionContext';
 
 export type { LivePosition };
@@ -13,10 +14,14 @@ function useSolutionReducer(): (solution: GnssEpoch | undefined) => LivePosition
   const { gnss } = useServices();
   const context = useReductionContext();
   const { antennaHeight } = useAntennaHeight();
+  const correctHeight = useHeightCorrector();
   return useCallback(
-    (solution) =>
-      computeLivePosition(solution, { antennaHeight, coordinateEpoch: gnss.getCoordinateEpoch() }, context),
-    [gnss, antennaHeight, context],
+    (solution) => {
+      const setup = { antennaHeight, coordinateEpoch: gnss.getCoordinateEpoch() };
+      const position = computeLivePosition(solution, setup, context);
+      return position && correctHeight(position);
+    },
+    [gnss, antennaHeight, context, correctHeight],
   );
 }
 

@@ -2,6 +2,7 @@ import { getNextPointName } from '@/domain/measurement/pointNames';
 import type { SurveyPointFields } from '@/types/records/surveyPoint';
 import { useMember } from '../directory/useDirectory';
 import { useAddPoint } from '../points/useAddPoint';
+import { useHeightCorrector } from './useHeightCorrector';
 import { useNextPoint } from './useNextPoint';
 import { useRunMeasurement } from './useRunMeasurement';
 
@@ -18,6 +19,7 @@ export function useMeasurePoint(): (overrides?: PointOverrides) => Promise<Measu
   const member = useMember();
   const [nextPoint, setNextPoint] = useNextPoint();
   const runMeasurement = useRunMeasurement();
+  const correctHeight = useHeightCorrector();
   const addPoint = useAddPoint();
 
   return ({ name, kind, ...overrides } = {}) => {
@@ -27,7 +29,7 @@ export function useMeasurePoint(): (overrides?: PointOverrides) => Promise<Measu
       async saveMeasurement(measurement) {
         const fields = {
           ...attributes,
-          ...measurement,
+          ...correctHeight(measurement),
           ...overrides,
           kind: kind ?? attributes.kind,
           observer_id: member.id,

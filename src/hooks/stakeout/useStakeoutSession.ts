@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { isObsoleteDesign } from '@/domain/restoration/solution';
 import { toStakeDesign } from '@/domain/stakeout/stakeoutList';
 import { type StakeoutSession, stakeoutSlice } from '@/store/stakeout/stakeoutSlice';
+import { useHeightCorrector } from '../measurement/useHeightCorrector';
 import { useRecordLookup } from '../records/useRecords';
 import { useCurrentJobs } from '../restoration/useCurrentJobs';
 import { useOpenSite } from '../site/useOpenSite';
@@ -18,6 +19,7 @@ export function useStakeoutSession(): {
   const dispatch = useAppDispatch();
   const { section } = useOpenSite();
   const findPoint = useRecordLookup('points');
+  const correctHeight = useHeightCorrector();
   const currentJobs = useCurrentJobs();
   const storedSession = useAppSelector((state) => state.stakeout.session);
   const session = useMemo(() => {
@@ -25,9 +27,9 @@ export function useStakeoutSession(): {
     if (storedSession.targets.some((target) => isObsoleteDesign(target, currentJobs))) return undefined;
     const targets = storedSession.targets.map((target) => {
       const point = target.point_id === undefined ? undefined : findPoint(target.point_id);
-      return point ? toStakeDesign(point) : target;
+      return point ? toStakeDesign(correctHeight(point)) : target;
     });
     return { ...storedSession, targets };
-  }, [storedSession, section.id, currentJobs, findPoint]);
+  }, [storedSession, section.id, currentJobs, findPoint, correctHeight]);
   return { session, selectTarget: (index) => void dispatch(stakeoutSlice.actions.selectTarget(index)) };
 }
