@@ -90,7 +90,7 @@ it.each([writeLandXml, writeJLandXml])('writes XML that xmllint reads: %o', (wri
   expect(queryXml(filePath, 'CgPoint', '/@name')).toBe('髙<1>&表');
   expect(queryXml(filePath, 'CoordinateSystem', '/@horizontalCoordinateSystemName')).toBe('9(X,Y)');
   expect(queryXml(filePath, 'F')).toBe('1 3 2');
-  expect([queryXml(filePath, 'Parcel', '/@name'), queryXml(filePath, 'CircPipe', '/@diameter')]).toEqual(
-    write === writeLandXml ? ['10-1', '150'] : ['', ''],
+  expect([queryXml(filePath, 'Parcel', '/@name'), queryXml(filePath, 'PlanFeature', '/@desc')]).toEqual(
+    write === writeLandXml ? ['10-1', 'φ150'] : ['', ''],
   );
 });

@@ -48,7 +48,7 @@ describe.each(SAMPLES)('$file', ({ file }) => {
     validateImport(preview);
     for (const format of EXPORT_FORMAT_NAMES) {
       const { bytes } = exportPreviewedFile(preview, format, 'sample');
-      // SIMA and LandXML add a point at a vertex or a pipe end that has none.
+      // SIMA adds a point at a vertex that has none.
       if (preview.counts.points > 0)
         expect(previewFile(bytes).counts.points, format).toBeGreaterThanOrEqual(preview.counts.points);
     }

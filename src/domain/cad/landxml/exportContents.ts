@@ -12,7 +12,6 @@ export interface ExportContents {
   points: Map<string, PointEntity[]>;
   planFeatures: Map<string, PolylineEntity[]>;
   parcels: Map<string, PolylineEntity[]>;
-  pipes: Map<string, PolylineEntity[]>;
   surfaces: Map<string, SurfaceEntity[]>;
   pointNames: PointNames;
   diagnostics: DiagnosticCounter;
@@ -24,7 +23,6 @@ export function* collectContents(drawing: Drawing, profile: Profile): Task<Expor
     points: new Map(),
     planFeatures: new Map(),
     parcels: new Map(),
-    pipes: new Map(),
     surfaces: new Map(),
     pointNames: new Map(),
     diagnostics,
@@ -37,17 +35,10 @@ export function* collectContents(drawing: Drawing, profile: Profile): Task<Expor
   }
 
   function addPolyline(polyline: PolylineEntity): void {
-    const { layer, role, isClosed, pipeDiameterMm, bulges, holes = [] } = polyline;
+    const { layer, role, isClosed, holes = [] } = polyline;
     polyline.vertexPoints?.forEach(addPoint);
     if (profile === 'j-landxml') return diagnostics.add('formats:linesOmitted');
-    if (role === 'parcel' && isClosed) {
-      addToLayer(contents.parcels, polyline);
-    } else if (pipeDiameterMm && !bulges) {
-      addToLayer(contents.pipes, polyline);
-    } else {
-      if (pipeDiameterMm) diagnostics.add('formats:pipeDiametersOmitted');
-      addToLayer(contents.planFeatures, polyline);
-    }
+    addToLayer(role === 'parcel' && isClosed ? contents.parcels : contents.planFeatures, polyline);
     for (const vertices of holes) {
       diagnostics.add('formats:holesSeparated');
       addToLayer(contents.planFeatures, { type: 'polyline', layer, vertices, isClosed: true });

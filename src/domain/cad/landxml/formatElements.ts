@@ -32,7 +32,7 @@ export function formatPoint(point: PointEntity, pointNames: PointNames): string 
 }
 
 /** Writes the coordinates as well as the reference, because not every program resolves pntRef. */
-export function formatVertex(
+function formatVertex(
   tagName: string,
   polyline: PolylineEntity,
   index: number,

@@ -5,10 +5,13 @@ import { checkDrawingSize } from '../limits';
 import { computePolylineArea, convertPathToPolyline, joinPaths, type Path } from '../paths';
 import { tessellateEntity } from '../tessellation';
 import { getVertex, unpackVertices } from '../vertices';
-import { findDescendants, type XmlElement } from '../xmlRecords';
+import { findDescendants, parseNumberAttribute, type XmlElement } from '../xmlRecords';
 import { getLayerName, getName } from './elementNames';
 import type { PointTable } from './pointTable';
 import { readSegment, resolveSegment, type Segment } from './segments';
+
+export const PIPE_FEATURE_CODE = 'pipe';
+export const PIPE_DIAMETER_LABEL = 'diameterMm';
 
 /** A PlanFeature, Parcel or Alignment whose point references are not yet resolved. */
 export interface Linework {
@@ -16,6 +19,15 @@ export interface Linework {
   layer: string;
   name?: string;
   segments: Segment[];
+  kind?: Pick<PolylineEntity, 'role' | 'pipeDiameterMm'>;
+}
+
+function readKind({ name, children }: XmlElement): Linework['kind'] {
+  if (name === 'Alignment') return { role: 'alignment' };
+  const feature = children?.find(({ attributes }) => attributes.code === PIPE_FEATURE_CODE);
+  if (!feature) return undefined;
+  const property = feature.children?.find(({ attributes }) => attributes.label === PIPE_DIAMETER_LABEL);
+  return { role: 'pipe', pipeDiameterMm: property && parseNumberAttribute(property, 'value') };
 }
 
 export function readLinework(element: XmlElement): Linework {
@@ -28,7 +40,13 @@ export function readLinework(element: XmlElement): Linework {
   const segments = children
     .map((child) => readSegment(child, isRing))
     .filter((segment) => segment !== undefined);
-  return { typeName: element.name, layer: getLayerName(element), name: getName(element), segments };
+  return {
+    typeName: element.name,
+    layer: getLayerName(element),
+    name: getName(element),
+    segments,
+    kind: readKind(element),
+  };
 }
 
 /** Whether the element lists the coordinates of all its vertices. */
@@ -42,7 +60,7 @@ export function buildLinework(
   points: PointTable,
   builder: DrawingBuilder,
 ): PolylineEntity[] {
-  const { typeName, layer, name, segments } = linework;
+  const { typeName, layer, name, segments, kind } = linework;
   const parts: Path[] = [];
   let vertexCount = 0;
   for (const segment of segments) {
@@ -63,7 +81,7 @@ export function buildLinework(
   }
 
   const polylines = joinPaths(parts).map((path) => convertPathToPolyline(path, layer, name));
-  if (typeName === 'Alignment') return polylines.map((polyline) => ({ ...polyline, role: 'alignment' }));
+  if (kind) return polylines.map((polyline) => ({ ...polyline, ...kind }));
   if (typeName !== 'Parcel') return polylines;
   if (polylines.every(({ isClosed }) => isClosed)) return groupParcelRings(polylines);
   builder.diagnostics.add('formats:parcelNotClosed', { name: name ?? typeName });

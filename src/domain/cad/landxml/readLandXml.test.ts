@@ -128,6 +128,15 @@ describe('geometry', () => {
     ]);
   });
 
+  it.each(['', '<Invert refPipe="P" elev="NaN"/>'])(
+    'reads a pipe at its centres without a level in "%s"',
+    (invert) => {
+      const { entities } = readBody(`<PipeNetwork><Struct name="M1"><Center>0 0 8</Center>${invert}</Struct>
+      <Struct name="M2"><Center>0 9 7</Center></Struct><Pipe name="P" refStart="M1" refEnd="M2"/></PipeNetwork>`);
+      expect(entities[2]).toMatchObject({ role: 'pipe', vertices: [0, 0, 8, 0, 9, 7] });
+    },
+  );
+
   it('turns clockwise faces, and drops invisible and unresolved ones', () => {
     const result = readBody(`<Surface><Pnts><P id="5">0 0 1</P><P id="7">9 0 1</P><P id="9">0 9 1</P></Pnts>
       <Faces><F>5 7 9</F><F i="1">5 9 7</F><F>5 7 8</F></Faces></Surface>`);

@@ -7,15 +7,8 @@ import type { Drawing, PolylineEntity, WriteOptions, WriteResult } from '../draw
 import { formatFrameLabel } from '../frameLabel';
 import { createNameAllocator } from '../uniqueNames';
 import { collectContents, type ExportContents, type Profile } from './exportContents';
-import {
-  formatAttribute,
-  formatCoordGeom,
-  formatPoint,
-  formatSurface,
-  formatVertex,
-  NEWLINE,
-  type PointNames,
-} from './formatElements';
+import { formatAttribute, formatCoordGeom, formatPoint, formatSurface, NEWLINE } from './formatElements';
+import { PIPE_DIAMETER_LABEL, PIPE_FEATURE_CODE } from './linework';
 
 const LINEAR_UNITS = { m: 'meter', mm: 'millimeter' };
 const METERS_TO_MILLIMETERS = createTransform({ northScale: 1000, eastScale: 1000, heightScale: 1000 });
@@ -24,12 +17,12 @@ const OTHER_UNITS =
 const J_LANDXML_FEATURE =
   '<Feature><Property label="applicationCriterion" value="MlitLandXmlVer.1.7"/></Feature>';
 
-/** LandXML 1.2: points, plan features, parcels, pipe networks and surfaces. */
+/** LandXML 1.2: points, plan features, parcels and surfaces. */
 export function writeLandXml(drawing: Drawing, options: WriteOptions): Task<WriteResult> {
   return writeDocument(drawing, options, 'landxml');
 }
 
-/** J-LandXML 1.7: points and surfaces, always in metres. Its schema has no plan features, parcels or pipe networks. */
+/** J-LandXML 1.7: points and surfaces, always in metres. Its schema has no plan features or parcels. */
 export function writeJLandXml(drawing: Drawing, options: WriteOptions): Task<WriteResult> {
   return writeDocument(drawing, { ...options, unit: 'm' }, 'j-landxml');
 }
@@ -57,7 +50,7 @@ function formatHeader(options: WriteOptions, profile: Profile): string {
     `<Project${formatAttribute('name', options.title)}>${isJapanese ? J_LANDXML_FEATURE : ''}</Project>`,
     '<Application name="Kuimori"/>',
     formatCoordinateSystem(options, profile),
-    `<Units><Metric linearUnit="${LINEAR_UNITS[options.unit ?? 'm']}" ${OTHER_UNITS}${isJapanese ? '' : ' diameterUnit="millimeter"'}/></Units>`,
+    `<Units><Metric linearUnit="${LINEAR_UNITS[options.unit ?? 'm']}" ${OTHER_UNITS}/></Units>`,
   ].join(NEWLINE);
 }
 
@@ -71,9 +64,8 @@ function formatCoordinateSystem(options: WriteOptions, profile: Profile): string
 }
 
 function formatCollections(contents: ExportContents): Task<string> {
-  const { points, planFeatures, parcels, pipes, surfaces, pointNames } = contents;
+  const { points, planFeatures, parcels, surfaces, pointNames } = contents;
   const allocateSurfaceName = createNameAllocator();
-  const networks = Array.from(pipes, ([layer, polylines]) => formatPipeNetwork(layer, polylines, pointNames));
   return concatenateTasks([
     ...Array.from(points, ([layer, entities]) =>
       wrapContent(
@@ -84,7 +76,6 @@ function formatCollections(contents: ExportContents): Task<string> {
     ),
     ...formatLinework('PlanFeature', planFeatures, contents),
     ...formatLinework('Parcel', parcels, contents),
-    ...(networks.length > 0 ? [wrapContent('PipeNetworks', undefined, concatenateTasks(networks))] : []),
     ...Array.from(surfaces, ([layer, entities]) => {
       const tasks = entities.map((surface) =>
         formatSurface(surface, allocateSurfaceName(surface.name || layer)),
@@ -106,67 +97,28 @@ function formatLinework(
   return Array.from(polylinesByLayer, ([layer, polylines]) => {
     const allocateName = createNameAllocator();
     const content = formatInBatches(polylines.length, (index) => {
-      const originalName = polylines[index].name;
+      const polyline = polylines[index];
+      const { name: originalName, pipeDiameterMm } = polyline;
       const name = allocateName(originalName || `${layer}-${index + 1}`);
       if (originalName && name !== originalName)
         diagnostics.add('formats:namesSuffixed', { name: originalName });
-      return `<${tagName}${formatAttribute('name', name)}>${formatCoordGeom(polylines[index], pointNames)}</${tagName}>${NEWLINE}`;
+      const attributes =
+        formatAttribute('name', name) +
+        formatAttribute('desc', pipeDiameterMm ? `φ${pipeDiameterMm}` : undefined);
+      return `<${tagName}${attributes}>${formatCoordGeom(polyline, pointNames)}${formatPipeFeature(polyline)}</${tagName}>${NEWLINE}`;
     });
     return wrapContent(`${tagName}s`, layer, content);
   });
 }
 
 /**
- * One Struct per vertex and one Pipe per segment. Heights go in Center and not in Invert, because a surveyed
- * height can be the crown of the pipe or the ground above it. The schema requires an Invert, so its elevation is NaN.
+ * A pipe is a PlanFeature with its diameter. A PipeNetwork requires the invert level at every vertex, but a surveyed
+ * height can be the crown of the pipe, the ground above it, or unknown.
  */
-function* formatPipeNetwork(
-  layer: string,
-  polylines: PolylineEntity[],
-  pointNames: PointNames,
-): Task<string> {
-  const allocateStructName = createNameAllocator();
-  const allocatePipeName = createNameAllocator();
-  const structsByCenter = new Map<string, { name: string; invertText: string }>();
-
-  /** Returns the name of the Struct at vertex `index`. */
-  function connectPipe(
-    polyline: PolylineEntity,
-    index: number,
-    pipeName: string,
-    flow: 'in' | 'out',
-  ): string {
-    const center = formatVertex('Center', polyline, index, pointNames);
-    let struct = structsByCenter.get(center);
-    if (!struct) {
-      const name = pointNames.get(polyline.vertexPoints?.[index]) ?? `${layer}-${structsByCenter.size + 1}`;
-      struct = { name: allocateStructName(name), invertText: '' };
-      structsByCenter.set(center, struct);
-    }
-    struct.invertText += `<Invert elev="NaN" flowDir="${flow}"${formatAttribute('refPipe', pipeName)}/>`;
-    return struct.name;
-  }
-
-  const pipeText = yield* formatInBatches(polylines.length, (polylineIndex) => {
-    const polyline = polylines[polylineIndex];
-    const vertexCount = polyline.vertices.length / 3;
-    return Array.from({ length: vertexCount - (polyline.isClosed ? 0 : 1) }, (_, index) => {
-      const name = allocatePipeName(polyline.name || layer);
-      const attributes =
-        formatAttribute('name', name) +
-        formatAttribute('refStart', connectPipe(polyline, index, name, 'out')) +
-        formatAttribute('refEnd', connectPipe(polyline, (index + 1) % vertexCount, name, 'in'));
-      return `<Pipe${attributes}><CircPipe diameter="${polyline.pipeDiameterMm}"/></Pipe>${NEWLINE}`;
-    }).join('');
-  });
-  const structText = Array.from(
-    structsByCenter,
-    ([center, { name, invertText }]) =>
-      `<Struct${formatAttribute('name', name)}>${center}<Connection/>${invertText}</Struct>${NEWLINE}`,
-  ).join('');
-  return (
-    `<PipeNetwork${formatAttribute('name', layer)} pipeNetType="other">${NEWLINE}` +
-    `<Structs>${NEWLINE}${structText}</Structs>${NEWLINE}<Pipes>${NEWLINE}${pipeText}</Pipes>${NEWLINE}` +
-    `</PipeNetwork>${NEWLINE}`
-  );
+function formatPipeFeature({ role, pipeDiameterMm }: PolylineEntity): string {
+  if (role !== 'pipe') return '';
+  const property = pipeDiameterMm
+    ? `<Property label="${PIPE_DIAMETER_LABEL}" value="${pipeDiameterMm}"/>`
+    : '';
+  return `<Feature code="${PIPE_FEATURE_CODE}">${property}</Feature>`;
 }
