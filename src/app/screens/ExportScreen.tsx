@@ -24,10 +24,8 @@ export function ExportScreen(): ReactElement {
   const isPhone = useLayoutSize() === 'phone';
   const [scope, setScope] = useState<ExportScope>('section');
   const selection = useExportContent(scope);
-  const { content } = selection;
   const file = useExportFile(selection, scope);
-  const { sharing } = file;
-  const error = content.error ?? file.writingError;
+  const { content, error, sharing } = file;
 
   return (
     <Page
@@ -80,7 +78,7 @@ export function ExportScreen(): ReactElement {
           left={
             <>
               <ExportFormatCard file={file} hasContent={content.latestValue?.bounds !== undefined} />
-              <ExportLayers selection={selection} />
+              <ExportLayers selection={selection} content={content.latestValue} />
             </>
           }
           right={

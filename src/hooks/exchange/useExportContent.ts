@@ -4,14 +4,12 @@ import { buildExportContent, type ExportContent } from '@/domain/exchange/export
 import type { Task } from '@/domain/task';
 import { useSectionRecords, useSiteRecords } from '../records/useRecords';
 import { useOpenSite } from '../site/useOpenSite';
-import { type TaskValue, useTaskValue } from '../useTaskValue';
 import { type StoredDrawing, useDrawingLoader, useStoredDrawings } from './useStoredDrawings';
 
 export type ExportScope = 'section' | 'site';
 
 export interface ExportSelection {
-  content: TaskValue<ExportContent>;
-  /** Builds `content` again, from the records and choices of this render. */
+  /** Its identity changes with the records and choices. */
   createContentTask: () => Promise<Task<ExportContent>>;
   isEmpty: boolean;
   storedDrawings: (StoredDrawing & { isIncluded: boolean })[];
@@ -44,10 +42,8 @@ export function useExportContent(scope: ExportScope): ExportSelection {
       if (stored.isIncluded) drawings.set(stored.id, await loadDrawing(stored));
     return buildExportContent({ points, features, drawings }, excludedLayers);
   }, [points, features, storedDrawings, loadDrawing, excludedLayers]);
-  const content = useTaskValue(createContentTask);
 
   return {
-    content,
     createContentTask,
     isEmpty: points.length === 0 && storedDrawings.length === 0,
     storedDrawings,

@@ -1,9 +1,10 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { AppError } from '@/domain/AppError';
 import type { Diagnostic, Drawing } from '@/domain/cad/drawing';
 import { formatFrameLabel } from '@/domain/cad/frameLabel';
+import type { ExportContent } from '@/domain/exchange/exportDrawing';
 import { EXPORT_FORMATS, type ExportedFile, writeExportFile } from '@/domain/exchange/exportFile';
-import { runTask, type TaskOptions } from '@/domain/task';
+import type { Task } from '@/domain/task';
 import { sanitizeFileName } from '@/services/files/FileService';
 import {
   exportPreference,
@@ -13,10 +14,11 @@ import {
 } from '@/store/exchange/exportPreference';
 import { useCoordinateSettings } from '../measurement/useCoordinateSettings';
 import { useOpenSite } from '../site/useOpenSite';
-import { type CancellableAction, useCancellableAction } from '../useCancellableAction';
+import { useAsyncAction } from '../useAsyncAction';
+import type { CancellableAction } from '../useCancellableAction';
 import { usePreference } from '../usePreference';
 import { useServices } from '../useServices';
-import { useTaskValue } from '../useTaskValue';
+import { type TaskValue, useTaskValue } from '../useTaskValue';
 import type { ExportScope, ExportSelection } from './useExportContent';
 
 export interface ExportFile {
@@ -25,25 +27,28 @@ export interface ExportFile {
   updateSettings: (patch: Partial<ExportSettings>) => void;
   fileName: string;
   isLocalFrame: boolean;
+  content: TaskValue<ExportContent>;
   /** Undefined until the file of the current records and choices is written. */
   output: ExportedFile | undefined;
   /** What the format cannot carry. While the file is written again in the same format, those of the previous one. */
   losses: Diagnostic[] | undefined;
-  writingError: unknown;
+  /** Of building `content` or of writing the file. */
+  error: unknown;
   /** Its `progress` and `cancel` also cover the writing that starts without a press. */
   sharing: CancellableAction<[]>;
+}
+
+/** The records and choices of one file. */
+interface FileRequest extends Pick<ExportSelection, 'createContentTask'> {
+  writeFile: (drawing: Drawing) => Task<ExportedFile>;
+  shareFile: (bytes: Uint8Array) => Promise<void>;
 }
 
 /** File systems allow 255 bytes, and a Japanese character takes three. */
 const MAX_TITLE_LENGTH = 70;
 
-const createNoTask = (): undefined => undefined;
-
 /** Writes the file as soon as the content or a setting changes, so that its losses show before it is shared. */
-export function useExportFile(
-  { content, createContentTask }: ExportSelection,
-  scope: ExportScope,
-): ExportFile {
+export function useExportFile({ createContentTask }: ExportSelection, scope: ExportScope): ExportFile {
   const { files } = useServices();
   const { site, section } = useOpenSite();
   const isLocalFrame = useCoordinateSettings().settings.frame === 'local';
@@ -55,53 +60,60 @@ export function useExportFile(
   const frameSuffix = isLocalFrame ? ` ${formatFrameLabel({ isLocalFrame })}` : '';
   const fileName = sanitizeFileName([...title].slice(0, MAX_TITLE_LENGTH).join('') + frameSuffix + extension);
 
-  const writeFile = useCallback(
-    (drawing: Drawing) =>
-      writeExportFile(drawing, format, { title, zone, isLocalFrame, unit, createdAt: new Date() }),
-    [format, title, zone, isLocalFrame, unit],
+  const request = useMemo<FileRequest>(
+    () => ({
+      createContentTask,
+      writeFile: (drawing) =>
+        writeExportFile(drawing, format, { title, zone, isLocalFrame, unit, createdAt: new Date() }),
+      shareFile: (content) => files.shareFile({ name: fileName, mimeType, content }),
+    }),
+    [createContentTask, format, title, zone, isLocalFrame, unit, files, fileName, mimeType],
   );
-  const inputs = useMemo(() => ({ createContentTask, writeFile }), [createContentTask, writeFile]);
-  // Cancel, or a press before the file is ready, stops the automatic writing until `inputs` change.
-  const [suspension, setSuspension] = useState<{ inputs: object; output?: ExportedFile }>();
-  const isSuspended = suspension?.inputs === inputs;
-  const drawing = content.value?.bounds && content.value.drawing;
-  const createWritingTask = useCallback(() => drawing && writeFile(drawing), [drawing, writeFile]);
-  const writing = useTaskValue(isSuspended ? createNoTask : createWritingTask);
-  const output = isSuspended ? suspension.output : writing.value;
+  // Each synced change replaces `request`, so a press keeps its own in effect until that file is shared.
+  const [pressedRequest, setPressedRequest] = useState<FileRequest>();
+  const [cancelledRequest, setCancelledRequest] = useState<FileRequest>();
+  const activeRequest = pressedRequest ?? request;
+  const isCancelled = activeRequest === cancelledRequest;
 
-  // A synced change restarts the automatic writing, so a press never waits for it: it writes its own snapshot.
-  async function writeSnapshot(options: TaskOptions): Promise<ExportedFile> {
-    setSuspension({ inputs });
-    const snapshot = content.value ?? (await runTask(await createContentTask(), options));
-    if (!snapshot.bounds) throw new AppError('cad:noLayers');
-    const file = await runTask(writeFile(snapshot.drawing), options);
-    setSuspension({ inputs, output: file });
-    return file;
-  }
-  const sharing = useCancellableAction(async (options) => {
-    const { bytes } = output ?? (await writeSnapshot(options));
-    await files.shareFile({ name: fileName, mimeType, content: bytes });
+  const content = useTaskValue(activeRequest.createContentTask);
+  const drawing = content.value?.bounds && !isCancelled ? content.value.drawing : undefined;
+  const writing = useTaskValue(
+    useCallback(() => drawing && activeRequest.writeFile(drawing), [drawing, activeRequest]),
+  );
+  const error = content.error ?? writing.error;
+
+  const sharing = useAsyncAction(async () => {
+    if (!writing.value) throw error ?? new AppError('cad:noLayers');
+    await activeRequest.shareFile(writing.value.bytes);
   });
+  const shareOutput = useEffectEvent(() => sharing.run().then(() => setPressedRequest(undefined)));
+  const isReadyToShare = pressedRequest !== undefined && !content.isLoading && !writing.isLoading;
+  useEffect(() => {
+    if (isReadyToShare) void shareOutput();
+  }, [isReadyToShare]);
 
-  function cancelWriting(): void {
-    sharing.cancel();
-    setSuspension({ inputs, output });
-  }
-
-  const latestOutput = output ?? writing.latestValue;
+  const { latestValue: latestOutput } = writing;
   return {
     settings: { format, unit },
     updateSettings: (patch) => setPreferred(updateExportChoices(preferred, patch)),
     fileName,
     isLocalFrame,
-    output,
-    losses:
-      latestOutput?.format === format && (output || !isSuspended) ? latestOutput.diagnostics : undefined,
-    writingError: writing.error,
+    content,
+    output: activeRequest === request ? writing.value : undefined,
+    losses: latestOutput?.format === format && !isCancelled ? latestOutput.diagnostics : undefined,
+    error,
     sharing: {
-      ...sharing,
-      progress: sharing.isBusy || isSuspended ? sharing.progress : (content.progress ?? writing.progress),
-      cancel: cancelWriting,
+      isBusy: pressedRequest !== undefined,
+      error: sharing.error,
+      progress: isCancelled ? undefined : (content.progress ?? writing.progress),
+      async run() {
+        setCancelledRequest(undefined);
+        setPressedRequest(request);
+      },
+      cancel() {
+        setCancelledRequest(request);
+        setPressedRequest(undefined);
+      },
     },
   };
 }

@@ -1,17 +1,23 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SURVEY_SOURCE_ID } from '@/domain/exchange/exportDrawing';
+import { type ExportContent, SURVEY_SOURCE_ID } from '@/domain/exchange/exportDrawing';
 import type { ExportSelection } from '@/hooks/exchange/useExportContent';
 import { spacing } from '@/theme/metrics';
 import { Card, CheckboxRow, Column, Text } from '../../ui';
 import { LayerChecklist } from '../LayerChecklist';
 
-export function ExportLayers({ selection }: { selection: ExportSelection }): ReactElement {
+export function ExportLayers({
+  selection,
+  content,
+}: {
+  selection: ExportSelection;
+  content: ExportContent | undefined;
+}): ReactElement {
   const { t } = useTranslation('cad');
-  const { content, storedDrawings, excludedLayers, setExcludedLayers, setDrawingIncluded } = selection;
+  const { storedDrawings, excludedLayers, setExcludedLayers, setDrawingIncluded } = selection;
 
   function renderLayers(sourceId: string): ReactElement | undefined {
-    const layerCounts = content.latestValue?.layerCountsBySource.get(sourceId);
+    const layerCounts = content?.layerCountsBySource.get(sourceId);
     return (
       layerCounts && (
         <LayerChecklist
