@@ -1,12 +1,12 @@
 import Encoding from 'encoding-japanese';
 
+export function detectEncoding(bytes: Uint8Array): Encoding.Encoding {
+  return Encoding.detect(bytes, ['UTF8', 'SJIS', 'UTF16']) || 'AUTO';
+}
+
 /** Decodes UTF-8, Shift_JIS (CP932) or the UTF-16 that Excel saves. A UTF-8 byte order mark is kept. */
-export function decodeText(bytes: Uint8Array): string {
-  return Encoding.convert(bytes, {
-    to: 'UNICODE',
-    from: Encoding.detect(bytes, ['UTF8', 'SJIS', 'UTF16']) || undefined,
-    type: 'string',
-  });
+export function decodeText(bytes: Uint8Array, from: Encoding.Encoding = detectEncoding(bytes)): string {
+  return Encoding.convert(bytes, { to: 'UNICODE', from, type: 'string' });
 }
 
 const QUESTION_MARK = 0x3f;

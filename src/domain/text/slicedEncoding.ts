@@ -1,36 +1,42 @@
-import Encoding from 'encoding-japanese';
+import type { Encoding } from 'encoding-japanese';
 import { strToU8 } from 'fflate';
 import { concatBytes } from '../bytes';
 import type { Task } from '../task';
-import { decodeText, encodeCp932, findUnencodableCharacters } from './encoding';
+import { decodeText, detectEncoding, encodeCp932, findUnencodableCharacters } from './encoding';
 
 const SLICE_LENGTH = 32_768;
+/** Without a JIT, the library checks this many bytes in about 0.1 s. */
+const DETECTION_LENGTH = 2_097_152;
+const MAX_ASCII_BYTE = 0x7f;
 /** In UTF-8 and in CP932, a byte below this value is a whole character. */
 const MIN_TRAIL_BYTE = 0x40;
 const HIGH_SURROGATE = /[\ud800-\udbff]/;
 
-/** At least SLICE_LENGTH bytes from `start`, up to a character boundary. */
-export function sliceEncodedText(bytes: Uint8Array, start: number): Uint8Array {
-  let end = start + SLICE_LENGTH;
+/** At least `minLength` bytes from `start`, up to a character boundary. */
+export function sliceEncodedText(
+  bytes: Uint8Array,
+  start: number,
+  minLength: number = SLICE_LENGTH,
+): Uint8Array {
+  let end = start + minLength;
   while (bytes[end - 1] >= MIN_TRAIL_BYTE) end += 1;
   return bytes.subarray(start, end);
 }
 
-/** The result of `decodeText`, computed in slices so that a large file does not block the screen. */
+/** `decodeText` in slices, so that a large file does not block the screen. Leading ASCII shows no encoding. */
 export function* decodeTextInSlices(bytes: Uint8Array): Task<string> {
-  for (const from of ['UTF8', 'SJIS'] as const) {
-    const texts: string[] = [];
-    let offset = 0;
-    while (offset < bytes.length) {
-      const slice = sliceEncodedText(bytes, offset);
-      if (!Encoding.detect(slice, from)) break;
-      texts.push(Encoding.convert(slice, { to: 'UNICODE', from, type: 'string' }));
-      offset += slice.length;
-      yield offset / bytes.length;
-    }
-    if (offset === bytes.length) return texts.join('');
+  const texts: string[] = [];
+  let encoding: Encoding | undefined;
+  for (let offset = 0; offset < bytes.length;) {
+    if (!encoding && sliceEncodedText(bytes, offset).some((byte) => byte > MAX_ASCII_BYTE))
+      encoding = detectEncoding(sliceEncodedText(bytes, offset, DETECTION_LENGTH));
+    // UTF-16 states its byte order only at the start.
+    const slice = sliceEncodedText(bytes, offset, encoding === 'UTF16' ? bytes.length : SLICE_LENGTH);
+    texts.push(decodeText(slice, encoding));
+    offset += slice.length;
+    yield offset / bytes.length;
   }
-  return decodeText(bytes);
+  return texts.join('');
 }
 
 export function* encodeTextInSlices(
