@@ -1,8 +1,13 @@
-import { toMillimeters } from '../text/numbers';
+import { roundToMicrometer, toMillimeters } from '../text/numbers';
 import type { Vertex } from './vertices';
 
+/** An import stores micrometres, so 0.4999 mm in a file must match the 0.5 mm that is stored for it. */
+function toStoredMillimeters(meters: number): number {
+  return toMillimeters(roundToMicrometer(meters));
+}
+
 function getVertexKey({ x, y }: Vertex, h: number | undefined): string {
-  return `${toMillimeters(x)} ${toMillimeters(y)} ${h === undefined ? '' : toMillimeters(h)}`;
+  return `${toStoredMillimeters(x)} ${toStoredMillimeters(y)} ${h === undefined ? '' : toStoredMillimeters(h)}`;
 }
 
 /** Whether `point` lies at `vertex` to the millimetre. A vertex without a height matches any height. */

@@ -74,6 +74,10 @@ class TestSection {
         ...request,
         drawing: { layers: [], entities },
         existingPoints: this.listRecords('points'),
+        existingFeatures: this.listRecords('features'),
+        existingDrawings: [...this.listRecords('imports'), ...this.listRecords('backgrounds')].map(
+          ({ chunk_ids = [] }) => this.readChunks(chunk_ids),
+        ),
         ...overrides,
       }),
     );
@@ -190,6 +194,51 @@ describe('an import into a section', () => {
       'control',
     ]);
     expect([unmoved.fix, unmoved.sigma_h, unmoved.h]).toEqual(['fix', 0.01, 3]);
+  });
+
+  it.each(['section', 'parcelBackground'] as const)(
+    'changes nothing in a %s that has the file',
+    (destination) => {
+      const section = new TestSection();
+      const freeLine = { ...LOT, vertices: [0, 0, NaN, 10, 0, NaN, 5, 5, NaN] };
+      const entities = [
+        ...CORNERS,
+        createPoint(undefined, 7, 7),
+        createPoint('K4', 1.0004999, 0),
+        LOT,
+        freeLine,
+      ];
+      section.importEntities(entities, { destination });
+      expect(section.importEntities(entities, { destination }).changes).toEqual([]);
+      const revision = section.importEntities([...entities, { ...freeLine, name: '12-4' }], { destination });
+      expect(revision.changes.map(({ table }) => table)).toEqual([
+        'chunks',
+        destination === 'section' ? 'imports' : 'backgrounds',
+      ]);
+    },
+  );
+
+  it('matches a point that an earlier import has renamed', () => {
+    const section = createSectionWithK1();
+    section.importEntities([...CORNERS, LOT], { policy: 'rename' });
+    expect(section.importEntities([...CORNERS, LOT], { policy: 'replace' }).changes).toEqual([]);
+  });
+
+  it('keeps one lot when a revision moves a corner, and adds other features on its corners', () => {
+    const section = new TestSection();
+    section.importEntities([...CORNERS, LOT]);
+    const corners = [createPoint('K1', 0.02, 0), ...CORNERS.slice(1)];
+    const lot = { ...LOT, vertices: packVertices(corners) };
+    const outline = { ...lot, role: undefined, name: undefined };
+    const others = [
+      { ...lot, name: '12-4' },
+      { ...outline, layer: 'fence' },
+      { ...outline, isClosed: false },
+    ];
+    expect(
+      section.importEntities([...corners, lot, outline, ...others], { policy: 'replace' }),
+    ).toMatchObject({ skippedFeatureCount: 2 });
+    expect(section.listRecords('features').map(({ name }) => name)).toEqual(['12-3', '12-4', 'L1', 'L2']);
   });
 
   it('leaves later work alone when undone', () => {

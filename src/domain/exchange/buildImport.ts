@@ -1,4 +1,5 @@
 import { v4 as createUuid } from 'uuid';
+import type { Feature } from '@/types/records/feature';
 import type { RecordScope } from '@/types/records/table';
 import type { RecordChange } from '@/types/records/tables';
 import type { Diagnostic } from '../cad/drawing';
@@ -18,18 +19,28 @@ export interface ImportRequest extends PointImportRules, Pick<ImportPreview, 'dr
   destination: ImportDestination;
   sectionScope: RecordScope;
   now: number;
+  existingFeatures?: readonly Feature[];
+  /** The packed drawings that files of the same name have left at the destination. */
+  existingDrawings?: readonly Uint8Array[];
 }
 
 export interface ImportResult {
   /** Of the import record, or of the background. */
   id: string;
-  /** One save. */
+  /** One save. Empty when the destination already has everything. */
   changes: RecordChange[];
   coordinateSetId?: string;
   outcomes: PointOutcome[];
   featureCount: number;
+  skippedFeatureCount: number;
   drawingEntityCount: number;
   diagnostics: Diagnostic[];
+}
+
+function isStored(bytes: Uint8Array, { existingDrawings = [] }: ImportRequest): boolean {
+  return existingDrawings.some(
+    (existing) => existing.length === bytes.length && existing.every((byte, index) => byte === bytes[index]),
+  );
 }
 
 /** The records that store a previewed drawing at its destination. */
@@ -38,7 +49,15 @@ export function* buildImport(request: ImportRequest): Task<ImportResult> {
   const id = createUuid();
   const name = fitName(request.fileName);
   const importFields = { file_name: name, imported_at: now, chunk_ids: [] };
-  const emptyResult = { id, outcomes: [], featureCount: 0, drawingEntityCount: 0, diagnostics: [] };
+  const emptyResult = {
+    id,
+    changes: [],
+    outcomes: [],
+    featureCount: 0,
+    skippedFeatureCount: 0,
+    drawingEntityCount: 0,
+    diagnostics: [],
+  };
 
   if (destination === 'coordinateSet') {
     const plan = buildInsert('coordinate_sets', sectionScope, {
@@ -54,7 +73,9 @@ export function* buildImport(request: ImportRequest): Task<ImportResult> {
   }
   if (destination === 'parcelBackground') {
     const siteScope = { ...sectionScope, section_id: null };
-    const { chunkIds, changes } = buildChunkInserts(siteScope, id, yield* packDrawing(drawing));
+    const bytes = yield* packDrawing(drawing);
+    if (isStored(bytes, request)) return emptyResult;
+    const { chunkIds, changes } = buildChunkInserts(siteScope, id, bytes);
     changes.push(
       buildInsert('backgrounds', siteScope, { name, type: 'parcel', bounds, chunk_ids: chunkIds }, id),
     );
@@ -62,15 +83,14 @@ export function* buildImport(request: ImportRequest): Task<ImportResult> {
   }
 
   const sectionTask = buildSectionImport(drawing.entities, { ...request, importId: id });
-  const { changes, outcomes, replacedPoints, remainingEntities, diagnostics } = yield* scaleProgress(
-    sectionTask,
-    0,
-    0.3,
-  );
+  const { changes, outcomes, replacedPoints, skippedFeatureCount, remainingEntities, diagnostics } =
+    yield* scaleProgress(sectionTask, 0, 0.3);
   const packedBytes =
     remainingEntities.length > 0
       ? yield* scaleProgress(packDrawing({ ...drawing, entities: remainingEntities }), 0.3, 1)
       : new Uint8Array();
+  if (changes.length === 0 && (packedBytes.length === 0 || isStored(packedBytes, request)))
+    return { ...emptyResult, outcomes, skippedFeatureCount };
   const drawingChunks = buildChunkInserts(sectionScope, id, packedBytes);
   const undoChunks = buildChunkInserts(sectionScope, id, encodeReplacedPoints(replacedPoints));
   const chunkFields = {
@@ -83,6 +103,7 @@ export function* buildImport(request: ImportRequest): Task<ImportResult> {
     changes: changes.concat(drawingChunks.changes, undoChunks.changes, record),
     outcomes,
     featureCount: changes.filter(({ table }) => table === 'features').length,
+    skippedFeatureCount,
     drawingEntityCount: remainingEntities.length,
     diagnostics,
   };

@@ -127,16 +127,15 @@ export function buildEntityCopy(
   const featureNames = new Set(features.map(({ name }) => name));
   const createFeatureName = createSerialNamer('L', (name) => featureNames.has(name));
   for (const outline of outlines) {
-    const fields = buildFeatureFields(
-      outline,
-      unpackVertices(outline.vertices).map(resolvePointId),
-      createFeatureName,
-    );
+    const fields = buildFeatureFields(outline, unpackVertices(outline.vertices).map(resolvePointId));
     const isCopy = ({ type, vertex_ids }: Feature): boolean =>
       type === fields?.type &&
       vertex_ids.length === fields.vertex_ids.length &&
       vertex_ids.every((id, index) => id === fields.vertex_ids[index]);
-    if (fields && !features.some(isCopy)) changes.push(buildInsert('features', sectionScope, fields));
+    if (fields && !features.some(isCopy))
+      changes.push(
+        buildInsert('features', sectionScope, { ...fields, name: fields.name || createFeatureName() }),
+      );
   }
   if (changes.length === 0) throw new AppError('cad:alreadyCopied');
   return changes;

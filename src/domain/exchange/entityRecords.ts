@@ -12,7 +12,7 @@ import type { PointEntity, PolylineEntity } from '../cad/drawing';
 import { createNameAllocator } from '../cad/uniqueNames';
 import type { Vertex } from '../cad/vertices';
 import { buildManualPointFields } from '../measurement/manualPoint';
-import { roundToMicrometer } from './packedDrawing';
+import { roundToMicrometer } from '../text/numbers';
 
 /** The export layer of a point that has none. An import reads the kind back from it. */
 export const KIND_LAYERS: Record<PointKind, string> = {
@@ -70,12 +70,8 @@ export function isFeatureShape({ vertices, bulges, holes }: PolylineEntity): boo
   return vertexCount >= 2 && vertexCount <= MAX_VERTEX_COUNT && !bulges?.some(Boolean) && !holes?.length;
 }
 
-/** Undefined when fewer than two of `vertexIds` differ. */
-export function buildFeatureFields(
-  polyline: PolylineEntity,
-  vertexIds: string[],
-  createName: () => string,
-): FeatureFields | undefined {
+/** Undefined when fewer than two of `vertexIds` differ. The name is empty when `polyline` has none. */
+export function buildFeatureFields(polyline: PolylineEntity, vertexIds: string[]): FeatureFields | undefined {
   const { role, pipeDiameterMm, layer } = polyline;
   const ids = vertexIds.filter((id, index) => id !== vertexIds[index - 1]);
   const repeatsFirstVertex = ids.length > 3 && ids[0] === ids[ids.length - 1] && role !== 'pipe';
@@ -83,7 +79,7 @@ export function buildFeatureFields(
   if (ids.length < 2) return undefined;
   const name = fitName(polyline.name);
   const fields = {
-    name: name || createName(),
+    name,
     vertex_ids: ids,
     layer: layer.slice(0, layerNameSchema.maxLength!),
   };

@@ -2,7 +2,7 @@ import { v4 as createUuid } from 'uuid';
 import type { SurveyPoint } from '@/types/records/surveyPoint';
 import { visitInBatches } from '../cad/batches';
 import type { DrawingEntity, PointEntity } from '../cad/drawing';
-import { isAtVertex } from '../cad/PositionIndex';
+import { isAtVertex, PositionIndex } from '../cad/PositionIndex';
 import { createSerialNamer } from '../cad/serialNames';
 import { groupByKey } from '../collections';
 import type { Task } from '../task';
@@ -41,17 +41,27 @@ export function listSurveyPoints(entities: readonly DrawingEntity[]): PointEntit
   return points.length <= MAX_SURVEY_POINT_COUNT ? points : [];
 }
 
-/** When several existing points have the name, the match is the one at the same position, if any. */
+const RENAMING_SUFFIX = /_\d+$/;
+
+/** The match is the point at the same position, if any, also when an earlier import has renamed it. */
 export function findDuplicates(
   points: readonly PointEntity[],
   existingPoints: readonly SurveyPoint[],
 ): DuplicatePoint[] {
   const existingByName = groupByKey(existingPoints, ({ name }) => name);
+  const renamedByName = groupByKey(
+    existingPoints.filter(({ name, import_id }) => import_id !== undefined && RENAMING_SUFFIX.test(name)),
+    ({ name }) => name.replace(RENAMING_SUFFIX, ''),
+  );
+  const indexesByName = new Map<string, PositionIndex<SurveyPoint>>();
   return points.flatMap((point) => {
-    const candidates = existingByName.get(fitName(point.name));
-    return candidates
-      ? { point, existing: candidates.find((existing) => isAtVertex(existing, point)) ?? candidates[0] }
-      : [];
+    const name = fitName(point.name);
+    const candidates = existingByName.get(name);
+    if (!candidates) return [];
+    if (candidates.length === 1 && !renamedByName.has(name)) return { point, existing: candidates[0] };
+    if (!indexesByName.has(name))
+      indexesByName.set(name, new PositionIndex(candidates.concat(renamedByName.get(name) ?? [])));
+    return { point, existing: indexesByName.get(name)!.find(point) ?? candidates[0] };
   });
 }
 
@@ -78,7 +88,7 @@ export function proposeDuplicatePolicy(
     : 'rename';
 }
 
-/** One outcome for each of `points`, in order. A point without a name is named P1, P2… */
+/** One outcome for each of `points`, in order. A point without a name is named P1, P2…, or skipped at an existing point. */
 export function* decidePointOutcomes(
   points: readonly PointEntity[],
   { existingPoints, policy, canChange }: PointImportRules,
@@ -112,8 +122,12 @@ export function* decidePointOutcomes(
     };
   }
 
+  const existingIndex = new PositionIndex(points.every(({ name }) => name) ? [] : existingPoints);
   const outcomes: PointOutcome[] = [];
   yield* visitInBatches(points, (point) => {
+    const existing = point.name || point.note ? undefined : existingIndex.find(point);
+    if (existing)
+      return outcomes.push({ point, name: existing.name, id: existing.id, existing, action: 'skipped' });
     const name = fitName(point.name) || createName();
     const outcome = decideOutcome(point, name);
     if (!firstOutcomes.has(name)) firstOutcomes.set(name, outcome);

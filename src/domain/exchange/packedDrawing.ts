@@ -2,6 +2,7 @@ import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate';
 import { concatBytes } from '../bytes';
 import type { Drawing, DrawingEntity, DrawingLayer, Vertices } from '../cad/drawing';
 import type { Task } from '../task';
+import { MICROMETERS_PER_METER, roundToMicrometer } from '../text/numbers';
 
 /*
  * A stored drawing is a sequence of blocks, each a 4-byte length and deflated JSON. In a packed entity, every
@@ -16,14 +17,9 @@ interface Block {
   layers?: DrawingLayer[];
 }
 
-const MICROMETERS_PER_METER = 1e6;
 const BLOCK_VALUE_COUNT = 15_000;
 const BLOCK_ENTITY_COUNT = 1_000;
 const LENGTH_BYTE_COUNT = 4;
-
-export function roundToMicrometer(meters: number): number {
-  return Math.round(meters * MICROMETERS_PER_METER) / MICROMETERS_PER_METER;
-}
 
 class BlockWriter {
   readonly parts: Uint8Array[] = [];

@@ -1,3 +1,4 @@
+import type { FeatureFields } from '@/types/records/feature';
 import type { RecordScope } from '@/types/records/table';
 import type { RecordChange } from '@/types/records/tables';
 import { visitInBatches } from '../cad/batches';
@@ -6,6 +7,7 @@ import type { Diagnostic, DrawingEntity, PointEntity, PolylineEntity } from '../
 import { isAtVertex, PositionIndex } from '../cad/PositionIndex';
 import { createSerialNamer } from '../cad/serialNames';
 import { getVertex } from '../cad/vertices';
+import { groupByKey } from '../collections';
 import { buildInsert } from '../records/recordChanges';
 import { scaleProgress, type Task } from '../task';
 import { buildFeatureFields, buildPointFields, isFeatureShape } from './entityRecords';
@@ -21,6 +23,7 @@ import type { ReplacedPoint } from './undoImport';
 const MAX_FEATURE_COUNT = 10_000;
 
 interface SectionImportContext extends PointImportRules {
+  existingFeatures?: readonly FeatureFields[];
   importId: string;
   sectionScope: RecordScope;
   now: number;
@@ -30,6 +33,8 @@ interface SectionImport {
   changes: RecordChange[];
   outcomes: PointOutcome[];
   replacedPoints: ReplacedPoint[];
+  /** Lines and parcels that the section already has. */
+  skippedFeatureCount: number;
   /** What stays in the imported drawing. */
   remainingEntities: DrawingEntity[];
   diagnostics: Diagnostic[];
@@ -57,29 +62,46 @@ function isAtFilePosition(outcome: PointOutcome | undefined): outcome is PointOu
   return outcome !== undefined;
 }
 
+/** For features with equal vertices. SIMA has names but no layers, and DXF has layers but no names. */
+function isSameFeature(existing: FeatureFields, imported: FeatureFields): boolean {
+  const { type, name, layer, lot, pipe_diameter_mm = existing.pipe_diameter_mm } = imported;
+  if (
+    (type === 'polygon') !== (existing.type === 'polygon') ||
+    pipe_diameter_mm !== existing.pipe_diameter_mm
+  )
+    return false;
+  return lot
+    ? lot.lot_number === (existing.lot?.lot_number ?? existing.name)
+    : name === existing.name || layer === (existing.layer || '0');
+}
+
 /** Points become survey points, and the lines and parcels made of those points become features. */
 export function* buildSectionImport(
   entities: DrawingEntity[],
   context: SectionImportContext,
 ): Task<SectionImport> {
-  const { importId: import_id, sectionScope: scope, now } = context;
+  const { importId: import_id, sectionScope: scope, existingFeatures = [], now } = context;
+  const featuresByVertices = groupByKey(existingFeatures, ({ vertex_ids }) => vertex_ids.join());
+  const featureNames = new Set(existingFeatures.map(({ name }) => name));
   const points = listSurveyPoints(entities);
   const outcomes = yield* scaleProgress(decidePointOutcomes(points, context), 0, 0.3);
   const outcomesByPoint = new Map(outcomes.map((outcome) => [outcome.point, outcome]));
   const pointIndex = new PositionIndex(points);
-  const createFeatureName = createSerialNamer('L', () => false);
+  const createFeatureName = createSerialNamer('L', (name) => featureNames.has(name));
   const diagnostics = new DiagnosticCounter();
   const lotCornerIds = new Set<string>();
   const result: SectionImport = {
     changes: [],
     outcomes,
     replacedPoints: [],
+    skippedFeatureCount: 0,
     remainingEntities: [],
     diagnostics: [],
   };
 
   function addFeature(polyline: PolylineEntity): boolean {
-    const canAdd = points.length > 0 && result.changes.length < MAX_FEATURE_COUNT;
+    const canAdd =
+      points.length > 0 && result.changes.length + result.skippedFeatureCount < MAX_FEATURE_COUNT;
     const vertexPoints = canAdd && isFeatureShape(polyline) && findVertexPoints(polyline, pointIndex);
     if (!vertexPoints) return false;
     const vertexOutcomes = vertexPoints.map((point) => outcomesByPoint.get(point));
@@ -90,11 +112,15 @@ export function* buildSectionImport(
     const fields = buildFeatureFields(
       polyline,
       vertexOutcomes.map(({ id }) => id),
-      createFeatureName,
     );
     if (!fields) return false;
     if (polyline.role === 'parcel') fields.vertex_ids.forEach((id) => lotCornerIds.add(id));
-    result.changes.push(buildInsert('features', scope, { ...fields, import_id }));
+    if (featuresByVertices.get(fields.vertex_ids.join())?.some((existing) => isSameFeature(existing, fields)))
+      result.skippedFeatureCount += 1;
+    else
+      result.changes.push(
+        buildInsert('features', scope, { ...fields, name: fields.name || createFeatureName(), import_id }),
+      );
     return true;
   }
 

@@ -40,6 +40,12 @@ export function roundToMillimeter(meters: number): number {
   return toMillimeters(meters) / 1000;
 }
 
+export const MICROMETERS_PER_METER = 1e6;
+
+export function roundToMicrometer(meters: number): number {
+  return Math.round(meters * MICROMETERS_PER_METER) / MICROMETERS_PER_METER;
+}
+
 /** Metres to the millimetre, without a unit. An unknown value is a dash. */
 export function formatMeters(meters: number | undefined): string {
   return meters === undefined ? '—' : roundToMillimeter(meters).toFixed(3);

@@ -1,15 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { buildImport, type ImportResult } from '@/domain/exchange/buildImport';
+import { fitName } from '@/domain/exchange/entityRecords';
 import type { ImportPreview, ImportSettings } from '@/domain/exchange/importPreview';
 import { runTask } from '@/domain/task';
 import { formatFixed } from '@/domain/text/numbers';
 import { useCanChange } from '../directory/useDirectory';
+import { useReadChunks } from '../records/useReadChunks';
 import { useRecordsGetter } from '../records/useRecords';
 import { useSaveChanges } from '../records/useSaveChanges';
 import { useOpenSite } from '../site/useOpenSite';
 import { type CancellableAction, useCancellableAction } from '../useCancellableAction';
 import { useNotifications } from '../useNotifications';
 import type { ImportReview } from './useImportReview';
+import { useStoredDrawings } from './useStoredDrawings';
 
 export interface CompletedImport {
   fileName: string;
@@ -30,6 +33,18 @@ export function useConfirmImport(
   const getRecords = useRecordsGetter();
   const canChange = useCanChange();
   const saveChanges = useSaveChanges();
+  const storedDrawings = useStoredDrawings();
+  const readChunks = useReadChunks();
+
+  /** A drawing that is not on this device is left out, so that importing needs no connection. */
+  async function readExistingDrawings(sectionId: string | null): Promise<Uint8Array[]> {
+    const results = await Promise.allSettled(
+      storedDrawings
+        .filter(({ name, scope }) => name === fitName(fileName) && scope.section_id === sectionId)
+        .map(({ scope, chunkIds }) => readChunks(scope, chunkIds)),
+    );
+    return results.filter((result) => result.status === 'fulfilled').map(({ value }) => value);
+  }
 
   async function confirmZone(sourceZone: number = site.plane_zone): Promise<boolean> {
     if (sourceZone === site.plane_zone) return true;
@@ -52,12 +67,21 @@ export function useConfirmImport(
     if (!settings || !preview || !isCurrent) return;
     if (!(await confirmZone(settings.placement.sourceZone)) || !(await confirmDistance(preview))) return;
     const { destination } = settings;
-    const rules = { existingPoints: getRecords('points', sectionScope), policy, canChange };
+    const existingDrawings = await readExistingDrawings(
+      destination === 'parcelBackground' ? null : sectionScope.section_id,
+    );
+    const rules = {
+      existingPoints: getRecords('points', sectionScope),
+      existingFeatures: getRecords('features', sectionScope),
+      existingDrawings,
+      policy,
+      canChange,
+    };
     const result = await runTask(
       buildImport({ ...preview, ...rules, fileName, destination, sectionScope, now: Date.now() }),
       options,
     );
-    await saveChanges(result.changes);
+    if (result.changes.length > 0) await saveChanges(result.changes);
     onComplete({ fileName, settings, preview, result });
   });
 }

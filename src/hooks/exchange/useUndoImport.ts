@@ -69,6 +69,11 @@ export function useUndoImport(onUndone?: () => void): AsyncAction<[CadImport | B
     const lines = UNDO_COUNTS.filter((key) => undo[key] > 0).map((key) =>
       t(`undo.${key}`, { total: undo[key] }),
     );
+    const hasLaterImport = getRecords('imports', scope).some(
+      ({ imported_at }) => imported_at > record.imported_at,
+    );
+    if (hasLaterImport && undo.deletedPointCount + undo.deletedFeatureCount > 0)
+      lines.push(t('undo.sharedWithLater'));
     // Built again after the question, since records can arrive while it is open.
     await confirmAndSave(
       record.file_name,

@@ -39,6 +39,7 @@ export function ImportOutcomes({
   const rows = [
     ...pointRows,
     { title: t('report.features'), description: undefined, total: result.featureCount },
+    { title: t('report.skippedFeatures'), description: undefined, total: result.skippedFeatureCount },
     { title: t('report.drawing'), description: t('report.drawingHint'), total: result.drawingEntityCount },
   ];
   const conversions = [

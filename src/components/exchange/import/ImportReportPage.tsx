@@ -36,6 +36,7 @@ export function ImportReportPage({
   );
   const undo = useUndoImport(onRestart);
   const planId = result.coordinateSetId;
+  const isUnchanged = result.changes.length === 0;
 
   function showOnMap(): void {
     clearSelection();
@@ -68,8 +69,8 @@ export function ImportReportPage({
         left={
           <>
             <Banner
-              severity="success"
-              message={t(`destination.${settings.destination}.done`)}
+              severity={isUnchanged ? 'info' : 'success'}
+              message={t(isUnchanged ? 'report.unchanged' : `destination.${settings.destination}.done`)}
               testID="import-done"
             />
             <Card title={fileName}>
