@@ -9,8 +9,12 @@ export const SERVER_OWNER_ID = 'server';
 
 export type Fields = Record<string, unknown>;
 
-/** A record of any table. `change_id` is the change that wrote it. */
-export type SyncedRecord = RecordEnvelope & { change_id: string; format_version: number } & Fields;
+/** A record of any table. `change_id` and `queue_id` are those of the change that wrote it. */
+export type SyncedRecord = RecordEnvelope & {
+  change_id: string;
+  queue_id?: string;
+  format_version: number;
+} & Fields;
 
 const coordinateSystemSchema = z.object({ zone: planeZoneSchema, frame: coordinateFrameSchema });
 export type CoordinateSystem = z.infer<typeof coordinateSystemSchema>;
@@ -23,6 +27,8 @@ const sentChangeSchema = z.object({
   id: idSchema,
   /** Consecutive changes with one `save_id` are applied or refused together. */
   save_id: idSchema,
+  /** Identifies one member's queue on one device. Absent in data of release 1.0.0. */
+  queue_id: idSchema.optional(),
   table: z.enum(TABLE_NAMES),
   op: z.enum(['insert', 'update', 'delete']),
   record_id: idSchema,
@@ -163,8 +169,9 @@ export interface TransferOwnershipResponse {
   has_more: boolean;
 }
 
-export const reprocessChangesetRequestSchema = z.object({
+export const changesetRequestSchema = z.object({
   site_id: idSchema.nullable(),
   section_id: idSchema.nullable(),
   changeset_id: idSchema,
 });
+export type ChangesetRequest = z.infer<typeof changesetRequestSchema>;

@@ -26,6 +26,8 @@ interface CallableRow {
   variant?: string;
   /** In the order of ACTORS. Every other actor is refused. */
   allowed: Actor[];
+  /** Default: none. */
+  allowedInDeletedSite?: Actor[];
   /** A valid input. A document that it refers to belongs to `owner`. */
   buildInput: InputBuilder<object | Promise<object>>;
 }
@@ -81,6 +83,13 @@ function buildMediaRow(functionName: string, kind: 'photos' | 'messages', allowe
   };
 }
 
+async function createChangeset(scope: typeof SECTION_SCOPE, { orgId, getMemberId }: AccessFixture) {
+  await firestore
+    .doc(`${getScopePath(orgId, scope)}/changesets/C1`)
+    .set({ owner_id: getMemberId('owner'), results: '[]' });
+  return { ...scope, changeset_id: 'C1' };
+}
+
 const ROWS: CallableRow[] = [
   ...Object.entries(COMMAND_FIELDS).map<CallableRow>(([type, buildFields]) => ({
     functionName: 'changeDirectory',
@@ -104,15 +113,12 @@ const ROWS: CallableRow[] = [
       to_member_id: getMemberId('editor'),
     }),
   },
+  { functionName: 'reprocessChangeset', allowed: ['owner'], buildInput: createChangeset },
   {
-    functionName: 'reprocessChangeset',
+    functionName: 'cancelChangeset',
     allowed: ['owner'],
-    async buildInput(scope, { orgId, getMemberId }) {
-      await firestore
-        .doc(`${getScopePath(orgId, scope)}/changesets/C1`)
-        .set({ owner_id: getMemberId('owner'), results: '[]' });
-      return { ...scope, changeset_id: 'C1' };
-    },
+    allowedInDeletedSite: ['owner'],
+    buildInput: createChangeset,
   },
   buildMediaRow('signMediaUpload', 'photos', ['owner']),
   buildMediaRow('signMediaUpload', 'messages', ['owner']),
@@ -152,7 +158,9 @@ for (const row of ROWS) {
       DELETED_SCOPE.site_id,
     );
     if (namesSite)
-      expect(await listAllowedActors(row, DELETED_SCOPE, fixture), 'soft-deleted site').toEqual([]);
+      expect(await listAllowedActors(row, DELETED_SCOPE, fixture), 'soft-deleted site').toEqual(
+        row.allowedInDeletedSite ?? [],
+      );
     expect(await listAllowedActors(row, SECTION_SCOPE, fixture)).toEqual(row.allowed);
   });
 }

@@ -74,6 +74,7 @@ const ORGANIZATION_ROWS: CollectionRow[] = [
   { name: 'member_emails', allowed: {} },
   { name: 'sign_in_requests', allowed: {} },
   { name: 'mail_limits', allowed: {} },
+  { name: 'changeset_cancellations', allowed: {}, isKeyedByMember: true },
   { name: 'orgs', allowed: { get: MEMBERS }, getDocumentId: ({ orgId }) => orgId },
   { name: 'members', scope: ORGANIZATION_SCOPE, allowed: { get: MEMBERS, list: MEMBERS } },
   ...listRecordRows(ORGANIZATION_SCOPE, MEMBERS, SITE_WRITERS),

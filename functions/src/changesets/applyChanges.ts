@@ -5,16 +5,26 @@ import { getScopePath } from '@/domain/records/scopes';
 import { buildRefusal } from '@/domain/records/settleResults';
 import { FORMAT_VERSION, type MemberRoles } from '@/types/directory';
 import type { RecordScope } from '@/types/records/table';
-import type { ChangeResult, SentChange, SequenceCounter } from '@/types/sync';
+import type { ChangeResult, Fields, SentChange, SequenceCounter } from '@/types/sync';
+import { getCancellationsPath, listCancelledIds } from './cancellations';
 import type { DocumentTransaction } from './DocumentTransaction';
+import { estimateRemovedBytes, MAX_REMOVED_BYTES } from './firestoreLimits';
 import { loadScopeState, type ScopeState } from './loadScopeState';
-import { type RecordWrite, type Resolution, resolveSave, type TransmissionTimes } from './resolveSave';
+import {
+  computeEditTime,
+  type RecordWrite,
+  type Resolution,
+  resolveSave,
+  type TransmissionTimes,
+} from './resolveSave';
 import { advanceCounter, assertScopeUnlocked, getCounterPath } from './sequenceCounter';
 
 export interface ChangesetContent extends TransmissionTimes {
   author: Author;
   scope: RecordScope;
   changes: SentChange[];
+  /** Of a large save, whose changesets would each compute another one. */
+  editTime?: number;
 }
 
 export interface ChangesetOutcome {
@@ -22,6 +32,9 @@ export interface ChangesetOutcome {
   /** To delete after the commit: their size would count towards the transaction's 10 MiB limit. */
   obsoletePaths: string[];
 }
+
+/** Thrown before the first write. */
+export class TransactionSizeError extends Error {}
 
 export function refuseSaves(changes: SentChange[], error: AppError): ChangesetOutcome {
   return {
@@ -35,7 +48,8 @@ export function resolveSaves(content: ChangesetContent, state: ScopeState, lastR
   const { results, writes }: Resolution = { results: [], writes: [] };
   for (const save of groupBySave(content.changes)) {
     try {
-      const resolution = resolveSave(save, state, content, lastRevision + writes.length);
+      const editTime = content.editTime ?? computeEditTime(save[0], content);
+      const resolution = resolveSave(save, state, editTime, lastRevision + writes.length);
       resolution.writes.forEach(({ table, id, record }) => state.records.setRecord(table, id, record));
       results.push(...resolution.results);
       writes.push(...resolution.writes);
@@ -77,18 +91,21 @@ export function listObsoleteChunkPaths(
   });
 }
 
-/** `roles` is undefined unless the author is a member of the organization. Throws if the scope is locked. */
+/** `roles` is undefined if the author is no member of the organization, or cancelled the changeset. Throws if locked. */
 export async function readRolesAndCounter(
   transaction: DocumentTransaction,
-  { author, scope }: ChangesetContent,
+  { author, scope, changes }: ChangesetContent,
 ): Promise<{ roles?: MemberRoles; counter?: SequenceCounter }> {
   const scopePath = getScopePath(author.org_id, scope);
-  const [roles, counter] = (await transaction.getDocuments([
+  const [roles, counter, cancellations] = (await transaction.getDocuments([
     `member_roles/${author.id}`,
     getCounterPath(scopePath),
-  ])) as [MemberRoles?, SequenceCounter?];
+    getCancellationsPath(author.id),
+  ])) as [MemberRoles?, SequenceCounter?, Fields?];
   assertScopeUnlocked(scopePath, counter);
-  return { roles: roles?.org_id === author.org_id ? roles : undefined, counter };
+  const isAllowed =
+    roles?.org_id === author.org_id && !listCancelledIds(cancellations).includes(changes[0].id);
+  return { roles: isAllowed ? roles : undefined, counter };
 }
 
 /** Validates and writes the changes of one scope, under the roles that their author holds now. */
@@ -102,6 +119,13 @@ export async function applyChanges(
   if (!roles) return refuseSaves(changes, new AppError('sync:roleRequired'));
   const state = await loadScopeState(transaction, roles, scope, changes);
   const { results, writes } = resolveSaves(content, state, counter?.sequence_number ?? 0);
+  const removedBytes = writes.reduce(
+    (sum, { table, previous }) => sum + estimateRemovedBytes(table, previous),
+    0,
+  );
+  if (removedBytes > MAX_REMOVED_BYTES) {
+    throw new TransactionSizeError(`removedBytes ${removedBytes} exceeds ${MAX_REMOVED_BYTES}`);
+  }
   writeRecords(transaction, scopePath, writes);
   if (writes.length > 0) {
     transaction.setDocument(getCounterPath(scopePath), advanceCounter(counter, writes, receivedAt));

@@ -1,3 +1,3 @@
 export { applyChangeset } from './applyChangeset';
-export { reprocessChangeset } from './reprocessChangeset';
+export { cancelChangeset, reprocessChangeset } from './changesetCallables';
 export { transferOwnership } from './transferOwnership';

@@ -1,10 +1,12 @@
 // A large save exceeds Firestore's 10 MiB per transaction. It is validated whole in one transaction, which locks
-// the scope, then written one changeset per transaction. The last one publishes the counter and unlocks.
+// the scope, then written in several transactions. The last one publishes the counter and unlocks.
 import { AppError } from '@/domain/AppError';
 import { getPartId } from '@/domain/records/buildChangeset';
+import { measureJsonBytes } from '@/domain/records/recordFields';
+import { groupBySave } from '@/domain/records/saveOrder';
 import { getScopePath } from '@/domain/records/scopes';
 import { FORMAT_VERSION } from '@/types/directory';
-import { type ChangeResult, MAX_LARGE_SAVE_CHANGE_COUNT, type SequenceCounter } from '@/types/sync';
+import { MAX_CHANGESET_CHANGE_COUNT, MAX_LARGE_SAVE_CHANGE_COUNT, type SequenceCounter } from '@/types/sync';
 import {
   type ChangesetContent,
   type ChangesetOutcome,
@@ -15,7 +17,10 @@ import {
   writeRecords,
 } from './applyChanges';
 import type { DocumentDatabase, DocumentTransaction } from './DocumentTransaction';
-import { loadRecords, loadScopeState, type ScopeState } from './loadScopeState';
+import { MAX_DOCUMENT_BYTES } from './firestoreLimits';
+import { type Progress, readState, unlockScope, writeState } from './largeSaveState';
+import { loadRecords, loadScopeState } from './loadScopeState';
+import { computeEditTime } from './resolveSave';
 import { advanceCounter, getCounterPath } from './sequenceCounter';
 import { parseChangeset, readChangesets, truncateRemoteVersions, writeResults } from './storedChangeset';
 
@@ -24,33 +29,8 @@ export interface LockedScope {
   scopePath: string;
 }
 
-/** `roles` and `site` are those of the validation, so that each step decides as the validation did. */
-interface Progress extends Pick<ScopeState, 'roles' | 'scope' | 'site'> {
-  /** The head, which lists the parts, and then the parts. */
-  changesetIds: string[];
-  writtenCount: number;
-  /** The counter to publish. */
-  counter: SequenceCounter;
-  /** Stored in the head last, because the device then expects the results of every part. */
-  headResults: ChangeResult[];
-}
-
 function getChangesetPath(scopePath: string, id: string): string {
   return `${scopePath}/changesets/${id}`;
-}
-
-/** No rule lets a client read this document. */
-function getProgressPath(scopePath: string): string {
-  return `${scopePath}/large_saves/current`;
-}
-
-function writeProgress(transaction: DocumentTransaction, scopePath: string, progress: Progress): void {
-  transaction.setDocument(getProgressPath(scopePath), { progress: JSON.stringify(progress) });
-}
-
-function unlockScope(transaction: DocumentTransaction, scopePath: string, counter: SequenceCounter): void {
-  transaction.setDocument(getCounterPath(scopePath), counter);
-  transaction.deleteDocument(getProgressPath(scopePath));
 }
 
 /** Those of `partIds` that the author of `head` uploaded, and whose results would overwrite no changeset. */
@@ -96,10 +76,14 @@ export async function beginLargeSave(
 
   const state = await loadScopeState(transaction, roles, scope, changes);
   const sequenceNumber = storedCounter?.sequence_number ?? 0;
+  const editTime = computeEditTime(changes[0], head);
   let lastRevision = sequenceNumber;
   for (const content of [head, ...parts]) {
-    const { results, writes } = resolveSaves(content, state, lastRevision);
+    const { results, writes } = resolveSaves({ ...content, editTime }, state, lastRevision);
     if (results[0].status === 'refused') return { results, obsoletePaths };
+    if (measureJsonBytes(truncateRemoteVersions(results)) > MAX_DOCUMENT_BYTES) {
+      return { ...refuseSaves(head.changes, new AppError('sync:recordTooLarge')), obsoletePaths };
+    }
     lastRevision += writes.length;
   }
 
@@ -114,18 +98,19 @@ export async function beginLargeSave(
   // A save whose changes are all superseded takes no revision, and the next large save would repeat the value.
   if (lastRevision > sequenceNumber) counter.large_save_revision = sequenceNumber + 1;
   transaction.setDocument(getCounterPath(scopePath), { ...counter, is_locked: true });
-  writeProgress(transaction, scopePath, {
+  const progress: Progress = {
     roles: {
       ...roles,
       sites: scope.site_id === null ? roles.sites : { [scope.site_id]: roles.sites[scope.site_id] },
     },
     scope,
     site: state.site && { ...state.site, measuredPoints: [] },
+    editTime,
     changesetIds: [headId, ...partIds],
     writtenCount: 0,
     counter,
-    headResults: [],
-  });
+  };
+  writeState(transaction, scopePath, { progress });
   return { scopePath };
 }
 
@@ -133,10 +118,10 @@ async function writeChanges(
   transaction: DocumentTransaction,
   scopePath: string,
   content: ChangesetContent,
-  { roles, scope, site, counter }: Progress,
+  { roles, scope, site, editTime, counter }: Progress,
 ): Promise<ChangesetOutcome & Pick<Progress, 'counter'>> {
   const state = { roles, scope, site, records: await loadRecords(transaction, scopePath, content.changes) };
-  const { results, writes } = resolveSaves(content, state, counter.sequence_number);
+  const { results, writes } = resolveSaves({ ...content, editTime }, state, counter.sequence_number);
   writeRecords(transaction, scopePath, writes);
   return {
     results,
@@ -149,17 +134,16 @@ async function writeChanges(
 }
 
 /**
- * Writes the next changeset of the scope's large save; with `isAborted`, refuses all that remain instead. Resolves to
- * the paths to delete after the commit, or to undefined if the scope has no large save.
+ * Writes up to `maxChangeCount` changes of the next changeset of the scope's large save; with 0, refuses all that
+ * remain instead. Resolves to the paths to delete after the commit, or to undefined if the scope has no large save.
  */
 async function runNextStep(
   transaction: DocumentTransaction,
   scopePath: string,
-  isAborted: boolean,
+  maxChangeCount: number,
 ): Promise<string[] | undefined> {
-  const [document] = await transaction.getDocuments([getProgressPath(scopePath)]);
-  if (!document) return undefined;
-  const progress: Progress = JSON.parse(document.progress as string);
+  const { progress, head_results = [], part_results = [] } = await readState(transaction, scopePath);
+  if (!progress) return undefined;
   const paths = progress.changesetIds.map((id) => getChangesetPath(scopePath, id));
   const index = progress.writtenCount;
   const [changeset] = await readChangesets(transaction, [paths[index]]);
@@ -168,42 +152,70 @@ async function runNextStep(
     // The refusal of another head that lists the same part deletes it outside a transaction.
     const [head] = await readChangesets(transaction, [paths[0]]);
     if (!head) throw new Error(`Head ${paths[0]} of an accepted large save does not exist`);
-    writeResults(transaction, paths[0], head, progress.headResults);
+    writeResults(transaction, paths[0], head, head_results);
     unlockScope(transaction, scopePath, progress.counter);
     return [];
   }
-  const { results, obsoletePaths, counter } = isAborted
-    ? { ...refuseSaves(content.changes, new AppError('sync:serverFailure')), counter: progress.counter }
-    : await writeChanges(transaction, scopePath, content, progress);
+  // A head without parts can also hold later saves, which the device sends again.
+  const [save] = groupBySave(content.changes);
+  const previousResults = index === 0 ? head_results : part_results;
+  const remainder = save.slice(previousResults.length);
+  const {
+    results: addedResults,
+    obsoletePaths,
+    counter,
+  } = maxChangeCount === 0
+    ? { ...refuseSaves(remainder, new AppError('sync:serverFailure')), counter: progress.counter }
+    : await writeChanges(
+        transaction,
+        scopePath,
+        { ...content, changes: remainder.slice(0, maxChangeCount) },
+        progress,
+      );
 
-  const headResults = index === 0 ? truncateRemoteVersions(results) : progress.headResults;
-  if (index > 0) {
-    writeResults(transaction, getChangesetPath(scopePath, content.changes[0].id), changeset, results);
+  const results = truncateRemoteVersions([...previousResults, ...addedResults]);
+  const isRefused = addedResults[0].status === 'refused';
+  const writtenCount = isRefused || results.length === save.length ? index + 1 : index;
+  const isPartWritten = index > 0 && writtenCount > index;
+  if (isPartWritten) {
+    writeResults(transaction, getChangesetPath(scopePath, save[0].id), changeset, results);
     // The emptied part tells a restarted device not to upload it again.
     writeResults(transaction, paths[index], changeset, []);
   }
-  if (index + 1 < paths.length && results[0].status !== 'refused') {
-    writeProgress(transaction, scopePath, { ...progress, writtenCount: index + 1, counter, headResults });
-  } else {
-    writeResults(transaction, paths[0], changeset, headResults);
+  if (isRefused || writtenCount === paths.length) {
+    writeResults(transaction, paths[0], changeset, index === 0 ? results : head_results);
     unlockScope(transaction, scopePath, counter);
+  } else {
+    writeState(transaction, scopePath, {
+      progress: { ...progress, writtenCount, counter },
+      [index === 0 ? 'head_results' : 'part_results']: isPartWritten ? [] : results,
+    });
   }
   return obsoletePaths;
 }
 
 /**
- * Any invocation that meets the lock calls this, so a crash of the first one blocks nobody. A permanent failure
- * unlocks the scope with the changesets written so far, which are a valid prefix of the save.
+ * Any invocation that meets the lock calls this, so a crash of the first one blocks nobody. A rejected transaction is
+ * repeated with half of the changes. A validated change fits a transaction, so only a defect makes it fail alone. That
+ * unlocks the scope with the changes written so far, which are a valid prefix of the save.
  */
 export async function finishLargeSave(database: DocumentDatabase, scopePath: string): Promise<void> {
-  const runStep = (isAborted: boolean): Promise<string[] | undefined> =>
-    database.runTransaction((transaction) => runNextStep(transaction, scopePath, isAborted));
+  let maxChangeCount = MAX_CHANGESET_CHANGE_COUNT;
   for (;;) {
-    const obsoletePaths = await runStep(false).catch((error: unknown) => {
-      database.reportPermanentFailure(error, `A step of the large save in ${scopePath} failed`);
-      return runStep(true);
-    });
-    if (!obsoletePaths) return;
-    await database.deleteDocuments(obsoletePaths);
+    try {
+      const obsoletePaths = await database.runTransaction((transaction) =>
+        runNextStep(transaction, scopePath, maxChangeCount),
+      );
+      if (!obsoletePaths) return;
+      maxChangeCount = Math.min(2 * maxChangeCount + 1, MAX_CHANGESET_CHANGE_COUNT);
+      await database.deleteDocuments(obsoletePaths);
+    } catch (error) {
+      if (maxChangeCount === 0) throw error;
+      database.reportPermanentFailure(
+        error,
+        `A step of the large save in ${scopePath} failed with maxChangeCount ${maxChangeCount}`,
+      );
+      maxChangeCount = Math.floor(maxChangeCount / 2);
+    }
   }
 }

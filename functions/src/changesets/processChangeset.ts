@@ -4,7 +4,13 @@ import { groupBySave } from '@/domain/records/saveOrder';
 import { buildRefusal } from '@/domain/records/settleResults';
 import { FORMAT_VERSION } from '@/types/directory';
 import { type ChangeResult, MAX_CHANGESET_CHANGE_COUNT } from '@/types/sync';
-import { applyChanges, type ChangesetOutcome, readRolesAndCounter, refuseSaves } from './applyChanges';
+import {
+  applyChanges,
+  type ChangesetOutcome,
+  readRolesAndCounter,
+  refuseSaves,
+  TransactionSizeError,
+} from './applyChanges';
 import type { DocumentDatabase, DocumentTransaction } from './DocumentTransaction';
 import { beginLargeSave, finishLargeSave, type LockedScope } from './largeSave';
 import { ScopeLockedError } from './sequenceCounter';
@@ -25,16 +31,19 @@ async function decideChangeset(
     return { results: [buildRefusal({ id: changesetId }, error)], obsoletePaths: [] };
   }
   const saves = groupBySave(content.changes);
-  const changes = saves.slice(0, Math.floor(saves.length / 2 ** failureCount)).flat();
-  if (changes.length === 0) {
+  const saveCount = Math.floor(saves.length / 2 ** failureCount);
+  if (saveCount === 0) {
     // Throws if the scope is locked: a concurrent invocation may have accepted this changeset as a large save.
     await readRolesAndCounter(transaction, content);
     return refuseSaves(saves[0], new AppError('sync:serverFailure'));
   }
-  const partIds = changes[0].part_ids;
-  return partIds
-    ? beginLargeSave(transaction, content, changesetId, partIds)
-    : applyChanges(transaction, { ...content, changes });
+  const partIds = content.changes[0].part_ids;
+  if (partIds) return beginLargeSave(transaction, content, changesetId, partIds);
+  const attempt = { ...content, changes: saves.slice(0, saveCount).flat() };
+  return applyChanges(transaction, attempt).catch((error: unknown) => {
+    if (!(error instanceof TransactionSizeError) || saveCount > 1) throw error;
+    return beginLargeSave(transaction, attempt, changesetId, []);
+  });
 }
 
 async function attemptChangeset(

@@ -21,6 +21,7 @@ import type {
   SyncedRecord,
 } from '@/types/sync';
 import { alignFieldsWithSite, assertFrameChangeAllowed } from './coordinateRules';
+import { MAX_DOCUMENT_BYTES, measureStoredBytes, replaceUnpairedSurrogates } from './firestoreLimits';
 import type { ScopeState } from './loadScopeState';
 
 export interface RecordWrite extends RecordVersion {
@@ -41,7 +42,10 @@ export interface TransmissionTimes {
 }
 
 /** The edit time on the server's clock. The device's clock contributes only an interval, so its offset cancels. */
-function computeEditTime({ created_at }: SentChange, { sentAt, receivedAt }: TransmissionTimes): number {
+export function computeEditTime(
+  { created_at }: SentChange,
+  { sentAt, receivedAt }: TransmissionTimes,
+): number {
   return Math.max(0, Math.round(receivedAt - Math.max(0, sentAt - created_at)));
 }
 
@@ -65,13 +69,18 @@ function assertChunksExist(
   }
 }
 
+function parseStorableFields({ table, payload }: SentChange): Fields {
+  const fields = replaceUnpairedSurrogates(parseFields(table, payload));
+  if (measureStoredBytes(fields) > MAX_DOCUMENT_BYTES) throw new AppError('sync:recordTooLarge');
+  return fields;
+}
+
 /** Returns the fields to store; undefined for a delete. */
 function validateChange(change: SentChange, state: ScopeState): Fields | undefined {
   const { roles, scope, records, site } = state;
   const { table, op } = change;
   const current = records.getRecord(table, change.record_id);
-  const payload =
-    op === 'delete' ? undefined : preserveAssignee(change, parseFields(table, change.payload), state);
+  const payload = op === 'delete' ? undefined : preserveAssignee(change, parseStorableFields(change), state);
   const parsedChange = { ...change, payload };
   assertChangeAllowed(roles, scope, parsedChange, current);
   // The undo of a refused import would leave a tombstone, which reveals the records that the import staged.
@@ -103,7 +112,7 @@ function findConflict(
 export function resolveSave(
   changes: SentChange[],
   state: ScopeState,
-  times: TransmissionTimes,
+  editTime: number,
   lastRevision: number,
 ): Resolution {
   const records = new RecordDraft(state.records);
@@ -114,8 +123,9 @@ export function resolveSave(
     const fields = validateChange(change, draftState);
     const previous = records.getRecord(table, record_id);
     const remote = findConflict(change, fields, previous);
-    const editTime = computeEditTime(change, times);
-    if (remote && remote.updated_at > editTime) {
+    // A queue arrives in the order of its edits, whereas a clock adjustment can reverse their edit times.
+    const isSameQueue = change.queue_id !== undefined && change.queue_id === previous?.queue_id;
+    if (remote && !isSameQueue && remote.updated_at > editTime) {
       results.push({ status: 'superseded', change_id, remote });
       continue;
     }

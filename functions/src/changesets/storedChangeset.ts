@@ -18,11 +18,12 @@ function parsePayload({ payload, sent_at }: Changeset): SentChange[] | undefined
   }
 }
 
+/** Gives the same results if a prefix of `results` has been truncated before. */
 export function truncateRemoteVersions(results: ChangeResult[]): ChangeResult[] {
   let byteCount = 0;
   return results.map((result) => {
     if (result.status === 'refused' || !result.remote) return result;
-    byteCount += measureJsonBytes(result.remote);
+    byteCount += result.remote.is_truncated ? Infinity : measureJsonBytes(result.remote);
     if (byteCount <= MAX_REMOTE_VERSION_BYTES) return result;
     const { x, y, h } = result.remote.fields;
     return { ...result, remote: { ...result.remote, fields: { x, y, h }, is_truncated: true } };

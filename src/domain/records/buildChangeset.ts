@@ -32,6 +32,7 @@ function buildSentChange(change: PendingChange, createdAt: number = change.creat
   return {
     id: change.id,
     save_id: change.save_id,
+    queue_id: change.queue_id,
     table: change.table,
     op: change.op,
     record_id: change.record_id,

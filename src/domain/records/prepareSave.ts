@@ -31,6 +31,7 @@ export interface SaveContext {
   directory: Pick<Directory, 'roles' | 'sites'>;
   records: LocalRecords;
   time: ClockReading;
+  queueId: string;
   firstQueueIndex: number;
   createId: () => string;
 }
@@ -75,6 +76,7 @@ function buildPendingChange(
   return {
     id: context.createId(),
     save_id: saveId,
+    queue_id: context.queueId,
     queue_index: context.firstQueueIndex + index,
     table,
     op,

@@ -65,6 +65,7 @@ export function buildRecord(
     updated_at,
     revision,
     change_id: change.id,
+    queue_id: change.queue_id,
     format_version: FORMAT_VERSION,
   });
 }

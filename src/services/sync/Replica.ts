@@ -35,6 +35,7 @@ export interface ReplicaDependencies {
 }
 
 const NEXT_QUEUE_INDEX_KEY = 'next_queue_index';
+const QUEUE_ID_KEY = 'queue_id';
 /** The Firestore SDK aborts a commit after 15 s. A full changeset needs about 250 kbit/s, and this size 20 kbit/s. */
 const SLOW_CONNECTION_BATCH_BYTES = 32 * 1024;
 
@@ -54,7 +55,7 @@ export class Replica {
   readonly notices: StoredList<SyncNotice>;
   /** Names this replica's lock and its broadcasts. */
   readonly topic: string;
-  private readonly counters: JsonStore<number>;
+  private readonly counters: JsonStore<number | string>;
   /** Differs from the stored counter after a save in another tab. */
   private nextQueueIndex = 0;
   /** Set from a timeout until the queue is empty. */
@@ -232,16 +233,21 @@ export class Replica {
     const scopes = requests.flatMap(({ scope }) => [scope, getSiteScope(scope.site_id)]);
     try {
       await this.records.loadTables(listTableAddresses(scopes));
-      const [counter] = await this.counters.readEntries([NEXT_QUEUE_INDEX_KEY]);
-      const storedQueueIndex = counter?.[1] ?? 0;
+      const counters = new Map(await this.counters.readEntries([QUEUE_ID_KEY, NEXT_QUEUE_INDEX_KEY]));
+      const queueId = String(counters.get(QUEUE_ID_KEY) ?? createId());
+      const storedQueueIndex = Number(counters.get(NEXT_QUEUE_INDEX_KEY) ?? 0);
       if (storedQueueIndex !== this.nextQueueIndex) await this.readStoredState();
       const firstQueueIndex = Math.max(
         storedQueueIndex,
         (this.queue.getValue().at(-1)?.queue_index ?? -1) + 1,
       );
-      const context = { directory: getDirectory(), records: this.records, time, firstQueueIndex, createId };
+      const { records } = this;
+      const context = { directory: getDirectory(), records, time, queueId, firstQueueIndex, createId };
       const changes = prepareSave(requests, context);
-      await this.counters.writeEntries([[NEXT_QUEUE_INDEX_KEY, firstQueueIndex + changes.length]]);
+      await this.counters.writeEntries([
+        [QUEUE_ID_KEY, queueId],
+        [NEXT_QUEUE_INDEX_KEY, firstQueueIndex + changes.length],
+      ]);
       this.nextQueueIndex = firstQueueIndex + changes.length;
       await this.queue.addEntries(changes.map((change) => [getChangeKey(change), change]));
     } catch (cause) {
@@ -262,7 +268,8 @@ export class Replica {
       batch[0].id,
       buildChangeset(author, batch, readClock(), parts),
     );
-    return response === 'denied' ? buildDenialResults(batch) : response;
+    if (response !== 'denied') return response;
+    return (await backend.cancelChangeset(batch[0].id, batch[0].scope)) ?? buildDenialResults(batch);
   }
 
   private async settleChangeset(head: PendingChange, results: ChangeResult[]): Promise<void> {

@@ -9,6 +9,11 @@ export interface SyncBackend {
    * `denied` if the security rules refuse it from its signed-in author.
    */
   submitChangeset(changesetId: string, changeset: Changeset): Promise<ChangeResult[] | 'denied'>;
+  /**
+   * Makes a denial final, so that a delayed request cannot apply the changeset later. Resolves to its results if an
+   * earlier request created it.
+   */
+  cancelChangeset(changesetId: string, scope: RecordScope): Promise<ChangeResult[] | undefined>;
   /** Creates a part of a large save unless `partId` exists. A denial is left to the changeset that lists the part. */
   uploadPart(partId: string, changeset: Changeset): Promise<void>;
   fetchCounter(scope: RecordScope): Promise<SequenceCounter | undefined>;

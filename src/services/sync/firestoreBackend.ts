@@ -13,7 +13,7 @@ import * as lite from 'firebase/firestore/lite';
 import type { Author } from '@/domain/records/recordFields';
 import { getScopePath } from '@/domain/records/scopes';
 import type { RecordScope } from '@/types/records/table';
-import type { ChangeResult, Changeset, SequenceCounter, SyncedRecord } from '@/types/sync';
+import type { ChangeResult, Changeset, ChangesetRequest, SequenceCounter, SyncedRecord } from '@/types/sync';
 import { callFunction } from '../firebase/callFunction';
 import { createDocumentOnce } from '../firebase/createDocumentOnce';
 import { fetchDocuments } from '../firebase/fetchDocuments';
@@ -53,6 +53,10 @@ function waitForResults(reference: DocumentReference, reprocess: () => Promise<s
   }).finally(() => stopWaiting());
 }
 
+function buildChangesetRequest(changesetId: string, { site_id, section_id }: RecordScope): ChangesetRequest {
+  return { site_id, section_id, changeset_id: changesetId };
+}
+
 export function createFirestoreBackend(firebase: FirebaseConnection, author: Author): LiveSyncBackend {
   const { firestore, firestoreLite, auth } = firebase;
   const getReference = (scope: RecordScope, path: string): DocumentReference =>
@@ -85,16 +89,19 @@ export function createFirestoreBackend(firebase: FirebaseConnection, author: Aut
       const reference = getReference(changeset, `changesets/${changesetId}`);
       const previous = await createChangeset(reference, changeset);
       if (previous === 'denied') return 'denied';
-      const request = {
-        site_id: changeset.site_id,
-        section_id: changeset.section_id,
-        changeset_id: changesetId,
-      };
+      const request = buildChangesetRequest(changesetId, changeset);
       const results: string =
         previous.get('results') ??
         (await waitForResults(reference, () => callFunction(firebase, 'reprocessChangeset', request)));
       return JSON.parse(results) as ChangeResult[];
     },
+    cancelChangeset: (changesetId, scope) =>
+      callFunction<string>(firebase, 'cancelChangeset', buildChangesetRequest(changesetId, scope)).then(
+        (results) => JSON.parse(results) as ChangeResult[],
+        // The member has no such changeset, or was removed, which is permanent.
+        (error: { code?: unknown }) =>
+          error.code === 'auth:permissionDenied' ? undefined : Promise.reject(error),
+      ),
     async uploadPart(partId, changeset) {
       await createChangeset(getReference(changeset, `changesets/${partId}`), changeset);
     },

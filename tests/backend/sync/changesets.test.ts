@@ -173,6 +173,32 @@ it('reprocesses a stalled changeset once, and only for its author', async () => 
   expect(await server.listDocuments(SECTION_SCOPE, 'points')).toMatchObject([{ name: 'K1', revision: 1 }]);
 });
 
+describe('cancelChangeset', () => {
+  it('refuses a denied changeset whose delayed request arrives after the role is back', async () => {
+    const { id, changeset } = await buildPointChangeset();
+    await server.setRole('editor', 'viewer');
+    await device.sendChanges();
+    await server.setRole('editor', 'editor');
+    expect(await device.options.backend.submitChangeset(id, changeset)).toMatchObject([
+      { status: 'refused' },
+    ]);
+    await device.replica.retryRefusals(device.listRefusals());
+    await device.sendChanges();
+    expect(await server.listDocuments(SECTION_SCOPE, 'points')).toMatchObject([{ name: 'K1', revision: 1 }]);
+  });
+
+  it('tells a member without a role that a change was applied, but not the version that it overwrote', async () => {
+    await seedRecords(server.orgId, server.getMemberId('editor'), [buildPointInsert('K1', { x: 1 })]);
+    const { id, changeset } = await buildPointChangeset();
+    expect(await device.options.backend.submitChangeset(id, changeset)).toMatchObject([
+      { remote: { fields: { x: 1 } } },
+    ]);
+    await server.setRole('editor', undefined);
+    await device.sendChanges();
+    expect(device.replica.notices.getValue()).toEqual([]);
+  });
+});
+
 describe('transferOwnership', () => {
   async function transferRecords(caller: MemberKey, toMemberId: string) {
     const request = {

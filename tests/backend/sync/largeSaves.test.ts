@@ -1,14 +1,15 @@
 import { Timestamp } from 'firebase-admin/firestore';
 import { afterEach, beforeEach, expect, it } from 'vitest';
 import { buildChangeset, getPartId } from '@/domain/records/buildChangeset';
-import { buildDelete } from '@/domain/records/recordChanges';
+import { buildDelete, buildInsert } from '@/domain/records/recordChanges';
 import { getScopePath } from '@/domain/records/scopes';
 import { transferOwnership } from '@/services/sync/transferOwnership';
 import { firestore } from '../../../dev/backend/emulatorFirestore';
+import type { DocumentDatabase } from '../../../functions/src/changesets/DocumentTransaction';
 import { processChangeset } from '../../../functions/src/changesets/processChangeset';
 import { runDocumentTransaction } from '../../../functions/src/changesets/runDocumentTransaction';
 import { EmulatorServer } from '../../support/sync/EmulatorServer';
-import { buildLineInsert, SECTION_SCOPE } from '../../support/sync/fixtures';
+import { buildLineInsert, buildPointInsert, SECTION_SCOPE } from '../../support/sync/fixtures';
 import {
   buildPointInserts,
   IMPORTED_X,
@@ -52,6 +53,16 @@ async function uploadRestOfQueue(uploader: TestDevice) {
   return { id: head.id, changeset: buildChangeset(device.directory.roles, [head], now, [part]) };
 }
 
+/** Sends the queue as a large save, and processes it here instead of in the trigger. */
+async function processQueue(database: Omit<DocumentDatabase, 'deleteDocuments'>) {
+  const { id, changeset } = await uploadRestOfQueue(device);
+  const path = `${getScopePath(server.orgId, SECTION_SCOPE)}/changesets/${id}`;
+  // Only a create fires the trigger, so overwriting a processed changeset leaves one that has no event.
+  await device.options.backend.submitChangeset(id, { ...changeset, payload: '' });
+  await firestore.doc(path).set({ ...changeset, received_at: Timestamp.now() });
+  await processChangeset({ ...database, deleteDocuments: async () => undefined }, path);
+}
+
 it('applies 1,100 replacements at once, refuses their undo whole for a point in use, and then applies it', async () => {
   const { colleagueCounts, saveUndo } = await setUpImport(1_100, 2);
   await Promise.all([device.sendChanges(), colleague.syncChanges(buildLineInsert('Wall', ['K0', 'K1']))]);
@@ -72,23 +83,14 @@ it('applies 1,100 replacements at once, refuses their undo whole for a point in 
 
 it('holds back other writers after a crash between two transactions, until one of them finishes the save', async () => {
   const { colleagueCounts } = await setUpImport(3, 0);
-  const { id, changeset } = await uploadRestOfQueue(device);
-  const path = `${getScopePath(server.orgId, SECTION_SCOPE)}/changesets/${id}`;
-  // Only a create fires the trigger, so overwriting a processed changeset leaves one that has no event.
-  await device.options.backend.submitChangeset(id, { ...changeset, payload: '' });
-  await firestore.doc(path).set({ ...changeset, received_at: Timestamp.now() });
   let transactionCount = 0;
-  const crashingRun = processChangeset(
-    {
-      runTransaction: (operation) =>
-        ++transactionCount > 2 ? Promise.reject(new Error('killed')) : runDocumentTransaction(operation),
-      deleteDocuments: async () => undefined,
-      reportPermanentFailure(error) {
-        throw error;
-      },
+  const crashingRun = processQueue({
+    runTransaction: (operation) =>
+      ++transactionCount > 2 ? Promise.reject(new Error('killed')) : runDocumentTransaction(operation),
+    reportPermanentFailure(error) {
+      throw error;
     },
-    path,
-  );
+  });
   await expect(crashingRun).rejects.toThrow('killed');
   expect(await countImportedDocuments()).toBe(1);
   await colleague.pullChanges();
@@ -112,4 +114,54 @@ it('refuses a save that lists the part of a colleague', async () => {
   const { id, changeset } = await uploadRestOfQueue(colleague);
   expect(await device.options.backend.submitChangeset(id, changeset)).toMatchObject([{ status: 'refused' }]);
   expect(await countImportedDocuments()).toBe(0);
+});
+
+it('writes a whole import in smaller transactions if the larger ones are rejected', async () => {
+  const { colleagueCounts } = await setUpImport(6, 0);
+  const sizeError = new Error('Transaction too big');
+  const failures = new Set<unknown>();
+  await processQueue({
+    // The emulator has no limit on the size of a transaction.
+    runTransaction: (operation) =>
+      runDocumentTransaction((transaction) => {
+        let pointCount = 0;
+        return operation({
+          ...transaction,
+          setDocument(path, document) {
+            if (path.includes('/points/') && ++pointCount > 2) throw sizeError;
+            transaction.setDocument(path, document);
+          },
+        });
+      }).finally(() => colleague.pullChanges()),
+    reportPermanentFailure: (error) => failures.add(error),
+  });
+  await device.sendChanges();
+  expect([...failures]).toEqual([sizeError]);
+  expect(colleagueCounts).toEqual([0, 6]);
+  expect(device.listRecords('points')).toEqual(colleague.listRecords('points'));
+});
+
+it('refuses a whole save whose last record exceeds 1 MiB in Firestore, although its JSON is 280 kB', async () => {
+  const rings = [{ name: 'Lot', point_indexes: Array(140_000).fill(0) }];
+  const plan = { name: 'Plan', points: [{ name: 'K1', x: 0, y: 0 }], rings };
+  await device.saveChanges(buildPointInsert('K1'), buildInsert('coordinate_sets', SECTION_SCOPE, plan));
+  const { id, changeset } = await uploadRestOfQueue(device);
+  expect(await device.options.backend.submitChangeset(id, changeset)).toMatchObject([
+    { reason: { code: 'sync:recordTooLarge' } },
+  ]);
+  expect(await server.listDocuments(SECTION_SCOPE, 'points')).toEqual([]);
+});
+
+it('stores an unpaired surrogate as U+FFFD, on the server and on the device', async () => {
+  await device.saveChanges(
+    buildPointInsert('K1', { name: '𠮷田' }),
+    buildPointInsert('K2', { name: 'K\ud842' }),
+  );
+  const { id, changeset } = await uploadRestOfQueue(device);
+  await device.options.backend.submitChangeset(id, changeset);
+  await device.sendChanges();
+  await colleague.pullChanges();
+  for (const reader of [device, colleague]) {
+    expect(reader.listRecords('points').map(({ name }) => name)).toEqual(['𠮷田', 'K\ufffd']);
+  }
 });

@@ -5,6 +5,7 @@ import type { SyncBackend } from '@/services/sync/SyncBackend';
 import type { MemberRoles, Role } from '@/types/directory';
 import type { RecordScope } from '@/types/records/table';
 import type { Changeset, Fields, SequenceCounter, SyncedRecord } from '@/types/sync';
+import { recordCancellation } from '../../../functions/src/changesets/cancellations';
 import type {
   DocumentDatabase,
   DocumentFilter,
@@ -14,6 +15,12 @@ import { processChangeset } from '../../../functions/src/changesets/processChang
 import { InjectedError } from './faults';
 import { buildDirectory, MEMBER_KEYS, MEMBER_ROLES, type MemberKey, SITE_SCOPE } from './fixtures';
 import type { TestServer } from './TestServer';
+
+export interface DocumentWrite {
+  path: string;
+  previous: Fields | undefined;
+  next: Fields | undefined;
+}
 
 function copyJson<Value>(value: Value): Value {
   return JSON.parse(JSON.stringify(value));
@@ -31,6 +38,7 @@ export class MemoryServer implements TestServer, DocumentDatabase {
   readonly orgId = 'org';
   /** An InjectedError from it is a transient failure of the transaction, and any other error a permanent one. */
   beforeTransaction: () => unknown = () => undefined;
+  beforeCommit: (writes: DocumentWrite[]) => void = () => undefined;
   beforeQuery: () => unknown = () => undefined;
   readonly permanentFailures: unknown[] = [];
   private readonly collections = new Map<string, Map<string, Fields>>();
@@ -75,7 +83,7 @@ export class MemoryServer implements TestServer, DocumentDatabase {
   async runTransaction<Result>(operation: (transaction: DocumentTransaction) => Promise<Result>) {
     await this.beforeTransaction();
     return this.locks.runExclusive('transaction', async () => {
-      const writes = new Map<string, object | undefined>();
+      const writes = new Map<string, Fields | undefined>();
       const transaction: DocumentTransaction = {
         getDocuments: async (paths) => paths.map((path) => this.getDocument(path)),
         getInsertTargets: (paths) => transaction.getDocuments(paths),
@@ -83,10 +91,13 @@ export class MemoryServer implements TestServer, DocumentDatabase {
           [...this.getCollection(path).values()].filter(
             (document) => !filter || matchesFilter(document, filter),
           ),
-        setDocument: (path, document) => writes.set(path, copyJson(document)),
+        setDocument: (path, document) => writes.set(path, copyJson(document as Fields)),
         deleteDocument: (path) => writes.set(path, undefined),
       };
       const result = await operation(transaction);
+      this.beforeCommit(
+        [...writes].map(([path, next]) => ({ path, previous: this.getDocument(path), next })),
+      );
       writes.forEach((document, path) => this.setDocument(path, document));
       return result;
     });
@@ -104,6 +115,13 @@ export class MemoryServer implements TestServer, DocumentDatabase {
         this.createChangeset(member, changesetId, changeset)
           ? this.runTrigger(changeset, changesetId)
           : 'denied',
+      cancelChangeset: async (changesetId, scope) => {
+        await this.runTransaction((transaction) =>
+          recordCancellation(transaction, `${this.orgId}-${member}`, changesetId),
+        );
+        const path = `${getScopePath(this.orgId, scope)}/changesets/${changesetId}`;
+        return this.getDocument(path) && this.runTrigger(scope, changesetId);
+      },
       uploadPart: async (partId, changeset) => {
         if (this.createChangeset(member, partId, changeset)) await this.runTrigger(changeset, partId);
       },

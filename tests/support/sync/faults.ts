@@ -1,6 +1,6 @@
 import type { KeyValueStore } from '@/services/storage/KeyValueStore';
 import type { SyncBackend } from '@/services/sync/SyncBackend';
-import type { Changeset } from '@/types/sync';
+import type { RecordScope } from '@/types/records/table';
 import { createMemoryStore } from '../memoryStore';
 import type { TestServer } from './TestServer';
 
@@ -51,21 +51,24 @@ export class FaultInjector {
   wrapBackend(backend: SyncBackend, server: TestServer): SyncBackend {
     let fetchCount = 0;
     const injectWriteFault =
-      <Result>(write: (changesetId: string, changeset: Changeset) => Promise<Result>): typeof write =>
-      async (changesetId, changeset) => {
+      <Request extends RecordScope, Result>(
+        write: (changesetId: string, request: Request) => Promise<Result>,
+      ): typeof write =>
+      async (changesetId, request) => {
         const fault = this.networkFault;
-        const submitRequest = () => write(changesetId, changeset);
+        const submitRequest = () => write(changesetId, request);
         if (fault === 'delayedRequest') this.delayedRequests.push(submitRequest);
         if (fault === 'disconnect' || fault === 'delayedRequest') throw new InjectedError(fault);
         const results = await submitRequest();
         if (fault === 'duplicateTrigger')
-          this.delayedRequests.push(() => server.runTrigger(changeset, changesetId));
+          this.delayedRequests.push(() => server.runTrigger(request, changesetId));
         if (fault === 'lostAcknowledgement') throw new InjectedError(fault);
         return results;
       };
     return {
       ...backend,
       submitChangeset: injectWriteFault(backend.submitChangeset),
+      cancelChangeset: injectWriteFault(backend.cancelChangeset),
       uploadPart: injectWriteFault(backend.uploadPart),
       fetchRecords: async (...args) => {
         fetchCount += 1;

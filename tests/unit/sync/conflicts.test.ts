@@ -168,3 +168,19 @@ it('keeps the results of a changeset of conflicts within one document, with ever
   expect(Math.max(...changesets.map(({ results }) => Buffer.byteLength(results)))).toBeLessThan(1_000_000);
   expect(phone.listConflicts().map(({ remote }) => remote.fields.x)).toEqual(Array(800).fill(1));
 });
+
+it('never lets an edit lose to an earlier one of its device, if the clock advances across a restart', async () => {
+  const { server, clock, phone } = await setUpDevices(buildPointInsert('K1'));
+  for (const x of [1, 2]) {
+    await phone.saveChanges(buildUpdate('points', phone.getPoint('K1'), { x }));
+    await server.setRole('editor', x === 1 ? 'viewer' : 'editor');
+    await phone.sendChanges();
+  }
+  clock.time += 60_000;
+  await phone.replica.retryRefusals(phone.listRefusals());
+  phone.clockOffsetMs = YEAR_MS;
+  await phone.restartApp();
+  await phone.syncChanges();
+  expect(phone.getPoint('K1').x).toBe(1);
+  expect(phone.listConflicts()).toMatchObject([{ winner: 'local', remote: { fields: { x: 2 } } }]);
+});

@@ -95,3 +95,18 @@ it('refuses a record that lists the chunks of a colleague', async () => {
   await colleague.syncChanges(buildImportRecord('copy', chunkIds));
   expect(listRefusalCodes(colleague)).toEqual(['sync:chunkMissing']);
 });
+
+it('refuses a delayed request that arrives after its denial, when the role is back', async () => {
+  const { server, phone } = await setUpImport();
+  const { backend } = phone.options;
+  const submissions = vi.spyOn(backend, 'submitChangeset').mockRejectedValueOnce(new Error('timeout'));
+  await expect(phone.sendChanges()).rejects.toThrow('timeout');
+  await server.setRole('editor', 'viewer');
+  await phone.sendChanges();
+  await server.setRole('editor', 'editor');
+  expect(await backend.submitChangeset(...submissions.mock.calls[0])).toMatchObject([{ status: 'refused' }]);
+
+  await phone.replica.retryRefusals(phone.listRefusals());
+  await phone.syncChanges();
+  expect(phone.listRecords('points')).toHaveLength(POINT_COUNT + 1);
+});

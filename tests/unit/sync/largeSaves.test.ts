@@ -179,11 +179,38 @@ it('refuses a whole undo that misses a new feature of a colleague, and keeps its
   expect(colleagueCounts).toEqual([0, TOTAL_COUNT, 2]);
 });
 
-it('unlocks the section after a permanent failure, and applies the remainder on a retry', async () => {
+it('decides every part by one edit time if the clock changes during the upload', async () => {
+  const { clock, phone, tablet } = await setUpImport();
+  clock.time += 60_000;
+  await tablet.syncChanges(
+    ...['K0', 'K999'].map((id) => buildUpdate('points', tablet.getPoint(id), { x: 7 })),
+  );
+  const { backend } = phone.options;
+  const { submitChangeset } = backend;
+  const submissions = vi
+    .spyOn(backend, 'submitChangeset')
+    .mockImplementation((id, changeset) =>
+      changeset.payload.includes('part_ids')
+        ? Promise.reject(new Error('offline'))
+        : submitChangeset(id, changeset),
+    );
+  await expect(phone.sendChanges()).rejects.toThrow('offline');
+  submissions.mockRestore();
+  // After a restart, the import appears to have been saved at the time of sending.
+  phone.clockOffsetMs = -3_600_000;
+  await phone.restartApp();
+  await phone.syncChanges();
+  expect(phone.listConflicts().map(({ winner }) => winner)).toEqual(['local', 'local']);
+});
+
+it('unlocks the section if a defect fails one change on every attempt, and applies the remainder on a retry', async () => {
   const { server, phone, colleague } = await setUpImport();
-  runMidway(server, () => Promise.reject(new TypeError('The transaction is too large')));
+  const commits = vi.spyOn(server, 'beforeCommit').mockImplementation((writes) => {
+    if (writes.some(({ path }) => path.endsWith('/K500'))) throw new TypeError('K500 cannot be serialized');
+  });
   await phone.syncChanges();
   expect(new Set(listRefusalCodes(phone))).toEqual(new Set(['sync:serverFailure']));
+  commits.mockRestore();
   await phone.replica.retryRefusals(phone.listRefusals());
   await phone.sendChanges();
   await colleague.pullChanges();
