@@ -4,7 +4,15 @@ import { PNG } from 'pngjs';
 import type { PlanePosition } from '@/types/primitives';
 import { drawMarkedImage, findColorRegion } from '../support/markedImage';
 import { chooseFiles } from './support/chooseFiles';
-import { checkScreen, expect, getButton, getVisibleText, openMenuEntry, test } from './support/fixtures';
+import {
+  answerConfirmation,
+  checkScreen,
+  expect,
+  getButton,
+  getVisibleText,
+  openMenuEntry,
+  test,
+} from './support/fixtures';
 import { countMapPixels, getMapPixel, moveMapCamera } from './support/map';
 import { seedMap } from './support/mapSeed';
 import { selectOption } from './support/measurement';
@@ -87,7 +95,7 @@ test('shows a GeoTIFF at its coordinates to every member, also offline after a r
   await openMenuEntry(editor, 'Backgrounds');
   await checkScreen(editor, 'backgrounds');
   await getButton(editor, 'Delete').click();
-  await editor.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await answerConfirmation(editor, 'delete-background');
   await expect(getVisibleText(editor, 'No backgrounds')).toBeVisible();
 });
 

@@ -6,7 +6,15 @@ import { buildInsert } from '@/domain/records/recordChanges';
 import { encodeCp932 } from '@/domain/text/encoding';
 import { buildEpoch, buildSemiDynaText, OBSERVED_AT, ORIGIN_RECORDS } from '../support/measurementFixtures';
 import { chooseFiles } from './support/chooseFiles';
-import { checkScreen, expect, getButton, getVisibleText, openMenuEntry, test } from './support/fixtures';
+import {
+  answerConfirmation,
+  checkScreen,
+  expect,
+  getButton,
+  getVisibleText,
+  openMenuEntry,
+  test,
+} from './support/fixtures';
 import {
   expectStoredPoint,
   fillFields,
@@ -64,7 +72,7 @@ test('a parameter file corrects CLAS positions, also for a colleague who is offl
   });
 
   await getButton(officePage, 'Delete SemiDyna2025.par').click();
-  await getButton(officePage, 'Delete').click();
+  await answerConfirmation(officePage, 'delete-parameter-file');
   await expect(page.getByTestId('frame-problem')).toBeVisible();
 });
 
@@ -101,7 +109,7 @@ test('a local site moves to the national datum with a shift from a known point',
   await expect(getVisibleText(page, 'more than crustal movement explains')).toBeVisible();
   await simulator.moveTo({ x: 0, y: 0 });
   await getButton(page, 'Measure shift').click();
-  await getButton(page, 'Use shift').click();
+  await answerConfirmation(page, 'confirm-shift', 'Use shift');
   await expect(page.getByTestId('known-point-shift')).toContainText('ΔX +0.200 ΔY -0.400 ΔH +0.050');
   await changeFrame(/National/);
   await checkScreen(page, 'known-point-shift');
@@ -113,7 +121,7 @@ test('a local site moves to the national datum with a shift from a known point',
   ]);
   await selectOption(page, 'Known point', 'B1');
   await page.getByRole('radio', { name: /Local/ }).click();
-  await getButton(page, 'Change frame').click();
+  await answerConfirmation(page, 'confirm-frame', 'Change frame');
   await expect(getVisibleText(page, 'such as B1')).toBeVisible();
 });
 

@@ -1,4 +1,4 @@
-import { checkScreen, expect, getButton, getVisibleText, test } from './support/fixtures';
+import { answerConfirmation, checkScreen, expect, getButton, getVisibleText, test } from './support/fixtures';
 import { countMapPixels, expectMapColor, mapColors, pressMapAt, startMapTool } from './support/map';
 import { readStoredFeatures, seedDrawing, seedMap } from './support/mapSeed';
 import { expectStoredPoint, fillFields, setAntennaHeight } from './support/measurement';
@@ -61,7 +61,7 @@ test('a polygon is drawn across a restart, edited and deleted', async ({ organiz
   await checkScreen(page, 'feature');
 
   await getButton(page, 'Delete').click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await answerConfirmation(page, 'delete-feature');
   await expect.poll(() => readStoredFeatures(organization)).toEqual([]);
   expect(await countMapPixels(page, mapColors.light.accent, { x: 5, y: 10 })).toBe(0);
 });

@@ -39,6 +39,45 @@ test('each site and tab has a URL that survives reload and Back, and the section
   await expect(page.getByTestId('site-item')).toBeVisible();
 });
 
+test('a slow first download is explained until it ends', async ({ page, organization, openApp }) => {
+  await organization.seedRecords('manager', [
+    buildInsert('processes', organization.siteScope, { name: 'Staking', order: 0 }),
+  ]);
+  async function holdRequests(url: RegExp) {
+    let releaseRequests = () => {};
+    const release = new Promise<void>((resolve) => (releaseRequests = resolve));
+    await page.route(url, (route) => release.then(() => route.continue()));
+    return releaseRequests;
+  }
+  async function advanceUntilVisible(text: string) {
+    await expect(async () => {
+      await page.clock.fastForward(2_000);
+      expect(await getVisibleText(page, text).isVisible(), text).toBe(true);
+    }).toPass({ intervals: [100], timeout: 30_000 });
+  }
+  const releaseDirectory = await holdRequests(/Listen\/channel/);
+  const releaseRecords = await holdRequests(/:runQuery/);
+  await page.clock.install();
+  const opening = openApp('editor', 'progress');
+  await page.waitForRequest(/Listen\/channel/);
+  await advanceUntilVisible('Your sites have not arrived yet');
+  await checkScreen(page, 'first-download');
+
+  releaseDirectory();
+  await expect(getVisibleText(page, 'Loading the site’s data')).toBeVisible();
+  await checkScreen(page, 'site-loading');
+  await advanceUntilVisible('is not downloaded yet');
+  await opening;
+  await checkScreen(page, 'site-incomplete');
+  await page.getByTestId('site-menu').click();
+  await expect(page.getByTestId('site-download-warning')).toHaveCount(2);
+  await pressButtons(page, 'Back');
+
+  releaseRecords();
+  await expect(getButton(page, /^Staking, Section A/)).toBeVisible();
+  await expect(page.getByTestId('site-download-warning')).toHaveCount(0);
+});
+
 test('the Tab key skips the controls of an inactive tab', async ({ openApp }) => {
   const page = await openApp('editor');
   await expect(page.getByTestId('measure-point')).toBeVisible();

@@ -127,6 +127,7 @@ test('a manager of five new sites finds the late one, assigns it and prints last
   await test.step('the crew sees the badge, the mention and the assignment', async () => {
     await expect(crew.getByTestId('unread-badge')).toHaveAccessibleName('未読 1 件（自分宛て 1 件）');
     await pressButtons(crew, '並べ替え');
+    await checkScreen(crew, 'site-sort');
     await pressButtons(crew, '保留が多い順');
     await expect(crew.getByTestId('site-item').first()).toContainText(/谷田部.*自分の担当 1 件/);
     await checkScreen(crew, 'sites-assigned');

@@ -5,7 +5,7 @@ import { encodeSplats } from '../../dev/media/encodeSplats';
 import { findColorRegion } from '../support/markedImage';
 import { encodePly, encodeSpz } from '../support/splatFiles';
 import { chooseFiles } from './support/chooseFiles';
-import { checkScreen, expect, getButton, getVisibleText, test } from './support/fixtures';
+import { answerConfirmation, checkScreen, expect, getButton, getVisibleText, test } from './support/fixtures';
 
 /** The first view has +X on the right. */
 const SPLATS = [
@@ -99,7 +99,7 @@ test('shares a model that only its owner can delete, and reports a damaged one',
   await expect(getVisibleText(owner, 'The model cannot be shown')).toBeVisible();
   await checkScreen(owner, 'models-damaged');
   await getButton(owner, 'Delete').click();
-  await owner.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await answerConfirmation(owner, 'delete-model');
   await expect(getVisibleText(owner, 'No 3D model for this section')).toBeVisible();
 
   // 2 MB of transparent splats come first, so the visible ones are in the third part of the transfer.

@@ -5,7 +5,7 @@ import { listPhotoPaths } from '@/domain/photos/photoFiles';
 import { FILE_SERVER_URL } from '../../dev/media/fileServerAddress';
 import { buildPointInsert } from '../support/buildPointInsert';
 import { computeSha256 } from '../support/photoFixtures';
-import { checkScreen, expect, getButton, getVisibleText, test } from './support/fixtures';
+import { answerConfirmation, checkScreen, expect, getButton, getVisibleText, test } from './support/fixtures';
 import { downloadExport, getTiles, readServerFile, readServerPhotos } from './support/photos';
 import { connectSimulator } from './support/simulator';
 
@@ -160,7 +160,7 @@ test('a point’s photo survives a restart and a refusal, is cropped, and is del
     .toMatchObject([{ title: '金属標', point_id: 'K1', view: 'wide' }]);
 
   await getButton(page, 'Delete').click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await answerConfirmation(page, 'delete-photo');
   await expect(page.getByTestId('point-photos')).toContainText('This point has no photos yet.');
   await expect
     .poll(() => Promise.all(listPhotoPaths(photo).map(readServerFile)))

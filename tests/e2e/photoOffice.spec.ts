@@ -226,6 +226,13 @@ test('a manager prints last week’s ledger and opens a photo from its pin', asy
   expect(pdf.toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(2);
   await ledger.close();
 
+  await page.route(`**/${photos[0].id}/**`, (route) => route.fulfill({ status: 404 }));
+  const archive = unzipSync(await downloadExport(page, 'Original', /^ZIP/));
+  expect(Object.keys(archive).map((name) => name.slice(0, 4))).toEqual(['0002', '0003', '0004', '写真一覧']);
+  await expect(page.getByRole('dialog')).toContainText(/既設境界標\.jpg.*not arrived/s);
+  await checkScreen(page, 'photos-export-report', [LONG_TITLE]);
+  await getButton(page, 'Close').click();
+
   await getButton(page, 'Select photos').click();
   await getButton(page, 'Select all').click();
   await getTiles(page).first().click();

@@ -2,7 +2,15 @@ import { buildManualPointFields } from '@/domain/measurement/manualPoint';
 import { buildInsert } from '@/domain/records/recordChanges';
 import type { NamedPosition } from '@/types/primitives';
 import { buildEpoch, buildMeasuredPoint, OBSERVED_AT } from '../support/measurementFixtures';
-import { checkScreen, expect, getButton, getVisibleText, openMenuEntry, test } from './support/fixtures';
+import {
+  answerConfirmation,
+  checkScreen,
+  expect,
+  getButton,
+  getVisibleText,
+  openMenuEntry,
+  test,
+} from './support/fixtures';
 import { pressMapAt, startMapTool } from './support/map';
 import { seedMap } from './support/mapSeed';
 import { expectStoredPoint, fillFields, selectOption } from './support/measurement';
@@ -78,7 +86,7 @@ test('finds, edits, duplicates and deletes points by their ownership', async ({ 
   await getButton(page, 'Save').click();
   await expectStoredPoint(organization, 'Corner', { x: 1, h: 13.6, observation: { antenna_height: 1.8 } });
   await getButton(page, 'Delete').click();
-  await page.getByTestId('confirmation-dialog').getByRole('button', { name: 'Delete' }).click();
+  await answerConfirmation(page, 'delete-vertex');
   await expect(page.getByRole('alert')).toContainText('Corner');
   await getButton(page, 'Close').click();
   await getButton(page, 'Back').click();
@@ -96,7 +104,7 @@ test('finds, edits, duplicates and deletes points by their ownership', async ({ 
   await getButton(page, 'Back').click();
   await getButton(page, /^K3-copy1 /).click();
   await getButton(page, 'Delete').click();
-  await page.getByTestId('confirmation-dialog').getByRole('button', { name: 'Delete' }).click();
+  await answerConfirmation(page, 'delete-point');
   await expect(getPointRows(page)).toHaveText([/K3/]);
 });
 

@@ -3,7 +3,7 @@ import { doc, setDoc } from 'firebase/firestore';
 import { buildInsert } from '@/domain/records/recordChanges';
 import { createFirestoreBackend } from '@/services/sync/firestoreBackend';
 import { connectTestClient } from '../../dev/backend/connectTestClient';
-import { checkScreen, expect, getButton, getVisibleText, test } from './support/fixtures';
+import { answerConfirmation, checkScreen, expect, getButton, getVisibleText, test } from './support/fixtures';
 import { getSyncIndicator } from './support/navigation';
 
 const getCell = (page, name) => page.getByRole('button', { name: `${name}:` });
@@ -96,7 +96,7 @@ test('a manager sets up processes, updates and assigns a cell, and sees the site
   await page.getByRole('textbox', { name: 'Process name' }).fill('Survey');
   await getButton(page, 'Save').click();
   await getItem('Spare').getByRole('button', { name: 'Delete' }).click();
-  await page.getByTestId('confirmation-dialog').getByRole('button', { name: 'Delete' }).click();
+  await answerConfirmation(page, 'delete-process');
   await expect(page.getByTestId('process-item')).toContainText(['Survey', 'Staking', 'Culvert']);
   await checkScreen(page, 'processes');
   await getButton(page, 'Back').click();

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { downloadFile } from './support/downloadFile';
-import { checkScreen, expect, getButton, getVisibleText, test } from './support/fixtures';
+import { answerConfirmation, checkScreen, expect, getButton, getVisibleText, test } from './support/fixtures';
 import { connectSimulator, getSimulator } from './support/simulator';
 
 const getField = (page: Page, label: string) => page.getByLabel(label, { exact: true });
@@ -62,7 +62,7 @@ test.describe('with location allowed', () => {
     await checkScreen(page, 'receiver-satellites');
 
     await getButton(page, 'Forget RTK Simulator').click();
-    await getButton(page, 'Delete').click();
+    await answerConfirmation(page, 'delete-receiver');
     await expect(page.getByTestId('link-status')).toBeHidden();
     await expect(page.getByTestId('solution-card')).toContainText('Phone GPS');
   });

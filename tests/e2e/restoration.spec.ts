@@ -3,6 +3,7 @@ import { encodeCp932 } from '@/domain/text/encoding';
 import { buildPointInserts, downloadSheetCsv, readPosition, readRadiusMm } from './support/boundaries';
 import { chooseFiles } from './support/chooseFiles';
 import {
+  answerConfirmation,
   checkScreen,
   expect,
   getButton,
@@ -70,9 +71,19 @@ test(
     await getButton(viewerPage, 'Start stakeout').click();
     await expect(getButton(viewerPage, 'Staked')).toBeDisabled();
 
+    await viewerPage.getByTestId('section-selector').click();
+    await pressButtons(viewerPage, /^Section B/);
+    await viewerPage.goto(page.url());
+    await expect(getVisibleText(viewerPage, 'This record is in “Section A”')).toBeVisible();
+    await checkScreen(viewerPage, 'record-other-section');
+    await pressButtons(viewerPage, 'Switch section and open');
+    await expect(viewerPage.getByTestId('stakeout-row-L')).toBeVisible();
+
     await getButton(page, 'Delete').click();
-    await page.getByTestId('confirmation-dialog').getByRole('button', { name: 'Delete' }).click();
+    await answerConfirmation(page, 'delete-job');
     await expect(page.getByTestId('job-list')).toContainText('Open an old plan');
+    await expect(getVisibleText(viewerPage, 'This restoration was not found')).toBeVisible();
+    await checkScreen(viewerPage, 'record-missing');
   },
 );
 
@@ -87,7 +98,7 @@ test('reads a plan from a Shift_JIS file, checks its outline and corrects swappe
 
   const table = ['点名,X,Y', ...PLAN_POINTS.map(({ name, x, y }) => `${name},${y},${x}`)].join('\r\n');
   await chooseFiles(page, 'Read CSV or SIMA', { '旧図面.csv': encodeCp932(table) }, 'text/csv');
-  await getButton(page, 'Replace').click();
+  await answerConfirmation(page, 'confirm-plan-replacement', 'Replace');
   await expect(page.getByLabel('Plan name')).toHaveValue('旧図面');
   await expect(page.getByTestId('plan-outlines')).toContainText('900.00 m²');
 

@@ -5,7 +5,15 @@ import { PORTS } from '../../dev/backend/addresses';
 import { connectTestClient } from '../../dev/backend/connectTestClient';
 import { buildPointFields, buildPointInsert } from '../support/sync/fixtures';
 import { downloadFile } from './support/downloadFile';
-import { checkScreen, expect, getButton, getVisibleText, openMenuEntry, test } from './support/fixtures';
+import {
+  answerConfirmation,
+  checkScreen,
+  expect,
+  getButton,
+  getVisibleText,
+  openMenuEntry,
+  test,
+} from './support/fixtures';
 import {
   expectStoredPoint,
   fillFields,
@@ -217,7 +225,7 @@ test('unsent work outlasts sign-out, revocation and removal, and cached records 
   const csvBytes = await downloadFile(getButton(page, 'Points CSV'));
   expect(csvBytes.toString()).toContain('Unsent,12.345,-6.789,,manual,9,jgd');
   await getButton(page, 'Discard').click();
-  await getConfirmation(page).getByRole('button', { name: 'Discard' }).click();
+  await answerConfirmation(page, 'confirm-discard-change', 'Discard');
   await expect(page.getByTestId('refused-changes')).toBeHidden();
 });
 
@@ -233,7 +241,7 @@ test('a manager reassigns a member’s records', async ({ openApp, organization 
   await checkScreen(page, 'transfer-ownership');
   await getButton(page, 'Reassign').click();
   await expect(getConfirmation(page)).toContainText('Chiba becomes the owner of Endo’s records (2)');
-  await getButton(page, 'Reassign').click();
+  await answerConfirmation(page, 'confirm-transfer', 'Reassign');
   await expect(getVisibleText(page, 'Records reassigned: 2')).toBeVisible();
   await expectStoredPoint(organization, 'K2', { owner_id: organization.getMemberId('colleague'), x: 100 });
 });

@@ -1,6 +1,6 @@
 import { buildInsert } from '@/domain/records/recordChanges';
 import { buildPointInsert } from '../support/sync/fixtures';
-import { checkScreen, expect, getButton, getVisibleText, test } from './support/fixtures';
+import { answerConfirmation, checkScreen, expect, getButton, getVisibleText, test } from './support/fixtures';
 import { countMapPixels, expectMapColor, mapColors, pressMapAt, startMapTool } from './support/map';
 import { seedMap } from './support/mapSeed';
 import { expectStoredPoint, fillFields, selectOption, setAntennaHeight } from './support/measurement';
@@ -115,7 +115,7 @@ test('a TIN correction changes the heights inside its triangles, and is reverted
   await expectStoredPoint(organization, 'C1', { h: 15.008 });
 
   await getButton(page, 'Delete correction').click();
-  await getButton(page, 'Delete').click();
+  await answerConfirmation(page, 'delete-correction');
   await expectStoredPoint(organization, 'Inside', { h: 20 });
   await getButton(colleaguePage, 'Back').click();
   await pressMapAt(colleaguePage, sharedPoint);

@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +9,7 @@ import { ModuleProviders } from '@/components/modules/ModuleProviders';
 import { OpenSiteProvider } from '@/components/site/OpenSiteProvider';
 import { SiteFooter } from '@/components/site/SiteFooter';
 import { SiteHeader } from '@/components/site/SiteHeader';
+import { PageNoticeContext } from '@/components/ui/Page';
 import type { ParamList, SiteRouteParams, SiteTabName } from '@/hooks/navigation/routeParams';
 import { SiteNavigationContext, useRouteParams } from '@/hooks/navigation/useAppNavigation';
 import { useOpenSite } from '@/hooks/site/useOpenSite';
@@ -27,6 +28,7 @@ function SiteHome(): ReactElement {
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.home}>
       <SiteHeader />
+      {use(PageNoticeContext)}
       <Tabs.Navigator
         backBehavior="fullHistory"
         screenOptions={{ headerShown: false, sceneStyle: { paddingLeft: left, paddingRight: right } }}

@@ -9,5 +9,9 @@ export function LotScreen(): ReactElement {
   const { t } = useTranslation('parcel');
   const { lotId } = useRouteParams<'Lot'>();
   const lot = useLots().find(({ feature }) => feature.id === lotId);
-  return lot ? <LotDetails {...lot} /> : <MissingRecordPage title={t('title')} message={t('missing')} />;
+  return lot ? (
+    <LotDetails {...lot} />
+  ) : (
+    <MissingRecordPage table="features" recordId={lotId} title={t('title')} message={t('missing')} />
+  );
 }

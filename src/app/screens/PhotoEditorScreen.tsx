@@ -9,9 +9,18 @@ import { useRecord } from '@/hooks/records/useRecords';
 
 export function PhotoEditorScreen(): ReactElement {
   const { t } = useTranslation('photos');
-  const photo = useRecord('photos', useRouteParams<'PhotoEditor'>().photoId);
+  const { photoId } = useRouteParams<'PhotoEditor'>();
+  const photo = useRecord('photos', photoId);
   const canChange = useCanChange();
-  if (!photo) return <MissingRecordPage title={t('editor.title')} message={t('viewer.missing')} />;
+  if (!photo)
+    return (
+      <MissingRecordPage
+        table="photos"
+        recordId={photoId}
+        title={t('editor.title')}
+        message={t('viewer.missing')}
+      />
+    );
   if (canChange(photo)) return <PhotoEditor key={photo.id} photo={photo} />;
   return (
     <Page title={t('editor.title')}>

@@ -24,7 +24,15 @@ export function PhotoScreen(): ReactElement {
   const photos = useViewerPhotos(groupIds);
   const canChange = useCanChange();
   const deletePhotos = useDeletePhotos();
-  if (!photo) return <MissingRecordPage title={t('viewer.title')} message={t('viewer.missing')} />;
+  if (!photo)
+    return (
+      <MissingRecordPage
+        table="photos"
+        recordId={photoId}
+        title={t('viewer.title')}
+        message={t('viewer.missing')}
+      />
+    );
 
   const index = photos.findIndex(({ id }) => id === photoId);
   const [showPrevious, showNext] = [-1, 1].map((step) => {

@@ -10,6 +10,13 @@ export function PlanEditorScreen(): ReactElement {
   const planId = useRouteParams<'PlanEditor'>()?.planId;
   const plan = useSectionRecords('coordinate_sets').find(({ id }) => id === planId);
   if (planId !== undefined && !plan)
-    return <MissingRecordPage title={t('plan.title')} message={t('plan.missing')} />;
+    return (
+      <MissingRecordPage
+        table="coordinate_sets"
+        recordId={planId}
+        title={t('plan.title')}
+        message={t('plan.missing')}
+      />
+    );
   return <PlanForm key={planId} record={plan} />;
 }

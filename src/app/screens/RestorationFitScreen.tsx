@@ -12,6 +12,11 @@ export function RestorationFitScreen(): ReactElement {
   return plan ? (
     <FitEditor plan={plan} />
   ) : (
-    <MissingRecordPage title={t('fit.title')} message={t('plan.missing')} />
+    <MissingRecordPage
+      table="coordinate_sets"
+      recordId={planId}
+      title={t('fit.title')}
+      message={t('plan.missing')}
+    />
   );
 }

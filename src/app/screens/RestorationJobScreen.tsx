@@ -12,6 +12,11 @@ export function RestorationJobScreen(): ReactElement {
   return job ? (
     <JobDetails job={job} />
   ) : (
-    <MissingRecordPage title={t('job.title')} message={t('job.missing')} />
+    <MissingRecordPage
+      table="restoration_jobs"
+      recordId={jobId}
+      title={t('job.title')}
+      message={t('job.missing')}
+    />
   );
 }

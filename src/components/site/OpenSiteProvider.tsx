@@ -64,7 +64,7 @@ export function OpenSiteProvider({ siteId, children }: PropsWithChildren<{ siteI
   const site = sites.find(({ id }) => id === siteId);
   return (
     <Page title={site?.name ?? t('title')} tone="navy">
-      {openSite && (error ? <ErrorBanner error={error} /> : <LoadingState />)}
+      {openSite && (error ? <ErrorBanner error={error} /> : <LoadingState message={t('loading')} />)}
       {!site && (
         <EmptyState icon="lock-outline" title={t('unavailable.title')} message={t('unavailable.message')} />
       )}

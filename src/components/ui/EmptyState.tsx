@@ -31,12 +31,17 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
   );
 }
 
-export function LoadingState(): ReactElement {
+export function LoadingState({ message }: { message?: string }): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   return (
     <Column align="center" justify="center" style={styles.container}>
       <ActivityIndicator aria-label={t('loading')} size="large" color={palette.accent} />
+      {message ? (
+        <Text variant="secondary" color="mutedText" style={styles.text}>
+          {message}
+        </Text>
+      ) : null}
     </Column>
   );
 }

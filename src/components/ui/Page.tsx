@@ -14,6 +14,8 @@ const MAX_WIDTHS = { narrow: 720, wide: 1200, full: undefined } as const;
 
 /** The default `status` of the pages inside its provider. */
 export const PageStatusContext = createContext<ReactNode>(null);
+/** A bar below the title of the pages inside its provider. */
+export const PageNoticeContext = createContext<ReactNode>(null);
 
 interface PageProps extends PropsWithChildren {
   title: string;
@@ -108,6 +110,7 @@ export function Page(props: PageProps): ReactElement {
       <ToneContext value="navy">
         <PageHeader {...props} />
       </ToneContext>
+      {use(PageNoticeContext)}
       <ToneContext value={props.tone ?? 'content'}>
         <PageBody {...props} status={props.status === undefined ? defaultStatus : props.status} />
       </ToneContext>

@@ -28,7 +28,7 @@ export const admin: typeof japanese = {
     delete: 'Delete site',
     deleteTitle: 'Delete “{{name}}”?',
     deleteMessage:
-      'Nobody will be able to open this site, and the app cannot restore it. Export the data that you need first.',
+      'Nobody will be able to open this site, and the app cannot restore it. To keep its data, first use “Export whole site”.',
   },
   sections: {
     title: 'Sections',

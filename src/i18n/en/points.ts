@@ -63,7 +63,7 @@ export const points: typeof japanese = {
     clearSelection: 'Clear selection',
   },
   details: {
-    notFound: 'This point no longer exists',
+    notFound: 'This point was not found',
     quality: 'Quality',
     accuracy: 'Accuracy',
     lowResolution: 'The receiver’s NMEA had too few decimals for centimetre work.',

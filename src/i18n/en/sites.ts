@@ -31,6 +31,12 @@ export const sites: typeof japanese = {
   onHold: '{{total}} on hold',
   assigned: '{{total}} assigned to you',
   lastActivity: 'Last activity {{time}}',
+  loading: 'Loading the site’s data',
+  missingRecord: {
+    cause: 'It was deleted, has not synced yet, or is in a section that you cannot see.',
+    otherSection: 'This record is in “{{name}}”',
+    switchSection: 'Switch section and open',
+  },
   unavailable: {
     title: 'This site cannot be opened',
     message: 'It was deleted, or you have no role on it. Ask your administrator.',

@@ -107,6 +107,7 @@ export const sync: typeof japanese = {
   firstDownload: {
     title: 'Your sites have not arrived yet',
     message: 'The first start on a device needs a connection. The app opens as soon as it has one.',
+    incompleteSite: 'Some of this site’s data is not downloaded yet',
   },
   removedTitle: 'Account unavailable',
   signOut: {
@@ -160,8 +161,6 @@ export const sync: typeof japanese = {
       'Point “{{pointName}}”, measured on another device, was not recomputed. Discard this change, then change the frame again.',
     serverFailure:
       'The cloud could not process this change. If a retry fails too, export it and contact your administrator.',
-    siteNotDownloaded:
-      'This site has not been fully downloaded to this device. Its existing points and coordinate settings appear when the connection returns.',
     cacheWriteFailed:
       'Part of this site could not be stored on the device, and will be missing offline. Free some space.',
     updateRequired: 'The data has a different format from this version. Update the app.',

@@ -61,7 +61,7 @@ export const points = {
     clearSelection: '選択を解除',
   },
   details: {
-    notFound: 'この点は存在しません',
+    notFound: 'この点は見つかりません',
     quality: '観測品質',
     accuracy: '精度',
     lowResolution: '受信機の NMEA の桁数が足りず、cm 級の精度がありません。',

@@ -23,6 +23,12 @@ export const sites = {
   onHold: '保留 {{total}} 件',
   assigned: '自分の担当 {{total}} 件',
   lastActivity: '最終更新 {{time}}',
+  loading: '現場のデータを読み込んでいます',
+  missingRecord: {
+    cause: '削除されたか、まだ同期されていないか、閲覧できない工区にあります。',
+    otherSection: 'このデータは「{{name}}」にあります',
+    switchSection: '工区を切り替えて開く',
+  },
   unavailable: {
     title: 'この現場は開けません',
     message: '現場が削除されたか、権限がありません。管理者に確認してください。',

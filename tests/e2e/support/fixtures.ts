@@ -3,6 +3,7 @@ import { signInAt } from './navigation';
 import { createTestOrganization, type MemberKey, type TestOrganization } from './testOrganization';
 
 export { checkScreen } from './checkScreen';
+export { answerConfirmation } from './confirmation';
 export { getButton, getVisibleText, openMenuEntry, pressButtons } from './navigation';
 export { expect };
 
