@@ -130,8 +130,16 @@ test('a DXF with 12 points and 3 polylines is reported, mapped and exported @acc
   expect(sima).toContain('A01,11,P3,-35004.000,-5967.000,,');
   await getRadio(office, 'SFC').click();
   await expect(office.getByTestId('diagnostics')).toContainText('without heights');
+  await expect(office.getByRole('radiogroup', { name: 'Unit' }).getByRole('radio')).toHaveText([
+    /Millimetres/,
+  ]);
   await checkScreen(office, 'export');
   expect(await downloadExport(office)).toContain("'-5990000.000000','-35000000.000000'");
+  await getRadio(office, 'CSV').click();
+  await getRadio(office, 'Millimetres').click();
+  expect(await downloadExport(office)).toContain('K2,-35000000,-5990000,12345,');
+  await getRadio(office, 'LandXML').click();
+  await expect(getRadio(office, 'Metres')).toBeChecked();
 });
 
 test('pasted coordinates replace only the user’s own points, and the import is undone', async ({

@@ -2,7 +2,7 @@ import { buildInsert } from '@/domain/records/recordChanges';
 import { buildPointInsert } from '../support/sync/fixtures';
 import { answerConfirmation, checkScreen, expect, getButton, getVisibleText, test } from './support/fixtures';
 import { countMapPixels, expectMapColor, mapColors, pressMapAt, startMapTool } from './support/map';
-import { seedMap } from './support/mapSeed';
+import { seedDrawing, seedMap } from './support/mapSeed';
 import { expectStoredPoint, fillFields, selectOption, setAntennaHeight } from './support/measurement';
 import { connectSimulator } from './support/simulator';
 
@@ -55,6 +55,47 @@ test('a TIN refuses collinear points, is shaded by height and gives the height a
   await checkScreen(page, 'map-layers');
   await getButton(page, 'Layers').click();
   expect(await countMapPixels(page, lowColor, { x: 0.5, y: 10 }, 2)).toBe(0);
+});
+
+test('imported surfaces are shaded and give the height above their own faces, each until it is hidden', async ({
+  organization,
+  openApp,
+}) => {
+  // A triangulation of the design's vertices would join the low corners and cut through its ridge.
+  const design = { vertices: [0, 20, 22, 20, 12, 20, 40, 20, 22, 20, 28, 20], faces: [0, 1, 2, 0, 2, 3] };
+  // The plane H = 19 + 0.1 Y.
+  const ground = { vertices: [0, 0, 19, 45, 0, 19, 45, 45, 23.5, 0, 45, 23.5], faces: [0, 1, 2, 0, 2, 3] };
+  await seedDrawing(organization, {
+    layers: [{ name: 'Surfaces' }],
+    entities: [
+      { type: 'surface', layer: 'Surfaces', name: 'Design', ...design },
+      { type: 'surface', layer: 'Surfaces', name: 'Ground', ...ground },
+    ],
+  });
+  const [lowColor, , , , highColor] = mapColors.light.heightRamp;
+  const ridge = { x: 20, y: 19.8 };
+  const page = await openApp('editor');
+  await expectMapColor(page, lowColor, { x: 20, y: 0.8 }, 2);
+  await expectMapColor(page, highColor, ridge, 2);
+
+  await connectSimulator(page, { position: { x: 20, y: 24, h: 21.25 }, timeScale: 2 });
+  const readouts = page.getByTestId('surface-readout');
+  await expect(readouts.first()).toContainText('antenna height');
+  await setAntennaHeight(page);
+  await expect(readouts).toContainText(['Above Design+0.250 m', 'Below Ground-0.150 m']);
+  await readouts.last().click();
+  await expect(page.getByTestId('entity-panel')).toContainText(/Ground.*H 19\.000.*H 23\.500/);
+  await checkScreen(page, 'surface-readout');
+
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Layers').click();
+  await getButton(page, /layers of plan\.dxf/i).click();
+  await page.getByRole('checkbox', { name: 'Design' }).click();
+  await getButton(page, 'Layers').click();
+  await expect(readouts).toHaveText([/Below Ground/]);
+  await pressMapAt(page, { x: 10, y: 20 });
+  await expect(page.getByTestId('entity-panel')).toContainText('Ground');
+  expect(await countMapPixels(page, highColor, { x: 10, y: 19.8 }, 2)).toBe(0);
 });
 
 test('a TIN correction changes the heights inside its triangles, and is reverted, shared and deleted', async ({

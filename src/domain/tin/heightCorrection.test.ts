@@ -9,6 +9,7 @@ import {
   refreshControl,
 } from './heightCorrection';
 import { createSurfaceComparer } from './surfaceDifference';
+import { buildTinSurface } from './tinSurface';
 
 const buildPoint = (x: number, y: number, h?: number, fix = 'fix') =>
   ({ id: `${x}-${y}`, name: `${x}-${y}`, x, y, h, fix }) as MeasuredHeightPoint;
@@ -98,9 +99,9 @@ it('compares a live height with a TIN on the same height basis, whether or not i
   for (const corrections of [CORRECTIONS, []]) {
     const correctHeight = createHeightCorrector(corrections, correctedPoints);
     for (const points of [CONTROL_POINTS, correctedPoints]) {
-      const compareWithSurface = createSurfaceComparer(points.map(correctHeight));
-      expect(compareWithSurface(correctHeight({ x: 50, y: 10, h: 11 }))).toBeCloseTo(0.3, 6);
-      expect(compareWithSurface({ x: 60, y: 60, h: 11 })).toBeUndefined();
+      const compareWithSurface = createSurfaceComparer([buildTinSurface(points.map(correctHeight))]);
+      expect(compareWithSurface(correctHeight({ x: 50, y: 10, h: 11 }))).toMatchObject([{ difference: 0.3 }]);
+      expect(compareWithSurface({ x: 60, y: 60, h: 11 })).toEqual([]);
     }
   }
 });

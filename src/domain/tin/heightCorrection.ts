@@ -3,8 +3,9 @@ import type { PointFix, SurveyPoint, SurveyPointFields } from '@/types/records/s
 import type { HeightControl, TinCorrection } from '@/types/records/tinCorrection';
 import type { AppError } from '../AppError';
 import { roundToMillimeter } from '../text/numbers';
+import type { Interpolator } from './surfaceFaces';
 import { findSampleError } from './tinSurface';
-import { createInterpolator, type Interpolator, type Sample } from './triangulation';
+import { createInterpolator, type Sample } from './triangulation';
 
 export type MeasuredHeightPoint = SurveyPoint & { h: number };
 type HeightFields = Pick<SurveyPointFields, 'tin_correction'> & { h: number };

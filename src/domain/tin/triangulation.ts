@@ -4,8 +4,6 @@ import { computeDistance, computeTriangleDoubleArea } from '../geometry/plane';
 import { toMillimeterGrid } from '../geometry/ring';
 import { createHeightInterpolator, type Interpolator, ON_LINE_TOLERANCE_METERS } from './surfaceFaces';
 
-export type { Interpolator };
-
 /** Delaunay triangles as three indexes each. Of positions that are equal to the millimetre, one is used. */
 export function triangulatePositions(positions: readonly PlanePosition[]): number[] {
   if (positions.length < 3) return [];

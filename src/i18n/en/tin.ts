@@ -5,10 +5,11 @@ export const tin: typeof japanese = {
   hint: 'Tap or box-select at least 3 points that have a height.',
   selectAll: 'Select all',
   save: 'Save TIN',
-  size: 'Points: {{pointCount}} · Triangles: {{triangleCount}}',
+  size: 'Points: {{pointCount, number}} · Triangles: {{triangleCount, number}}',
   omitted: 'Left out because they have no height: {{total}}',
   above: 'Above {{name}}',
   below: 'Below {{name}}',
+  withoutHeight: 'No height yet. Check the antenna height.',
   withoutFix: 'Rough without Fix',
   correction: {
     title: 'TIN correction',

@@ -3,10 +3,11 @@ export const tin = {
   hint: '標高のある点を3点以上、タップか範囲選択で選びます。',
   selectAll: 'すべて選択',
   save: 'TINを保存',
-  size: '{{pointCount}} 点・三角形 {{triangleCount}} 面',
+  size: '{{pointCount, number}} 点・三角形 {{triangleCount, number}} 面',
   omitted: '標高のない {{total}} 点は使いません。',
   above: '{{name}} より高い',
   below: '{{name}} より低い',
+  withoutHeight: '標高が未計算です。アンテナ高を確認してください。',
   withoutFix: 'Fixでないため参考値',
   correction: {
     title: 'TIN補正',

@@ -8,7 +8,7 @@ import type { CameraListener, PlaneCamera } from './PlaneCamera';
 import { Viewport } from './Viewport';
 
 const TILE_SIZE = 512;
-/** Keeps a mistyped coordinate inside the range of Web Mercator. */
+/** Keeps the centre of the Mapbox map inside the range of Web Mercator. */
 const MAX_CENTER_METERS = 2_000_000;
 const ANIMATION_DURATION_MS = 250;
 
@@ -24,6 +24,8 @@ function clampCoordinate(meters: number): number {
 export class MapboxCamera implements PlaneCamera {
   readonly surface: HTMLElement;
   private readonly applyBasemap: (settings: MapSettings) => void;
+  /** The part of the view's centre that exceeds MAX_CENTER_METERS, as for a drawing in UTM coordinates. */
+  private offset: PlanePosition = { x: 0, y: 0 };
 
   constructor(
     private readonly map: mapboxgl.Map,
@@ -60,8 +62,9 @@ export class MapboxCamera implements PlaneCamera {
     const center = this.map.getCenter();
     const pixelsPerMeter = getPixelsPerMeterAtZoomZero(center) * 2 ** this.map.getZoom();
     const { clientWidth, clientHeight } = this.map.getContainer();
+    const { x, y } = projectToPlane(this.zone, { lat: center.lat, lon: center.lng });
     return new Viewport(
-      projectToPlane(this.zone, { lat: center.lat, lon: center.lng }),
+      { x: x + this.offset.x, y: y + this.offset.y },
       pixelsPerMeter,
       clientWidth,
       clientHeight,
@@ -69,10 +72,14 @@ export class MapboxCamera implements PlaneCamera {
   }
 
   setView(view: MapView, isAnimated: boolean): void {
+    const { x, y } = view.center;
+    const offset = { x: x - clampCoordinate(x), y: y - clampCoordinate(y) };
+    const isSameOffset = offset.x === this.offset.x && offset.y === this.offset.y;
+    this.offset = offset;
     const center = this.toLngLat(view.center);
     const zoom = Math.log2(view.pixelsPerMeter / getPixelsPerMeterAtZoomZero(center));
     const camera = { center, zoom, bearing: this.getGridBearing(center) };
-    if (isAnimated) this.map.easeTo({ ...camera, duration: ANIMATION_DURATION_MS });
+    if (isAnimated && isSameOffset) this.map.easeTo({ ...camera, duration: ANIMATION_DURATION_MS });
     else this.map.jumpTo(camera);
   }
 
@@ -108,7 +115,10 @@ export class MapboxCamera implements PlaneCamera {
 
   private toLngLat({ x, y }: PlanePosition): mapboxgl.LngLat {
     return mapboxgl.LngLat.convert(
-      projectToGeographic(this.zone, { x: clampCoordinate(x), y: clampCoordinate(y) }),
+      projectToGeographic(this.zone, {
+        x: clampCoordinate(x - this.offset.x),
+        y: clampCoordinate(y - this.offset.y),
+      }),
     );
   }
 
