@@ -71,6 +71,8 @@ export interface TextEntity extends EntityBase {
   type: 'text';
   x: number;
   y: number;
+  /** Only until the DXF reader has placed the text, since a tilted plane turns it into a plan offset. */
+  h?: number;
   /** Lines are separated by `\n`. */
   text: string;
   height: number;

@@ -84,7 +84,7 @@ export function readEntity(scanner: DxfScanner, block: DxfBlock, document: DxfDo
 
   const style = document.layers.readEntityStyle(scanner);
   if (type === 'INSERT') {
-    block.references.push(parseInsert(scanner, style));
+    block.references.push(parseInsert(scanner, style, document.layers));
     return;
   }
   if (type === '3DFACE') {

@@ -42,8 +42,10 @@ export class EntityPlacer {
     const entity = instance.transform ? transformEntity(source, instance.transform) : source;
     this.resolveStyle(entity, instance);
     clearZeroHeights(entity);
-    if (entity.type === 'text' && this.textHeights.length < TEXT_SAMPLE_COUNT)
-      this.textHeights.push(entity.height);
+    if (entity.type === 'text') {
+      entity.h = undefined;
+      if (this.textHeights.length < TEXT_SAMPLE_COUNT) this.textHeights.push(entity.height);
+    }
     addEntityOrName(this.builder, entity);
   }
 }

@@ -65,7 +65,7 @@ export function* expandBlocks(document: DxfDocument): Task<PointSymbol[]> {
         });
       }
       for (const attribute of reference.attributes) {
-        placer.addEntity(attribute, { transform: cellTransform, style: parent.style });
+        placer.addEntity(attribute, { transform: cellTransform, style });
       }
       for (const child of block.references) yield* expandReference(child, instance);
       if (++placedCount % BATCH_SIZE === 0) yield;

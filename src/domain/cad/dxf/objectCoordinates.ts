@@ -35,6 +35,18 @@ export function readObjectTransform(scanner: DxfScanner): AffineTransform | unde
   return { x, y, h };
 }
 
+/** The inverse of `objectTransform`, which is a rotation, applied to a vector in world coordinates. */
+export function convertToObject(
+  vector: SpaceVector,
+  objectTransform: AffineTransform | undefined,
+): SpaceVector {
+  if (!objectTransform) return vector;
+  const [east, north, up] = vector;
+  const { x, y, h } = objectTransform;
+  const projectOnAxis = (axis: 'x' | 'y' | 'h'): number => north * x[axis] + east * y[axis] + up * h[axis];
+  return [projectOnAxis('y'), projectOnAxis('x'), projectOnAxis('h')];
+}
+
 export function convertToWorld(
   entity: DrawingEntity,
   objectTransform: AffineTransform | undefined,

@@ -8,7 +8,7 @@ import type { DrawingEntity } from '../drawing';
 import { AttributeFlag } from './dxfFlags';
 import type { DxfScanner } from './dxfScanner';
 import { decodeCharacterEscapes } from './dxfText';
-import type { EntityStyle } from './entityStyles';
+import type { EntityStyle, LayerTable } from './entityStyles';
 import { readObjectTransform } from './objectCoordinates';
 import { parseText } from './parseText';
 
@@ -53,7 +53,7 @@ function readInstanceShifts(scanner: DxfScanner, columnCount: number): BlockRefe
 }
 
 /** Also consumes the ATTRIB records that follow. */
-export function parseInsert(scanner: DxfScanner, style: EntityStyle): BlockReference {
+export function parseInsert(scanner: DxfScanner, style: EntityStyle, layers: LayerTable): BlockReference {
   const placement = createTransform({
     x: scanner.getNumber(20),
     y: scanner.getNumber(10),
@@ -75,7 +75,7 @@ export function parseInsert(scanner: DxfScanner, style: EntityStyle): BlockRefer
   };
 
   while (scanner.readRecordOfType('ATTRIB')) {
-    const attribute = parseText(scanner, style);
+    const attribute = parseText(scanner, layers.readEntityStyle(scanner));
     if (attribute?.type !== 'text') continue;
     if (
       reference.pointName === undefined &&

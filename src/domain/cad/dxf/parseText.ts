@@ -1,8 +1,9 @@
 import { normalizeDegrees, RADIANS_PER_DEGREE } from '../../geometry/plane';
 import type { TextEntity } from '../drawing';
+import type { DxfScanner } from './dxfScanner';
 import { decodeMtextValue, decodeTextValue } from './dxfText';
 import type { EntityParser } from './entityStyles';
-import { convertToWorld, readObjectTransform } from './objectCoordinates';
+import { convertToObject, convertToWorld, readObjectTransform, readVector } from './objectCoordinates';
 
 const HorizontalAlignment = { Center: 1, Right: 2, Aligned: 3, Middle: 4, Fit: 5 };
 /** By group 71 of MTEXT, which counts from the top left. */
@@ -24,13 +25,22 @@ export const parseText: EntityParser = (scanner, { layer, color }) => {
     color,
     x: scanner.getNumber(isJustified ? 21 : 20),
     y: scanner.getNumber(isJustified ? 11 : 10),
+    h: scanner.getNumber(isJustified ? 31 : 30),
     text,
     height: Math.abs(scanner.getNumber(40, 1)),
-    angle: normalizeDegrees(scanner.getNumber(50)),
+    angle: normalizeDegrees(
+      isStretched && scanner.hasGroup(11) ? readBaselineAngle(scanner) : scanner.getNumber(50),
+    ),
     anchor: isJustified ? computeAnchor(horizontal, vertical) : undefined,
   };
   return convertToWorld(entity, readObjectTransform(scanner));
 };
+
+/** Of a text that is stretched between its two points. */
+function readBaselineAngle(scanner: DxfScanner): number {
+  const north = scanner.getNumber(21) - scanner.getNumber(20);
+  return Math.atan2(north, scanner.getNumber(11) - scanner.getNumber(10)) / RADIANS_PER_DEGREE;
+}
 
 function computeAnchor(horizontal: number, vertical: number): number {
   if (horizontal === HorizontalAlignment.Middle) return 5;
@@ -42,18 +52,21 @@ function computeAnchor(horizontal: number, vertical: number): number {
 export const parseMtext: EntityParser = (scanner, { layer, color }) => {
   const text = decodeMtextValue([...scanner.getStrings(3), ...scanner.getStrings(1)].join(''));
   if (text === '') return undefined;
-  const angle = scanner.hasGroup(11)
-    ? Math.atan2(scanner.getNumber(21), scanner.getNumber(11)) / RADIANS_PER_DEGREE
-    : scanner.getNumber(50);
-  return {
+  const objectTransform = readObjectTransform(scanner);
+  const [y, x, h] = convertToObject(readVector(scanner, 10), objectTransform);
+  const [east, north] = convertToObject(readVector(scanner, 11), objectTransform);
+  const angle = scanner.hasGroup(11) ? Math.atan2(north, east) / RADIANS_PER_DEGREE : scanner.getNumber(50);
+  const entity: TextEntity = {
     type: 'text',
     layer,
     color,
-    x: scanner.getNumber(20),
-    y: scanner.getNumber(10),
+    x,
+    y,
+    h,
     text,
     height: Math.abs(scanner.getNumber(40, 1)),
     angle: normalizeDegrees(angle),
     anchor: MTEXT_ANCHORS[scanner.getNumber(71)],
   };
+  return convertToWorld(entity, objectTransform);
 };

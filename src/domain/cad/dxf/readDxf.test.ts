@@ -72,6 +72,16 @@ describe('entities', () => {
     expect(unpackVertices(polyline.vertices).map(({ y }) => y)).toEqual([...corners.keys()]);
   });
 
+  it('turns a fitted TEXT towards its second point', () => {
+    expect(readEntities('0 TEXT 10 1 20 1 11 3 21 3 72 5 1 A')).toMatchObject([{ x: 1, y: 1, angle: 45 }]);
+  });
+
+  it('mirrors the box of an MTEXT with extrusion -1, but not its position', () => {
+    expect(readEntities('0 MTEXT 10 7 20 2 50 30 71 7 1 A 210 0 220 0 230 -1')).toMatchObject([
+      { x: 2, y: 7, angle: matchNumber(330), anchor: 3 },
+    ]);
+  });
+
   it('removes the formatting of MTEXT', () => {
     expect(readEntities('0 MTEXT 10 0 20 0 3 {\\fArial|b0;%%c150} 1 \\P\\U+5883')).toMatchObject([
       { text: 'φ150\n境' },
@@ -242,6 +252,23 @@ describe('blocks', () => {
     expect(readEntities('0 INSERT 8 杭 2 a 10 100 20 200 41 3 42 3 50 90', blocks)).toMatchObject([
       { layer: '杭', x: matchNumber(203), y: matchNumber(100) },
     ]);
+  });
+
+  it('places a raised text in a tilted block where a point at its position lands', () => {
+    const position = '10 1 20 2 30 5';
+    const blocks = createBlock('A', `0 TEXT ${position} 1 9.9 0 MTEXT ${position} 1 9.9 0 POINT ${position}`);
+    // The block's axes are north, (-0.8, 0, 0.6) and the extrusion.
+    const expected = { x: matchNumber(1), y: matchNumber(2 * -0.8 + 5 * 0.6) };
+    const extrusion = '210 0.6 220 0 230 0.8';
+    expect(readEntities(`0 INSERT 2 A ${extrusion}`, blocks)).toMatchObject([expected, expected, expected]);
+    expect(readEntities(`0 TEXT ${position} 1 A ${extrusion}`)).toMatchObject([
+      { ...expected, h: undefined },
+    ]);
+  });
+
+  it('keeps an attribute on its own layer, unless that is layer 0', () => {
+    const insert = '0 INSERT 8 杭 2 A 0 ATTRIB 8 標高 1 12.3 0 ATTRIB 8 0 1 鋲 0 SEQEND';
+    expect(readEntities(insert, createBlock('A', ''))).toMatchObject([{ layer: '標高' }, { layer: '杭' }]);
   });
 
   const createChain = (depth: number, fanOut: number) =>
