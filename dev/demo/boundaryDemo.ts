@@ -1,9 +1,10 @@
 import { buildManualPointFields } from '@/domain/measurement/manualPoint';
 import { computeLegalArea } from '@/domain/parcel/area';
-import { buildRestoredLotChanges } from '@/domain/parcel/lotChanges';
+import { buildRestoredLotChanges } from '@/domain/parcel/restoredLot';
 import { buildInsert } from '@/domain/records/recordChanges';
 import { buildControlPairs } from '@/domain/restoration/pairing';
-import { listJobDesigns, listRestoredOutlines } from '@/domain/restoration/solution';
+import { RestorationIndex } from '@/domain/restoration/RestorationIndex';
+import { listRestoredOutlines } from '@/domain/restoration/solution';
 import { solveRestoration } from '@/domain/restoration/solveRestoration';
 import type { NamedPosition } from '@/types/primitives';
 import type { CoordinateSetFields } from '@/types/records/coordinateSet';
@@ -81,7 +82,8 @@ function buildRoadSection(scope: RecordScope): RecordChange[] {
     land_category,
     registered_area: computeLegalArea(plan.points, land_category),
   };
-  const [design] = listJobDesigns(job);
+  const index = new RestorationIndex({ jobs: [job], plans: [], points });
+  const [design] = index.listDesigns(job);
   const stake = buildObservedPoint(
     site,
     { name: `${design.name}S`, x: design.x + 0.003, y: design.y - 0.004 },
@@ -91,7 +93,7 @@ function buildRoadSection(scope: RecordScope): RecordChange[] {
     buildInsert('coordinate_sets', scope, plan, planId),
     ...points.map((point) => buildInsert('points', scope, point, point.id)),
     buildInsert('restoration_jobs', scope, job, job.id),
-    ...buildRestoredLotChanges({ job, outline, lot, points, now }),
+    ...buildRestoredLotChanges({ job, outline, index, canChange: () => true, now }, lot),
     buildInsert('points', scope, { ...stake, kind: 'staked', marker_type: 'concrete', design }),
   ];
 }

@@ -118,7 +118,7 @@ test('a new office restores a lot from its 1995 plan, splits off 80 m², stakes 
 
   await test.step('stake the three corners, nearest first', async () => {
     const designs = [];
-    for (const name of ['K5', 'K4', 'K3'])
+    for (const name of ['K5', 'K4R', 'K3'])
       designs.push({ name, ...(await readPosition(page.getByTestId(`stakeout-row-${name}`))) });
     await pressButtons(page, '杭打ちを開始');
     await selectOption(page, '設置する境界標', 'コンクリート杭');
@@ -172,14 +172,15 @@ test('a new office restores a lot from its 1995 plan, splits off 80 m², stakes 
       await pressButtons(page, name === 'B1' ? '次に近い点' : '杭打ちリスト');
     }
     await expect(getVisibleText(page, '設置済み 5 / 5 点')).toBeVisible();
-    await expect(getVisible(page, 'stakeout-row-K4')).toHaveText([/設置済み/, /除外/]);
+    await expect(getVisible(page, 'stakeout-row-K4R')).toContainText('設置済み');
+    await expect(getVisible(page, 'stakeout-row-K4')).toContainText('除外');
     await checkScreen(page, 'stakeout-list');
   });
 
   await test.step('photograph the markers that have no photo yet', async () => {
     await expect(getVisible(page, 'stakeout-row-K5')).toContainText('写真あり');
     for (const name of ['B1', 'B2', 'K1', 'K2', 'K4', 'K6', 'K7']) {
-      const row = getVisible(page, `stakeout-row-${name}`).last();
+      const row = getVisible(page, `stakeout-row-${name}`);
       await expect(row).toContainText('写真なし');
       await pressButtons(page, `${name} を撮影`);
       await photographMarker(page);
@@ -202,11 +203,17 @@ test('a new office restores a lot from its 1995 plan, splits off 80 m², stakes 
       [
         '座標一覧表',
         'K4,10256.691,24185.905,24.694,境界点,石杭,Fix,復元で除外（差 119 mm）',
-        'K4R,10256.782,24185.828,—,境界点,コンクリート杭,計算',
+        'K4R,10256.782,24185.828,—,境界点,コンクリート杭,計算,図面の K4 の復元点',
       ],
-      ['復元計算書', '総合判定,合格', '12°23′47″', 'K3,116.205,106.973,10258.020,24181.735'],
+      [
+        '復元計算書',
+        '総合判定,合格',
+        '12°23′47″',
+        'K3,116.205,106.973,K3,10258.020,24181.735',
+        'K4R,10256.782,24185.828',
+      ],
       ['観測記録', 'K7,Fix,2.000'],
-      ['杭打ち記録', 'K5S,実測,10250.056,24184.627,+3,-4,5,範囲内'],
+      ['杭打ち記録', 'K4R,設計,10256.782,24185.828', 'K5S,実測,10250.056,24184.627,+3,-4,5,範囲内'],
       [
         '求積表',
         'K7,金属鋲,',

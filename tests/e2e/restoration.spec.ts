@@ -64,7 +64,7 @@ test(
       { table: 'points', op: 'delete', id: 'TS-B', scope: sectionScope },
     ]);
     const viewerPage = await openApp('viewer', 'restoration', await createDevice());
-    await viewerPage.getByTestId('job-list').getByText('Passed').click();
+    await viewerPage.getByTestId('job-list').getByText('Out of date').click();
     await expect(getVisibleText(viewerPage, 'Changed or deleted since this was saved: TS-B')).toBeVisible();
     expect(await readPosition(viewerPage.getByTestId('stakeout-row-L'))).toEqual({ x: 20.425, y: 20.974 });
     await expect(getButton(viewerPage, 'Delete')).toBeHidden();
@@ -135,7 +135,7 @@ test('reads a plan from a Shift_JIS file, checks its outline and corrects swappe
   await expectMapColor(page, mapColors.light.warning, { x: center.x, y: center.y + radiusMm / 1000 }, 4);
 });
 
-test('a point constructed from a restored corner inherits the validation status of its fit', async ({
+test('a point constructed from a restored corner inherits the validation status of its fit, and the lot follows a new fit', async ({
   organization,
   openApp,
 }) => {
@@ -176,4 +176,14 @@ test('a point constructed from a restored corner inherits the validation status 
   expect(await downloadSheetCsv(page)).toContain('判定が「未検証」の復元計算による点を含む：CR、E、L。');
   await selectOption(page, 'Sheet', 'Staking record');
   await checkScreen(page, 'sheets-empty');
+
+  await page.goto(`/sites/${siteId}/restoration/fit/plan`);
+  await pressButtons(page, 'Add control pair');
+  await selectOption(page, 'Recorded point', 'C');
+  await selectOption(page, 'Measured point', 'C');
+  await pressButtons(page, 'Save and list for stakeout', /^5-2.*Out of date/);
+  await checkScreen(page, 'lot-outdated');
+  await pressButtons(page, 'Update to the latest fit');
+  await expect(page.getByTestId('side-L')).toContainText('L–C 30.000 m');
+  await expectStoredPoint(organization, 'L', { fit_status: 'passed', plan_corner: { name: 'L' } });
 });

@@ -1,3 +1,4 @@
+import { RestorationIndex, type RestorationRecords } from '@/domain/restoration/RestorationIndex';
 import { solveRestoration } from '@/domain/restoration/solveRestoration';
 import type { FitMethod, RestorationJob } from '@/types/records/restorationJob';
 import type { SurveyPoint } from '@/types/records/surveyPoint';
@@ -61,6 +62,10 @@ export function buildJob(rows: number[][], method: FitMethod = 'helmert'): Resto
     coordinate_set_id: 'plan',
     created_at: 0,
   };
+}
+
+export function buildIndex(records: Partial<RestorationRecords> = {}) {
+  return new RestorationIndex({ jobs: [], plans: [], points: [], ...records });
 }
 
 export function listInsertedRecords<Table extends TableName>(changes: RecordChange[], table: Table) {

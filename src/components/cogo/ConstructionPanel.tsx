@@ -2,8 +2,8 @@ import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { captureAppError } from '@/domain/captureAppError';
 import { MIN_RELIABLE_CROSSING_ANGLE } from '@/domain/cogo/constructions';
-import { getPointFitStatus } from '@/domain/parcel/lot';
 import { getWorstStatus } from '@/domain/restoration/findings';
+import { toStakeDesign } from '@/domain/stakeout/stakeoutList';
 import { formatFixed, formatMeters, roundToMillimeter } from '@/domain/text/numbers';
 import { useMapTool } from '@/hooks/map/useMapTool';
 import { MAX_NOTE_LENGTH, type PlanePosition } from '@/types/primitives';
@@ -41,7 +41,7 @@ export function ConstructionPanel({
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const { value: result, error } = captureAppError(constructPoint);
   const crossingAngle = result?.crossingAngle;
-  const fitStatus = getWorstStatus(points.map((point) => point && getPointFitStatus(point)));
+  const designs = points.flatMap((point) => (point ? toStakeDesign(point) : []));
   return (
     <MapToolPanel
       testID="construction-panel"
@@ -60,7 +60,7 @@ export function ConstructionPanel({
       }
     >
       <ConstructionOverlay points={points} lines={getLines(result)} result={result} />
-      <FitWarningChip status={fitStatus} />
+      <FitWarningChip designs={designs} />
       <ErrorBanner error={error} />
       {crossingAngle !== undefined && crossingAngle < MIN_RELIABLE_CROSSING_ANGLE && (
         <Banner severity="warning" message={t('weakGeometry', { angle: formatFixed(crossingAngle, 1) })} />
@@ -78,7 +78,7 @@ export function ConstructionPanel({
           }}
           derivation={{
             is_computed: true,
-            fit_status: fitStatus,
+            fit_status: getWorstStatus(designs.map(({ fit_status }) => fit_status)),
           }}
           onSaved={stopTool}
           onClose={() => setIsDialogOpen(false)}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { formatLegalArea } from '@/domain/parcel/area';
 import { buildLotUpdate } from '@/domain/parcel/lotChanges';
 import { buildLotSketch } from '@/domain/sketch/sketches';
+import { toStakeDesign } from '@/domain/stakeout/stakeoutList';
 import { useCanChange, useMemberName } from '@/hooks/directory/useDirectory';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import type { SectionLot } from '@/hooks/parcel/useLots';
@@ -27,9 +28,11 @@ import {
 } from '../ui';
 import { LotDialog } from './LotDialog';
 import { LotList } from './LotList';
+import { OutdatedLotBanner } from './OutdatedLotBanner';
 import { ToleranceCard } from './ToleranceCard';
 
-export function LotDetails({ feature, survey, error, pieces }: SectionLot): ReactElement {
+export function LotDetails(sectionLot: SectionLot): ReactElement {
+  const { feature, survey, error, pieces, isOutdated } = sectionLot;
   const { t } = useTranslation('parcel');
   const navigation = useAppNavigation();
   const { section, canEditSection } = useOpenSite();
@@ -63,13 +66,14 @@ export function LotDetails({ feature, survey, error, pieces }: SectionLot): Reac
           <MainButton
             icon="content-cut"
             label={t(pieces.length > 0 ? 'subdivided' : 'subdivision.title')}
-            isDisabled={!survey || pieces.length > 0}
+            isDisabled={!survey || pieces.length > 0 || isOutdated}
             onPress={() => navigation.navigate('Subdivision', { lotId: feature.id })}
           />
         )
       }
     >
       <ErrorBanner error={error} />
+      <OutdatedLotBanner {...sectionLot} />
       {survey && (
         <SplitColumns
           left={
@@ -81,7 +85,7 @@ export function LotDetails({ feature, survey, error, pieces }: SectionLot): Reac
                     {formatLegalArea(survey.area, lot.land_category)} m²
                   </Text>
                 </Row>
-                <FitWarningChip status={survey.fitStatus} />
+                <FitWarningChip designs={survey.corners.map(toStakeDesign)} />
                 <PlanSketch sketch={buildLotSketch([survey])} label={t('figure')} />
                 <DetailRow label={t('fields.area')} value={`${survey.area.toFixed(7)} m²`} isNumeric />
                 <DetailRow label={t('fields.landCategory')} value={lot.land_category ?? '—'} />

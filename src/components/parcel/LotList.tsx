@@ -6,9 +6,10 @@ import type { SectionLot } from '@/hooks/parcel/useLots';
 import { Icon, ListRow, PagedRows, StatusChip } from '../ui';
 import { ToleranceChip } from './ToleranceCard';
 
-function LotStatus({ survey, pieces }: SectionLot): ReactElement {
+export function LotStatus({ survey, pieces, isOutdated }: SectionLot): ReactElement {
   const { t } = useTranslation('parcel');
   if (!survey) return <StatusChip severity="danger" label={t('invalid')} />;
+  if (isOutdated) return <StatusChip severity="danger" icon="history" label={t('outdated.status')} />;
   if (pieces.length > 0) return <StatusChip severity="neutral" icon="content-cut" label={t('subdivided')} />;
   const checks = [survey.areaCheck, ...survey.sides.map(({ check }) => check)].flatMap(
     (check) => check ?? [],

@@ -7,6 +7,7 @@ import type { LotSurvey } from '@/domain/parcel/lot';
 import type { NamedSubdivision } from '@/domain/parcel/lotChanges';
 import { isInteriorCorner } from '@/domain/parcel/subdivision';
 import { buildSubdivisionSketch, formatPieceSymbol } from '@/domain/sketch/sketches';
+import { toStakeDesign } from '@/domain/stakeout/stakeoutList';
 import { useDiscardGuard } from '@/hooks/forms/useDiscardGuard';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useSubdivision } from '@/hooks/parcel/useSubdivision';
@@ -72,7 +73,7 @@ export function SubdivisionForm({ survey }: { survey: LotSurvey }): ReactElement
         left={<DividingLineFields editor={editor} sides={survey.sides} />}
         right={
           <Card>
-            <FitWarningChip status={survey.fitStatus} />
+            <FitWarningChip designs={survey.corners.map(toStakeDesign)} />
             <PlanSketch
               sketch={buildSubdivisionSketch(survey, subdivision, baseSide && [baseSide.from, baseSide.to])}
               label={t('figure')}

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasQualityWarning } from '@/domain/measurement/pointQuality';
+import { getPointSource } from '@/domain/measurement/pointSource';
 import type { SurveyPoint } from '@/types/records/surveyPoint';
 import { type IconName, StatusChip } from '../ui';
-import { getPointSource } from './pointSource';
 
 const SOURCE_ICONS: Record<string, IconName | undefined> = {
   manual: 'keyboard',

@@ -1,34 +1,38 @@
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { listJobDesigns, listOutdatedPairs } from '@/domain/restoration/solution';
+import { abbreviateList } from '@/domain/text/abbreviation';
 import { formatDateTime } from '@/domain/text/dates';
 import { useMemberName } from '@/hooks/directory/useDirectory';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
-import { useRecord, useRecordLookup } from '@/hooks/records/useRecords';
-import { useCurrentJobs } from '@/hooks/restoration/useCurrentJobs';
+import { useRecord } from '@/hooks/records/useRecords';
+import { useRestorationIndex } from '@/hooks/restoration/useRestorationIndex';
+import { useOpenSite } from '@/hooks/site/useOpenSite';
 import { useStakeoutEntries } from '@/hooks/stakeout/useStakeoutEntries';
 import type { RestorationJob } from '@/types/records/restorationJob';
 import { DeleteRecordButton } from '../records/DeleteRecordButton';
 import { SheetButton } from '../sheets/SheetButton';
 import { StakeoutCard } from '../stakeout/StakeoutCard';
 import { StartStakeoutButton } from '../stakeout/StartStakeoutButton';
-import { Banner, Button, Card, Page, Row, SplitColumns, Text } from '../ui';
+import { Banner, Button, Card, MainButton, Page, Row, SplitColumns, Text } from '../ui';
 import { DistanceCard, ResidualCard } from './FitResultCards';
 import { FitVerdict } from './FitVerdict';
 import { JobOutlineCard } from './JobOutlineCard';
 import { MethodComparison } from './MethodComparison';
 import { SavedPairList } from './PairList';
 
+const MAX_LISTED_NAME_COUNT = 12;
+
 export function JobDetails({ job }: { job: RestorationJob }): ReactElement {
   const { t } = useTranslation(['restoration', 'stakeout']);
   const navigation = useAppNavigation();
+  const { canEditSection } = useOpenSite();
   const getMemberName = useMemberName();
   const plan = useRecord('coordinate_sets', job.coordinate_set_id);
-  const currentJob = useCurrentJobs().find(
-    ({ coordinate_set_id }) => coordinate_set_id === job.coordinate_set_id,
-  );
-  const outdatedNames = listOutdatedPairs(job, useRecordLookup('points')).map((pair) => pair.measured_name);
-  const entries = useStakeoutEntries(useMemo(() => listJobDesigns(job), [job]));
+  const index = useRestorationIndex();
+  const currentJob = index.findCurrentJob(job.coordinate_set_id);
+  const changedNames = index.getChangedNames(job.id);
+  const entries = useStakeoutEntries(useMemo(() => index.listDesigns(job), [index, job]));
+  const openFit = (): void => navigation.replace('RestorationFit', { planId: job.coordinate_set_id });
 
   return (
     <Page
@@ -44,7 +48,13 @@ export function JobDetails({ job }: { job: RestorationJob }): ReactElement {
           onDeleted={() => navigation.popTo('Restoration')}
         />
       }
-      actions={<StartStakeoutButton entries={currentJob?.id === job.id ? entries : []} />}
+      actions={
+        plan && canEditSection && changedNames.length > 0 ? (
+          <MainButton icon="refresh" label={t('job.refit')} onPress={openFit} />
+        ) : (
+          <StartStakeoutButton entries={currentJob?.id === job.id ? entries : []} />
+        )
+      }
     >
       {currentJob && currentJob.id !== job.id && (
         <Banner
@@ -59,8 +69,11 @@ export function JobDetails({ job }: { job: RestorationJob }): ReactElement {
           }
         />
       )}
-      {outdatedNames.length > 0 && (
-        <Banner severity="warning" message={t('job.outdated', { names: outdatedNames.join(', ') })} />
+      {changedNames.length > 0 && (
+        <Banner
+          severity="warning"
+          message={t('job.outdated', { names: abbreviateList(changedNames, MAX_LISTED_NAME_COUNT) })}
+        />
       )}
       <SplitColumns
         left={
@@ -82,7 +95,7 @@ export function JobDetails({ job }: { job: RestorationJob }): ReactElement {
                 icon="refresh"
                 label={t('job.refit')}
                 isDisabled={!plan}
-                onPress={() => navigation.replace('RestorationFit', { planId: job.coordinate_set_id })}
+                onPress={openFit}
               />
               <SheetButton kind="restoration" subjectId={job.id} />
             </Row>

@@ -2,16 +2,18 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getPositionKey } from '@/domain/geometry/vector';
 import { computeRingArea, formatLegalArea } from '@/domain/parcel/area';
-import { buildRestoredLotChanges } from '@/domain/parcel/lotChanges';
+import { buildRestoredLotChanges } from '@/domain/parcel/restoredLot';
 import type { Outline } from '@/domain/restoration/plan';
 import { listRestoredOutlines } from '@/domain/restoration/solution';
+import { useCanChange } from '@/hooks/directory/useDirectory';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useLots } from '@/hooks/parcel/useLots';
-import { useSectionRecords } from '@/hooks/records/useRecords';
+import { useRestorationIndex } from '@/hooks/restoration/useRestorationIndex';
 import { useOpenSite } from '@/hooks/site/useOpenSite';
 import type { PlanePosition } from '@/types/primitives';
 import type { RestorationJob } from '@/types/records/restorationJob';
 import { LotDialog } from '../parcel/LotDialog';
+import { LotStatus } from '../parcel/LotList';
 import { Button, Card, ListRow, PagedRows } from '../ui';
 
 function getRingKey(ring: readonly PlanePosition[] = []): string {
@@ -23,26 +25,33 @@ export function JobOutlineCard({ job, title }: { job: RestorationJob; title: str
   const { t } = useTranslation('restoration');
   const navigation = useAppNavigation();
   const { canEditSection } = useOpenSite();
-  const points = useSectionRecords('points');
-  const lotIds = new Map(useLots().map(({ feature, survey }) => [getRingKey(survey?.corners), feature.id]));
+  const canChange = useCanChange();
+  const index = useRestorationIndex();
+  const lotsByRing = new Map(
+    useLots().flatMap((lot) =>
+      [lot.survey?.corners, lot.source?.outline.vertices].map((ring) => [getRingKey(ring), lot] as const),
+    ),
+  );
   const [selectedOutline, setSelectedOutline] = useState<Outline>();
   const openLot = (lotId: string): void => navigation.navigate('Lot', { lotId });
 
-  function renderOutline(outline: Outline, index: number): ReactElement {
-    const lotId = lotIds.get(getRingKey(outline.vertices));
+  function renderOutline(outline: Outline, outlineIndex: number): ReactElement {
+    const lot = lotsByRing.get(getRingKey(outline.vertices));
     return (
       <ListRow
-        key={index}
+        key={outlineIndex}
         title={outline.name}
         description={`${formatLegalArea(computeRingArea(outline.vertices))} m²`}
-        onPress={lotId === undefined ? undefined : () => openLot(lotId)}
+        indicator={lot && <LotStatus {...lot} />}
+        onPress={lot && (() => openLot(lot.feature.id))}
         actions={
-          lotId === undefined &&
+          !lot &&
           canEditSection && (
             <Button
               variant="text"
               icon="add"
               label={t('job.createLot')}
+              isDisabled={index.getJobState(job.id) !== 'current'}
               onPress={() => setSelectedOutline(outline)}
             />
           )
@@ -63,7 +72,7 @@ export function JobOutlineCard({ job, title }: { job: RestorationJob; title: str
               : { lot_number: selectedOutline.name }
           }
           buildChanges={(lot) =>
-            buildRestoredLotChanges({ job, outline: selectedOutline, lot, points, now: Date.now() })
+            buildRestoredLotChanges({ job, outline: selectedOutline, index, canChange, now: Date.now() }, lot)
           }
           onSaved={openLot}
           onClose={() => setSelectedOutline(undefined)}

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { computeVectorLength } from '@/domain/geometry/vector';
+import { getPointSource } from '@/domain/measurement/pointSource';
 import { exceedsTolerance } from '@/domain/restoration/helmert';
 import { listMovedMarkerNames } from '@/domain/restoration/solution';
 import { useRecordLookup } from '@/hooks/records/useRecords';
 import { spacing } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/usePalette';
 import type { ControlPair, FittedPair, RestorationSolution } from '@/types/records/restorationJob';
-import { getPointSource } from '../points/pointSource';
 import { CheckboxRow, Column, IconButton, ListRow, Row, StatusChip, Text } from '../ui';
 
 function PairResidual({ pair, solution }: { pair: FittedPair; solution: RestorationSolution }): ReactElement {

@@ -1,8 +1,8 @@
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listCornerMarkers, listJobShapes } from '@/domain/restoration/mapContent';
-import { listJobDesigns } from '@/domain/restoration/solution';
 import { useCurrentJobs } from '@/hooks/restoration/useCurrentJobs';
+import { useRestorationIndex } from '@/hooks/restoration/useRestorationIndex';
 import { useStakeoutEntries } from '@/hooks/stakeout/useStakeoutEntries';
 import { useStartStakeout } from '@/hooks/stakeout/useStartStakeout';
 import { MapLayer } from '../map/MapLayer';
@@ -12,15 +12,16 @@ export function RestorationLayer(): ReactElement {
   const { t } = useTranslation('restoration');
   const { stakePoints } = useStartStakeout();
   const jobs = useCurrentJobs();
-  const designs = useMemo(() => jobs.flatMap(listJobDesigns), [jobs]);
+  const index = useRestorationIndex();
+  const designs = useMemo(() => jobs.flatMap(index.listDesigns), [jobs, index]);
   const entries = useStakeoutEntries(designs);
   const areas = useMemo(() => ({ kind: 'shapes', shapes: jobs.flatMap(listJobShapes) }) as const, [jobs]);
-  const markers = useMemo(() => jobs.flatMap(listCornerMarkers), [jobs]);
+  const markers = useMemo(() => jobs.flatMap((job) => listCornerMarkers(job, index)), [jobs, index]);
   const corners = useMemo(
     () =>
       ({
         kind: 'markers',
-        markers: markers.filter((_, index) => entries[index].state !== 'staked'),
+        markers: markers.filter((_, markerIndex) => entries[markerIndex].state !== 'staked'),
       }) as const,
     [markers, entries],
   );

@@ -4,7 +4,7 @@ import { formatDateTime } from '@/domain/text/dates';
 import { sortByName } from '@/domain/text/search';
 import { useMemberName } from '@/hooks/directory/useDirectory';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
-import { useCurrentJobs } from '@/hooks/restoration/useCurrentJobs';
+import { useRestorationIndex } from '@/hooks/restoration/useRestorationIndex';
 import type { CoordinateSet } from '@/types/records/coordinateSet';
 import type { RestorationJob } from '@/types/records/restorationJob';
 import { Card, ListRow, PagedRows, StatusChip, Text } from '../ui';
@@ -33,10 +33,22 @@ export function PlanList({ plans }: { plans: readonly CoordinateSet[] }): ReactE
   );
 }
 
+function JobStatusChip({ job }: { job: RestorationJob }): ReactElement {
+  const { t } = useTranslation('restoration');
+  const state = useRestorationIndex().getJobState(job.id);
+  if (state === 'current') return <FitStatusChip status={job.validation_status} />;
+  return (
+    <StatusChip
+      severity={state === 'changed' ? 'danger' : 'neutral'}
+      icon="history"
+      label={t(`home.${state}`)}
+    />
+  );
+}
+
 export function JobList({ jobs }: { jobs: readonly RestorationJob[] }): ReactElement {
   const { t } = useTranslation('restoration');
   const navigation = useAppNavigation();
-  const currentJobs = useCurrentJobs();
   return (
     <Card title={t('home.jobs')} testID="job-list">
       {jobs.length === 0 && <Text color="mutedText">{t('home.noJobs')}</Text>}
@@ -47,13 +59,7 @@ export function JobList({ jobs }: { jobs: readonly RestorationJob[] }): ReactEle
             key={job.id}
             title={job.name}
             description={`${formatDateTime(job.created_at)} · RMS\u00a0${job.rms_mm.toFixed(1)}\u00a0mm`}
-            indicator={
-              currentJobs.includes(job) ? (
-                <FitStatusChip status={job.validation_status} />
-              ) : (
-                <StatusChip severity="neutral" icon="history" label={t('home.superseded')} />
-              )
-            }
+            indicator={<JobStatusChip job={job} />}
             onPress={() => navigation.navigate('RestorationJob', { jobId: job.id })}
           />
         )}

@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppError } from '@/domain/AppError';
-import { getWorstStatus } from '@/domain/restoration/findings';
 import { buildLineDesign } from '@/domain/stakeout/guidance';
 import { useMapTool } from '@/hooks/map/useMapTool';
 import { useLivePositionGetter } from '@/hooks/measurement/useLivePosition';
@@ -43,7 +42,7 @@ export function LineStakeoutPanel({ start, end }: { start: StakeDesign; end: Sta
       notes={
         <>
           <LinePositionNote start={start} end={end} />
-          <FitWarningChip status={getWorstStatus([start.fit_status, end.fit_status])} />
+          <FitWarningChip designs={[start, end]} />
           {result && <StakeResult {...result} />}
           <StakeOptions />
         </>

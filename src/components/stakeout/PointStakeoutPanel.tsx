@@ -9,7 +9,7 @@ import { useRecord } from '@/hooks/records/useRecords';
 import { useMeasureMarker } from '@/hooks/restoration/useMeasureMarker';
 import { useOpenSite } from '@/hooks/site/useOpenSite';
 import { useRecordStake } from '@/hooks/stakeout/useRecordStake';
-import { useStakeoutEntries, useUncertaintyRadiusMm } from '@/hooks/stakeout/useStakeoutEntries';
+import { useJobCorner, useStakeoutEntries } from '@/hooks/stakeout/useStakeoutEntries';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import type { StakeoutSession } from '@/store/stakeout/stakeoutSlice';
 import type { MarkerType } from '@/types/records/surveyPoint';
@@ -77,18 +77,15 @@ export function PointStakeoutPanel({
   const { design, stake, hasPhoto } = entries[activeIndex];
   const isStaked = stake !== undefined && judgeStake(design, stake) === 'acceptable';
   const measureStake = (): void => void measuring.run(() => recordStake(design));
-  const radiusMm = useUncertaintyRadiusMm(design);
-  const plan = useRecord(
-    'coordinate_sets',
-    useRecord('restoration_jobs', design.restoration_job_id)?.coordinate_set_id,
-  );
+  const corner = useJobCorner(design);
+  const plan = useRecord('coordinate_sets', corner?.planId);
   const progress = countProgress(entries);
   const hasNext = findNearestUnstaked(entries, design, activeIndex) !== undefined;
   const nextVariant = isStaked && hasPhoto ? 'primary' : 'secondary';
   const subtitleParts = [
     progress.total > 1 &&
       (isStaked && progress.staked === progress.total ? t('result.complete') : t('list.progress', progress)),
-    !stake && radiusMm !== undefined && t('list.radius', { radius: radiusMm }),
+    !stake && corner && t('list.radius', { radius: corner.radiusMm }),
   ];
 
   return (
@@ -112,11 +109,15 @@ export function PointStakeoutPanel({
       notes={
         <>
           <HeightDifferenceNote design={design} />
-          <FitWarningChip status={design.fit_status} />
+          <FitWarningChip designs={[design]} />
           {stake && <StakeResult design={design} stake={stake} />}
           <StakeOptions>
-            {plan && !stake && (
-              <MarkerFoundButton planId={plan.id} recordedName={design.name} runMeasurement={measuring.run} />
+            {corner && plan && !stake && (
+              <MarkerFoundButton
+                planId={plan.id}
+                recordedName={corner.recordedName}
+                runMeasurement={measuring.run}
+              />
             )}
             {isStaked && (
               <StakeOptionButton

@@ -6,7 +6,7 @@ import { countProgress, type StakeoutEntry } from '@/domain/stakeout/stakeoutLis
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useOpenSite } from '@/hooks/site/useOpenSite';
 import { useShowPoint } from '@/hooks/stakeout/useShowPoint';
-import { useUncertaintyRadiusMm } from '@/hooks/stakeout/useStakeoutEntries';
+import { useJobCorner } from '@/hooks/stakeout/useStakeoutEntries';
 import { useStartStakeout } from '@/hooks/stakeout/useStartStakeout';
 import { spacing, TOUCH_TARGET_SIZE } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/usePalette';
@@ -31,7 +31,7 @@ function StakeoutRow({ entry, onGuide }: { entry: StakeoutEntry; onGuide: () => 
   const { canEditSection } = useOpenSite();
   const showPoint = useShowPoint();
   const { design, stake, marker, state, hasPhoto, isExcluded } = entry;
-  const radiusMm = useUncertaintyRadiusMm(design);
+  const radiusMm = useJobCorner(design)?.radiusMm;
   const errorMm = stake && computeDisplacement(design, stake).distanceMm;
   const judgement = stake && judgeStake(design, stake);
   return (
@@ -67,7 +67,7 @@ function StakeoutRow({ entry, onGuide }: { entry: StakeoutEntry; onGuide: () => 
           <Text variant="secondary" color="mutedText">
             {formatPosition({ x: design.x, y: design.y })}
           </Text>
-          <FitWarningChip status={design.fit_status} />
+          <FitWarningChip designs={[design]} />
         </Column>
         {state === 'pending' && (
           <Column align="center" style={styles.indicator}>

@@ -2,9 +2,9 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listSides } from '@/domain/features/featureGeometry';
 import { formatPosition } from '@/domain/measurement/pointText';
-import { getPointFitStatus } from '@/domain/parcel/lot';
 import { toStakeDesign } from '@/domain/stakeout/stakeoutList';
 import { useRecordLookup } from '@/hooks/records/useRecords';
+import { useRestorationIndex } from '@/hooks/restoration/useRestorationIndex';
 import { useStartStakeout } from '@/hooks/stakeout/useStartStakeout';
 import type { Feature } from '@/types/records/feature';
 import type { SurveyPoint } from '@/types/records/surveyPoint';
@@ -15,17 +15,15 @@ import { StakeResult } from './StakeResult';
 export function PointStakeoutSection({ point }: { point: SurveyPoint }): ReactElement {
   const { t } = useTranslation('stakeout');
   const { stakePoints } = useStartStakeout();
+  const index = useRestorationIndex();
+  const design = point.design && (index.findCurrentDesign(point.design) ?? point.design);
   return (
     <Column gap="sm">
-      {point.design && (
-        <DetailRow
-          label={`${t('result.design')} ${point.design.name}`}
-          value={formatPosition(point.design)}
-          isNumeric
-        />
+      {design && (
+        <DetailRow label={`${t('result.design')} ${design.name}`} value={formatPosition(design)} isNumeric />
       )}
-      {point.design && <StakeResult design={point.design} stake={point} />}
-      <FitWarningChip status={getPointFitStatus(point)} />
+      {design && <StakeResult design={design} stake={point} />}
+      <FitWarningChip designs={[toStakeDesign(point)]} />
       <Button
         variant="secondary"
         icon="near-me"

@@ -1,11 +1,9 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { listJobDesigns } from '@/domain/restoration/solution';
 import { toStakeDesign } from '@/domain/stakeout/stakeoutList';
 import { useMapPress } from '@/hooks/map/useMapPress';
 import { useMapTool } from '@/hooks/map/useMapTool';
-import { useSectionRecords } from '@/hooks/records/useRecords';
-import { useCurrentJobs } from '@/hooks/restoration/useCurrentJobs';
+import { useRestorationIndex } from '@/hooks/restoration/useRestorationIndex';
 import { useStartStakeout } from '@/hooks/stakeout/useStartStakeout';
 import { MAX_NAME_LENGTH, type NamedPosition } from '@/types/primitives';
 import type { StakeDesign } from '@/types/records/surveyPoint';
@@ -31,18 +29,19 @@ export function StakeoutSetupPanel(): ReactElement {
   const { t } = useTranslation('stakeout');
   const { stopTool } = useMapTool();
   const { stakePoints, stakeLine } = useStartStakeout();
-  const points = useSectionRecords('points');
-  const jobs = useCurrentJobs();
+  const index = useRestorationIndex();
   const [mode, setMode] = useState<(typeof MODES)[number]>('point');
   const [start, setStart] = useState<TargetOption>();
   const options = useMemo(
     () => [
-      ...jobs.flatMap((job) => listJobDesigns(job).map((design) => toTargetOption(design, job.id))),
-      ...points.map((point) =>
+      ...index.currentJobs.flatMap((job) =>
+        index.listDesigns(job).map((design) => toTargetOption(design, job.id)),
+      ),
+      ...index.records.points.map((point) =>
         toTargetOption(toStakeDesign(point), point.fix === 'manual' ? point.kind : undefined),
       ),
     ],
-    [jobs, points],
+    [index],
   );
 
   function chooseTarget(option: TargetOption): void {

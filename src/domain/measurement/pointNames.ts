@@ -35,8 +35,7 @@ export function getDerivedPointName(
 }
 
 /** `name` followed by `suffix`, and by a number when that name is in use: K3S, then K3S2. */
-export function deriveUnusedName(name: string, suffix: string, points: readonly { name: string }[]): string {
-  const usedNames = points.map((point) => point.name);
+export function deriveUnusedName(name: string, suffix: string, usedNames: ReadonlySet<string>): string {
   const candidate = name.slice(0, MAX_NAME_LENGTH - suffix.length - 1) + suffix;
-  return usedNames.includes(candidate) ? getUnusedPointName(`${candidate}2`, usedNames) : candidate;
+  return usedNames.has(candidate) ? getUnusedPointName(`${candidate}2`, usedNames) : candidate;
 }

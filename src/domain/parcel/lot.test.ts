@@ -1,11 +1,17 @@
 import { describe, expect, it } from 'vitest';
-import { buildJob, buildPoint, listInsertedRecords } from '../../../tests/support/boundaryRecords';
+import {
+  buildIndex,
+  buildJob,
+  buildPoint,
+  listInsertedRecords,
+} from '../../../tests/support/boundaryRecords';
 import { deriveUnusedName } from '../measurement/pointNames';
 import { listRestoredOutlines } from '../restoration/solution';
 import { computeRingArea, formatLegalArea } from './area';
 import { assertSimpleRing, isLotFeature, resolveCorners, surveyLot } from './lot';
-import { buildRestoredLotChanges, buildSubdivisionChanges, nameSubdivision } from './lotChanges';
+import { buildSubdivisionChanges, nameSubdivision } from './lotChanges';
 import { assertUnusedLotNumbers, suggestPieceNumbers } from './lotNumbers';
+import { buildRestoredLotChanges } from './restoredLot';
 import { subdivideRing } from './subdivision';
 import { checkArea, checkDistance } from './tolerances';
 
@@ -84,7 +90,7 @@ it('numbers the pieces with unused branches', () => {
 });
 
 it('keeps the number of the corner in the name of a repeated stake', () => {
-  expect(deriveUnusedName('K3', 'S', [buildPoint('K3S', 0, 0), buildPoint('K3S2', 0, 0)])).toBe('K3S3');
+  expect(deriveUnusedName('K3', 'S', new Set(['K3S', 'K3S2']))).toBe('K3S3');
 });
 
 describe('a lot from an unverified restoration', () => {
@@ -98,13 +104,13 @@ describe('a lot from an unverified restoration', () => {
     ],
     'fixed_scale',
   );
-  const request = {
-    job,
-    outline: listRestoredOutlines(job)[0],
-    lot: { lot_number: '12-3', registered_area: 200 },
-    now: 0,
-  };
-  const changes = buildRestoredLotChanges({ ...request, points: markers });
+  const request = { job, outline: listRestoredOutlines(job)[0], canChange: () => true, now: 0 };
+  const registerLot = (sectionPoints: typeof markers) =>
+    buildRestoredLotChanges(
+      { ...request, index: buildIndex({ jobs: [job], points: sectionPoints }) },
+      { lot_number: '12-3', registered_area: 200 },
+    );
+  const changes = registerLot(markers);
   const points = [...markers, ...listInsertedRecords(changes, 'points')];
   const [feature] = listInsertedRecords(changes, 'features').filter(isLotFeature);
   const survey = surveyLot(
@@ -129,14 +135,14 @@ describe('a lot from an unverified restoration', () => {
   });
 
   it('shares its restored corners with an adjoining lot', () => {
-    expect(listInsertedRecords(buildRestoredLotChanges({ ...request, points }), 'points')).toEqual([]);
+    expect(listInsertedRecords(registerLot(points), 'points')).toEqual([]);
   });
 
   it('passes its status on to the corners of a subdivision, which both pieces share', () => {
     const pieces = subdivideRing(survey.corners, { method: 'offset', sideIndex: 0, offset: 8 });
     const result = buildSubdivisionChanges(
       survey,
-      nameSubdivision(pieces, survey.corners, points),
+      nameSubdivision(pieces, survey.corners, []),
       ['12-4', '12-3'],
       0,
     );

@@ -10,6 +10,7 @@ import {
   type PointLabels,
   type Sheet,
   type SheetBlock,
+  type SheetPoint,
   type SheetTable,
 } from './sheet';
 
@@ -117,15 +118,18 @@ export function buildAreaSheet(
 ): Sheet {
   const totalArea = surveys.reduce((sum, { area }) => sum + area, 0);
   const legend = surveys.length > 1 ? `合計面積 ${totalArea.toFixed(7)} m²` : undefined;
+  const corners: SheetPoint[] = surveys.flatMap((survey) => survey.corners);
   return {
     title: '求積表',
-    warning: formatFitWarning(surveys.flatMap(({ corners }) => corners)),
+    warning: formatFitWarning(corners),
     blocks: [
       { type: 'figure', sketch: buildLotSketch(surveys), legend },
       {
         type: 'notes',
         lines: [
           '単位は m、m²。ミリメートルに丸めた座標による座標法。地積は不動産登記規則第100条の位未満を切り捨て。',
+          ...(parent ? ['分筆後の合計は、切り捨て前の面積を合計してから切り捨てた値。'] : []),
+          ...new Set(corners.flatMap(({ name, remark }) => (remark ? `${name}：${remark}` : []))),
         ],
       },
       ...surveys.flatMap((survey) => [buildAreaTable(survey, labels), ...buildCheckBlocks(survey)]),

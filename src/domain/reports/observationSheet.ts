@@ -57,7 +57,7 @@ function buildConditionTable(points: SurveyPoint[], labels: PointLabels): SheetT
       { title: '測位', kind: 'text' },
       ...['アンテナ高', 'ジオイド高', 'σ水平', 'σ鉛直'].map((title) => ({ title })),
       { title: 'σの根拠', kind: 'text' },
-      { title: '補正', kind: 'text' },
+      { title: '補正', kind: 'remark' },
     ],
     rows: points.map((point) => [
       point.name,

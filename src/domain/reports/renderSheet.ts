@@ -12,7 +12,8 @@ section:has(.note) { break-before: avoid; }
 section.compact { break-inside: avoid; }
 h2 { margin: 0 0 1mm; font-size: 10pt; break-after: avoid; }
 td.number { text-align: right; white-space: nowrap; font-variant-numeric: tabular-nums; }
-td.text { text-align: center; }
+td.text { text-align: center; word-break: keep-all; overflow-wrap: normal; }
+td.remark { min-width: 14mm; font-size: 7.5pt; word-break: keep-all; }
 td.name { min-width: 12mm; }
 .dense { font-size: 7.5pt; }
 .dense th, .dense td { padding: 0.7mm 0.9mm; }

@@ -3,7 +3,7 @@ import {
   FIT_METHODS,
   type FitMethod,
   type FitSummary,
-  type RestorationJobFields,
+  type RestorationJob,
 } from '@/types/records/restorationJob';
 import type { FitStatus } from '@/types/records/surveyPoint';
 import { computeVectorLength } from '../geometry/vector';
@@ -13,17 +13,25 @@ import {
   computeScalePpm,
   exceedsTolerance,
 } from '../restoration/helmert';
+import type { RestorationIndex } from '../restoration/RestorationIndex';
 import { compareDistances, computeCentroidShift } from '../restoration/solution';
 import { buildRestorationSketch } from '../sketch/sketches';
 import { formatDms } from '../text/angles';
 import { formatDateTime } from '../text/dates';
 import { formatFixed, formatMeters, formatSigned } from '../text/numbers';
-import { FIT_STATUS_LABELS, formatJudgement, type Sheet, type SheetBlock, type SheetTable } from './sheet';
+import {
+  FIT_STATUS_LABELS,
+  formatJudgement,
+  formatNameList,
+  type Sheet,
+  type SheetBlock,
+  type SheetTable,
+} from './sheet';
 
 const METHOD_LABELS: Record<FitMethod, string> = { helmert: 'ヘルマート変換', fixed_scale: '縮尺固定' };
 
-const STATUS_WARNINGS: Record<FitStatus, string | undefined> = {
-  passed: undefined,
+const STATUS_WARNINGS: Record<FitStatus, string> = {
+  passed: '',
   unverified: '判定：未検証　この準拠点では変換の正しさを確認できない（所見を参照）。復元座標は参考値。',
   failed: '判定：不合格　準拠点が図面と整合しない。この復元座標で境界標を設置しないこと。',
 };
@@ -48,7 +56,8 @@ function describeFinding({ code, names, distance_mm = 0 }: Finding): string {
 }
 
 const PARAMETER_ROWS: [label: string, format: (fit: FitSummary) => string][] = [
-  ['回転角（右回り）', ({ params }) => formatDms(computeRotationDegrees(params))],
+  // With U+2212, the CSV needs no apostrophe to keep a negative angle from being read as a formula.
+  ['回転角（右回り）', ({ params }) => formatDms(computeRotationDegrees(params)).replace('-', '−')],
   [
     '縮尺',
     ({ params }) => `${computeScale(params).toFixed(8)}（${formatSigned(computeScalePpm(params), 0)} ppm）`,
@@ -61,7 +70,7 @@ const PARAMETER_ROWS: [label: string, format: (fit: FitSummary) => string][] = [
   ['判定', ({ validation_status }) => FIT_STATUS_LABELS[validation_status]],
 ];
 
-function buildParameterTable({ method, fits }: RestorationJobFields): SheetTable {
+function buildParameterTable({ method, fits }: RestorationJob): SheetTable {
   return {
     type: 'table',
     title: '変換係数　X = a・x − b・y + tx、Y = b・x + a・y + ty',
@@ -78,7 +87,10 @@ function buildParameterTable({ method, fits }: RestorationJobFields): SheetTable
   };
 }
 
-function buildPairTable({ control_pairs, tolerance_mm }: RestorationJobFields): SheetTable {
+function buildPairTable(
+  { control_pairs, tolerance_mm }: RestorationJob,
+  index: RestorationIndex,
+): SheetTable {
   return {
     type: 'table',
     title: '準拠点と残差（実測 − 変換後）',
@@ -89,37 +101,54 @@ function buildPairTable({ control_pairs, tolerance_mm }: RestorationJobFields): 
       ...['実測 X (m)', '実測 Y (m)', 'ΔX (mm)', 'ΔY (mm)', '残差 (mm)'].map((title) => ({ title })),
       { title: '判定', kind: 'text' },
     ],
-    rows: control_pairs.map(({ recorded_id, recorded, measured_name, measured, residual, is_included }) => [
-      recorded_id,
-      ...[recorded.x, recorded.y].map(formatMeters),
-      measured_name,
-      ...[measured.x, measured.y].map(formatMeters),
-      ...[residual.x, residual.y].map((component) => formatSigned(component * 1000, 1)),
-      (computeVectorLength(residual) * 1000).toFixed(1),
-      is_included ? formatJudgement(!exceedsTolerance(residual, tolerance_mm / 1000)) : '除外',
-    ]),
+    rows: control_pairs.map(
+      ({ recorded_id, recorded, measured_id, measured_name, measured, residual, is_included }) => [
+        recorded_id,
+        ...[recorded.x, recorded.y].map(formatMeters),
+        index.findPoint(measured_id)?.name ?? measured_name,
+        ...[measured.x, measured.y].map(formatMeters),
+        ...[residual.x, residual.y].map((component) => formatSigned(component * 1000, 1)),
+        (computeVectorLength(residual) * 1000).toFixed(1),
+        is_included ? formatJudgement(!exceedsTolerance(residual, tolerance_mm / 1000)) : '除外',
+      ],
+    ),
   };
 }
 
-function buildRestoredPointTable({ stakeout_points }: RestorationJobFields): SheetTable {
+function buildRestoredPointTable(job: RestorationJob, index: RestorationIndex): SheetTable {
+  const designs = index.listDesigns(job);
   return {
     type: 'table',
     title: '復元点',
     columns: [
-      { title: '点名', kind: 'name' },
-      ...['図面 x (m)', '図面 y (m)', '復元 X (m)', '復元 Y (m)', '95% 誤差半径 (mm)'].map((title) => ({
-        title,
-      })),
+      { title: '図面点名', kind: 'name' },
+      ...['図面 x (m)', '図面 y (m)'].map((title) => ({ title })),
+      { title: '復元点名', kind: 'name' },
+      ...['復元 X (m)', '復元 Y (m)', '95% 誤差半径 (mm)'].map((title) => ({ title })),
     ],
-    rows: stakeout_points.map(({ name, recorded, x, y, radius_mm }) => [
+    rows: job.stakeout_points.map(({ name, recorded, x, y, radius_mm }, cornerIndex) => [
       name,
-      ...[recorded.x, recorded.y, x, y].map(formatMeters),
+      ...[recorded.x, recorded.y].map(formatMeters),
+      designs[cornerIndex].name,
+      ...[x, y].map(formatMeters),
       String(Math.ceil(radius_mm)),
     ]),
   };
 }
 
-function buildDistanceTable(job: RestorationJobFields): SheetTable {
+function formatJobWarning(
+  { id, validation_status }: RestorationJob,
+  index: RestorationIndex,
+): string | undefined {
+  const stateWarnings = {
+    current: '',
+    changed: `計算の後に変更または削除された点がある：${formatNameList(index.getChangedNames(id))}。再計算すること。`,
+    superseded: '旧版　この図面には、より新しい復元計算がある。',
+  };
+  return stateWarnings[index.getJobState(id)] + STATUS_WARNINGS[validation_status] || undefined;
+}
+
+function buildDistanceTable(job: RestorationJob): SheetTable {
   return {
     type: 'table',
     title: '点間距離の比較',
@@ -139,8 +168,8 @@ function buildDistanceTable(job: RestorationJobFields): SheetTable {
   };
 }
 
-/** 復元計算書, entirely from the job's own copy of its inputs and results. */
-export function buildRestorationSheet(job: RestorationJobFields): Sheet {
+/** 復元計算書. Every number is the job's own copy; the names of points are the section's current ones. */
+export function buildRestorationSheet(job: RestorationJob, index: RestorationIndex): Sheet {
   const shift = computeCentroidShift(job);
   const findingBlocks: SheetBlock[] =
     job.findings.length > 0
@@ -148,7 +177,7 @@ export function buildRestorationSheet(job: RestorationJobFields): Sheet {
       : [];
   return {
     title: '復元計算書',
-    warning: STATUS_WARNINGS[job.validation_status],
+    warning: formatJobWarning(job, index),
     blocks: [
       {
         type: 'fields',
@@ -168,12 +197,12 @@ export function buildRestorationSheet(job: RestorationJobFields): Sheet {
         ],
       },
       ...findingBlocks,
-      buildPairTable(job),
-      buildRestoredPointTable(job),
+      buildPairTable(job, index),
+      buildRestoredPointTable(job, index),
       {
         type: 'figure',
         sketch: buildRestorationSketch(job),
-        legend: '● 準拠点　○ 復元点　→ 残差（右下の尺度で拡大）',
+        legend: '● 準拠点　○ 復元点　→ 残差（右下の尺度で拡大）　点名は図面点名',
       },
       buildParameterTable(job),
       buildDistanceTable(job),

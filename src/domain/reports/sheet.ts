@@ -1,4 +1,5 @@
-import type { FitStatus, MarkerType, PointFix, PointKind, SurveyPoint } from '@/types/records/surveyPoint';
+import type { FitStatus, MarkerType, PointKind, SurveyPoint } from '@/types/records/surveyPoint';
+import type { PointSource } from '../measurement/pointSource';
 import { getPointFitStatus } from '../parcel/lot';
 import type { Sketch } from '../sketch/sketch';
 import { abbreviateList } from '../text/abbreviation';
@@ -10,8 +11,8 @@ export type SheetKind = (typeof SHEET_KINDS)[number];
 
 interface SheetColumn {
   title: string;
-  /** A `name` stays text in a spreadsheet even when it looks like a date or number. Default: number. */
-  kind?: 'name' | 'text' | 'number';
+  /** A `name` stays text in a spreadsheet even when it looks like a date or number. `text` wraps only at spaces. Default: number. */
+  kind?: 'name' | 'text' | 'remark' | 'number';
 }
 
 export interface SheetTable {
@@ -32,15 +33,18 @@ export type SheetBlock =
 /** The content of one sheet, which is rendered as a page, as CSV and as the preview. */
 export interface Sheet {
   title: string;
-  /** Present when the sheet shows coordinates from a restoration that did not pass. */
+  /** Present when the sheet shows outdated coordinates, or those of a restoration that did not pass. */
   warning?: string;
   blocks: SheetBlock[];
 }
 
+/** See `annotatePoints`. */
+export type SheetPoint = SurveyPoint & { remark?: string; isOutdated?: boolean };
+
 /** The app's Japanese names for the values of a point's fields. */
 export interface PointLabels {
   kinds: Record<PointKind, string>;
-  fixes: Record<PointFix, string>;
+  fixes: Record<PointSource, string>;
   markerTypes: Record<MarkerType, string>;
 }
 
@@ -61,18 +65,27 @@ export function formatFitRemark(status: FitStatus | undefined): string {
 
 const MAX_LISTED_NAME_COUNT = 10;
 
-/** Names the points that come from a failed or unverified restoration, if any. */
-export function formatFitWarning(points: readonly SurveyPoint[]): string | undefined {
-  const sentences = (['failed', 'unverified'] as const).flatMap((status) => {
-    const names = [
-      ...new Set(
-        sortByName(points.filter((point) => getPointFitStatus(point) === status)).map(({ name }) => name),
-      ),
-    ];
-    const nameList = abbreviateList(names, MAX_LISTED_NAME_COUNT, { separator: '、', omissionMark: ' ほか' });
-    return names.length === 0
-      ? []
-      : `判定が「${FIT_STATUS_LABELS[status]}」の復元計算による点を含む：${nameList}。`;
+export function formatNameList(names: readonly string[]): string {
+  return abbreviateList([...new Set(names)], MAX_LISTED_NAME_COUNT, {
+    separator: '、',
+    omissionMark: ' ほか',
   });
-  return sentences.length === 0 ? undefined : sentences.join('');
+}
+
+/** Names the points that are outdated or come from a failed or unverified restoration, if any. */
+export function formatFitWarning(points: readonly SheetPoint[]): string | undefined {
+  function describePoints(description: string, isAffected: (point: SheetPoint) => unknown): string {
+    const names = sortByName(points.filter(isAffected)).map(({ name }) => name);
+    return names.length === 0 ? '' : `${description}を含む：${formatNameList(names)}。`;
+  }
+  const sentences = [
+    describePoints('計算のもとが変更された後、更新していない点', ({ isOutdated }) => isOutdated),
+    ...(['failed', 'unverified'] as const).map((status) =>
+      describePoints(
+        `判定が「${FIT_STATUS_LABELS[status]}」の復元計算による点`,
+        (point) => getPointFitStatus(point) === status,
+      ),
+    ),
+  ];
+  return sentences.join('') || undefined;
 }

@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
-import { buildEnvelope, buildJob, buildPoint } from '../../../tests/support/boundaryRecords';
+import type { SurveyPoint } from '@/types/records/surveyPoint';
+import { buildEnvelope, buildIndex, buildJob, buildPoint } from '../../../tests/support/boundaryRecords';
 import { REPORT_CONTEXT } from '../../../tests/support/reportContext';
 import { surveyLot } from '../parcel/lot';
 import { isStakedPoint } from '../stakeout/stakeoutList';
@@ -11,17 +12,17 @@ import { listSheetRows, renderSheetHtml } from './renderSheet';
 import { buildRestorationSheet } from './restorationSheet';
 import type { PointLabels, Sheet } from './sheet';
 
-const LABELS = { kinds: { boundary: '境界点' }, fixes: { fix: 'Fix' }, markerTypes: {} } as PointLabels;
+const LABELS = {
+  kinds: { boundary: '境界点' },
+  fixes: { fix: 'Fix', imported: '取込' },
+  markerTypes: {},
+} as PointLabels;
 const formatCsv = (sheet: Sheet, context = REPORT_CONTEXT) =>
   formatSpreadsheetCsv(listSheetRows(sheet, context));
+const buildStakeRecord = (points: SurveyPoint[]) =>
+  buildStakingSheet(points.filter(isStakedPoint), LABELS, buildIndex({ points }), () => false);
 
-function buildRectangleSheet(firstName: string) {
-  const corners = [
-    buildPoint(firstName, -35123.456, -6789.012),
-    buildPoint('B', -35113.456, -6789.012),
-    buildPoint('C', -35113.456, -6769.012),
-    buildPoint('D', -35123.456, -6769.012),
-  ];
+function buildLotSheet(corners: SurveyPoint[]) {
   const lot = { lot_number: '12-3', land_category: '宅地', registered_area: 198.5 };
   return buildAreaSheet(
     [
@@ -35,6 +36,14 @@ function buildRectangleSheet(firstName: string) {
   );
 }
 
+const buildRectangleSheet = (firstName: string) =>
+  buildLotSheet([
+    buildPoint(firstName, -35123.456, -6789.012),
+    buildPoint('B', -35113.456, -6789.012),
+    buildPoint('C', -35113.456, -6769.012),
+    buildPoint('D', -35123.456, -6769.012),
+  ]);
+
 it('lists every term of the area exactly, and the tolerance check', () => {
   const csv = formatCsv(buildRectangleSheet('A'));
   expect(csv).toContain('A,,-35123.456,-6789.012,10.000,-20.000,702469.120000');
@@ -47,6 +56,18 @@ it('draws the figure at 1/250, so that 20 m is 80 mm on paper', () => {
   const [, left, right] = /<path d="M[\d.]+ [\d.]+L([\d.]+) [\d.]+L([\d.]+)/.exec(html)!.map(Number);
   expect(((right - left) * 25.4) / 96).toBeCloseTo(80, 1);
   expect(html).toContain('縮尺 1/250');
+});
+
+it('labels a short side in the figure when the names of its corners take the space outside', () => {
+  const ring = [
+    [-27.392, 3.365],
+    [-10.156, 24.646],
+    [-6.211, 5.264],
+    [-15.614, -6.342],
+    [-17.281, -5.016],
+  ];
+  const corners = ring.map(([x, y], index) => buildPoint(`K${index}F`, x, y));
+  expect(renderSheetHtml(buildLotSheet(corners), REPORT_CONTEXT)).toContain('>2.130</text>');
 });
 
 it('keeps names as text in HTML and in a spreadsheet', () => {
@@ -65,29 +86,24 @@ it('claims no zone or datum for a site in local coordinates', () => {
 });
 
 it('warns on each sheet that shows the result of a fit that did not pass', () => {
-  expect(
-    formatCsv(
-      buildRestorationSheet(
-        buildJob([
-          [0, 0, 0, 0],
-          [10, 0, 10, 0],
-          [5, 5],
-        ]),
-      ),
-    ),
-  ).toContain('判定：未検証');
+  const job = buildJob([
+    [0, 0, 0, 0],
+    [10, 0, 10, 0],
+    [5, 5],
+  ]);
+  expect(formatCsv(buildRestorationSheet(job, buildIndex({ jobs: [job] })))).toContain('判定：未検証');
   const stakes = [
     buildPoint('K3S', 5.03, 4.96, {
       sigma_h: 0.01,
       design: { name: 'K3', x: 5, y: 5, fit_status: 'failed' },
     }),
   ].filter(isStakedPoint);
-  for (const buildSheet of [buildCoordinateSheet, buildObservationSheet, buildStakingSheet]) {
+  for (const buildSheet of [buildCoordinateSheet, buildObservationSheet, buildStakeRecord]) {
     expect(renderSheetHtml(buildSheet(stakes, LABELS), REPORT_CONTEXT)).toContain(
       '「不合格」の復元計算による点を含む：K3S',
     );
   }
-  expect(formatCsv(buildStakingSheet(stakes, LABELS))).toContain('K3S,実測,5.030,4.960,+30,-40,50,超過');
+  expect(formatCsv(buildStakeRecord(stakes))).toContain('K3S,実測,5.030,4.960,+30,-40,50,超過');
 });
 
 it.each([
@@ -97,7 +113,21 @@ it.each([
   [{ fix: 'single', sigma_h: 3 }, '判定不可'],
 ] as const)('judges a stake 5 mm from its design, measured with %o, as %s', (quality, expectedJudgement) => {
   const stake = { ...buildPoint('K3S', 5.003, 4.996, quality), design: { name: 'K3', x: 5, y: 5 } };
-  expect(formatCsv(buildStakingSheet([stake], LABELS))).toContain(`+3,-4,5,${expectedJudgement}`);
+  expect(formatCsv(buildStakeRecord([stake]))).toContain(`+3,-4,5,${expectedJudgement}`);
+});
+
+it('compares a stake, with its height, with the current design and keeps the design that was staked', () => {
+  const design = { name: 'D1', x: 5, y: 5, h: 20, point_id: 'D1' };
+  const tin_correction = { correction_id: 'correction', offset: 0.08 };
+  const stake = buildPoint('D1S', 5.003, 5, { h: 20.03, sigma_h: 0.01, design, tin_correction });
+  expect(formatCsv(buildStakeRecord([buildPoint('D1', 5.1, 5, { h: 20.01, fix: 'manual' }), stake]))).toMatch(
+    /D1,設計,5.100,5.000,20.010.*\r\nD1S,実測,5.003,5.000,20.030,-97,0,\+20,97,超過.*TIN補正 \+0.080\r\n,変更前,5.000,5.000,20.000/,
+  );
+});
+
+it('does not list an imported point as typed', () => {
+  const point = buildPoint('A', 1, 2, { fix: 'manual', import_id: 'import' });
+  expect(formatCsv(buildCoordinateSheet([point], LABELS))).toContain('境界点,,取込');
 });
 
 it('records both sets, their difference and the adopted mean', () => {

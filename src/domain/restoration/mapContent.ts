@@ -2,6 +2,7 @@ import type { MapColor, MapMarker, MapShape } from '@/types/mapContent';
 import type { RestorationJob } from '@/types/records/restorationJob';
 import type { FitStatus } from '@/types/records/surveyPoint';
 import { roundPosition } from '../geometry/vector';
+import type { RestorationIndex } from './RestorationIndex';
 import { listRestoredOutlines } from './solution';
 
 const STATUS_COLORS: Record<FitStatus, MapColor> = {
@@ -10,14 +11,16 @@ const STATUS_COLORS: Record<FitStatus, MapColor> = {
   failed: 'danger',
 };
 
-/** In the order of `stakeout_points`. A corner of a fit that did not pass carries a warning sign. */
-export function listCornerMarkers({ id, stakeout_points, validation_status }: RestorationJob): MapMarker[] {
-  return stakeout_points.map((corner) => ({
-    ...roundPosition(corner),
-    id: `${id}/${corner.name}`,
+/** In the order of `stakeout_points`. A corner carries a warning sign when its fit did not pass or is outdated. */
+export function listCornerMarkers(job: RestorationJob, index: RestorationIndex): MapMarker[] {
+  const isReliable = job.validation_status === 'passed' && index.getJobState(job.id) === 'current';
+  return index.listDesigns(job).map(({ name, x, y }, cornerIndex) => ({
+    x,
+    y,
+    id: `${job.id}/${cornerIndex}`,
     symbol: 'target',
-    color: STATUS_COLORS[validation_status],
-    label: `${validation_status === 'passed' ? '' : '⚠ '}${corner.name} ±${Math.ceil(corner.radius_mm)} mm`,
+    color: STATUS_COLORS[job.validation_status],
+    label: `${isReliable ? '' : '⚠ '}${name} ±${Math.ceil(job.stakeout_points[cornerIndex].radius_mm)} mm`,
   }));
 }
 

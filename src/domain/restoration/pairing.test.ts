@@ -44,6 +44,13 @@ it('lets a choice override the name, and uses each measured point once', () => {
   ]);
 });
 
+it('pairs a new measurement of a marker whose chosen point was deleted', () => {
+  const choices = [{ recordedName: 'K1', measuredId: 'deleted', isIncluded: false }];
+  expect(buildControlPairs(RECORDED_POINTS, [buildPoint('K1', 5, 5)], choices)).toMatchObject([
+    { measured_id: 'K1', is_included: true },
+  ]);
+});
+
 it('refuses a point that was computed or staked from a fit as a control point', () => {
   const points = [
     {},

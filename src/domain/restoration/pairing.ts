@@ -38,16 +38,21 @@ function isCopyOf(recorded: NamedPosition, point: SurveyPoint): boolean {
 
 /**
  * Pairs each recorded point by the user's choice or, without one, with the latest of `candidates` that has its
- * name. A candidate is suggested at most once, and never when it is chosen for another recorded point.
+ * name. A candidate is suggested at most once, and never when it is chosen for another recorded point. A choice
+ * lapses when its point is deleted, so that a new measurement of the marker is paired.
  */
 export function buildControlPairs(
   recordedPoints: readonly NamedPosition[],
   candidates: readonly SurveyPoint[],
   choices: readonly PairChoice[],
 ): ControlPair[] {
-  const choicesByName = new Map(choices.map((choice) => [choice.recordedName, choice]));
   const chosenIds = new Set(choices.flatMap(({ measuredId }) => measuredId ?? []));
   const chosenPoints = candidates.filter(({ id }) => chosenIds.has(id));
+  const choicesByName = new Map(
+    choices
+      .filter(({ measuredId }) => measuredId === null || chosenPoints.some(({ id }) => id === measuredId))
+      .map((choice) => [choice.recordedName, choice]),
+  );
   const suggestions = groupByName(candidates.filter(({ id }) => !chosenIds.has(id)));
   let pairCount = chosenPoints.length;
 

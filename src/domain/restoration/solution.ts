@@ -1,11 +1,11 @@
-import type { NamedPosition } from '@/types/primitives';
+import type { NamedPosition, PlanePosition } from '@/types/primitives';
 import type { FittedPair, RestorationJob, RestorationSolution } from '@/types/records/restorationJob';
 import type { StakeDesign, SurveyPoint } from '@/types/records/surveyPoint';
 import { computeCentroid, computeDistance } from '../geometry/plane';
 import { listRingSides } from '../geometry/ring';
 import { computeVectorLength, type PlaneVector, subtractVectors } from '../geometry/vector';
 import { roundToMillimeter, toMillimeters } from '../text/numbers';
-import type { Outline } from './plan';
+import type { Outline, Plan } from './plan';
 
 export function listMovedMarkerNames({ findings }: RestorationSolution): string[] {
   return findings.flatMap(({ code, names }) => (code === 'moved_marker' ? names : []));
@@ -58,17 +58,6 @@ export function listRestoredOutlines(solution: RestorationSolution): Outline[] {
   }));
 }
 
-/** The job's restored corners, rounded to the millimetre as the sheets print them. */
-export function listJobDesigns(job: RestorationSolution & { id: string }): StakeDesign[] {
-  return job.stakeout_points.map(({ name, x, y }) => ({
-    name,
-    x: roundToMillimeter(x),
-    y: roundToMillimeter(y),
-    restoration_job_id: job.id,
-    fit_status: job.validation_status,
-  }));
-}
-
 /** The latest job of each coordinate set, which supersedes the earlier ones. */
 export function listCurrentJobs(jobs: readonly RestorationJob[]): RestorationJob[] {
   const ascendingJobs = [...jobs].sort((left, right) => left.created_at - right.created_at);
@@ -76,9 +65,9 @@ export function listCurrentJobs(jobs: readonly RestorationJob[]): RestorationJob
 }
 
 /** The residual in millimetres of each measured point that a current job excludes, by the point's id. */
-export function findExcludedMarkers(jobs: readonly RestorationJob[]): Map<string, number> {
+export function findExcludedMarkers(currentJobs: readonly RestorationJob[]): Map<string, number> {
   return new Map(
-    listCurrentJobs(jobs)
+    currentJobs
       .flatMap(({ control_pairs }) => control_pairs.filter((pair) => !pair.is_included))
       .map(({ measured_id, residual }) => [measured_id, toMillimeters(computeVectorLength(residual))]),
   );
@@ -92,13 +81,25 @@ export function isObsoleteDesign(
   return restoration_job_id !== undefined && !currentJobs.some(({ id }) => id === restoration_job_id);
 }
 
-/** The pairs whose measured point was moved or deleted after the job was saved. */
-export function listOutdatedPairs(
+/**
+ * The names of the job's measured and recorded points that were moved or deleted after it was saved. The deletion of
+ * an excluded marker or of the whole `plan` invalidates no result.
+ */
+export function listChangedNames(
   job: RestorationSolution,
+  plan: Pick<Plan, 'points'> | undefined,
   findPoint: (id: string) => SurveyPoint | undefined,
-): FittedPair[] {
-  return job.control_pairs.filter(({ measured_id, measured }) => {
+): string[] {
+  const hasChanged = (saved: PlanePosition, current: PlanePosition | undefined): boolean =>
+    current === undefined || toMillimeters(computeDistance(saved, current)) > 0;
+  const measuredNames = job.control_pairs.flatMap(({ measured_id, measured_name, measured, is_included }) => {
     const point = findPoint(measured_id);
-    return point === undefined || toMillimeters(computeDistance(point, measured)) > 0;
+    return (point || is_included) && hasChanged(measured, point) ? measured_name : [];
   });
+  const planPoints = new Map(plan?.points.map((point) => [point.name, point]));
+  const recordedNames = [
+    ...job.control_pairs.map(({ recorded_id: name, recorded }) => ({ name, recorded })),
+    ...job.stakeout_points,
+  ].flatMap(({ name, recorded }) => (plan && hasChanged(recorded, planPoints.get(name)) ? name : []));
+  return [...new Set([...measuredNames, ...recordedNames])];
 }

@@ -1,17 +1,16 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { FIT_METHODS, restorationJobTable } from '@/types/records/restorationJob';
-import { buildJob, buildPoint } from '../../../tests/support/boundaryRecords';
+import { buildIndex, buildJob, buildPoint } from '../../../tests/support/boundaryRecords';
 import { simulateRestorations } from '../../../tests/support/restorationSimulation';
 import { computeVectorLength } from '../geometry/vector';
 import { computeRotationDegrees, computeScale } from './helmert';
 import {
   compareDistances,
   isObsoleteDesign,
+  listChangedNames,
   listCurrentJobs,
-  listJobDesigns,
   listMovedMarkerNames,
-  listOutdatedPairs,
 } from './solution';
 
 const SQUARE = [
@@ -247,17 +246,21 @@ it('shrinks the radius of a corner as pairs are added, and never to zero', () =>
   expect(radii[2]).toBeGreaterThan(5);
 });
 
-it('lists the pairs of a job whose point was moved or deleted since', () => {
-  const points = [buildPoint('K1', 0, 0), buildPoint('K2', 20.001, 0), buildPoint('K3', 20, 20)];
-  const pairs = listOutdatedPairs(buildJob(toExactPairs(SQUARE)), (id) =>
-    points.find((point) => point.id === id),
-  );
-  expect(pairs.map((pair) => pair.recorded_id)).toEqual(['K2', 'K4']);
+it('lists the measured and recorded points of a job that were moved or deleted since', () => {
+  const job = buildJob([...toExactPairs(SQUARE), [10, 30]]);
+  const { findPoint } = buildIndex({
+    points: [buildPoint('K1', 0, 0), buildPoint('K2', 20.001, 0), buildPoint('K3', 20, 20)],
+  });
+  expect(listChangedNames(job, undefined, findPoint)).toEqual(['K2', 'K4']);
+  const points = [...SQUARE, [10, 30.09]].map(([x, y], index) => ({ name: `K${index + 1}`, x, y }));
+  expect(listChangedNames(job, { points }, findPoint)).toEqual(['K2', 'K4', 'K5']);
+  job.control_pairs[3].is_included = false;
+  expect(listChangedNames(job, undefined, findPoint)).toEqual(['K2']);
 });
 
 it('makes the corners of a job obsolete when it is superseded or deleted', () => {
   const job = buildJob([...toExactPairs(SQUARE), [10, 30]]);
-  const [design] = listJobDesigns(job);
+  const [design] = buildIndex().listDesigns(job);
   const jobLists = [[job], [job, { ...job, id: 'later', created_at: 1 }], []];
   expect(jobLists.map((jobs) => isObsoleteDesign(design, listCurrentJobs(jobs)))).toEqual([
     false,

@@ -34,7 +34,7 @@ export function isShortSide(text: string, [start, end]: Side, fontSize: number):
 export interface LabelLayout {
   /** Keeps later labels off `lines` of text around `center`. */
   reserveLines(lines: string[], center: Pixel): void;
-  /** Beside `side`, preferably at its middle, outside `ring`. Undefined for a short side without vacant space. */
+  /** Beside `side`, preferably at its middle and outside `ring`. Undefined for a short side without vacant space. */
   positionSideLabel(text: string, side: Side, ring: Pixel[]): { center: Pixel; rotation: number } | undefined;
   /** Away from the lines that meet at `anchor`. Undefined when every position overlaps another label. */
   positionPointLabel(text: string, anchor: Pixel): Pixel | undefined;
@@ -75,9 +75,11 @@ export function createLabelLayout(
       const isShort = isShortSide(text, [start, end], fontSize);
       const computeCenter = (fraction: number, offsetEm: number): Pixel =>
         addScaledVector(interpolatePosition(start, end, fraction), normal, outwardSign * offsetEm * fontSize);
-      const centers = isShort
-        ? [1.1, 2.5].map((offsetEm) => computeCenter(0.5, offsetEm))
-        : [0.5, 0.25, 0.75].map((fraction) => computeCenter(fraction, 0.75));
+      const centers = [1, -1].flatMap((sign) =>
+        isShort
+          ? [1.1, 2.5].map((offsetEm) => computeCenter(0.5, sign * offsetEm))
+          : [0.5, 0.25, 0.75].map((fraction) => computeCenter(fraction, sign * 0.75)),
+      );
       const center =
         centers.find((candidate) => isCollisionFree({ center: candidate, width, height })) ??
         (isShort ? undefined : centers[0]);

@@ -1,15 +1,14 @@
 import type { Feature } from '@/types/records/feature';
-import type { RestorationJob } from '@/types/records/restorationJob';
 import type { SurveyPoint } from '@/types/records/surveyPoint';
 import { getPositionKey } from '../geometry/vector';
-import { findExcludedMarkers, listCurrentJobs, listJobDesigns } from '../restoration/solution';
+import type { RestorationIndex } from '../restoration/RestorationIndex';
+import { findExcludedMarkers } from '../restoration/solution';
 import { compareNames } from '../text/search';
 import { buildStakeoutEntries, isStakedPoint, type StakeoutEntry, toStakeDesign } from './stakeoutList';
 
 interface SectionRecords {
-  jobs: readonly RestorationJob[];
+  index: RestorationIndex;
   features: readonly Feature[];
-  points: readonly SurveyPoint[];
   photos: readonly { point_id?: string }[];
 }
 
@@ -24,16 +23,12 @@ function listNewCornerIds(features: readonly Feature[]): string[] {
 }
 
 /**
- * In order of name: the corners of current restorations and of subdivisions, any other stake, and as `existing`
- * entries the boundary markers that were found on the site.
+ * In order of name: the corners of current restorations and of subdivisions, the current design of any other stake,
+ * and as `existing` entries the boundary markers that were found on the site.
  */
-export function buildSectionStakeoutList({
-  jobs,
-  features,
-  points,
-  photos,
-}: SectionRecords): StakeoutEntry[] {
-  const currentJobs = listCurrentJobs(jobs);
+export function buildSectionStakeoutList({ index, features, photos }: SectionRecords): StakeoutEntry[] {
+  const { currentJobs } = index;
+  const { points } = index.records;
   const pairedIds = new Set(currentJobs.flatMap((job) => job.control_pairs.map((pair) => pair.measured_id)));
   const isMarker = (point: SurveyPoint): boolean =>
     pairedIds.has(point.id) || (point.kind === 'boundary' && point.fix !== 'manual' && !isStakedPoint(point));
@@ -48,13 +43,15 @@ export function buildSectionStakeoutList({
 
   const entries = buildUniqueEntries([
     ...newCorners.map(toStakeDesign),
-    ...currentJobs.flatMap(listJobDesigns),
+    ...currentJobs.flatMap(index.listDesigns),
   ]);
   const listedKeys = new Set(entries.flatMap(({ stake }) => (stake ? getPositionKey(stake.design) : [])));
   const otherDesigns = points.flatMap(({ design }) =>
-    design && !listedKeys.has(getPositionKey(design)) ? design : [],
+    design && !listedKeys.has(getPositionKey(design))
+      ? (index.findCurrentDesign(design) ?? { ...design, restoration_job_id: undefined })
+      : [],
   );
-  const excludedMarkers = findExcludedMarkers(jobs);
+  const excludedMarkers = findExcludedMarkers(currentJobs);
   const markerEntries = buildUniqueEntries(points.filter(isMarker).map(toStakeDesign))
     .filter(({ stake }) => stake === undefined)
     .map((entry): StakeoutEntry => ({
@@ -62,7 +59,11 @@ export function buildSectionStakeoutList({
       state: 'existing',
       isExcluded: entry.marker && excludedMarkers.has(entry.marker.id),
     }));
-  return [...entries, ...buildUniqueEntries(otherDesigns), ...markerEntries].sort((left, right) =>
+  const designKeys = new Set([...entries, ...markerEntries].map(({ design }) => getPositionKey(design)));
+  const otherEntries = buildUniqueEntries(
+    otherDesigns.filter((design) => !designKeys.has(getPositionKey(design))),
+  );
+  return [...entries, ...otherEntries, ...markerEntries].sort((left, right) =>
     compareNames(left.design.name, right.design.name),
   );
 }

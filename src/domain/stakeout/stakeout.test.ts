@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { buildJob, buildPoint } from '../../../tests/support/boundaryRecords';
-import { listJobDesigns } from '../restoration/solution';
+import { buildIndex, buildJob, buildPoint } from '../../../tests/support/boundaryRecords';
+import { isObsoleteDesign } from '../restoration/solution';
 import { buildLineDesign, computeGuidance, computeTickIntervalMs, locateOnLine } from './guidance';
 import { buildSectionStakeoutList } from './sectionStakeoutList';
 import { buildStakeoutEntries, findNearestUnstaked } from './stakeoutList';
@@ -47,7 +47,7 @@ describe('the stakeout list', () => {
     [5, 22],
     [0, 20],
   ]);
-  const designs = listJobDesigns(job);
+  const designs = buildIndex().listDesigns(job);
   const stake = buildPoint('K3S', 10.004, 20, { kind: 'staked', design: designs[0] });
 
   it('offers the nearest corner that is not staked', () => {
@@ -64,6 +64,36 @@ describe('the stakeout list', () => {
     ]);
   });
 
+  const listEntries = (records: Parameters<typeof buildIndex>[0]) =>
+    buildSectionStakeoutList({ index: buildIndex(records), features: [], photos: [] });
+
+  it('lists a corner once, as pending, when a new fit moves it away from its stake', () => {
+    const laterJob = {
+      ...job,
+      id: 'later',
+      created_at: 1,
+      stakeout_points: [{ ...job.stakeout_points[0], x: 10.09 }],
+    };
+    for (const jobs of [[job, laterJob], [laterJob]]) {
+      expect(listEntries({ jobs, points: [stake] })).toMatchObject([
+        { state: 'pending', design: { x: 10.09, restoration_job_id: 'later' } },
+      ]);
+    }
+  });
+
+  it('does not refer to a deleted job, which would end any stakeout of the list', () => {
+    const [{ design, state }] = listEntries({ points: [stake] });
+    expect([state, isObsoleteDesign(design, [])]).toEqual(['staked', false]);
+  });
+
+  it('follows a design point that was edited after it was staked', () => {
+    const points = [
+      buildPoint('D1', 10.5, 20, { fix: 'manual' }),
+      { ...stake, design: { name: 'D1', x: 10, y: 20, point_id: 'D1' } },
+    ];
+    expect(listEntries({ points })).toMatchObject([{ state: 'pending', design: { x: 10.5 } }]);
+  });
+
   it('lists the latest job of a plan with its markers, and which have a photo', () => {
     const supersededJob = {
       ...buildJob([
@@ -74,14 +104,16 @@ describe('the stakeout list', () => {
       created_at: -1,
     };
     const entries = buildSectionStakeoutList({
-      jobs: [job, supersededJob],
       features: [],
-      points: [
-        buildPoint('K1', 0, 0),
-        buildPoint('K2', 10, 0, { fix: 'manual' }),
-        buildPoint('T1', 3, 3, { kind: 'control' }),
-        stake,
-      ],
+      index: buildIndex({
+        jobs: [job, supersededJob],
+        points: [
+          buildPoint('K1', 0, 0),
+          buildPoint('K2', 10, 0, { fix: 'manual' }),
+          buildPoint('T1', 3, 3, { kind: 'control' }),
+          stake,
+        ],
+      }),
       photos: [{ point_id: 'K3S' }, { point_id: 'K1' }, {}],
     });
     expect(entries.map(({ design, state, hasPhoto }) => `${design.name} ${state} ${hasPhoto}`)).toEqual([

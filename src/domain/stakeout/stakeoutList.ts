@@ -3,17 +3,12 @@ import type { StakeDesign, SurveyPoint } from '@/types/records/surveyPoint';
 import { computeDistance } from '../geometry/plane';
 import { getPositionKey } from '../geometry/vector';
 import { getPointFitStatus } from '../parcel/lot';
-import { computeDisplacement, type Displacement, STAKE_TOLERANCE_MM } from './guidance';
+import { computeDisplacement, STAKE_TOLERANCE_MM } from './guidance';
 
 export type StakedPoint = SurveyPoint & { design: StakeDesign };
 
 export function isStakedPoint(point: SurveyPoint): point is StakedPoint {
   return point.design !== undefined;
-}
-
-/** Staked minus design. */
-export function computeStakeError(point: PlanePosition & { design: PlanePosition }): Displacement {
-  return computeDisplacement(point.design, point);
 }
 
 export function toStakeDesign(point: SurveyPoint): StakeDesign {
@@ -48,11 +43,14 @@ export function buildStakeoutEntries(
     .sort((left, right) => left.measured_at - right.measured_at);
   const stakes = new Map(ascendingStakes.map((stake) => [getPositionKey(stake.design), stake]));
   const stakesByName = new Map(ascendingStakes.map((stake) => [stake.design.name, stake]));
+  const restoredStakes = ascendingStakes.filter(({ design }) => design.fit_status).reverse();
   function findStake(design: StakeDesign): StakedPoint | undefined {
-    const sameNameStake = stakesByName.get(design.name);
-    const isValid =
-      sameNameStake && computeDisplacement(design, sameNameStake).distanceMm <= STAKE_TOLERANCE_MM;
-    return stakes.get(getPositionKey(design)) ?? (isValid ? sameNameStake : undefined);
+    // The name of a restored corner can change between fits.
+    const candidates = design.fit_status ? restoredStakes : [stakesByName.get(design.name)];
+    return (
+      stakes.get(getPositionKey(design)) ??
+      candidates.find((stake) => stake && computeDisplacement(design, stake).distanceMm <= STAKE_TOLERANCE_MM)
+    );
   }
   const designPointIds = new Set(designs.map(({ point_id }) => point_id));
   const designPoints = new Map<string | undefined, SurveyPoint>(

@@ -8,11 +8,13 @@ import {
   resolveCorners,
   surveyLot,
 } from '@/domain/parcel/lot';
+import { createOutlineFinder, type RestoredOutline } from '@/domain/parcel/restoredLot';
 import { DEFAULT_ACCURACY_CLASS } from '@/domain/parcel/tolerances';
 import { compareNames } from '@/domain/text/search';
 import type { AccuracyClass } from '@/types/records/lot';
 import { useCoordinateSettings } from '../measurement/useCoordinateSettings';
-import { useRecordLookup, useSectionRecords } from '../records/useRecords';
+import { useSectionRecords } from '../records/useRecords';
+import { useOutdatedCheck, useRestorationIndex } from '../restoration/useRestorationIndex';
 
 export interface SectionLot {
   feature: LotFeature;
@@ -21,6 +23,10 @@ export interface SectionLot {
   error?: AppError;
   /** The lots that were split from this one. */
   pieces: SectionLot[];
+  /** Of a lot that was made of a restored outline. */
+  source?: RestoredOutline;
+  /** A corner of the lot or of its pieces is outdated. */
+  isOutdated: boolean;
 }
 
 export function useAccuracyClass(): AccuracyClass {
@@ -30,9 +36,11 @@ export function useAccuracyClass(): AccuracyClass {
 /** The lots of the selected section, in order of lot number. */
 export function useLots(): SectionLot[] {
   const features = useSectionRecords('features');
-  const findPoint = useRecordLookup('points');
+  const index = useRestorationIndex();
+  const isOutdatedDesign = useOutdatedCheck();
   const accuracyClass = useAccuracyClass();
   return useMemo(() => {
+    const findOutline = createOutlineFinder(index);
     const lots = features
       .filter(isLotFeature)
       .sort(
@@ -41,12 +49,25 @@ export function useLots(): SectionLot[] {
       )
       .map((feature): SectionLot => {
         const { value, error } = captureAppError(() =>
-          surveyLot(feature, resolveCorners(feature.vertex_ids, findPoint), accuracyClass),
+          surveyLot(feature, resolveCorners(feature.vertex_ids, index.findPoint), accuracyClass),
         );
-        return { feature, survey: value, error, pieces: [] };
+        const isOutdated = feature.vertex_ids.some((point_id) => isOutdatedDesign({ point_id }));
+        return {
+          feature,
+          survey: value,
+          error,
+          pieces: [],
+          source: value && findOutline(value.corners),
+          isOutdated,
+        };
       });
     const lotsById = new Map<string | undefined, SectionLot>(lots.map((lot) => [lot.feature.id, lot]));
-    for (const lot of lots) lotsById.get(lot.feature.lot.parent_id)?.pieces.push(lot);
+    for (const lot of lots) {
+      const parent = lotsById.get(lot.feature.lot.parent_id);
+      if (!parent) continue;
+      parent.pieces.push(lot);
+      parent.isOutdated ||= lot.isOutdated;
+    }
     return lots;
-  }, [features, findPoint, accuracyClass]);
+  }, [features, index, isOutdatedDesign, accuracyClass]);
 }

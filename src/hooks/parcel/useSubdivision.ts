@@ -10,6 +10,7 @@ import { parseDecimal } from '@/domain/text/numbers';
 import type { StakeDesign, SurveyPoint } from '@/types/records/surveyPoint';
 import { useSectionRecords } from '../records/useRecords';
 import { useSaveChanges } from '../records/useSaveChanges';
+import { useRestorationIndex } from '../restoration/useRestorationIndex';
 
 /** Numbers are the text as typed. */
 interface SubdivisionInput {
@@ -56,7 +57,7 @@ export interface SubdivisionEditor {
 }
 
 export function useSubdivision(survey: LotSurvey): SubdivisionEditor {
-  const points = useSectionRecords('points');
+  const { usedNames } = useRestorationIndex();
   const features = useSectionRecords('features');
   const saveChanges = useSaveChanges();
   const [input, setInput] = useState(INITIAL_INPUT);
@@ -65,9 +66,9 @@ export function useSubdivision(survey: LotSurvey): SubdivisionEditor {
     () =>
       captureAppError(() => {
         const rule = parseRule(input, lot.land_category);
-        return rule && nameSubdivision(subdivideRing(survey.corners, rule), survey.corners, points);
+        return rule && nameSubdivision(subdivideRing(survey.corners, rule), survey.corners, usedNames);
       }),
-    [input, lot.land_category, survey.corners, points],
+    [input, lot.land_category, survey.corners, usedNames],
   );
   const existingNumbers = features.flatMap((feature) => feature.lot?.lot_number ?? []);
   const suggestedNumbers = subdivision
@@ -76,6 +77,8 @@ export function useSubdivision(survey: LotSurvey): SubdivisionEditor {
   const lotNumbers = suggestedNumbers.map((suggestion, index) => input.lotNumbers[index] ?? suggestion);
 
   async function saveSubdivision(result: NamedSubdivision): Promise<StakeDesign[]> {
+    if (features.some((feature) => feature.lot?.parent_id === survey.feature.id))
+      throw new AppError('parcel:alreadySubdivided');
     assertUnusedLotNumbers(lotNumbers, lot.lot_number, existingNumbers);
     const linePoints = input.method === 'two_points' ? [input.start, input.end] : [];
     const fitStatus = getWorstStatus([

@@ -12,7 +12,7 @@ import { formatDateTime } from '@/domain/text/dates';
 import { points as pointLabels } from '@/i18n/ja/points';
 import { POINT_KINDS, type SurveyPoint } from '@/types/records/surveyPoint';
 import { type SectionLot, useLots } from '../parcel/useLots';
-import { useSectionRecords } from '../records/useRecords';
+import { useOutdatedCheck, useRestorationIndex } from '../restoration/useRestorationIndex';
 
 /** One choice of what a sheet covers. */
 interface SheetSubject {
@@ -25,11 +25,13 @@ interface SheetSubject {
 /** What the selected section offers for a sheet of `kind`, the default first. Empty when it has nothing. */
 export function useSheetSubjects(kind: SheetKind): SheetSubject[] {
   const { t } = useTranslation(['sheets', 'points']);
-  const points = useSectionRecords('points');
-  const jobs = useSectionRecords('restoration_jobs');
+  const index = useRestorationIndex();
+  const isOutdated = useOutdatedCheck();
   const lots = useLots();
 
   return useMemo(() => {
+    const { points, jobs } = index.records;
+
     function listPointSubjects<Point extends SurveyPoint>(
       allPoints: readonly Point[],
       build: (selection: readonly Point[], labels: typeof pointLabels) => Sheet,
@@ -52,10 +54,10 @@ export function useSheetSubjects(kind: SheetKind): SheetSubject[] {
     }
 
     const buildAnnotatedSheet = (selection: readonly SurveyPoint[]): Sheet =>
-      buildCoordinateSheet(annotatePoints(selection, { points, jobs }), pointLabels);
+      buildCoordinateSheet(annotatePoints(selection, index, isOutdated), pointLabels);
     const annotateSurvey = (survey: LotSurvey): LotSurvey => ({
       ...survey,
-      corners: annotatePoints(survey.corners, { points, jobs }),
+      corners: annotatePoints(survey.corners, index, isOutdated),
     });
     const getLotName = ({ feature: { lot }, pieces }: SectionLot): string =>
       pieces.length > 0 ? t('undividedLot', { name: lot.lot_number }) : lot.lot_number;
@@ -106,12 +108,14 @@ export function useSheetSubjects(kind: SheetKind): SheetSubject[] {
           .map((job) => ({
             value: job.id,
             label: `${job.name} ${formatDateTime(job.created_at)}`,
-            buildSheet: () => buildRestorationSheet(job),
+            buildSheet: () => buildRestorationSheet(job, index),
           }));
       case 'observations':
         return listPointSubjects(points.filter(isMeasuredPoint), buildObservationSheet);
       case 'staking':
-        return listPointSubjects(points.filter(isStakedPoint), buildStakingSheet);
+        return listPointSubjects(points.filter(isStakedPoint), (stakes) =>
+          buildStakingSheet(stakes, pointLabels, index, isOutdated),
+        );
     }
-  }, [t, kind, points, jobs, lots]);
+  }, [t, kind, index, isOutdated, lots]);
 }

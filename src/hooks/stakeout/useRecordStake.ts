@@ -2,7 +2,7 @@ import { deriveUnusedName } from '@/domain/measurement/pointNames';
 import { markerTypePreference } from '@/store/stakeout/markerTypePreference';
 import type { MarkerType, StakeDesign, SurveyPointFields } from '@/types/records/surveyPoint';
 import { useMeasurePoint } from '../measurement/useMeasurePoint';
-import { useSectionRecords } from '../records/useRecords';
+import { useRestorationIndex } from '../restoration/useRestorationIndex';
 import { useOpenSite } from '../site/useOpenSite';
 import { usePreference } from '../usePreference';
 
@@ -14,12 +14,12 @@ export function useStakeMarkerType(): [MarkerType | undefined, (markerType: Mark
 
 /** Returns a function that measures a stake and links it to `design`. It resolves to undefined when nothing was saved. */
 export function useRecordStake(): (design: StakeDesign) => Promise<SurveyPointFields | undefined> {
-  const points = useSectionRecords('points');
+  const { usedNames } = useRestorationIndex();
   const [markerType] = useStakeMarkerType();
   const measurePoint = useMeasurePoint();
   return (design) =>
     measurePoint({
-      name: deriveUnusedName(design.name, STAKED_SUFFIX, points),
+      name: deriveUnusedName(design.name, STAKED_SUFFIX, usedNames),
       kind: 'staked',
       marker_type: markerType,
       design,

@@ -1,8 +1,10 @@
 import { useMemo } from 'react';
+import { computeDisplacement } from '@/domain/stakeout/guidance';
 import { buildSectionStakeoutList } from '@/domain/stakeout/sectionStakeoutList';
 import { buildStakeoutEntries, type StakeoutEntry } from '@/domain/stakeout/stakeoutList';
 import type { StakeDesign } from '@/types/records/surveyPoint';
 import { useRecord, useSectionRecords } from '../records/useRecords';
+import { useRestorationIndex } from '../restoration/useRestorationIndex';
 
 export function useStakeoutEntries(designs: readonly StakeDesign[]): StakeoutEntry[] {
   const points = useSectionRecords('points');
@@ -11,20 +13,24 @@ export function useStakeoutEntries(designs: readonly StakeDesign[]): StakeoutEnt
 }
 
 export function useSectionStakeoutList(): StakeoutEntry[] {
-  const jobs = useSectionRecords('restoration_jobs');
+  const index = useRestorationIndex();
   const features = useSectionRecords('features');
-  const points = useSectionRecords('points');
   const photos = useSectionRecords('photos');
-  return useMemo(
-    () => buildSectionStakeoutList({ jobs, features, points, photos }),
-    [jobs, features, points, photos],
-  );
+  return useMemo(() => buildSectionStakeoutList({ index, features, photos }), [index, features, photos]);
 }
 
-/** The 95% radius of a restored corner, rounded up to whole millimetres. Undefined for any other design. */
-export function useUncertaintyRadiusMm({ name, restoration_job_id }: StakeDesign): number | undefined {
-  const corner = useRecord('restoration_jobs', restoration_job_id)?.stakeout_points.find(
-    (point) => point.name === name,
+/** Undefined unless `design` is a corner of a job. `radiusMm` is its 95% radius, rounded up to whole millimetres. */
+export function useJobCorner(
+  design: StakeDesign,
+): { planId: string; recordedName: string; radiusMm: number } | undefined {
+  const job = useRecord('restoration_jobs', design.restoration_job_id);
+  const corner = job?.stakeout_points.find((point) => computeDisplacement(point, design).distanceMm === 0);
+  return (
+    job &&
+    corner && {
+      planId: job.coordinate_set_id,
+      recordedName: corner.name,
+      radiusMm: Math.ceil(corner.radius_mm),
+    }
   );
-  return corner && Math.ceil(corner.radius_mm);
 }

@@ -23,6 +23,19 @@ export const parcel: typeof japanese = {
   overview: 'Overview',
   deleteTitle: 'Delete {{name}}?',
   deleteMessage: 'Its corner points are kept.',
+  outdated: {
+    status: 'Out of date',
+    changedFit: 'The old plan or a control point changed after the fit. Fit again, then update this lot.',
+    newerFit:
+      'This lot is from an earlier fit. Updating also moves the corners that it shares with adjoining lots.',
+    newerFitOfSubdivided:
+      'This lot is from an earlier fit. Delete its pieces, update it, and subdivide again.',
+    subdivision:
+      'A corner or the fit of the undivided lot changed after the subdivision. Delete the pieces and subdivide again.',
+    corners:
+      'A corner differs from the latest fit. Register the lot again from the latest result in Boundary restoration.',
+    update: 'Update to the latest fit',
+  },
   fields: {
     lotNumber: 'Lot number (地番)',
     landCategory: 'Land category',
@@ -68,6 +81,7 @@ export const parcel: typeof japanese = {
     saved: '{{name}} was subdivided',
   },
   errors: {
+    alreadySubdivided: 'This lot is already subdivided. Go back to see its pieces.',
     coincidentPoints: 'The two points are at the same position. Choose another point.',
     duplicateLotNumber: 'The lot number “{{name}}” is already used.',
     invalidNumber: '“{{value}}” is not a number. Enter it like 80.00.',

@@ -15,6 +15,7 @@ export const restoration: typeof japanese = {
     emptyViewerMessage: 'Old plans appear here when a member adds them.',
     noJobs: 'Open an old plan and save its fit to keep it here.',
     superseded: 'Superseded',
+    changed: 'Out of date',
   },
   plan: {
     title: 'Old plan coordinates',

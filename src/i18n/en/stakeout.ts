@@ -64,7 +64,11 @@ export const stakeout: typeof japanese = {
   heightUncorrected: 'no TIN correction',
   frameProblem: 'The position cannot be converted to this site’s coordinates. Check the coordinate settings.',
   lowAccuracy: 'Inaccurate. Wait for Fix',
-  fitWarnings: { unverified: 'From an unverified restoration', failed: 'From a failed restoration' },
+  fitWarnings: {
+    outdated: 'Coordinates are out of date',
+    unverified: 'From an unverified restoration',
+    failed: 'From a failed restoration',
+  },
   result: {
     acceptable: '{{name}} staked',
     excessive: 'Over {{tolerance}} mm: adjust the stake',

@@ -20,6 +20,17 @@ export const parcel = {
   overview: '配置図',
   deleteTitle: '{{name}} を削除しますか？',
   deleteMessage: '筆界点は残ります。',
+  outdated: {
+    status: '要更新',
+    changedFit: '復元計算の後に、旧図面か準拠点が変更されました。再計算してから、この筆を更新してください。',
+    newerFit: 'この筆は以前の復元結果のままです。更新すると、隣の筆と共有する筆界点も動きます。',
+    newerFitOfSubdivided:
+      'この筆は以前の復元結果のままです。分筆後の筆を削除してから更新し、分筆し直してください。',
+    subdivision:
+      '分筆の後に、もとの筆の筆界点か復元計算が変更されました。分筆後の筆を削除して、分筆し直してください。',
+    corners: '最新の復元結果と異なる筆界点があります。「境界復元」の最新の結果から登録し直してください。',
+    update: '最新の復元結果に更新',
+  },
   fields: {
     lotNumber: '地番',
     landCategory: '地目',
@@ -64,6 +75,7 @@ export const parcel = {
     saved: '{{name}} を分筆しました',
   },
   errors: {
+    alreadySubdivided: 'この筆はすでに分筆されています。筆の画面に戻って確認してください。',
     coincidentPoints: '2 点が同じ位置です。別の点を選んでください。',
     duplicateLotNumber: '地番「{{name}}」が重複しています。',
     invalidNumber: '「{{value}}」は数値ではありません。80.00 のように入力してください。',

@@ -13,6 +13,7 @@ export const restoration = {
     emptyViewerMessage: 'メンバーが旧図面を追加すると、ここに表示されます。',
     noJobs: '旧図面を開いて計算を保存すると、ここに残ります。',
     superseded: '旧版',
+    changed: '要再計算',
   },
   plan: {
     title: '旧図面の座標',

@@ -61,7 +61,11 @@ export const stakeout = {
   heightUncorrected: 'TIN補正なし',
   frameProblem: '現在位置をこの現場の座標に変換できません。座標設定を確認してください。',
   lowAccuracy: '精度不足：Fix 待ち',
-  fitWarnings: { unverified: '未検証の復元による点', failed: '不合格の復元による点' },
+  fitWarnings: {
+    outdated: '座標が最新ではありません',
+    unverified: '未検証の復元による点',
+    failed: '不合格の復元による点',
+  },
   result: {
     acceptable: '{{name}} を設置しました',
     excessive: '{{tolerance}} mm 超過：杭を直して再記録',

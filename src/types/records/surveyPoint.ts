@@ -4,6 +4,7 @@ import {
   idSchema,
   layerNameSchema,
   namedPositionSchema,
+  nameSchema,
   noteSchema,
   timestampSchema,
 } from '../primitives';
@@ -46,6 +47,10 @@ export const stakeDesignSchema = namedPositionSchema.extend({
 });
 export type StakeDesign = z.infer<typeof stakeDesignSchema>;
 
+/** A point of an old plan. */
+const planCornerSchema = z.object({ coordinate_set_id: idSchema, name: nameSchema });
+export type PlanCorner = z.infer<typeof planCornerSchema>;
+
 const surveyPointFieldsSchema = namedPositionSchema.extend({
   ell_h: heightSchema.optional(),
   kind: z.enum(POINT_KINDS),
@@ -70,6 +75,8 @@ const surveyPointFieldsSchema = namedPositionSchema.extend({
   /** The position comes from other points, by a construction, a restoration or a subdivision. */
   is_computed: z.boolean().optional(),
   fit_status: z.enum(FIT_STATUSES).optional(),
+  /** The corner that this point restores. */
+  plan_corner: planCornerSchema.optional(),
   /** The TIN correction that `h` includes. */
   tin_correction: z.object({ correction_id: idSchema, offset: z.number() }).optional(),
   import_id: idSchema.optional(),
