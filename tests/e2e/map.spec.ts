@@ -77,6 +77,12 @@ test('a viewer sees the survey north up, inspects it, hides a layer and follows 
   await getButton(page, 'Show everything').click();
   await expect(getButton(page, 'Follow my position')).toBeVisible();
   await expectMapColor(page, danger, POINTS.T1);
+
+  // The northing of a drawing in UTM coordinates.
+  await moveMapCamera(page, { type: 'centerOn', center: { x: 3_990_000, y: 420_000 } });
+  await expect.poll(async () => (await waitForMap(page)).center.x).toBeCloseTo(3_990_000, -2);
+  await getButton(page, 'Show everything').click();
+  await expectMapColor(page, danger, POINTS.T1);
 });
 
 test('on a PC the map, the table and the details share one selection', async ({

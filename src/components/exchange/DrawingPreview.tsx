@@ -57,7 +57,12 @@ export function DrawingPreview({ drawing, bounds, sitePositions }: DrawingPrevie
             strokeLinecap="round"
             strokeLinejoin="round"
           >
-            <Path d={paths.faces} stroke={palette.inputBorder} strokeWidth={0.5} />
+            <Path
+              d={paths.faces}
+              stroke={palette.inputBorder}
+              strokeWidth={paths.areFacesSparse ? 6 : 0.5}
+              strokeOpacity={paths.areFacesSparse ? 0.5 : 1}
+            />
             <Path d={paths.sitePoints} stroke={palette.inputBorder} strokeWidth={12} />
             <Path d={paths.sitePoints} stroke={palette.background} strokeWidth={9} />
             <Path

@@ -101,7 +101,10 @@ export interface ReadResult {
   /** One per coordinate space: SXF has one for each partial drawing and one for the sheet, the rest have one. */
   drawings: Drawing[];
   isUnitDeclared: boolean;
-  /** The likely unit when none is reliably declared, such as DXF's $INSUNITS, often a template default. */
+  /**
+   * The likely unit when none is reliably declared, such as DXF's $INSUNITS, often a template default. For a table,
+   * the unit from which its reader has converted it.
+   */
   unitHint?: 'm' | 'mm';
   /** In the file's own numbers, including the labels that became point names. It indicates the unit. */
   medianTextHeight?: number;

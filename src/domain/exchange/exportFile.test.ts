@@ -22,7 +22,8 @@ it.each([
     expect(text).toContain(declaration);
     expect(text).toContain(record);
 
-    const [{ drawing }] = runTaskSync(resolveSourceDrawings(runTaskSync(readSource(bytes))));
+    const [{ drawing, unitHint }] = runTaskSync(resolveSourceDrawings(runTaskSync(readSource(bytes))));
+    expect(unitHint).toBe(format === 'csv' && unit === 'mm' ? 'mm' : undefined);
     expect(drawing.entities).toMatchObject([
       {
         x: expect.closeTo(POSITION.x, 6),

@@ -15,6 +15,8 @@ interface PreviewLabel {
 interface PreviewPaths {
   lines: string;
   faces: string;
+  /** Whether `faces` is so small a sample that hairlines would hardly show. */
+  areFacesSparse: boolean;
   points: string;
   sitePoints: string;
   pointCount: number;
@@ -25,6 +27,7 @@ const MARGIN_PIXELS = 28;
 /** These limits bound the cost of a preview, whatever the size of the drawing. */
 const MAX_ENTITY_COUNT = 12_000;
 const MAX_FACE_COUNT = 4_000;
+const MAX_DENSE_FACE_STRIDE = 4;
 const MAX_VERTEX_COUNT = 2_000;
 const MAX_LABELLED_POINT_COUNT = 40;
 const MAX_LABEL_LENGTH = 10;
@@ -124,6 +127,7 @@ export function buildPreviewPaths(
   return {
     lines: [...lines].join(''),
     faces: faces.join(''),
+    areFacesSparse: faceStride > MAX_DENSE_FACE_STRIDE,
     points: formatDots(points),
     sitePoints: formatDots(sampleEvenly(sitePositions.filter(isInView), MAX_ENTITY_COUNT)),
     pointCount: points.length,

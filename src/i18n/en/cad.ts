@@ -206,7 +206,7 @@ export const cad: typeof japanese = {
     deletedFeatureCount: 'Lines and polygons deleted: {{total, number}}',
     restoredPointCount: 'Replaced points restored: {{total, number}}',
     keptPointCount: 'Points kept because other features use them or colleagues own them: {{total, number}}',
-    sharedWithLater: 'They are deleted even if a file imported later has them too.',
+    sharedWithLater: 'What a later import skipped as a duplicate of this file is deleted too.',
     done: 'Import undone',
   },
   export: {

@@ -7,7 +7,7 @@ import {
   inferColumnMapping,
 } from '@/domain/cad/csv/columnMapping';
 import { type DelimitedTable, isNumberLike, type TableRow } from '@/domain/cad/csv/delimitedTable';
-import type { TableSettings } from '@/domain/exchange/readSource';
+import type { LengthUnit, TableSettings } from '@/domain/exchange/readSource';
 import { abbreviateValue } from '@/domain/text/abbreviation';
 import { Card, Column, DataTable, Row, SelectField, type TableColumn } from '../../ui';
 import { UnitChips } from '../UnitChips';
@@ -15,6 +15,8 @@ import { UnitChips } from '../UnitChips';
 interface ColumnMappingCardProps {
   table: DelimitedTable;
   settings: TableSettings;
+  /** Stated by the table itself, which leaves nothing to choose. */
+  statedUnit: LengthUnit | undefined;
   onChange: (settings: TableSettings) => void;
 }
 
@@ -22,7 +24,12 @@ const SAMPLE_ROW_COUNT = 4;
 const MAX_COLUMN_COUNT = 50;
 const NO_COLUMN = -1;
 
-export function ColumnMappingCard({ table, settings, onChange }: ColumnMappingCardProps): ReactElement {
+export function ColumnMappingCard({
+  table,
+  settings,
+  statedUnit,
+  onChange,
+}: ColumnMappingCardProps): ReactElement {
   const { t } = useTranslation('cad');
   const inferredMapping = useMemo(() => inferColumnMapping(table), [table]);
   const mapping: NonNullable<TableSettings['mapping']> = settings.mapping ?? inferredMapping ?? {};
@@ -70,7 +77,8 @@ export function ColumnMappingCard({ table, settings, onChange }: ColumnMappingCa
         ))}
       </Row>
       <UnitChips
-        value={settings.unit ?? 'm'}
+        units={statedUnit && [statedUnit]}
+        value={statedUnit ?? settings.unit ?? 'm'}
         hint={t('columns.unitHint')}
         onChange={(unit) => onChange({ ...settings, unit })}
       />

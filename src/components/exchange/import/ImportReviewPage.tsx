@@ -64,6 +64,7 @@ export function ImportReviewPage({
         <ColumnMappingCard
           table={source.table}
           settings={review.tableSettings}
+          statedUnit={settings?.source.unitHint}
           onChange={review.setTableSettings}
         />
       )}

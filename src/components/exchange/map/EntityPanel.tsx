@@ -65,7 +65,7 @@ export function EntityPanel({ stored, drawing, entity, vertex, onClose }: Entity
       <EntityHighlight entity={entity} vertex={vertex} />
       <MapToolPanel
         title={title}
-        subtitle={`${entity.layer} · ${stored.name}`}
+        subtitle={entity.layer === title ? stored.name : `${entity.layer} · ${stored.name}`}
         onClose={onClose}
         testID="entity-panel"
         actions={

@@ -28,6 +28,8 @@ interface CoordinateTable extends DeclaredFrame {
   points: CoordinateRow[];
   /** Names the rows below the first point that were not read, such as totals. */
   diagnostics: Diagnostic[];
+  /** Present when the header or the title states millimetres for every coordinate column. */
+  unitHint?: 'mm';
 }
 
 const ROWS_PER_STEP = 200;
@@ -181,7 +183,16 @@ export function* readCoordinateRows(
       value: abbreviateValue(cells.join(' ')),
     },
   }));
-  return { points, diagnostics, ...parseFrameLabel(joinCells(titleRows)) };
+  const statedUnits = readColumnUnits(titleRows, labelRows, table.columnCount);
+  const isInMillimeters = [mapping.x, mapping.y, mapping.h ?? mapping.x].every(
+    (index) => statedUnits[index] > 1,
+  );
+  return {
+    points,
+    diagnostics,
+    ...(isInMillimeters && { unitHint: 'mm' }),
+    ...parseFrameLabel(joinCells(titleRows)),
+  };
 }
 
 /** Reads a typed, pasted or saved coordinate list. Throws AppError naming the line and value of anything ambiguous. */

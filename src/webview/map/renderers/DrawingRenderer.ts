@@ -67,7 +67,7 @@ export class DrawingRenderer {
       for (const index of group)
         painter.drawEntity(this.index.items[index], this.sizes[index] * viewport.pixelsPerMeter);
     }
-    painter.flushPath();
+    painter.finishFrame();
   }
 
   drawSurfaces(frame: RenderFrame): void {

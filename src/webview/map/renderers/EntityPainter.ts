@@ -27,6 +27,8 @@ const MAX_NATIVE_ARC_RADIUS = 2_000;
 /** The cost of a stroke grows faster than the vertex count of its path. */
 const MAX_PATH_VERTEX_COUNT = 500;
 const MAX_LABEL_COUNT = 1_500;
+/** Among more corner names than this, the lot numbers of a parcel map cannot be found. */
+const MAX_CORNER_LABEL_COUNT = 60;
 /** Text is set at one size and scaled. CAD text height lies between the font's cap height and its em. */
 const FONT_SIZE = 36;
 const FONT_TEXT_HEIGHT = 32;
@@ -39,6 +41,8 @@ export class EntityPainter {
   private cssColor = '';
   private pathVertexCount = 0;
   private labelCount = 0;
+  private readonly namedPoints: PointEntity[] = [];
+  private hasLots = false;
 
   constructor(private readonly frame: RenderFrame) {
     this.dots = new OccupancyGrid(frame.viewport, 1);
@@ -62,7 +66,22 @@ export class EntityPainter {
       this.addLine(getFaceVertices(entity, offset), true);
   }
 
-  flushPath(): void {
+  /** Call after the last entity. */
+  finishFrame(): void {
+    this.flushPath();
+    if (this.hasLots && this.namedPoints.length > MAX_CORNER_LABEL_COUNT) return;
+    for (const point of this.namedPoints.slice(0, MAX_LABEL_COUNT)) {
+      if (point.color !== this.entityColor) this.setColor(point.color);
+      this.addLabel({
+        text: point.name!,
+        ...this.frame.viewport.toScreen(point),
+        symbolRadius: 3,
+        isSecondary: true,
+      });
+    }
+  }
+
+  private flushPath(): void {
     this.frame.context.stroke();
     this.frame.context.beginPath();
     this.pathVertexCount = 0;
@@ -94,7 +113,6 @@ export class EntityPainter {
       ...label,
       color: this.cssColor,
       opacity: this.frame.options.opacity,
-      isSecondary: true,
     });
   }
 
@@ -108,14 +126,14 @@ export class EntityPainter {
 
   private drawPoint(point: PointEntity): void {
     this.drawDot(point.x, point.y, 3);
-    if (point.name)
-      this.addLabel({ text: point.name, ...this.frame.viewport.toScreen(point), symbolRadius: 3 });
+    if (point.name) this.namedPoints.push(point);
   }
 
   private drawPolyline(polyline: PolylineEntity, size: number): void {
     const { isClosed, holes, role, name, vertices } = polyline;
     this.addLine(tessellateEntity(polyline), isClosed);
     holes?.forEach((hole) => this.addLine(hole, true));
+    this.hasLots ||= role === 'parcel';
     if (role !== 'parcel' || !name || size < MIN_LABELLED_SIZE) return;
     this.addLabel({
       text: name,
