@@ -1,3 +1,4 @@
+import { downloadFile } from './support/downloadFile';
 import { answerConfirmation, checkScreen, expect, getButton, getVisibleText, test } from './support/fixtures';
 import { countMapPixels, expectMapColor, mapColors, pressMapAt, startMapTool } from './support/map';
 import { readStoredFeatures, seedDrawing, seedMap } from './support/mapSeed';
@@ -66,7 +67,10 @@ test('a polygon is drawn across a restart, edited and deleted', async ({ organiz
   expect(await countMapPixels(page, mapColors.light.accent, { x: 5, y: 10 })).toBe(0);
 });
 
-test('a pipe runs from an existing point to a measured one', async ({ organization, openApp }) => {
+test('a pipe runs from an existing point to a measured one, and is exported', async ({
+  organization,
+  openApp,
+}) => {
   await seedMap(organization, POINTS);
   const page = await openApp('editor');
   await expectMapColor(page, mapColors.light.ink, K5);
@@ -91,6 +95,18 @@ test('a pipe runs from an existing point to a measured one', async ({ organizati
   await expect
     .poll(() => readStoredFeatures(organization))
     .toMatchObject([{ type: 'pipe', pipe_diameter_mm: 200, vertex_ids: ['K1', expect.any(String)] }]);
+
+  await startMapTool(page, 'Export');
+  const invertSwitch = page.getByRole('switch', { name: 'Pipe heights are inverts' });
+  const downloadXml = async () =>
+    Buffer.from(await downloadFile(page.getByTestId('confirm-export'))).toString();
+  await expect(page.getByTestId('diagnostics')).toContainText('without a diameter');
+  await expect(invertSwitch).toBeHidden();
+  await page.getByRole('radio', { name: /^LandXML/ }).click();
+  expect(await downloadXml()).toMatch(/<PlanFeature .*desc="φ200"/);
+  await invertSwitch.click();
+  expect(await downloadXml()).toMatch(/<Invert elev="20.000000"[^]*<CircPipe diameter="200"/);
+  await checkScreen(page, 'export-pipes');
 });
 
 test('a line snaps to the exact vertices of a drawing, except on a hidden CAD layer', async ({

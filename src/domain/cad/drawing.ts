@@ -130,6 +130,8 @@ export interface WriteOptions {
   createdAt: Date;
   /** For formats that leave the unit open. Default m. */
   unit?: 'm' | 'mm';
+  /** The heights of pipes are invert levels (管底高). Otherwise they can be of the crown or of the ground above. */
+  hasPipeInverts?: boolean;
 }
 
 export interface WriteResult {

@@ -29,6 +29,7 @@ export interface ExportContent {
   /** Undefined when nothing is selected. */
   bounds: PlaneBounds | undefined;
   counts: EntityCounts;
+  hasPipes: boolean;
   /** Excluded layers too. */
   layerCountsBySource: Map<string, Map<string, number>>;
 }
@@ -94,6 +95,7 @@ export function* buildExportContent(
     drawing: { layers: [...layers.values()].filter(({ name }) => usedLayers.has(name)), entities },
     bounds: yield* scaleProgress(computeDrawingBounds(entities), 0.8, 0.9),
     counts: yield* scaleProgress(countEntities(entities), 0.9, 1),
+    hasPipes: entities.some((entity) => entity.type === 'polyline' && entity.role === 'pipe'),
     layerCountsBySource,
   };
 }

@@ -25,6 +25,9 @@ export interface ExportFile {
   /** `unit` is one that `format` allows. */
   settings: ExportSettings;
   updateSettings: (patch: Partial<ExportSettings>) => void;
+  /** Not remembered, since it is a fact about these pipes and would give others a wrong level. */
+  hasPipeInverts: boolean;
+  setHasPipeInverts: (hasPipeInverts: boolean) => void;
   fileName: string;
   isLocalFrame: boolean;
   content: TaskValue<ExportContent>;
@@ -54,6 +57,7 @@ export function useExportFile({ createContentTask }: ExportSelection, scope: Exp
   const isLocalFrame = useCoordinateSettings().settings.frame === 'local';
   const [preferred, setPreferred] = usePreference(exportPreference);
   const { format, unit } = getExportSettings(preferred);
+  const [hasPipeInverts, setHasPipeInverts] = useState(false);
   const { extension, mimeType } = EXPORT_FORMATS[format];
   const zone = site.plane_zone;
   const title = scope === 'site' ? site.name : `${site.name} ${section.name}`;
@@ -64,10 +68,17 @@ export function useExportFile({ createContentTask }: ExportSelection, scope: Exp
     () => ({
       createContentTask,
       writeFile: (drawing) =>
-        writeExportFile(drawing, format, { title, zone, isLocalFrame, unit, createdAt: new Date() }),
+        writeExportFile(drawing, format, {
+          title,
+          zone,
+          isLocalFrame,
+          unit,
+          hasPipeInverts,
+          createdAt: new Date(),
+        }),
       shareFile: (content) => files.shareFile({ name: fileName, mimeType, content }),
     }),
-    [createContentTask, format, title, zone, isLocalFrame, unit, files, fileName, mimeType],
+    [createContentTask, format, title, zone, isLocalFrame, unit, hasPipeInverts, files, fileName, mimeType],
   );
   // Each synced change replaces `request`, so a press keeps its own in effect until that file is shared.
   const [pressedRequest, setPressedRequest] = useState<FileRequest>();
@@ -96,6 +107,8 @@ export function useExportFile({ createContentTask }: ExportSelection, scope: Exp
   return {
     settings: { format, unit },
     updateSettings: (patch) => setPreferred(updateExportChoices(preferred, patch)),
+    hasPipeInverts,
+    setHasPipeInverts,
     fileName,
     isLocalFrame,
     content,

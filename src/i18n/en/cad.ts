@@ -231,6 +231,10 @@ export const cad: typeof japanese = {
       jlandxml: 'J-LandXML is always in metres.',
       csv: 'Millimetres are whole numbers, and the header says “(mm)”.',
     },
+    pipeInverts: {
+      label: 'Pipe heights are inverts',
+      hint: 'Writes a pipe network. When off, pipes are lines with a diameter.',
+    },
     scope: { label: 'Scope', section: 'This section', site: 'All sections' },
     importedDrawing: 'Imported drawing',
     layersHint: 'The points of a line or parcel are exported even when their own layer is off.',

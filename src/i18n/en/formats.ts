@@ -63,6 +63,8 @@ export const formats: typeof japanese = {
     textsTruncated: 'Texts cut to {{limit}} bytes: {{count, number}}.',
     notesOmitted: 'Point notes that are not exported: {{count, number}}.',
     lineNamesOmitted: 'Line names that are not exported: {{count, number}}.',
+    pipesOutsideNetwork:
+      'Pipes exported as lines, because they lack a height or a diameter or are curved: {{count, number}}.',
     pipeDiametersOmitted: 'Pipes exported as lines without a diameter: {{count, number}}.',
     lineHeightsOmitted:
       'Lines exported without heights because they have arcs or vertices of unknown height: {{count, number}}.',

@@ -229,6 +229,10 @@ export const cad = {
       jlandxml: 'J-LandXML はメートル固定です。',
       csv: 'ミリメートルでは整数で書き出し、見出しに「(mm)」を付けます。',
     },
+    pipeInverts: {
+      label: '管路の標高は管底高',
+      hint: '管網として書き出します。オフでは管径付きの線になります。',
+    },
     scope: { label: '範囲', section: 'この工区', site: 'すべての工区' },
     importedDrawing: '取り込んだ図面',
     layersHint: '線や画地の構成点は、その点のレイヤを外しても書き出します。',

@@ -59,6 +59,8 @@ export const formats = {
     textsTruncated: '{{limit}} バイトを超える文字は末尾が切れます：{{count, number}} 件',
     notesOmitted: '備考は書き出しません：{{count, number}} 点',
     lineNamesOmitted: '線・面の名称は書き出しません：{{count, number}} 件',
+    pipesOutsideNetwork:
+      '標高や管径のない管路と曲線を含む管路は、管網ではなく線になります：{{count, number}} 件',
     pipeDiametersOmitted: '管路は管径のない線になります：{{count, number}} 件',
     lineHeightsOmitted: '円弧や標高のない頂点を含む線は、標高なしになります：{{count, number}} 件',
     unknownHeightsAsZero: '標高のない点は、CAD では Z=0 になります：{{count, number}} 点',

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EXPORT_FORMAT_NAMES, EXPORT_FORMATS } from '@/domain/exchange/exportFile';
 import type { ExportFile } from '@/hooks/exchange/useExportFile';
-import { Banner, Card, ChoiceChips } from '../../ui';
+import { Banner, Card, ChoiceChips, SwitchRow } from '../../ui';
 import { DiagnosticsBanner } from '../DiagnosticsBanner';
 import { UnitChips } from '../UnitChips';
 
@@ -33,6 +33,14 @@ export function ExportFormatCard({
         hint={t(`export.unitHints.${format}`)}
         onChange={(value) => updateSettings({ unit: value })}
       />
+      {format === 'landxml' && file.content.latestValue?.hasPipes && (
+        <SwitchRow
+          label={t('export.pipeInverts.label')}
+          description={t('export.pipeInverts.hint')}
+          isChecked={file.hasPipeInverts}
+          onChange={file.setHasPipeInverts}
+        />
+      )}
       {diagnostics && <DiagnosticsBanner title={t('export.losses')} diagnostics={diagnostics} />}
       {diagnostics?.length === 0 && <Banner severity="success" message={t('export.noLosses')} />}
     </Card>

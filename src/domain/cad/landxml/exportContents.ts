@@ -1,9 +1,17 @@
 import { scaleProgress, type Task } from '../../task';
 import { visitInBatches } from '../batches';
 import { DiagnosticCounter } from '../diagnosticCounter';
-import type { Drawing, DrawingEntity, PointEntity, PolylineEntity, SurfaceEntity } from '../drawing';
+import type {
+  Drawing,
+  DrawingEntity,
+  PointEntity,
+  PolylineEntity,
+  SurfaceEntity,
+  WriteOptions,
+} from '../drawing';
 import { createNameAllocator } from '../uniqueNames';
 import { convertArcToPolyline, type PointNames } from './formatElements';
+import { isNetworkPipe } from './formatPipes';
 
 export type Profile = 'landxml' | 'j-landxml';
 
@@ -12,17 +20,23 @@ export interface ExportContents {
   points: Map<string, PointEntity[]>;
   planFeatures: Map<string, PolylineEntity[]>;
   parcels: Map<string, PolylineEntity[]>;
+  pipes: Map<string, PolylineEntity[]>;
   surfaces: Map<string, SurfaceEntity[]>;
   pointNames: PointNames;
   diagnostics: DiagnosticCounter;
 }
 
-export function* collectContents(drawing: Drawing, profile: Profile): Task<ExportContents> {
+export function* collectContents(
+  drawing: Drawing,
+  profile: Profile,
+  { hasPipeInverts }: WriteOptions,
+): Task<ExportContents> {
   const diagnostics = new DiagnosticCounter();
   const contents: ExportContents = {
     points: new Map(),
     planFeatures: new Map(),
     parcels: new Map(),
+    pipes: new Map(),
     surfaces: new Map(),
     pointNames: new Map(),
     diagnostics,
@@ -38,7 +52,14 @@ export function* collectContents(drawing: Drawing, profile: Profile): Task<Expor
     const { layer, role, isClosed, holes = [] } = polyline;
     polyline.vertexPoints?.forEach(addPoint);
     if (profile === 'j-landxml') return diagnostics.add('formats:linesOmitted');
-    addToLayer(role === 'parcel' && isClosed ? contents.parcels : contents.planFeatures, polyline);
+    if (role === 'parcel' && isClosed) {
+      addToLayer(contents.parcels, polyline);
+    } else if (hasPipeInverts && isNetworkPipe(polyline)) {
+      addToLayer(contents.pipes, polyline);
+    } else {
+      if (hasPipeInverts && role === 'pipe') diagnostics.add('formats:pipesOutsideNetwork');
+      addToLayer(contents.planFeatures, polyline);
+    }
     for (const vertices of holes) {
       diagnostics.add('formats:holesSeparated');
       addToLayer(contents.planFeatures, { type: 'polyline', layer, vertices, isClosed: true });

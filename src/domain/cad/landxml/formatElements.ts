@@ -32,7 +32,7 @@ export function formatPoint(point: PointEntity, pointNames: PointNames): string 
 }
 
 /** Writes the coordinates as well as the reference, because not every program resolves pntRef. */
-function formatVertex(
+export function formatVertex(
   tagName: string,
   polyline: PolylineEntity,
   index: number,

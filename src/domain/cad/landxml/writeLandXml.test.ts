@@ -54,6 +54,48 @@ it.each([150, undefined])(
   },
 );
 
+it('writes inverts as a network in which pipes meet at one Struct, each at its own level', () => {
+  const branch = {
+    ...PIPE,
+    name: '枝管',
+    vertices: [-34990, 1, 3.6, -35000, 1, 3.4],
+    vertexPoints: undefined,
+  };
+  const { text, entities, codes } = exportEntities([PIPE, branch], writeLandXml, { hasPipeInverts: true });
+  const inverts = text
+    .match(/<Struct .*/g)
+    ?.map((struct) =>
+      Array.from(
+        struct.matchAll(/<Invert elev="(.*?)" flowDir="(\w+)"/g),
+        ([, level, flow]) => `${flow} ${+level}`,
+      ),
+    );
+  expect(inverts).toEqual([['out 3'], ['in 3', 'out 3', 'in 3.4'], ['in 3'], ['out 3.6']]);
+  expect(entities.slice(-3)).toMatchObject([
+    { pipeDiameterMm: 150, vertexPoints: [{ name: 'A' }, { name: 'A_3' }] },
+    { pipeDiameterMm: 150, vertexPoints: [{ name: 'A_3' }, { name: 'A_2' }] },
+    { name: '枝管', vertices: branch.vertices },
+  ]);
+  expect(codes).toEqual(['formats:namesSuffixed']);
+});
+
+it('keeps both inverts of a vertical pipe', () => {
+  const pipe = { ...PIPE, vertices: [1, 2, 3.5, 1, 2, 2.5], vertexPoints: undefined };
+  const { entities } = exportEntities([pipe], writeLandXml, { hasPipeInverts: true });
+  expect(entities.at(-1)).toMatchObject({ vertices: pipe.vertices });
+});
+
+it.each([{ vertices: [1, 2, 3.5, 4, 5, NaN] }, { pipeDiameterMm: undefined }, { bulges: [0.5, 0, 0] }])(
+  'keeps a pipe with %o out of the network, and reports it',
+  (fields) => {
+    const pipe = { ...PIPE, vertexPoints: undefined, ...fields };
+    const { text, entities, codes } = exportEntities([pipe], writeLandXml, { hasPipeInverts: true });
+    expect(text).not.toContain('PipeNetwork');
+    expect(entities).toMatchObject([{ role: 'pipe', vertices: pipe.vertices }]);
+    expect(codes).toEqual(['formats:pipesOutsideNetwork']);
+  },
+);
+
 it('writes a clockwise face counterclockwise', () => {
   const { text } = exportEntities([
     { type: 'surface', layer: 'TIN', vertices: [0, 0, 1, 9, 0, 1, 0, 9, 1], faces: [0, 1, 2] },

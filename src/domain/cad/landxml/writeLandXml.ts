@@ -8,7 +8,7 @@ import { formatFrameLabel } from '../frameLabel';
 import { createNameAllocator } from '../uniqueNames';
 import { collectContents, type ExportContents, type Profile } from './exportContents';
 import { formatAttribute, formatCoordGeom, formatPoint, formatSurface, NEWLINE } from './formatElements';
-import { PIPE_DIAMETER_LABEL, PIPE_FEATURE_CODE } from './linework';
+import { formatPipeFeature, formatPipeNetwork } from './formatPipes';
 
 const LINEAR_UNITS = { m: 'meter', mm: 'millimeter' };
 const METERS_TO_MILLIMETERS = createTransform({ northScale: 1000, eastScale: 1000, heightScale: 1000 });
@@ -17,12 +17,12 @@ const OTHER_UNITS =
 const J_LANDXML_FEATURE =
   '<Feature><Property label="applicationCriterion" value="MlitLandXmlVer.1.7"/></Feature>';
 
-/** LandXML 1.2: points, plan features, parcels and surfaces. */
+/** LandXML 1.2: points, plan features, parcels, pipe networks and surfaces. */
 export function writeLandXml(drawing: Drawing, options: WriteOptions): Task<WriteResult> {
   return writeDocument(drawing, options, 'landxml');
 }
 
-/** J-LandXML 1.7: points and surfaces, always in metres. Its schema has no plan features or parcels. */
+/** J-LandXML 1.7: points and surfaces, always in metres. Its schema has no plan features, parcels or pipe networks. */
 export function writeJLandXml(drawing: Drawing, options: WriteOptions): Task<WriteResult> {
   return writeDocument(drawing, { ...options, unit: 'm' }, 'j-landxml');
 }
@@ -32,7 +32,11 @@ function* writeDocument(drawing: Drawing, options: WriteOptions, profile: Profil
     options.unit === 'mm'
       ? yield* scaleProgress(transformEntities(drawing.entities, METERS_TO_MILLIMETERS), 0, 0.1)
       : drawing.entities;
-  const contents = yield* scaleProgress(collectContents({ ...drawing, entities }, profile), 0.1, 0.2);
+  const contents = yield* scaleProgress(
+    collectContents({ ...drawing, entities }, profile, options),
+    0.1,
+    0.2,
+  );
   const body = yield* scaleProgress(formatCollections(contents), 0.2, 1);
   return {
     text: `${formatHeader(options, profile)}${NEWLINE}${body}</LandXML>${NEWLINE}`,
@@ -50,7 +54,7 @@ function formatHeader(options: WriteOptions, profile: Profile): string {
     `<Project${formatAttribute('name', options.title)}>${isJapanese ? J_LANDXML_FEATURE : ''}</Project>`,
     '<Application name="Kuimori"/>',
     formatCoordinateSystem(options, profile),
-    `<Units><Metric linearUnit="${LINEAR_UNITS[options.unit ?? 'm']}" ${OTHER_UNITS}/></Units>`,
+    `<Units><Metric linearUnit="${LINEAR_UNITS[options.unit ?? 'm']}" ${OTHER_UNITS}${isJapanese ? '' : ' diameterUnit="millimeter"'}/></Units>`,
   ].join(NEWLINE);
 }
 
@@ -64,8 +68,9 @@ function formatCoordinateSystem(options: WriteOptions, profile: Profile): string
 }
 
 function formatCollections(contents: ExportContents): Task<string> {
-  const { points, planFeatures, parcels, surfaces, pointNames } = contents;
+  const { points, planFeatures, parcels, pipes, surfaces, pointNames } = contents;
   const allocateSurfaceName = createNameAllocator();
+  const networks = Array.from(pipes, ([layer, polylines]) => formatPipeNetwork(layer, polylines, pointNames));
   return concatenateTasks([
     ...Array.from(points, ([layer, entities]) =>
       wrapContent(
@@ -76,6 +81,7 @@ function formatCollections(contents: ExportContents): Task<string> {
     ),
     ...formatLinework('PlanFeature', planFeatures, contents),
     ...formatLinework('Parcel', parcels, contents),
+    ...(networks.length > 0 ? [wrapContent('PipeNetworks', undefined, concatenateTasks(networks))] : []),
     ...Array.from(surfaces, ([layer, entities]) => {
       const tasks = entities.map((surface) =>
         formatSurface(surface, allocateSurfaceName(surface.name || layer)),
@@ -109,16 +115,4 @@ function formatLinework(
     });
     return wrapContent(`${tagName}s`, layer, content);
   });
-}
-
-/**
- * A pipe is a PlanFeature with its diameter. A PipeNetwork requires the invert level at every vertex, but a surveyed
- * height can be the crown of the pipe, the ground above it, or unknown.
- */
-function formatPipeFeature({ role, pipeDiameterMm }: PolylineEntity): string {
-  if (role !== 'pipe') return '';
-  const property = pipeDiameterMm
-    ? `<Property label="${PIPE_DIAMETER_LABEL}" value="${pipeDiameterMm}"/>`
-    : '';
-  return `<Feature code="${PIPE_FEATURE_CODE}">${property}</Feature>`;
 }
