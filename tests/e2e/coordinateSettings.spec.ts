@@ -13,6 +13,7 @@ import {
   getButton,
   getVisibleText,
   openMenuEntry,
+  pressButtons,
   test,
 } from './support/fixtures';
 import {
@@ -85,7 +86,8 @@ test('a local site moves to the national datum with a shift from a known point',
     'control',
     OBSERVED_AT,
   );
-  await organization.seedRecords('colleague', [buildInsert('points', organization.sectionScope, knownPoint)]);
+  const scope = organization.sectionScope;
+  await organization.seedRecords('colleague', [buildInsert('points', scope, knownPoint, 'T1')]);
   const page = await openApp('editor');
   await setAntennaHeight(page);
   const simulator = await connectSimulator(page, { mode: 'clas', position: { x: 10, y: 10, h: 20 } });
@@ -114,6 +116,17 @@ test('a local site moves to the national datum with a shift from a known point',
   await changeFrame(/National/);
   await checkScreen(page, 'known-point-shift');
   await expectStoredPoint(organization, 'P1', { x: 10.2, y: 9.6, h: 20.05, reduction: { frame: 'jgd' } });
+
+  await organization.seedRecords('colleague', [
+    { table: 'points', op: 'update', id: 'T1', scope, fields: { ...knownPoint, x: 0.29 } },
+  ]);
+  await expect(getButton(page, 'Recompute shift')).toBeVisible();
+  await checkScreen(page, 'shift-outdated');
+  await pressButtons(page, 'Back', 'Back');
+  await page.getByTestId('measure-point').click();
+  await expect(getVisibleText(page, 'The coordinates of T1 changed')).toBeVisible();
+  await pressButtons(page, 'Coordinate settings', 'Recompute shift');
+  await expectStoredPoint(organization, 'P1', { x: 10.29, y: 9.6, h: 20.05 });
 
   const computedPoint = { ...knownPoint, name: 'B1', is_computed: true };
   await organization.seedRecords('colleague', [

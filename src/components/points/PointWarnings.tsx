@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { alignPointWithSite } from '@/domain/measurement/frameConsistency';
+import { alignPointWithSite, findRevisedShift } from '@/domain/measurement/frameConsistency';
 import { isBelowAcceptanceLimit } from '@/domain/measurement/pointQuality';
 import { isReceiverPoint } from '@/domain/measurement/pointRevision';
 import { getHeightDatumOffset, getMissingHeightReason } from '@/domain/measurement/reduction';
@@ -22,7 +22,8 @@ export function PointWarnings({ point }: { point: SurveyPoint }): ReactElement {
   const recomputation = useAsyncAction(() => saveChanges(buildChanges([alignPointWithSite(point, context)])));
   const isOutdated =
     isReceiverPoint(point) &&
-    point.reduction.height_datum_offset !== getHeightDatumOffset(point.observation, context.settings);
+    (point.reduction.height_datum_offset !== getHeightDatumOffset(point.observation, context.settings) ||
+      findRevisedShift(point.reduction, context.settings) !== undefined);
   const missingHeightReason =
     isReceiverPoint(point) && getMissingHeightReason(point.observation, point.reduction);
   return (

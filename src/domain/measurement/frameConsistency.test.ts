@@ -32,6 +32,17 @@ it('recomputes a point for the other frame, and back', () => {
   expect(reconcilePointFrame(shiftedPoint, 9, { frame: 'local' })).toEqual(localPoint);
 });
 
+it('follows a recomputed shift, but not one that was measured later', () => {
+  const point = reconcilePointFrame(localPoint, 9, { frame: 'jgd', known_point_shift });
+  const reconcileWithShift = (measured_at: number) =>
+    reconcilePointFrame(point, 9, {
+      frame: 'jgd',
+      known_point_shift: { ...known_point_shift, dx: 0.29, measured_at },
+    });
+  expect(reconcileWithShift(OBSERVED_AT)).toMatchObject({ x: 0.29, y: -0.4 });
+  expect(reconcileWithShift(OBSERVED_AT + 1)).toBe(point);
+});
+
 it('refuses a point that cannot be recomputed', () => {
   expect(() => reconcilePointFrame(localPoint, 9)).toThrow('frameMismatch');
   expect(() => reconcilePointFrame(buildMeasuredPoint(), 9, { frame: 'local' })).toThrow('frameMismatch');

@@ -10,6 +10,7 @@ import {
   DEFAULT_COORDINATE_SETTINGS,
   getHeightDatumOffset,
   type ReductionContext,
+  toEpochCorrection,
 } from './reduction';
 
 type ObservedFields = Observed<SurveyPointFields>;
@@ -34,9 +35,19 @@ function convertReductionToFrame(
   return { ...buildReduction(observation, measured_at, context), geoid_height: reduction.geoid_height };
 }
 
+/** The epoch correction of `reduction` after its shift was recomputed; undefined when it was not. */
+export function findRevisedShift(
+  { epoch_correction: applied }: Reduction,
+  { known_point_shift: shift }: CoordinateSettingsFields,
+): Reduction['epoch_correction'] {
+  if (!shift || applied?.shift_measured_at !== shift.measured_at) return undefined;
+  const current = toEpochCorrection(shift);
+  return (['dx', 'dy', 'dh'] as const).some((axis) => current[axis] !== applied[axis]) ? current : undefined;
+}
+
 /**
- * Brings a measured point into the site's zone, frame and height datum. Returns `point` itself when it is there
- * already, and throws as `buildReduction` does.
+ * Brings a measured point into the site's zone, frame, revised shift and height datum. Returns `point` itself when it
+ * is there already, and throws as `buildReduction` does.
  */
 export function alignPointWithSite<Point extends SurveyPointFields>(
   point: Point,
@@ -46,6 +57,8 @@ export function alignPointWithSite<Point extends SurveyPointFields>(
   const { planeZone, settings } = context;
   let reduction: Reduction = point.reduction;
   if (reduction.frame !== settings.frame) reduction = convertReductionToFrame(point, context);
+  const revisedShift = findRevisedShift(reduction, settings);
+  if (revisedShift) reduction = { ...reduction, epoch_correction: revisedShift };
   if (reduction.plane_zone !== planeZone) reduction = convertReductionToZone(point, planeZone);
   const height_datum_offset = getHeightDatumOffset(point.observation, settings);
   if (reduction.height_datum_offset !== height_datum_offset)

@@ -158,7 +158,7 @@ describe('epoch correction', () => {
   it('prefers the site’s shift for a year, and reproduces the known point with it', () => {
     const knownPoint = { x: 0.3, y: -0.52, h: 13.45 };
     const localPoint = buildMeasuredPoint([buildEpoch()], CLAS_SETUP, localContext);
-    const shift = computeKnownPointShift({ name: 'T1', ...knownPoint }, localPoint);
+    const shift = computeKnownPointShift({ id: 'T1', name: 'T1', ...knownPoint }, localPoint);
     const measureAfterDays = (dayCount: number) =>
       buildMeasuredPoint([buildEpoch()], CLAS_SETUP, {
         ...context,
@@ -170,7 +170,7 @@ describe('epoch correction', () => {
     expect(measureAfterDays(365)).toMatchObject(knownPoint);
     expect(measureAfterDays(366)).toMatchObject(corrected);
     expect(canDefineShift(localPoint)).toBe(false);
-    expect(() => computeKnownPointShift({ name: 'T2', x: 3, y: 4 }, localPoint)).toThrow(
+    expect(() => computeKnownPointShift({ id: 'T2', name: 'T2', x: 3, y: 4 }, localPoint)).toThrow(
       '"distance":"5.000"',
     );
   });

@@ -20,6 +20,8 @@ export interface ReductionContext {
   geoid?: GeoidModel;
   /** In order of preference. */
   parameterFiles: readonly NamedParameterFile[];
+  /** The known point of the site's shift was edited since. */
+  hasOutdatedShift?: boolean;
 }
 
 export interface ReducedPosition extends PlanePosition {
@@ -39,20 +41,25 @@ function isShiftValid({ measured_at }: KnownPointShift, timestamp: number): bool
   return Math.abs(timestamp - measured_at) <= SHIFT_VALIDITY_MS;
 }
 
+export function toEpochCorrection({
+  point_name,
+  dx,
+  dy,
+  dh = 0,
+  measured_at,
+}: KnownPointShift): EpochCorrection {
+  return { method: 'known_point_shift', name: point_name, dx, dy, dh, shift_measured_at: measured_at };
+}
+
 /** The site's own shift comes first, so that a file imported for another site cannot change this one mid-job. */
 function findEpochCorrection(
   position: GeographicPosition,
   timestamp: number,
-  { planeZone, settings: { known_point_shift: shift }, parameterFiles }: ReductionContext,
+  { planeZone, settings: { known_point_shift: shift }, parameterFiles, hasOutdatedShift }: ReductionContext,
 ): EpochCorrection {
   if (shift && isShiftValid(shift, timestamp)) {
-    return {
-      method: 'known_point_shift',
-      name: shift.point_name,
-      dx: shift.dx,
-      dy: shift.dy,
-      dh: shift.dh ?? 0,
-    };
+    if (hasOutdatedShift) throw new AppError('coordinates:shiftOutdated', { name: shift.point_name });
+    return toEpochCorrection(shift);
   }
   const file = parameterFiles.find(
     ({ validFrom, validUntil }) => validFrom <= timestamp && timestamp < validUntil,

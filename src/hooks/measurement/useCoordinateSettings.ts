@@ -16,7 +16,7 @@ import { useReductionContext } from './useReductionContext';
 
 interface CoordinateSettingsAccess {
   settings: CoordinateSettingsFields;
-  /** A new frame or height datum also recomputes the member's own measured points, all or nothing. */
+  /** A new frame or height datum, or a revised shift, also recomputes the member's own measured points, all or nothing. */
   saveSettings: (patch: Partial<CoordinateSettingsFields>) => Promise<void>;
 }
 
@@ -36,7 +36,9 @@ export function useCoordinateSettings(): CoordinateSettingsAccess {
     const previous = record ?? context.settings;
     const settings = { ...previous, ...patch };
     const isFrameChange = settings.frame !== previous.frame;
-    const points = isFrameChange || 'height_datum_offset' in patch ? getSitePoints() : [];
+    const isRevision =
+      'height_datum_offset' in patch || (context.hasOutdatedShift && patch.known_point_shift);
+    const points = isFrameChange || isRevision ? getSitePoints() : [];
     if (isFrameChange && points.some((point) => blocksFrameChange(point, settings.frame, member.id))) {
       throw new AppError('coordinates:frameInUse');
     }

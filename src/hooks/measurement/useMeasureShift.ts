@@ -2,14 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { AppError } from '@/domain/AppError';
 import { computeKnownPointShift } from '@/domain/measurement/knownPointShift';
 import { formatShift } from '@/domain/measurement/pointText';
-import type { NamedPosition } from '@/types/primitives';
+import type { SurveyPoint } from '@/types/records/surveyPoint';
 import { useNotifications } from '../useNotifications';
 import { useServices } from '../useServices';
 import { useCoordinateSettings } from './useCoordinateSettings';
 import { useRunMeasurement } from './useRunMeasurement';
 
 /** Returns a function that measures a known point without epoch correction, and offers the result as the site's shift. */
-export function useMeasureShift(): (knownPoint: NamedPosition) => Promise<void> {
+export function useMeasureShift(): (knownPoint: SurveyPoint) => Promise<void> {
   const { t } = useTranslation('coordinates');
   const { gnss } = useServices();
   const { requestConfirmation } = useNotifications();

@@ -1,4 +1,5 @@
 import { useCallback, useMemo } from 'react';
+import { isShiftOutdated } from '@/domain/measurement/knownPointShift';
 import { DEFAULT_COORDINATE_SETTINGS, type ReductionContext } from '@/domain/measurement/reduction';
 import { ORGANIZATION_SCOPE } from '@/domain/records/scopes';
 import { listParameterFiles } from '@/services/measurement/ParameterFileCache';
@@ -16,12 +17,20 @@ export function useReductionContext(): ReductionContext {
   } = useServices();
   const { id: siteId, plane_zone: planeZone } = useOpenSite().site;
   const settings = useRecord('coordinate_settings', siteId) ?? DEFAULT_COORDINATE_SETTINGS;
+  const shift = settings.known_point_shift;
+  const hasOutdatedShift = isShiftOutdated(shift, useRecord('points', shift?.measurement?.point_id));
   const records = useRecords('deformation_files', ORGANIZATION_SCOPE);
   const geoid = useObservable(model);
   const loadedFiles = useObservable(filesById);
   return useMemo(
-    () => ({ planeZone, settings, geoid, parameterFiles: listParameterFiles(records, loadedFiles) }),
-    [planeZone, settings, geoid, records, loadedFiles],
+    () => ({
+      planeZone,
+      settings,
+      geoid,
+      parameterFiles: listParameterFiles(records, loadedFiles),
+      hasOutdatedShift,
+    }),
+    [planeZone, settings, geoid, records, loadedFiles, hasOutdatedShift],
   );
 }
 

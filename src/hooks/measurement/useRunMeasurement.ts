@@ -25,14 +25,14 @@ export function useRunMeasurement(): <Result>(
   const { showError } = useNotifications();
   const [defaults] = usePreference(measurementDefaultsPreference);
   const { getAntennaHeight } = useAntennaHeight();
-  const { planeZone, settings } = useReductionContext();
+  const { settings, ...context } = useReductionContext();
   const loadParameterFiles = useParameterFileLoader();
   const getSitePoints = useSitePointsGetter();
 
   async function loadContext(frame = settings.frame): Promise<ReductionContext> {
     const needsFiles = frame === 'jgd' && services.gnss.getCoordinateEpoch() === 'current';
     return {
-      planeZone,
+      ...context,
       settings: { ...settings, frame },
       geoid: await services.geoid.loadModel(),
       parameterFiles: needsFiles ? await loadParameterFiles() : [],

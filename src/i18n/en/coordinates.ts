@@ -47,6 +47,9 @@ export const coordinates: typeof japanese = {
     confirmTitle: 'Use this shift?',
     confirmMessage: '{{shift}} m\nIt is added to every current-epoch position on this site from now on.',
     confirm: 'Use shift',
+    outdated:
+      'The known point’s coordinates have changed. Recompute the shift and the points that you measured with it. Colleagues can recompute theirs from each point’s details.',
+    recompute: 'Recompute shift',
     remove: 'Remove shift',
     removeTitle: 'Remove the shift?',
     removeMessage: 'Stored points keep their coordinates.',
@@ -84,6 +87,8 @@ export const coordinates: typeof japanese = {
       'The frame cannot change, because restorations, computed points and stakes would not move with the measured points ({{total}} in all, such as {{name}}). Keep the frame, or delete them and compute them again afterwards.',
     shiftTooLarge:
       'The pole is {{distance}} m from {{name}}, more than crustal movement explains. Check the point, its coordinates and the antenna height.',
+    shiftOutdated:
+      'The coordinates of {{name}} changed after the shift was measured on it. Recompute the shift in Coordinate settings.',
     shiftNotNeeded: 'This correction source already gives the national datum, so it needs no shift.',
     unknownParameterFile:
       'This is not a SemiDyna or POS2JGD parameter file. Unzip GSI’s download and choose the .par file.',

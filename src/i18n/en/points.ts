@@ -84,7 +84,7 @@ export const points: typeof japanese = {
     epochCorrection: 'Epoch correction',
     noCorrection: 'None',
     ownedByOther: 'Only {{owner}} can change this point. Duplicate it to work on a copy.',
-    outdated: 'The site’s island datum offset has changed since this height was computed.',
+    outdated: 'The site’s shift or island datum offset has changed since this point was computed.',
     recompute: 'Recompute',
   },
   deletion: {

@@ -44,6 +44,9 @@ export const coordinates = {
     confirmTitle: 'このシフト量を使いますか？',
     confirmMessage: '{{shift}} m\n今後、この現場の今期座標すべてに加算されます。',
     confirm: '使用する',
+    outdated:
+      '既知点の座標が変更されました。シフト量と、それを使って自分が観測した点を再計算します。他のメンバーの点は、本人が点の詳細から再計算できます。',
+    recompute: 'シフト量を再計算',
     remove: 'シフトを解除',
     removeTitle: 'シフトを解除しますか？',
     removeMessage: '保存済みの点の座標は変わりません。',
@@ -81,6 +84,8 @@ export const coordinates = {
       '復元計算・計算点・杭打ち点（{{name}} など {{total}} 件）は観測点と一緒に再計算できないため、座標の基準を変更できません。変更するには、これらを削除し、変更後に計算し直してください。',
     shiftTooLarge:
       '{{name}} から {{distance}} m 離れており、地殻変動量を超えています。点の取り違え、座標、アンテナ高を確認してください。',
+    shiftOutdated:
+      'シフト量を求めた後に、既知点 {{name}} の座標が変更されました。座標設定でシフト量を再計算してください。',
     shiftNotNeeded: 'この補正情報は元期座標のため、シフトは不要です。',
     unknownParameterFile:
       'SemiDyna・POS2JGD のパラメータファイルではありません。国土地理院のファイルを展開し、.par ファイルを選んでください。',

@@ -82,7 +82,7 @@ export const points = {
     epochCorrection: '地殻変動補正',
     noCorrection: 'なし',
     ownedByOther: 'この点を変更できるのは {{owner}} さんだけです。複製すると自分の点として編集できます。',
-    outdated: 'この標高を計算した後に、現場の基準面補正量が変更されています。',
+    outdated: 'この点を計算した後に、現場のシフト量か基準面補正量が変更されています。',
     recompute: '再計算',
   },
   deletion: {

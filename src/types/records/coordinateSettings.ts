@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { nameSchema, timestampSchema } from '../primitives';
+import { heightSchema, idSchema, nameSchema, planePositionSchema, timestampSchema } from '../primitives';
 import type { TableDefinition } from './table';
 import { ACCURACY_CLASSES } from './lot';
 
@@ -14,6 +14,8 @@ const knownPointShiftSchema = z.object({
   dy: z.number().min(-10).max(10),
   dh: z.number().min(-10).max(10).optional(),
   measured_at: timestampSchema,
+  /** The uncorrected position of the known point, from which the shift is recomputed when that point is edited. */
+  measurement: planePositionSchema.extend({ point_id: idSchema, h: heightSchema.optional() }).optional(),
 });
 export type KnownPointShift = z.infer<typeof knownPointShiftSchema>;
 

@@ -37,6 +37,8 @@ export const reductionSchema = z.object({
       dx: z.number(),
       dy: z.number(),
       dh: z.number(),
+      /** Identifies the known-point shift. */
+      shift_measured_at: timestampSchema.optional(),
     })
     .optional(),
   /** JPGEO2024; absent outside the grid. */
