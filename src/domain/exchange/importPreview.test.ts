@@ -51,6 +51,24 @@ describe('the proposed placement', () => {
     expect(distanceWarning).toBeUndefined();
   });
 
+  it('lands on the background of a site without points, and keeps the file’s axes anywhere inside it', () => {
+    const site = {
+      ...EMPTY_SITE,
+      backgroundBounds: [{ min_x: -14_000, min_y: -9_000, max_x: -6_000, max_y: -1_000 }],
+    };
+    const sources = [
+      createSource(-2_000, -13_000, 20),
+      createSource(-6_100, -8_000, 20),
+      createSource(50_000, 0, 20),
+    ];
+    expect(sources.map((source) => previewSources([source], site))).toMatchObject(
+      [true, false, false].map((isAxisSwapped) => ({
+        placement: { isAxisSwapped },
+        distanceWarning: undefined,
+      })),
+    );
+  });
+
   it('is the partial drawing that lands on the site', () => {
     const sources = [
       createSource(0, 0, 50, { isUnitDeclared: true }),

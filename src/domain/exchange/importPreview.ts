@@ -12,6 +12,7 @@ import {
   checkPlacement,
   type ImportSite,
   isInSiteFrame,
+  listReferencePositions,
   type PlacementChoices,
   proposePlacement,
   samplePositions,
@@ -89,7 +90,7 @@ export function* resolveImportSettings(
   choices: ImportChoices,
 ): Task<ImportSettings> {
   // An old plan has its own system, so where its numbers would land says nothing about its unit or axes.
-  const positions = choices.destination === 'coordinateSet' ? [] : site.positions;
+  const positions = choices.destination === 'coordinateSet' ? [] : listReferencePositions(site);
   const { placement, isUnitAmbiguous } = yield* scaleProgress(
     proposePlacement(sources, { ...site, positions }, choices),
     0,

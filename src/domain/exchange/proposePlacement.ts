@@ -1,4 +1,4 @@
-import type { PlanePosition } from '@/types/primitives';
+import type { PlaneBounds, PlanePosition } from '@/types/primitives';
 import type { DrawingEntity } from '../cad/drawing';
 import { computeExtent } from '../cad/drawingBounds';
 import { getVertex, type Vertex } from '../cad/vertices';
@@ -17,6 +17,8 @@ export interface ImportSite {
   isLocalFrame: boolean;
   /** Positions known to be on the site, such as its points. */
   positions: readonly PlanePosition[];
+  /** Of its parcel maps and images. They guide the proposal while there are no `positions`, and cause no warning. */
+  backgroundBounds?: readonly PlaneBounds[];
 }
 
 /** What the user has chosen; the rest is proposed. */
@@ -29,6 +31,23 @@ export interface PlacementProposal {
 }
 
 const SAMPLE_COUNT = 200;
+const GRID_FRACTIONS = [0, 0.25, 0.5, 0.75, 1];
+
+/** The positions near which a proposal has to land. */
+export function listReferencePositions({
+  positions,
+  backgroundBounds = [],
+}: ImportSite): readonly PlanePosition[] {
+  if (positions.length > 0) return positions;
+  return backgroundBounds.flatMap(({ min_x, min_y, max_x, max_y }) =>
+    GRID_FRACTIONS.flatMap((north) =>
+      GRID_FRACTIONS.map((east) => ({
+        x: min_x + north * (max_x - min_x),
+        y: min_y + east * (max_y - min_y),
+      })),
+    ),
+  );
+}
 
 export function samplePositions(entities: readonly DrawingEntity[]): Vertex[] {
   return sampleEvenly(entities, SAMPLE_COUNT).flatMap<Vertex>((entity) =>

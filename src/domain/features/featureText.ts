@@ -11,7 +11,7 @@ export function formatArea(area: number | undefined, landCategory?: string): str
   return area === undefined ? '—' : `${formatLegalArea(area, landCategory)} m²`;
 }
 
-export function computeHeightRange(points: readonly { h?: number }[]): [min?: number, max?: number] {
+function computeHeightRange(points: readonly { h?: number }[]): [min?: number, max?: number] {
   const heights = points.flatMap(({ h }) => h ?? []).sort((left, right) => left - right);
   return [heights.at(0), heights.at(-1)];
 }

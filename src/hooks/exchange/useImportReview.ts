@@ -23,7 +23,7 @@ import {
 import { useCanChange } from '../directory/useDirectory';
 import { useCoordinateSettings } from '../measurement/useCoordinateSettings';
 import { useSitePointsGetter } from '../points/useSitePointsGetter';
-import { useSectionRecords } from '../records/useRecords';
+import { useSectionRecords, useSiteRecords } from '../records/useRecords';
 import { useOpenSite } from '../site/useOpenSite';
 import { useTaskValue } from '../useTaskValue';
 
@@ -51,7 +51,11 @@ export function useImportReview(source: Source): ImportReview {
   const isLocalFrame = useCoordinateSettings().settings.frame === 'local';
   // A snapshot, so that a colleague's new point cannot change the proposal under the user's hand.
   const [positions] = useState(useSitePointsGetter());
-  const site = useMemo(() => ({ zone, isLocalFrame, positions }), [zone, isLocalFrame, positions]);
+  const [backgrounds] = useState(useSiteRecords('backgrounds'));
+  const site = useMemo(
+    () => ({ zone, isLocalFrame, positions, backgroundBounds: backgrounds.map(({ bounds }) => bounds) }),
+    [zone, isLocalFrame, positions, backgrounds],
+  );
   const sectionPoints = useSectionRecords('points');
   const [tableSettings, setTableSettings] = useState<TableSettings>({});
   const [choices, setChoices] = useState<ImportChoices>({});
