@@ -14,8 +14,9 @@ export class GroupRange {
 
   /** The value of the first group with `code`. */
   getNumber(code: number, defaultValue: number = 0): number {
-    const [index] = this.scanner.findGroups(code, this.start, this.end);
-    return index === undefined ? defaultValue : this.scanner.getNumberAt(index);
+    for (let index = this.start; index < this.end; index += 1)
+      if (this.scanner.getCodeAt(index) === code) return this.scanner.getNumberAt(index);
+    return defaultValue;
   }
 
   getNumbers(code: number): number[] {

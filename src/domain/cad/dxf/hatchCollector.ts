@@ -1,33 +1,46 @@
 import { scaleProgress, type Task } from '../../task';
 import { visitInBatches } from '../batches';
 import type { DrawingEntity, PolylineEntity } from '../drawing';
+import { hashIntegers } from '../hashIntegers';
 import type { DxfScanner } from './dxfScanner';
 import type { HatchOutline } from './parseHatch';
 
 /** Per file unit. Programs round a boundary and its polyline separately. */
 const STEPS_PER_UNIT = 1e6;
 
-/** Equal for rings with the same segments in plan, whatever their first vertex and direction. */
-function getRingKey({ vertices, bulges }: PolylineEntity): string {
-  const corners: string[] = [];
-  for (let offset = 0; offset < vertices.length; offset += 3)
-    corners.push(
-      `${Math.round(vertices[offset] * STEPS_PER_UNIT)} ${Math.round(vertices[offset + 1] * STEPS_PER_UNIT)}`,
-    );
-  const segments = corners.map((start, index) => {
-    const end = corners[(index + 1) % corners.length];
-    const bulge = Math.round((bulges?.[index] ?? 0) * STEPS_PER_UNIT);
-    return start < end ? `${start} ${end} ${bulge}` : `${end} ${start} ${-bulge}`;
-  });
-  return segments.sort().join();
+function toSteps(value: number = 0): number {
+  return Math.round(value * STEPS_PER_UNIT);
 }
 
-/** Rings with equal keys share it, and it is far cheaper to compute. */
-function getMinNorthing({ vertices }: PolylineEntity): number {
-  let minNorthing = Infinity;
-  for (let offset = 0; offset < vertices.length; offset += 3)
-    minNorthing = Math.min(minNorthing, vertices[offset]);
-  return Math.round(minNorthing * STEPS_PER_UNIT);
+/** Equal for rings for which `areRingsEqual` holds. */
+function hashRing({ vertices, bulges }: PolylineEntity): number {
+  let hash = 0;
+  for (let offset = 0; offset < vertices.length; offset += 3) {
+    const bulge = Math.abs(toSteps(bulges?.[offset / 3]));
+    hash += hashIntegers(toSteps(vertices[offset]), toSteps(vertices[offset + 1])) + bulge;
+  }
+  return hash;
+}
+
+/** Whether the rings have the same segments in plan, whatever their first vertex and direction. */
+function areRingsEqual(left: PolylineEntity, right: PolylineEntity): boolean {
+  const vertexCount = left.vertices.length / 3;
+  if (right.vertices.length !== left.vertices.length) return false;
+  const isSameCorner = (leftIndex: number, rightIndex: number): boolean =>
+    toSteps(left.vertices[leftIndex * 3]) === toSteps(right.vertices[rightIndex * 3]) &&
+    toSteps(left.vertices[leftIndex * 3 + 1]) === toSteps(right.vertices[rightIndex * 3 + 1]);
+  let startIndex = 0;
+  while (startIndex < vertexCount && !isSameCorner(0, startIndex)) startIndex += 1;
+
+  return [1, -1].some((direction) => {
+    for (let index = 0; index < vertexCount; index += 1) {
+      const rightIndex = (startIndex + direction * index + vertexCount) % vertexCount;
+      const segmentIndex = direction > 0 ? rightIndex : (rightIndex + vertexCount - 1) % vertexCount;
+      const isSameBulge = toSteps(left.bulges?.[index]) === direction * toSteps(right.bulges?.[segmentIndex]);
+      if (!isSameBulge || !isSameCorner(index, rightIndex)) return false;
+    }
+    return true;
+  });
 }
 
 function isRing(entity: DrawingEntity): entity is PolylineEntity {
@@ -64,19 +77,17 @@ export class HatchCollector {
         missingHandles.delete(scanner.getStringAtOffset(offset));
       yield* scaleProgress(visitInBatches(this.curveHandleOffsets, deleteHandle), 0, 0.2);
     }
-    const minNorthings = new Set(
-      allOutlines
-        .map(({ entity }) => entity)
-        .filter(isRing)
-        .map(getMinNorthing),
-    );
-    const ringKeys = new Set<string>();
-    const addRingKey = (ring: PolylineEntity): unknown =>
-      minNorthings.has(getMinNorthing(ring)) && ringKeys.add(getRingKey(ring));
-    yield* scaleProgress(visitInBatches(this.rings, addRingKey), 0.2, 0.5);
+    // A hash collision keeps one ring, so at worst an outline is drawn twice.
+    const ringsByHash = new Map<number, PolylineEntity>();
+    const addRing = (ring: PolylineEntity): unknown => ringsByHash.set(hashRing(ring), ring);
+    yield* scaleProgress(visitInBatches(this.rings, addRing), 0.2, 0.5);
+    const hasEqualRing = (outline: PolylineEntity): boolean => {
+      const ring = ringsByHash.get(hashRing(outline));
+      return ring !== undefined && areRingsEqual(ring, outline);
+    };
     const isDrawn = ({ entity, sourceHandles }: HatchOutline): boolean =>
       (sourceHandles.length > 0 && !sourceHandles.some((handle) => missingHandles.has(handle))) ||
-      (ringKeys.size > 0 && isRing(entity) && ringKeys.has(getRingKey(entity)));
+      (isRing(entity) && hasEqualRing(entity));
     const visitAll = visitInBatches(this.hatches, ({ typeName, outlines }) =>
       visit(
         typeName,

@@ -128,6 +128,11 @@ describe('hatches', () => {
     ['its sources precede it', `${SIDES} ${ASSOCIATIVE_HATCH}`, 3],
     ['its sources follow it', `${ASSOCIATIVE_HATCH} ${SIDES}`, 3],
     ['a polyline has its sides', `${createHatch()} 0 LWPOLYLINE 70 1 10 4 20 0 10 0 20 0 10 4 20 3`, 1],
+    [
+      'a polyline has its arc, from another corner and in reverse',
+      `0 HATCH 91 1 92 2 ${CORNERS} 42 0.5 0 LWPOLYLINE 70 1 10 4 20 0 10 0 20 0 42 -0.5 10 4 20 3`,
+      1,
+    ],
   ])('counts a hatch as skipped when %s', (_, entities, entityCount) => {
     const { drawings, skippedCounts } = readText(createDxf(entities));
     expect(drawings[0].entities).toHaveLength(entityCount);
