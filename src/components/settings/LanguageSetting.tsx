@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { languagePreference } from '@/hooks/useLanguage';
 import { usePreference } from '@/hooks/usePreference';
+import { languagePreference } from '@/store/preferences/appPreferences';
 import { ChoiceChips, Section } from '../ui';
 
 export function LanguageSetting(): ReactElement {

@@ -6,15 +6,8 @@ import { useSiteData } from '@/hooks/records/useSiteData';
 import { type OpenSite, OpenSiteContext } from '@/hooks/site/useOpenSite';
 import { usePreference } from '@/hooks/usePreference';
 import { getScopeRole, hasMinimumRole } from '@/domain/records/roles';
-import type { Preference } from '@/store/preferences/preferences';
-import { idSchema } from '@/types/primitives';
+import { selectedSectionPreference } from '@/store/preferences/appPreferences';
 import { Button, EmptyState, ErrorBanner, LoadingState, Page } from '../ui';
-
-const selectedSectionPreference: Preference<string | undefined> = {
-  key: 'selected-section',
-  schema: idSchema,
-  defaultValue: undefined,
-};
 
 /** Undefined while the member can see no section of the site. */
 function useSiteSelection(siteId: string): OpenSite | undefined {

@@ -1,11 +1,10 @@
 import { useMemo, useState } from 'react';
 import { v4 as createUuid } from 'uuid';
-import { z } from 'zod';
 import { AppError } from '@/domain/AppError';
 import { findMentionIds } from '@/domain/chat/mentions';
 import { listScopeMembers } from '@/domain/records/scopeMembers';
 import type { MessageDraft } from '@/services/chat/ChatSession';
-import type { Preference } from '@/store/preferences/preferences';
+import { chatDraftPreference } from '@/store/preferences/appPreferences';
 import type { Member } from '@/types/directory';
 import { MAX_MENTION_COUNT, MAX_MESSAGE_LENGTH } from '@/types/message';
 import { useDirectory } from '../directory/useDirectory';
@@ -15,8 +14,6 @@ import { useOpenSite } from '../site/useOpenSite';
 import { type AsyncAction, useAsyncAction } from '../useAsyncAction';
 import { usePreference } from '../usePreference';
 import { useChatSession } from './useChatSession';
-
-const draftPreference: Preference<string> = { key: 'chat-draft', schema: z.string(), defaultValue: '' };
 
 interface MessageDraftState {
   text: string;
@@ -35,7 +32,7 @@ export function useMessageDraft(): MessageDraftState {
   const chat = useChatSession();
   const directory = useDirectory();
   const { site, siteScope } = useOpenSite();
-  const [text, setText] = usePreference(draftPreference, `${directory.roles.id}/${site.id}`);
+  const [text, setText] = usePreference(chatDraftPreference, `${directory.roles.id}/${site.id}`);
   const mentionableMembers = useMemo(
     () => listScopeMembers(directory, siteScope, 'viewer').filter(({ id }) => id !== directory.roles.id),
     [directory, siteScope],

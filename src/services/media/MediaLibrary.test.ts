@@ -1,10 +1,9 @@
 import { expect, test, vi } from 'vitest';
 import { AppError } from '@/domain/AppError';
 import type { MemberRoles } from '@/types/directory';
-import { createMemoryStore } from '../../../tests/support/memoryStore';
+import { createMemoryBlobStore, createMemoryStore } from '../../../tests/support/memoryStore';
 import { createMemberStore } from '../storage/memberStorage';
 import { createSingleTabCoordinator } from '../storage/TabCoordinator';
-import type { BlobStore } from './BlobStore';
 import { MediaCache } from './MediaCache';
 import { MediaLibrary } from './MediaLibrary';
 import { MediaOutbox } from './MediaOutbox';
@@ -12,16 +11,6 @@ import { MediaOutbox } from './MediaOutbox';
 const ITEM_ID = 'org/site/a/photos/P1/owner';
 const ORIGINAL = { path: `${ITEM_ID}/original.jpg`, bytes: Uint8Array.of(1, 2, 3) };
 const THUMBNAIL = { path: `${ITEM_ID}/thumbnail.jpg`, bytes: Uint8Array.of(4) };
-
-function createMemoryBlobStore(files = new Map<string, Uint8Array>()): BlobStore & { files: typeof files } {
-  return {
-    files,
-    writeBytes: async (key, bytes) => void files.set(key, bytes),
-    readBytes: async (key) => files.get(key),
-    openUri: async () => undefined,
-    removeFiles: async (keys) => keys.forEach((key) => files.delete(key)),
-  };
-}
 
 async function createDevice() {
   const serverFiles = new Map<string, Uint8Array>();

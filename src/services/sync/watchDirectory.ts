@@ -1,6 +1,7 @@
 import { collection, doc, type DocumentSnapshot, type Firestore, onSnapshot } from 'firebase/firestore';
 import { getScopePath, getSiteScope } from '@/domain/records/scopes';
 import type { Directory, MemberRoles, WorkSection } from '@/types/directory';
+import { watchDocuments } from '../firebase/watchDocuments';
 import { keepSubscribed } from './keepSubscribed';
 
 export interface DirectoryObserver {
@@ -26,29 +27,6 @@ function listDirectoryPaths({ org_id, sites }: MemberRoles): DirectoryPaths {
     ),
     sectionAccess: sitePaths.map((path) => `${path}/section_access`),
   };
-}
-
-/** Ignores snapshots from the SDK's cache, which look empty when offline. */
-function watchPath(
-  firestore: Firestore,
-  path: string,
-  onDocuments: (documents: unknown[]) => void,
-  onError: () => void,
-): () => void {
-  if (path.split('/').length % 2 === 0) {
-    return onSnapshot(
-      doc(firestore, path),
-      LISTEN_OPTIONS,
-      (snapshot) => snapshot.metadata.fromCache || onDocuments(snapshot.exists() ? [snapshot.data()] : []),
-      onError,
-    );
-  }
-  return onSnapshot(
-    collection(firestore, path),
-    LISTEN_OPTIONS,
-    ({ metadata, docs }) => metadata.fromCache || onDocuments(docs.map((snapshot) => snapshot.data())),
-    onError,
-  );
 }
 
 /** Reports the member's directory whenever it changes, and only when every part of it has arrived. */
@@ -87,13 +65,14 @@ export function watchDirectory(
     for (const path of paths.filter((candidate) => !sources.has(candidate))) {
       const controller = new AbortController();
       sources.set(path, { controller });
+      const reference = path.split('/').length % 2 === 0 ? doc(firestore, path) : collection(firestore, path);
       const handleDocuments = (documents: unknown[]): void => {
         sources.set(path, { controller, documents });
         publishDirectory();
       };
       keepSubscribed(
         (onError) =>
-          watchPath(firestore, path, handleDocuments, () => {
+          watchDocuments(reference, handleDocuments, () => {
             onError();
             // The commit that denied this listener also changed the roles, and that snapshot can be dropped.
             watchRoles({ isRestart: true });
