@@ -5,6 +5,9 @@ const TRAILING_CHARACTERS = '\0\x1a\r\n';
 const PADDING = /^(?:[\r\n]*\x1a|[\r\n]+\0)[\0\x1a]*[\r\n]*$/;
 /** UTF-16 without a byte order mark decodes to NULs, and `decodeText` takes no file with an ESC for UTF-8. */
 const REFUSED_CHARACTER = /[\0\x1b]/;
+const COMBINING_MARK = /[\u0300-\u036f\u3099\u309a]/;
+/** A letter or kana and its separate marks, as macOS stores them. NFC of all text would replace kanji such as 塚. */
+const DECOMPOSED_CHARACTER = new RegExp(`.${COMBINING_MARK.source}+`, 'g');
 const LINE_END = /\r\n?|\n/;
 
 /** Removes the DOS end-of-file mark and the NULs with which instruments fill the last block of a file. */
@@ -22,10 +25,11 @@ export function findControlCharacterError(text: string): AppError | undefined {
   return new AppError(text[offset] === '\0' ? 'tables:nulCharacter' : 'tables:escapeCharacter', { line });
 }
 
-/** Returns `source` without its padding. Throws AppError when the rest has a NUL or an ESC. */
+/** Returns `source` without its padding and with its marks composed. Throws AppError when the rest has a NUL or an ESC. */
 export function requirePlainText(source: string): string {
   const text = trimPadding(source);
   const error = findControlCharacterError(text);
   if (error) throw error;
-  return text;
+  if (!COMBINING_MARK.test(text)) return text;
+  return text.replace(DECOMPOSED_CHARACTER, (character) => character.normalize('NFC'));
 }

@@ -80,6 +80,11 @@ describe('readSima', () => {
     expect(() => readText(text)).toThrow(/simaFieldOrder.*"line":2/);
   });
 
+  it('composes a separate voicing mark, and keeps a compatibility kanji', () => {
+    const [point] = readEntities(SIMA.replaceAll('K1', '\ufa10カ\u3099ス'));
+    expect(point).toMatchObject({ name: '\ufa10ガス' });
+  });
+
   it('does not take Z01 for the zone', () => {
     expect(readText(SIMA.replace(/Z00.*/, 'Z01,2,')).declaredZone).toBeUndefined();
   });
