@@ -9,7 +9,6 @@ import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import type { SectionLot } from '@/hooks/parcel/useLots';
 import { useRecord } from '@/hooks/records/useRecords';
 import { useOpenSite } from '@/hooks/site/useOpenSite';
-import { DeleteRecordButton } from '../records/DeleteRecordButton';
 import { SheetButton } from '../sheets/SheetButton';
 import { PlanSketch } from '../sketch/PlanSketch';
 import { FitWarningChip } from '../stakeout/FitWarningChip';
@@ -26,6 +25,7 @@ import {
   SplitColumns,
   Text,
 } from '../ui';
+import { DeleteLotButton } from './DeleteLotButton';
 import { LotDialog } from './LotDialog';
 import { LotList } from './LotList';
 import { OutdatedLotBanner } from './OutdatedLotBanner';
@@ -52,13 +52,7 @@ export function LotDetails(sectionLot: SectionLot): ReactElement {
           {canChange(feature) && (
             <IconButton icon="edit" label={t('editLot')} onPress={() => setIsEditing(true)} />
           )}
-          <DeleteRecordButton
-            table="features"
-            record={feature}
-            title={t('deleteTitle', { name: lot.lot_number })}
-            message={t('deleteMessage')}
-            onDeleted={() => navigation.popTo('Lots')}
-          />
+          <DeleteLotButton {...sectionLot} />
         </>
       }
       actions={

@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { captureAppError } from '@/domain/captureAppError';
 import { buildRestoredLotUpdate } from '@/domain/parcel/restoredLot';
-import { useCanChange } from '@/hooks/directory/useDirectory';
+import { useCanChange, useMemberName } from '@/hooks/directory/useDirectory';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import type { SectionLot } from '@/hooks/parcel/useLots';
 import { useSaveChanges } from '@/hooks/records/useSaveChanges';
 import { useRestorationIndex } from '@/hooks/restoration/useRestorationIndex';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import type { RecordChange } from '@/types/records/tables';
-import { Banner, Button, ErrorBanner } from '../ui';
+import { Banner, Button, ErrorBanner, Text } from '../ui';
 
 /** Says why a lot no longer follows from its restoration or its undivided lot, and offers the next step. */
 export function OutdatedLotBanner({
@@ -22,6 +22,7 @@ export function OutdatedLotBanner({
   const { t } = useTranslation(['parcel', 'restoration']);
   const navigation = useAppNavigation();
   const canChange = useCanChange();
+  const getMemberName = useMemberName();
   const saveChanges = useSaveChanges();
   const index = useRestorationIndex();
   const buildChanges = (now: number): RecordChange[] =>
@@ -52,13 +53,17 @@ export function OutdatedLotBanner({
         severity="warning"
         message={t(pieces.length > 0 ? 'outdated.newerFitOfSubdivided' : 'outdated.newerFit')}
         actions={
-          canChange(feature) && (
+          canChange(feature) ? (
             <Button
               label={t('outdated.update')}
               isDisabled={pieces.length > 0}
               isBusy={updating.isBusy}
               onPress={updating.run}
             />
+          ) : (
+            <Text variant="secondary">
+              {t('outdated.ownerOnly', { owner: getMemberName(feature.owner_id) })}
+            </Text>
           )
         }
       />

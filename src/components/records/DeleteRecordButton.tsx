@@ -6,12 +6,14 @@ import { useSaveChanges } from '@/hooks/records/useSaveChanges';
 import { useDeleteConfirmation } from '@/hooks/useDeleteConfirmation';
 import { useNotifications } from '@/hooks/useNotifications';
 import type { RecordEnvelope } from '@/types/records/table';
-import type { TableName } from '@/types/records/tables';
+import type { RecordChange, TableName } from '@/types/records/tables';
 import { IconButton } from '../ui';
 
 interface DeleteRecordButtonProps {
   table: TableName;
   record: RecordEnvelope;
+  /** Saved together with the deletion. */
+  relatedChanges?: RecordChange[];
   /** Of the confirmation. */
   title: string;
   message: string;
@@ -22,6 +24,7 @@ interface DeleteRecordButtonProps {
 export function DeleteRecordButton({
   table,
   record,
+  relatedChanges = [],
   title,
   message,
   onDeleted,
@@ -35,7 +38,7 @@ export function DeleteRecordButton({
 
   async function deleteRecord(): Promise<void> {
     if (!(await confirmDelete({ title, message }))) return;
-    await saveChanges([buildDelete(table, record)]);
+    await saveChanges([buildDelete(table, record), ...relatedChanges]);
     onDeleted();
   }
 

@@ -102,3 +102,16 @@ export function buildSubdivisionChanges(
     })),
   };
 }
+
+/**
+ * The corners that a subdivision added and that only this piece still uses. Without the piece they mark no boundary,
+ * and would be listed beside the corners of the next subdivision.
+ */
+export function listPieceOnlyCorners(
+  { feature, corners }: LotSurvey,
+  features: readonly Feature[],
+): SurveyPoint[] {
+  if (!features.some(({ id }) => id === feature.lot.parent_id)) return [];
+  const usedIds = new Set(features.flatMap(({ id, vertex_ids }) => (id === feature.id ? [] : vertex_ids)));
+  return corners.filter(({ id, is_computed }) => is_computed && !usedIds.has(id));
+}

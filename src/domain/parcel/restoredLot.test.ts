@@ -9,7 +9,7 @@ import { buildRestorationSheet } from '../reports/restorationSheet';
 import { formatFitWarning } from '../reports/sheet';
 import { listRestoredOutlines } from '../restoration/solution';
 import { isLotFeature, resolveCorners, setRecordedLength, surveyLot } from './lot';
-import { buildLotUpdate, buildSubdivisionChanges, nameSubdivision } from './lotChanges';
+import { buildLotUpdate, buildSubdivisionChanges, listPieceOnlyCorners, nameSubdivision } from './lotChanges';
 import { createOutdatedCheck } from './outdatedPoints';
 import { buildRestoredLotChanges, buildRestoredLotUpdate, createOutlineFinder } from './restoredLot';
 import { subdivideRing } from './subdivision';
@@ -146,18 +146,35 @@ describe('a lot after a new fit', () => {
   });
 });
 
-it('outdates the corners of a subdivision when the lot is refitted or one of its divided sides moves', () => {
-  const survey = surveyFirstLot(REGISTERED);
-  const pieces = subdivideRing(survey.corners, { method: 'area', sideIndex: 0, targetArea: 80.01 });
-  const { changes } = buildSubdivisionChanges(
-    survey,
-    nameSubdivision(pieces, survey.corners, []),
-    ['1', '2'],
-    0,
-  );
-  const section = applyChanges(REGISTERED, changes);
-  expect(listOutdatedNames(section)).toEqual([]);
-  expect(listOutdatedNames({ ...section, jobs: [LATER_JOB] })).toEqual(['K4R', 'B1', 'B2']);
-  const points = section.points.with(0, buildPoint('K1', 0.05, 0));
-  expect(listOutdatedNames({ ...section, jobs: [], points })).toEqual(['B1', 'B2']);
+describe('a subdivision', () => {
+  function subdivideLot(section: Section, targetArea: number) {
+    const survey = surveyFirstLot(section);
+    const pieces = subdivideRing(survey.corners, { method: 'area', sideIndex: 0, targetArea });
+    const subdivision = nameSubdivision(pieces, survey.corners, []);
+    return applyChanges(section, buildSubdivisionChanges(survey, subdivision, ['1', '2'], 0).changes);
+  }
+  const section = subdivideLot(REGISTERED, 80.01);
+
+  it('is outdated when the lot is refitted or one of its divided sides moves', () => {
+    expect(listOutdatedNames(section)).toEqual([]);
+    expect(listOutdatedNames({ ...section, jobs: [LATER_JOB] })).toEqual(['K4R', 'B1', 'B2']);
+    const points = section.points.with(0, buildPoint('K1', 0.05, 0));
+    expect(listOutdatedNames({ ...section, jobs: [], points })).toEqual(['B1', 'B2']);
+  });
+
+  it('is not outdated by the corner that bends a long dividing line', () => {
+    const points = REGISTERED.points.map((point) => ({ ...point, x: point.x * 10 }));
+    const bentSection = subdivideLot({ ...REGISTERED, jobs: [], points }, 800.05);
+    expect(bentSection.points.at(-1)?.name).toBe('B3');
+    expect(listOutdatedNames(bentSection)).toEqual([]);
+  });
+
+  it('loses its new corners with its last piece, while the undivided lot exists', () => {
+    const [parent, piece] = section.features;
+    const survey = surveyFirstLot({ ...section, features: [piece] });
+    const names = [section.features, [parent, piece], [piece]].map((features) =>
+      listPieceOnlyCorners(survey, features).map(({ name }) => name),
+    );
+    expect(names).toEqual([[], ['B1', 'B2'], []]);
+  });
 });

@@ -31,6 +31,7 @@ export class RestorationIndex {
   /** Of the points, and of the restored corners that have no point yet. */
   readonly usedNames: Set<string>;
   private readonly pointsById: Map<string | undefined, SurveyPoint>;
+  private readonly designPointsByName: Map<string, SurveyPoint>;
   private readonly changedNamesByJobId: Map<string, string[]>;
   private readonly cornersByPosition = new Map<string, PlanCorner>();
   private readonly restoredPointsByCorner = new Map<string, SurveyPoint>();
@@ -41,6 +42,9 @@ export class RestorationIndex {
     this.currentJobs = listCurrentJobs(jobs);
     this.usedNames = new Set(points.map(({ name }) => name));
     this.pointsById = new Map(points.map((point) => [point.id, point]));
+    this.designPointsByName = new Map(
+      points.filter(({ fix }) => fix === 'manual').map((point) => [point.name, point]),
+    );
     this.changedNamesByJobId = new Map(
       this.currentJobs.map((job) => {
         const plan = plans.find(({ id }) => id === job.coordinate_set_id);
@@ -127,7 +131,11 @@ export class RestorationIndex {
 
   /** What `design` has become through edits of its point and later fits. Undefined when its source no longer exists. */
   findCurrentDesign(design: StakeDesign): StakeDesign | undefined {
-    const point = this.findPoint(design.point_id);
+    // A deleted point is succeeded by one of its name, as after a revised import or a new subdivision.
+    const point =
+      design.point_id === undefined
+        ? undefined
+        : (this.findPoint(design.point_id) ?? this.designPointsByName.get(design.name));
     const pointDesign = point && toStakeDesign(point);
     const corner = this.findPlanCorner(pointDesign ?? design);
     if (corner && this.findCurrentJob(corner.coordinate_set_id))

@@ -86,9 +86,12 @@ describe('the stakeout list', () => {
     expect([state, isObsoleteDesign(design, [])]).toEqual(['staked', false]);
   });
 
-  it('follows a design point that was edited after it was staked', () => {
+  it.each([
+    ['edited', 'D1'],
+    ['deleted and added again', 'other-id'],
+  ])('follows a design point that was %s after it was staked', (_, id) => {
     const points = [
-      buildPoint('D1', 10.5, 20, { fix: 'manual' }),
+      buildPoint('D1', 10.5, 20, { id, fix: 'manual' }),
       { ...stake, design: { name: 'D1', x: 10, y: 20, point_id: 'D1' } },
     ];
     expect(listEntries({ points })).toMatchObject([{ state: 'pending', design: { x: 10.5 } }]);

@@ -16,7 +16,7 @@ export const coordinates: typeof japanese = {
     },
     confirmTitle: 'Change this site’s frame?',
     confirmMessage:
-      '{{frame}}\n{{hint}}\nPoints that you measured are recomputed. Typed and imported coordinates stay as they are.',
+      '{{frame}}\n{{hint}}\n\nPoints that you measured are recomputed. Typed and imported coordinates stay as they are.',
     confirm: 'Change frame',
   },
   files: {

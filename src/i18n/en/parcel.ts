@@ -23,6 +23,8 @@ export const parcel: typeof japanese = {
   overview: 'Overview',
   deleteTitle: 'Delete {{name}}?',
   deleteMessage: 'Its corner points are kept.',
+  deleteCornersMessage:
+    'The corners that the subdivision added are deleted too: {{names}}. Other corners and all stakes are kept.',
   outdated: {
     status: 'Out of date',
     changedFit: 'The old plan or a control point changed after the fit. Fit again, then update this lot.',
@@ -34,6 +36,7 @@ export const parcel: typeof japanese = {
       'A corner or the fit of the undivided lot changed after the subdivision. Delete the pieces and subdivide again.',
     corners:
       'A corner differs from the latest fit. Register the lot again from the latest result in Boundary restoration.',
+    ownerOnly: 'Only its owner, {{owner}}, can update it.',
     update: 'Update to the latest fit',
   },
   fields: {

@@ -10,7 +10,7 @@ export const points: typeof japanese = {
     dgps: 'DGPS',
     single: 'Single',
     manual: 'Manual',
-    imported: 'Import',
+    imported: 'Imported',
     computed: 'Calc.',
   },
   markerTypes: {

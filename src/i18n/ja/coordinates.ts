@@ -14,7 +14,7 @@ export const coordinates = {
     },
     confirmTitle: '座標の基準を変更しますか？',
     confirmMessage:
-      '{{frame}}\n{{hint}}\n自分が観測した点は再計算されます。手入力・取込の座標は変わりません。',
+      '{{frame}}\n{{hint}}\n\n自分が観測した点は再計算されます。手入力・取込の座標は変わりません。',
     confirm: '変更する',
   },
   files: {

@@ -20,6 +20,7 @@ export const parcel = {
   overview: '配置図',
   deleteTitle: '{{name}} を削除しますか？',
   deleteMessage: '筆界点は残ります。',
+  deleteCornersMessage: '分筆で追加した点 {{names}} も削除します。ほかの筆界点と、杭打ちの記録は残ります。',
   outdated: {
     status: '要更新',
     changedFit: '復元計算の後に、旧図面か準拠点が変更されました。再計算してから、この筆を更新してください。',
@@ -29,6 +30,7 @@ export const parcel = {
     subdivision:
       '分筆の後に、もとの筆の筆界点か復元計算が変更されました。分筆後の筆を削除して、分筆し直してください。',
     corners: '最新の復元結果と異なる筆界点があります。「境界復元」の最新の結果から登録し直してください。',
+    ownerOnly: '更新できるのは担当者（{{owner}}）だけです。',
     update: '最新の復元結果に更新',
   },
   fields: {
