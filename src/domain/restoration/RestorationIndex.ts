@@ -28,23 +28,19 @@ function getCornerKey({ coordinate_set_id }: Pick<PlanCorner, 'coordinate_set_id
 export class RestorationIndex {
   /** The latest job of each plan. */
   readonly currentJobs: RestorationJob[];
-  /** Of the points, and of the restored corners that have no point yet. */
-  readonly usedNames: Set<string>;
-  private readonly pointsById: Map<string | undefined, SurveyPoint>;
-  private readonly designPointsByName: Map<string, SurveyPoint>;
+  // These cover every point, so they are built on first use: a section without a job saves points without them.
+  private allNames?: Set<string>;
+  private pointsById?: Map<string | undefined, SurveyPoint>;
+  private designPointsByName?: Map<string, SurveyPoint>;
+
   private readonly changedNamesByJobId: Map<string, string[]>;
   private readonly cornersByPosition = new Map<string, PlanCorner>();
   private readonly restoredPointsByCorner = new Map<string, SurveyPoint>();
   private readonly currentDesignsByCorner = new Map<string, StakeDesign>();
 
   constructor(readonly records: RestorationRecords) {
-    const { jobs, plans, points } = records;
+    const { jobs, plans } = records;
     this.currentJobs = listCurrentJobs(jobs);
-    this.usedNames = new Set(points.map(({ name }) => name));
-    this.pointsById = new Map(points.map((point) => [point.id, point]));
-    this.designPointsByName = new Map(
-      points.filter(({ fix }) => fix === 'manual').map((point) => [point.name, point]),
-    );
     this.changedNamesByJobId = new Map(
       this.currentJobs.map((job) => {
         const plan = plans.find(({ id }) => id === job.coordinate_set_id);
@@ -91,7 +87,27 @@ export class RestorationIndex {
     return name;
   }
 
-  readonly findPoint = (id: string | undefined): SurveyPoint | undefined => this.pointsById.get(id);
+  /** Of the points, and of the restored corners that have no point yet. */
+  get usedNames(): Set<string> {
+    return (this.allNames ??= new Set(this.records.points.map(({ name }) => name)));
+  }
+
+  readonly findPoint = (id: string | undefined): SurveyPoint | undefined => {
+    this.pointsById ??= new Map(this.records.points.map((point) => [point.id, point]));
+    return this.pointsById.get(id);
+  };
+
+  /** A deleted point is succeeded by one of its name, as after a revised import or a new subdivision. */
+  private findDesignPoint({ point_id, name }: StakeDesign): SurveyPoint | undefined {
+    const point = this.findPoint(point_id);
+    if (point || point_id === undefined) return point;
+    this.designPointsByName ??= new Map(
+      this.records.points
+        .filter(({ fix }) => fix === 'manual')
+        .map((candidate) => [candidate.name, candidate]),
+    );
+    return this.designPointsByName.get(name);
+  }
 
   findCurrentJob(planId: string): RestorationJob | undefined {
     return this.currentJobs.find(({ coordinate_set_id }) => coordinate_set_id === planId);
@@ -131,11 +147,7 @@ export class RestorationIndex {
 
   /** What `design` has become through edits of its point and later fits. Undefined when its source no longer exists. */
   findCurrentDesign(design: StakeDesign): StakeDesign | undefined {
-    // A deleted point is succeeded by one of its name, as after a revised import or a new subdivision.
-    const point =
-      design.point_id === undefined
-        ? undefined
-        : (this.findPoint(design.point_id) ?? this.designPointsByName.get(design.name));
+    const point = this.findDesignPoint(design);
     const pointDesign = point && toStakeDesign(point);
     const corner = this.findPlanCorner(pointDesign ?? design);
     if (corner && this.findCurrentJob(corner.coordinate_set_id))

@@ -1,3 +1,4 @@
+import Flatbush from 'flatbush';
 import type { PlanePosition } from '@/types/primitives';
 import type { StakeDesign, SurveyPoint } from '@/types/records/surveyPoint';
 import { computeDistance } from '../geometry/plane';
@@ -29,6 +30,20 @@ export interface StakeoutEntry {
   isExcluded?: boolean;
 }
 
+/** Returns a function that lists, in reverse order, the `stakes` that can be within the tolerance of a position. */
+function createStakeSearch(stakes: readonly StakedPoint[]): (position: PlanePosition) => StakedPoint[] {
+  if (stakes.length === 0) return () => [];
+  const tree = new Flatbush(stakes.length);
+  for (const { x, y } of stakes) tree.add(x, y);
+  tree.finish();
+  const margin = (2 * STAKE_TOLERANCE_MM) / 1000;
+  return ({ x, y }) =>
+    tree
+      .search(x - margin, y - margin, x + margin, y + margin)
+      .sort((left, right) => right - left)
+      .map((index) => stakes[index]);
+}
+
 /**
  * A stake belongs to every design at the position that it was staked from, so it counts for a restoration and for
  * the lot made of it. After a new fit it counts only while it is within the tolerance of its corner.
@@ -43,10 +58,10 @@ export function buildStakeoutEntries(
     .sort((left, right) => left.measured_at - right.measured_at);
   const stakes = new Map(ascendingStakes.map((stake) => [getPositionKey(stake.design), stake]));
   const stakesByName = new Map(ascendingStakes.map((stake) => [stake.design.name, stake]));
-  const restoredStakes = ascendingStakes.filter(({ design }) => design.fit_status).reverse();
+  const listRestoredStakesNear = createStakeSearch(ascendingStakes.filter(({ design }) => design.fit_status));
   function findStake(design: StakeDesign): StakedPoint | undefined {
     // The name of a restored corner can change between fits.
-    const candidates = design.fit_status ? restoredStakes : [stakesByName.get(design.name)];
+    const candidates = design.fit_status ? listRestoredStakesNear(design) : [stakesByName.get(design.name)];
     return (
       stakes.get(getPositionKey(design)) ??
       candidates.find((stake) => stake && computeDisplacement(design, stake).distanceMm <= STAKE_TOLERANCE_MM)

@@ -4,6 +4,7 @@ import {
   buildHeightControl,
   buildHeightPatch,
   createHeightCorrector,
+  listEffectiveCorrections,
   type MeasuredHeightPoint,
   planCorrection,
   refreshControl,
@@ -77,10 +78,13 @@ const CORRECTIONS = [
   { id: 'second', control_points: CONTROLS.map((control) => ({ ...control, offset: 0.1 })), updated_at: 2 },
 ];
 
+const buildCorrector = (corrections: typeof CORRECTIONS, points: MeasuredHeightPoint[]) =>
+  createHeightCorrector(...listEffectiveCorrections(corrections, points));
+
 it('corrects a new height inside the triangles of the latest correction that is applied', () => {
   const position = { x: 50, y: 10, h: 20 };
   const points = applyCorrection(CONTROL_POINTS);
-  const correctHeight = createHeightCorrector(CORRECTIONS, points);
+  const correctHeight = buildCorrector(CORRECTIONS, points);
   expect(correctHeight(position)).toEqual({
     ...position,
     h: 20.016,
@@ -89,15 +93,15 @@ it('corrects a new height inside the triangles of the latest correction that is 
   for (const point of [...points, buildPoint(60, 60, 20), buildPoint(5, 5, 20, 'manual'), buildPoint(6, 6)]) {
     expect(correctHeight(point)).toEqual(point);
   }
-  expect(createHeightCorrector(CORRECTIONS, CONTROL_POINTS)(position)).toEqual(position);
+  expect(buildCorrector(CORRECTIONS, CONTROL_POINTS)(position)).toEqual(position);
   const allPoints = [...points, ...applyCorrection(CONTROL_POINTS, 'second')];
-  expect(createHeightCorrector(CORRECTIONS, allPoints)(position).h).toBe(20.1);
+  expect(buildCorrector(CORRECTIONS, allPoints)(position).h).toBe(20.1);
 });
 
 it('compares a live height with a TIN on the same height basis, whether or not its points are corrected', () => {
   const correctedPoints = applyCorrection(CONTROL_POINTS);
   for (const corrections of [CORRECTIONS, []]) {
-    const correctHeight = createHeightCorrector(corrections, correctedPoints);
+    const correctHeight = buildCorrector(corrections, correctedPoints);
     for (const points of [CONTROL_POINTS, correctedPoints]) {
       const compareWithSurface = createSurfaceComparer([buildTinSurface(points.map(correctHeight))]);
       expect(compareWithSurface(correctHeight({ x: 50, y: 10, h: 11 }))).toMatchObject([{ difference: 0.3 }]);

@@ -89,18 +89,24 @@ export type HeightCorrector = <Position extends PlanePosition & Partial<HeightFi
   position: Position,
 ) => Position & Partial<HeightFields>;
 
-/**
- * Brings measured heights onto one basis, so that any two can be compared. A correction is in effect while one of the
- * section's `points` includes it. Where several cover a position, the one saved last applies.
- */
-export function createHeightCorrector(
-  corrections: readonly Pick<TinCorrection, 'id' | 'control_points' | 'updated_at'>[],
+type Correction = Pick<TinCorrection, 'id' | 'control_points' | 'updated_at'>;
+
+/** A correction is in effect while one of its section's `points` includes it. The one saved last comes first. */
+export function listEffectiveCorrections(
+  corrections: readonly Correction[],
   points: readonly SurveyPoint[],
-): HeightCorrector {
-  const interpolators = corrections
+): Correction[] {
+  return corrections
     .filter(({ id }) => points.some(({ tin_correction }) => tin_correction?.correction_id === id))
-    .sort((left, right) => right.updated_at - left.updated_at)
-    .map(({ id, control_points }) => ({ id, interpolateOffset: createOffsetInterpolator(control_points) }));
+    .sort((left, right) => right.updated_at - left.updated_at);
+}
+
+/** Brings measured heights onto one basis: that of the first of `corrections` that covers the position. */
+export function createHeightCorrector(...corrections: Correction[]): HeightCorrector {
+  const interpolators = corrections.map(({ id, control_points }) => ({
+    id,
+    interpolateOffset: createOffsetInterpolator(control_points),
+  }));
   return (position) => {
     const { h, fix, tin_correction } = position;
     if (h === undefined || fix === 'manual') return position;

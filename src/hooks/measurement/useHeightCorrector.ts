@@ -1,10 +1,17 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useMemo } from 'react';
-import { createHeightCorrector, type HeightCorrector } from '@/domain/tin/heightCorrection';
+import {
+  createHeightCorrector,
+  type HeightCorrector,
+  listEffectiveCorrections,
+} from '@/domain/tin/heightCorrection';
 import { useSectionRecords } from '../records/useRecords';
 
-/** Applies the TIN correction that is in effect in the selected section. */
+const getCorrector = weakMapMemoize(createHeightCorrector);
+
+/** Applies the TIN corrections that are in effect in the selected section. Its identity changes only with them. */
 export function useHeightCorrector(): HeightCorrector {
   const corrections = useSectionRecords('tin_corrections');
   const points = useSectionRecords('points');
-  return useMemo(() => createHeightCorrector(corrections, points), [corrections, points]);
+  return useMemo(() => getCorrector(...listEffectiveCorrections(corrections, points)), [corrections, points]);
 }
