@@ -1,7 +1,8 @@
 import { AppError } from '@/domain/AppError';
 import { normalizeHeader } from '@/domain/cad/csv/columnMapping';
-import { readColumnUnits, readPositionCells, SUMMARY_LABEL } from '@/domain/cad/csv/coordinateTable';
+import { readPositionCells, SUMMARY_LABEL } from '@/domain/cad/csv/coordinateTable';
 import { parseDelimitedTable } from '@/domain/cad/csv/delimitedTable';
+import { readColumnUnits } from '@/domain/cad/csv/tableUnits';
 import type { RestorationInput } from '@/domain/restoration/solveRestoration';
 import { abbreviateValue } from '@/domain/text/abbreviation';
 

@@ -6,9 +6,20 @@ import { startMapTool } from './support/map';
 const DXF =
   '0 SECTION 2 ENTITIES 0 HATCH 8 LOTS 91 1 92 2 10 0 20 0 10 1500 20 0 10 0 20 1200 97 0 0 ENDSEC 0 EOF';
 
-test('a drawing of uncertain unit is imported only after the unit is chosen', async ({ openApp }) => {
+test('a table or a drawing of uncertain unit is imported only after the unit is chosen', async ({
+  openApp,
+}) => {
   const page = await openApp('editor');
   await startMapTool(page, 'Import');
+  await chooseFiles(page, 'Choose a file', { 'points.csv': 'K1,0,0\nK2,23456,12000' });
+  await expect(page.getByText(/23,456 m in metres, or 23\.456 m in millimetres/)).toBeVisible();
+  await expect(page.getByRole('radio', { name: /metres/i, checked: true })).toHaveCount(0);
+  await expect(page.getByTestId('confirm-import')).toBeDisabled();
+  await checkScreen(page, 'import-table-unit');
+  await page.getByRole('radio', { name: 'Millimetres' }).click();
+  await expect(page.getByTestId('import-bounds')).toContainText('0.000 to 23.456');
+  await getButton(page, 'Cancel').click();
+
   await chooseFiles(page, 'Choose a file', { 'plan.dxf': DXF.replaceAll(' ', '\n') });
   await expect(page.getByTestId('unit-question')).toContainText(
     /1,500 m across in metres.*1\.5 m in millimetres/,

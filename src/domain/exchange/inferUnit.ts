@@ -4,9 +4,9 @@ import type { DrawingEntity } from '../cad/drawing';
 import { computeExtent } from '../cad/drawingBounds';
 import { getVertex, type Vertex } from '../cad/vertices';
 import { sampleEvenly } from '../collections';
+import { MAX_PLANE_COORDINATE_METERS } from '../geodesy/planeZones';
 import { computeBounds, computeDistance } from '../geometry/plane';
 import { computeMedian } from '../math';
-import { MAX_PLANE_COORDINATE_METERS } from './placeDrawing';
 import type { LengthUnit, SourceDrawing } from './readSource';
 
 export interface UnitInference {

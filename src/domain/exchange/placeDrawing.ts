@@ -9,6 +9,7 @@ import {
 import { BATCH_SIZE } from '../cad/batches';
 import type { DrawingEntity, PointEntity, Vertices } from '../cad/drawing';
 import { projectToGeographic, projectToPlane } from '../geodesy/planeProjection';
+import { MAX_PLANE_COORDINATE_METERS } from '../geodesy/planeZones';
 import { scaleProgress, type Task } from '../task';
 import type { LengthUnit } from './readSource';
 
@@ -20,9 +21,6 @@ export interface Placement {
   isAxisSwapped: boolean;
   sourceZone?: number;
 }
-
-/** No land lies further from the origin of its plane zone. */
-export const MAX_PLANE_COORDINATE_METERS = 1_000_000;
 
 function createUnitTransform({ unit, isAxisSwapped }: Placement): AffineTransform {
   const scale = unit === 'mm' ? 0.001 : 1;

@@ -45,3 +45,6 @@ export function getPlaneZone(zone: number): PlaneZone {
   if (!planeZone) throw new RangeError(`zone must be an integer from 1 to 19, got ${zone}`);
   return planeZone;
 }
+
+/** No land lies further from the origin of its plane zone. */
+export const MAX_PLANE_COORDINATE_METERS = 1_000_000;

@@ -7,7 +7,7 @@ import {
   inferColumnMapping,
 } from '@/domain/cad/csv/columnMapping';
 import { type DelimitedTable, isNumberLike, type TableRow } from '@/domain/cad/csv/delimitedTable';
-import type { LengthUnit, TableSettings } from '@/domain/exchange/readSource';
+import type { SourceDrawing, TableSettings } from '@/domain/exchange/readSource';
 import { abbreviateValue } from '@/domain/text/abbreviation';
 import { Card, Column, DataTable, Row, SelectField, type TableColumn } from '../../ui';
 import { UnitChips } from '../UnitChips';
@@ -15,8 +15,8 @@ import { UnitChips } from '../UnitChips';
 interface ColumnMappingCardProps {
   table: DelimitedTable;
   settings: TableSettings;
-  /** Stated by the table itself, which leaves nothing to choose. */
-  statedUnit: LengthUnit | undefined;
+  /** Undefined while the table cannot be read with `settings`. */
+  drawing: SourceDrawing | undefined;
   onChange: (settings: TableSettings) => void;
 }
 
@@ -27,7 +27,7 @@ const NO_COLUMN = -1;
 export function ColumnMappingCard({
   table,
   settings,
-  statedUnit,
+  drawing,
   onChange,
 }: ColumnMappingCardProps): ReactElement {
   const { t } = useTranslation('cad');
@@ -77,8 +77,8 @@ export function ColumnMappingCard({
         ))}
       </Row>
       <UnitChips
-        units={statedUnit && [statedUnit]}
-        value={statedUnit ?? settings.unit ?? 'm'}
+        units={drawing?.unitHint && [drawing.unitHint]}
+        value={drawing?.unitHint ?? settings.unit ?? (drawing && 'm')}
         hint={t('columns.unitHint')}
         onChange={(unit) => onChange({ ...settings, unit })}
       />

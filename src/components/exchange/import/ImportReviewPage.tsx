@@ -64,7 +64,7 @@ export function ImportReviewPage({
         <ColumnMappingCard
           table={source.table}
           settings={review.tableSettings}
-          statedUnit={settings?.source.unitHint}
+          drawing={settings?.source}
           onChange={review.setTableSettings}
         />
       )}

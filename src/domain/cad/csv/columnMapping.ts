@@ -38,7 +38,7 @@ const HEADER_PATTERNS: Record<ColumnRole, RegExp[]> = {
 
 /** As in `点 名` and `標 高`. */
 const JUSTIFYING_SPACE = /\s*([^\0-\x7f])\s*/g;
-const SAMPLE_ROW_COUNT = 200;
+export const SAMPLE_ROW_COUNT = 200;
 /** Mount Fuji is 3,776 m. A larger third number is a coordinate, so the columns are not X, Y, H. */
 export const MAX_PLAUSIBLE_HEIGHT_METERS = 4_000;
 

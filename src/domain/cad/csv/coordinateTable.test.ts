@@ -31,6 +31,7 @@ describe('readCoordinateTable', () => {
       'a unit in the title',
       '座標一覧（単位：mm）\n点名,X,Y,H\nK1,-35000123,-6000456,12345\nK2,-34990500,-5990250',
     ],
+    ['unlabelled millimetres', '点名,X,Y,H\nK1,-35000123,-6000456,12345\nK2,-34990500,-5990250\n合計,0,0'],
     ['justified headers', `点　名,Ｘ　座　標,Ｙ　座　標,標　高\n${ROWS}`],
     ['merged header cells', `点名,座標値,,標高\n,X(m),Y(m),(m)\n${ROWS}`],
     ['a no-data height', ROWS.replace(',\n', ',-999.999\n')],
@@ -45,6 +46,14 @@ describe('readCoordinateTable', () => {
 
   it('takes a leading column of whole numbers as names', () => {
     expect(readPositions('101,10.5,20.5\n205,11.5,21.5')[1]).toEqual({ name: '205', x: 11.5, y: 21.5 });
+  });
+
+  it.each([
+    ['単位：mm\nK1,0,0\nK2,23456,12000', { x: 23.456, y: 12 }],
+    ['Unit: m\nK1,0,0\nK2,23456,12000', { x: 23456, y: 12000 }],
+    ['K1,-35000,-6000\nK2,-34900,-5950', { x: -34900, y: -5950 }],
+  ])('reads the whole numbers of %j', (text, expectedPosition) => {
+    expect(readPositions(text)[1]).toMatchObject(expectedPosition);
   });
 
   it('reports a totals row instead of reading it as a point', () => {
@@ -83,6 +92,8 @@ describe('readCoordinateTable', () => {
     ['点名,緯度,経度\nK1,35.68,139.76', 'geographic', { line: 1 }],
     [`${ROWS}"K3,1.5,2.5`, 'unclosedQuote', { line: 3 }],
     ['K1,-35000123.0,-6000456.0', 'outOfRange', { line: 1, column: 2 }],
+    ['K1,0,0\nK2,23456,12000', 'ambiguousUnit', { meterExtent: 23456, millimeterExtent: 23.456 }],
+    ['K1,-35000123,-6000456,12.345\nK2,-34990500,-5990250', 'ambiguousUnit', {}],
     ['name,x,y', 'noCoordinates', {}],
     ['', 'noCoordinates', {}],
   ])('refuses %j as %s', (text, code, parameters) => {

@@ -1,5 +1,6 @@
 import { heightSchema, MAX_COORDINATE_METERS, MAX_NAME_LENGTH, type NamedPosition } from '@/types/primitives';
 import { AppError } from '../../AppError';
+import { sampleEvenly } from '../../collections';
 import { runTaskSync, type Task } from '../../task';
 import { abbreviateValue } from '../../text/abbreviation';
 import type { Diagnostic } from '../drawing';
@@ -9,14 +10,17 @@ import {
   findHeaderRow,
   inferColumnMapping,
   MAX_PLAUSIBLE_HEIGHT_METERS,
+  SAMPLE_ROW_COUNT,
 } from './columnMapping';
 import {
   type DelimitedTable,
   isNumberLike,
+  joinCells,
   parseDelimitedTable,
   readNumberCell,
   type TableRow,
 } from './delimitedTable';
+import { inferTableUnit, readColumnUnits } from './tableUnits';
 
 interface CoordinateRow extends NamedPosition {
   note?: string;
@@ -28,7 +32,7 @@ interface CoordinateTable extends DeclaredFrame {
   points: CoordinateRow[];
   /** Names the rows below the first point that were not read, such as totals. */
   diagnostics: Diagnostic[];
-  /** Present when the header or the title states millimetres for every coordinate column. */
+  /** Present when the header, the title or the values show millimetres for every coordinate column. */
   unitHint?: 'mm';
 }
 
@@ -39,8 +43,6 @@ export const SUMMARY_LABEL =
 /** Starts a title row whose other cells are numbers, such as 測量日,2026,10,1. */
 const TITLE_LABEL = /(日|日付|年度|座標系|系番号|縮尺|点数|\b(date|zone|scale))[:：]?$/i;
 const GEOGRAPHIC_HEADER = /^(緯度|経度|lat|lon|lng|latitude|longitude)($|[\s(（])/i;
-const UNIT_LABEL = /(?:^|[^a-z])(mm?)(?:[^a-z]|$)/;
-const TITLE_UNIT_LABEL = /(?:単位|units?)[\s:=(]*(mm?)(?![a-z\d])/i;
 /** A dash, or a no-data value such as -999.999 or -9999. */
 const UNKNOWN_HEIGHT = /^(?:[-−－—―ー]+|-9{3,}(?:\.9*0*)?)$/;
 
@@ -109,30 +111,11 @@ function requireInferredMapping(table: DelimitedTable, header: TableRow | undefi
   throw new AppError('tables:ambiguousColumns', { line: row.lineNumber, value });
 }
 
-function joinCells(rows: readonly TableRow[]): string {
-  return rows.flatMap(({ cells }) => cells).join(' ');
-}
-
-/** Units per metre of each column: by its own label in `labelRows`, else by `titleRows`, else `defaultUnit`. */
-export function readColumnUnits(
-  titleRows: readonly TableRow[],
-  labelRows: readonly TableRow[],
-  columnCount: number,
-  defaultUnit: 'm' | 'mm' = 'm',
-): number[] {
-  const tableUnit =
-    TITLE_UNIT_LABEL.exec(joinCells(titleRows).normalize('NFKC'))?.[1].toLowerCase() ?? defaultUnit;
-  return Array.from({ length: columnCount }, (_, index) => {
-    const label = labelRows.map(({ cells }) => cells[index]).join(' ');
-    return (UNIT_LABEL.exec(label.normalize('NFKC').toLowerCase())?.[1] ?? tableUnit) === 'mm' ? 1000 : 1;
-  });
-}
-
-/** `unit` applies to the columns for which neither the header nor the title states one. */
+/** `unit` applies to the columns for which neither the header nor the title states one. Default: inferred. */
 export function* readCoordinateRows(
   table: DelimitedTable,
   chosenMapping?: ColumnMapping,
-  unit: 'm' | 'mm' = 'm',
+  unit?: 'm' | 'mm',
 ): Task<CoordinateTable> {
   const { rows } = table;
   const header = findHeaderRow(table);
@@ -149,7 +132,17 @@ export function* readCoordinateRows(
   if (firstDataIndex === -1) throw new AppError('tables:noCoordinates');
   const titleRows = rows.slice(0, firstDataIndex);
   const labelRows = header ? titleRows.slice(headerIndex, headerIndex + 2) : [];
-  const unitsPerMeter = readColumnUnits(titleRows, labelRows, table.columnCount, unit);
+  const readUnits = (defaultUnit: 'm' | 'mm'): number[] =>
+    readColumnUnits(titleRows, labelRows, table.columnCount, defaultUnit);
+  const isUnitStated = readUnits('m')[mapping.x] === readUnits('mm')[mapping.x];
+  const isSummaryRow = (row: TableRow): boolean =>
+    SUMMARY_LABEL.test(row.cells[0]) ||
+    (mapping.name !== 0 && SUMMARY_LABEL.test(readTextCell(row, mapping.name)));
+  const sampleRows = sampleEvenly(rows.slice(firstDataIndex), SAMPLE_ROW_COUNT).filter(
+    (row) => !isSummaryRow(row),
+  );
+  const inferredUnit = unit || isUnitStated ? 'm' : inferTableUnit(sampleRows, mapping);
+  const unitsPerMeter = readUnits(unit ?? inferredUnit);
 
   const points: CoordinateRow[] = [];
   const skippedRows = titleRows.slice(headerIndex + 1);
@@ -158,11 +151,7 @@ export function* readCoordinateRows(
     const { cells } = row;
     if (index % ROWS_PER_STEP === 0) yield index / rows.length;
     const hasNoCoordinates = !cells[mapping.x] && !cells[mapping.y];
-    if (
-      hasNoCoordinates ||
-      SUMMARY_LABEL.test(cells[0]) ||
-      (mapping.name !== 0 && SUMMARY_LABEL.test(readTextCell(row, mapping.name)))
-    ) {
+    if (hasNoCoordinates || isSummaryRow(row)) {
       skippedRows.push(row);
     } else if (cells[mapping.x] !== header?.cells[mapping.x]) {
       // An unquoted thousands separator or decimal comma splits a number and shifts every later cell.
@@ -183,9 +172,9 @@ export function* readCoordinateRows(
       value: abbreviateValue(cells.join(' ')),
     },
   }));
-  const statedUnits = readColumnUnits(titleRows, labelRows, table.columnCount);
+  const tableUnits = readUnits(inferredUnit);
   const isInMillimeters = [mapping.x, mapping.y, mapping.h ?? mapping.x].every(
-    (index) => statedUnits[index] > 1,
+    (index) => tableUnits[index] > 1,
   );
   return {
     points,

@@ -116,3 +116,7 @@ export function* scanDelimitedTable(source: string): Task<DelimitedTable> {
 export function parseDelimitedTable(text: string): DelimitedTable {
   return runTaskSync(scanDelimitedTable(text));
 }
+
+export function joinCells(rows: readonly TableRow[]): string {
+  return rows.flatMap(({ cells }) => cells).join(' ');
+}
