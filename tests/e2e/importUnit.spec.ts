@@ -12,7 +12,7 @@ test('a table or a drawing of uncertain unit is imported only after the unit is 
   const page = await openApp('editor');
   await startMapTool(page, 'Import');
   await chooseFiles(page, 'Choose a file', { 'points.csv': 'K1,0,0\nK2,23456,12000' });
-  await expect(page.getByText(/23,456 m in metres, or 23\.456 m in millimetres/)).toBeVisible();
+  await expect(page.getByText(/23,456 m in metres, or 23\.5 m in millimetres/)).toBeVisible();
   await expect(page.getByRole('radio', { name: /metres/i, checked: true })).toHaveCount(0);
   await expect(page.getByTestId('confirm-import')).toBeDisabled();
   await checkScreen(page, 'import-table-unit');

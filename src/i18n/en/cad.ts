@@ -308,7 +308,7 @@ export const cad: typeof japanese = {
     possibleTokyoDatum:
       'The file lies several hundred metres from the existing points. If it shows the same place, it may be in Tokyo Datum. Ask its author.',
     ambiguousUnit:
-      'The file states no reliable unit, and both are plausible. The drawing is {{meterExtent, number}} m across in metres, or {{millimeterExtent, number}} m in millimetres.',
+      'The file states no reliable unit, and both are plausible. The drawing is {{meterExtent, number}} m across in metres, or {{millimeterExtent, number(maximumFractionDigits: 1)}} m in millimetres.',
     implausibleExtent: 'The drawing is {{extent}} m across. Check the unit.',
     jgdOnLocalSite:
       'The file is in JGD, but this site uses local coordinates. It can differ from measured points by up to a few metres.',

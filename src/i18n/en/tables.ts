@@ -7,7 +7,7 @@ export const tables: typeof japanese = {
     ambiguousNumber:
       'Line {{line}}, column {{column}}: “{{value}}” is ambiguous. Write it like -1234.567, with a decimal point and no thousands separator.',
     ambiguousUnit:
-      'The coordinates are whole numbers, so their unit is unclear: the points span {{meterExtent, number}} m in metres, or {{millimeterExtent, number}} m in millimetres. Choose the unit, or add a first line such as “Unit: mm”.',
+      'The coordinates are whole numbers, so their unit is unclear: the points span {{meterExtent, number}} m in metres, or {{millimeterExtent, number(maximumFractionDigits: 1)}} m in millimetres. Choose the unit, or add a first line such as “Unit: mm”.',
     escapeCharacter:
       'Line {{line}} has an invisible control character (ESC), which garbles the text. Retype the line, or save the file as UTF-8 or Shift_JIS without it.',
     extraCells:

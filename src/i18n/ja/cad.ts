@@ -300,7 +300,7 @@ export const cad = {
     possibleTokyoDatum:
       '既存点から数百 m 離れています。同じ場所の図面なら、日本測地系（旧測地系）の可能性があります。作成元に確認してください。',
     ambiguousUnit:
-      'ファイルに確かな単位がなく、図形からも判断できません。図の大きさは、メートルなら {{meterExtent, number}} m、ミリメートルなら {{millimeterExtent, number}} m です。',
+      'ファイルに確かな単位がなく、図形からも判断できません。図の大きさは、メートルなら {{meterExtent, number}} m、ミリメートルなら {{millimeterExtent, number(maximumFractionDigits: 1)}} m です。',
     implausibleExtent: '図の大きさが {{extent}} m になります。単位を確認してください。',
     jgdOnLocalSite: 'ファイルは世界測地系ですが、この現場は任意座標です。観測した点と最大で数 m ずれます。',
     arbitraryOnLocalSite:

@@ -5,7 +5,7 @@ export const tables = {
     ambiguousNumber:
       '{{line}}行目 {{column}}列目の「{{value}}」は値を確定できません。桁区切りを付けず、-1234.567 の形にしてください。',
     ambiguousUnit:
-      '座標値がすべて整数のため、単位を判断できません。点の範囲は、メートルなら {{meterExtent, number}} m、ミリメートルなら {{millimeterExtent, number}} m です。単位を選ぶか、1行目に「単位：mm」のように書いてください。',
+      '座標値がすべて整数のため、単位を判断できません。点の範囲は、メートルなら {{meterExtent, number}} m、ミリメートルなら {{millimeterExtent, number(maximumFractionDigits: 1)}} m です。単位を選ぶか、1行目に「単位：mm」のように書いてください。',
     escapeCharacter:
       '{{line}}行目に、文字化けの原因になる見えない制御文字（ESC）があります。その行を入力し直すか、制御文字を除いて UTF-8 または Shift_JIS で保存してください。',
     extraCells:
