@@ -4,7 +4,7 @@ import type { DrawingEntity, PointEntity, PolylineEntity } from '../cad/drawing'
 import { packVertices } from '../cad/vertices';
 import { buildManualPointFields } from '../measurement/manualPoint';
 import { joinChunks } from '../records/chunks';
-import { buildInsert, buildUpdate } from '../records/recordChanges';
+import { buildDelete, buildInsert, buildUpdate } from '../records/recordChanges';
 import { runTaskSync } from '../task';
 import { buildImport, type ImportRequest } from './buildImport';
 import { buildEntityCopy, listStakeTargets } from './copyEntity';
@@ -204,6 +204,7 @@ describe('an import into a section', () => {
       const entities = [
         ...CORNERS,
         createPoint(undefined, 7, 7),
+        { ...createPoint(undefined, 8, 8), note: '金属標' },
         createPoint('K4', 1.0004999, 0),
         LOT,
         freeLine,
@@ -222,6 +223,64 @@ describe('an import into a section', () => {
     const section = createSectionWithK1();
     section.importEntities([...CORNERS, LOT], { policy: 'rename' });
     expect(section.importEntities([...CORNERS, LOT], { policy: 'replace' }).changes).toEqual([]);
+  });
+
+  it('does not take a point of the file, such as K1_2, for a renamed K1', () => {
+    const section = new TestSection();
+    section.importEntities([createPoint('K1', 5, 0), createPoint('K1_2', 0, 0)]);
+    section.importEntities([...CORNERS, createPoint('K1_2', 3, 0), LOT], { policy: 'replace' });
+    expect(section.describePoints()).toEqual(['K1 0', 'K1_2 3', 'K2 10', 'K3 10']);
+    expect(section.listRecords('features')[0].vertex_ids[0]).toBe(section.listRecords('points')[0].id);
+  });
+
+  it.each([{ x: 0.001 }, { h: 3 }])('renames only the points that a revision changes: %o', (change) => {
+    const section = new TestSection();
+    const marker = createPoint('K4', 4, 4);
+    section.importEntities([...CORNERS, marker, LOT]);
+    const corners = [{ ...CORNERS[0], ...change }, ...CORNERS.slice(1)];
+    const revision = [...corners, { ...marker, note: '亡失' }, { ...LOT, vertices: packVertices(corners) }];
+    expect(section.importEntities(revision, { policy: 'rename' }).featureCount).toBe(1);
+    expect(
+      section
+        .listRecords('points')
+        .map(({ name }) => name)
+        .join(),
+    ).toBe('K1,K2,K3,K4,K1_2,K4_2');
+    expect(section.importEntities(revision).changes).toEqual([]);
+  });
+
+  it('keeps an unnamed point at the old position of a point that it replaces', () => {
+    const section = new TestSection();
+    section.importEntities([createPoint('K1', 0, 0)]);
+    section.importEntities([createPoint(undefined, 0, 0), createPoint('K1', 2, 0)], { policy: 'replace' });
+    expect(section.describePoints()).toEqual(['K1 2', 'P1 0']);
+  });
+
+  it('copies every point when renaming is chosen although none differs', () => {
+    const section = new TestSection();
+    section.importEntities(CORNERS);
+    section.importEntities(CORNERS, { policy: 'rename' });
+    expect(section.describePoints().slice(3)).toEqual(['K1_2 0', 'K2_2 10', 'K3_2 10']);
+  });
+
+  it('restores a deleted lot without storing the drawing again', () => {
+    const section = new TestSection();
+    const entities = [...CORNERS, LOT, { ...LOT, vertices: [0, 0, NaN, 10, 0, NaN, 5, 5, NaN] }];
+    section.importEntities(entities);
+    section.applyChanges([buildDelete('features', section.listRecords('features')[0])]);
+    const { changes, drawingEntityCount } = section.importEntities(entities);
+    expect(changes.map(({ table }) => table)).toEqual(['features', 'imports']);
+    expect(drawingEntityCount).toBe(0);
+  });
+
+  it('tells lines on the same points and layer apart by the names that users gave them', () => {
+    const line = { ...LOT, role: undefined, isClosed: false };
+    const featureCounts = [undefined, '側溝', 'ブロック塀'].map((name) => {
+      const section = new TestSection();
+      section.importEntities([...CORNERS, { ...line, name }]);
+      return section.importEntities([...CORNERS, { ...line, name: '側溝_2' }]).featureCount;
+    });
+    expect(featureCounts).toEqual([0, 0, 1]);
   });
 
   it('keeps one lot when a revision moves a corner, and adds other features on its corners', () => {

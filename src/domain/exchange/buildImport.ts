@@ -89,9 +89,9 @@ export function* buildImport(request: ImportRequest): Task<ImportResult> {
     remainingEntities.length > 0
       ? yield* scaleProgress(packDrawing({ ...drawing, entities: remainingEntities }), 0.3, 1)
       : new Uint8Array();
-  if (changes.length === 0 && (packedBytes.length === 0 || isStored(packedBytes, request)))
-    return { ...emptyResult, outcomes, skippedFeatureCount };
-  const drawingChunks = buildChunkInserts(sectionScope, id, packedBytes);
+  const hasNewDrawing = packedBytes.length > 0 && !isStored(packedBytes, request);
+  if (changes.length === 0 && !hasNewDrawing) return { ...emptyResult, outcomes, skippedFeatureCount };
+  const drawingChunks = buildChunkInserts(sectionScope, id, hasNewDrawing ? packedBytes : new Uint8Array());
   const undoChunks = buildChunkInserts(sectionScope, id, encodeReplacedPoints(replacedPoints));
   const chunkFields = {
     chunk_ids: [...drawingChunks.chunkIds, ...undoChunks.chunkIds],
@@ -104,7 +104,7 @@ export function* buildImport(request: ImportRequest): Task<ImportResult> {
     outcomes,
     featureCount: changes.filter(({ table }) => table === 'features').length,
     skippedFeatureCount,
-    drawingEntityCount: remainingEntities.length,
+    drawingEntityCount: hasNewDrawing ? remainingEntities.length : 0,
     diagnostics,
   };
 }

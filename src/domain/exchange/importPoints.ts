@@ -41,7 +41,8 @@ export function listSurveyPoints(entities: readonly DrawingEntity[]): PointEntit
   return points.length <= MAX_SURVEY_POINT_COUNT ? points : [];
 }
 
-const RENAMING_SUFFIX = /_\d+$/;
+/** What an import or an export appends to a duplicate name. */
+export const RENAMING_SUFFIX = /_\d+$/;
 
 /** The match is the point at the same position, if any, also when an earlier import has renamed it. */
 export function findDuplicates(
@@ -49,8 +50,12 @@ export function findDuplicates(
   existingPoints: readonly SurveyPoint[],
 ): DuplicatePoint[] {
   const existingByName = groupByKey(existingPoints, ({ name }) => name);
+  const importedNames = new Set(points.map(({ name }) => fitName(name)));
   const renamedByName = groupByKey(
-    existingPoints.filter(({ name, import_id }) => import_id !== undefined && RENAMING_SUFFIX.test(name)),
+    existingPoints.filter(
+      ({ name, import_id }) =>
+        import_id !== undefined && RENAMING_SUFFIX.test(name) && !importedNames.has(name),
+    ),
     ({ name }) => name.replace(RENAMING_SUFFIX, ''),
   );
   const indexesByName = new Map<string, PositionIndex<SurveyPoint>>();
@@ -88,7 +93,15 @@ export function proposeDuplicatePolicy(
     : 'rename';
 }
 
-/** One outcome for each of `points`, in order. A point without a name is named P1, P2…, or skipped at an existing point. */
+/** Whether `existing` has the position and the note of `point`. */
+function isUnchanged(point: PointEntity, existing: SurveyPoint): boolean {
+  return isAtVertex(existing, point) && (!point.note || point.note === existing.note);
+}
+
+/**
+ * One outcome for each of `points`, in order. A point without a name is named P1, P2…, or skipped at an existing point.
+ * The policy `rename` applies to the duplicates that differ or, if none does, to all.
+ */
 export function* decidePointOutcomes(
   points: readonly PointEntity[],
   { existingPoints, policy, canChange }: PointImportRules,
@@ -100,6 +113,20 @@ export function* decidePointOutcomes(
   const createName = createSerialNamer('P', (name) => usedNames.has(name));
   const renamePoint = createRenamer(usedNames);
   const firstOutcomes = new Map<string, PointOutcome>();
+  const renamesAll =
+    policy === 'rename' && [...duplicates].every(([point, existing]) => isUnchanged(point, existing));
+  const existingIndex = new PositionIndex(points.every(({ name }) => name) ? [] : existingPoints);
+  // A point that this import moves cannot represent an unnamed point at its old position.
+  const movedPoints = new Set<SurveyPoint>();
+  for (const [point, existing] of duplicates)
+    if (policy === 'replace' && canChange(existing) && !isAtVertex(existing, point))
+      movedPoints.add(existing);
+
+  function isRedundant(point: PointEntity, existing: SurveyPoint): boolean {
+    // Replacing a measured point with its own exported coordinates would only discard its observation.
+    if (policy === 'replace') return isAtVertex(existing, point);
+    return !renamesAll && isUnchanged(point, existing);
+  }
 
   function decideOutcome(point: PointEntity, name: string): PointOutcome {
     const first = firstOutcomes.get(name);
@@ -109,24 +136,19 @@ export function* decidePointOutcomes(
       return { point, name, id: existing.id, existing, action: policy === 'skip' ? 'skipped' : 'protected' };
     if (first && isAtVertex(first.point, point))
       return { point, name: first.name, id: first.id, action: 'repeated' };
+    if (existing && existing.id !== first?.id && isRedundant(point, existing))
+      return { point, name, id: existing.id, existing, action: 'skipped' };
     if (first || (existing && policy === 'rename'))
       return { point, name: renamePoint(name), id: createUuid(), action: 'renamed' };
-    if (!existing) return { point, name, id: createUuid(), action: 'added' };
-    // Replacing a measured point with its own exported coordinates would only discard its observation.
-    return {
-      point,
-      name,
-      id: existing.id,
-      existing,
-      action: isAtVertex(existing, point) ? 'skipped' : 'replaced',
-    };
+    return existing
+      ? { point, name, id: existing.id, existing, action: 'replaced' }
+      : { point, name, id: createUuid(), action: 'added' };
   }
 
-  const existingIndex = new PositionIndex(points.every(({ name }) => name) ? [] : existingPoints);
   const outcomes: PointOutcome[] = [];
   yield* visitInBatches(points, (point) => {
-    const existing = point.name || point.note ? undefined : existingIndex.find(point);
-    if (existing)
+    const existing = point.name ? undefined : existingIndex.find(point);
+    if (existing && isUnchanged(point, existing) && !movedPoints.has(existing))
       return outcomes.push({ point, name: existing.name, id: existing.id, existing, action: 'skipped' });
     const name = fitName(point.name) || createName();
     const outcome = decideOutcome(point, name);

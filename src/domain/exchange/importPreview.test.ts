@@ -69,6 +69,17 @@ describe('the proposed placement', () => {
     );
   });
 
+  it('keeps the file’s axes inside the parcel map of a whole town', () => {
+    const site = {
+      ...EMPTY_SITE,
+      backgroundBounds: [{ min_x: 0, min_y: 3_000, max_x: 24_000, max_y: 27_000 }],
+    };
+    expect(previewSources([createSource(9_000, 12_000, 20)], site).placement).toMatchObject({
+      unit: 'm',
+      isAxisSwapped: false,
+    });
+  });
+
   it('is the partial drawing that lands on the site', () => {
     const sources = [
       createSource(0, 0, 50, { isUnitDeclared: true }),

@@ -12,7 +12,6 @@ import {
   checkPlacement,
   type ImportSite,
   isInSiteFrame,
-  listReferencePositions,
   type PlacementChoices,
   proposePlacement,
   samplePositions,
@@ -90,9 +89,10 @@ export function* resolveImportSettings(
   choices: ImportChoices,
 ): Task<ImportSettings> {
   // An old plan has its own system, so where its numbers would land says nothing about its unit or axes.
-  const positions = choices.destination === 'coordinateSet' ? [] : listReferencePositions(site);
+  const referenceSite =
+    choices.destination === 'coordinateSet' ? { ...site, positions: [], backgroundBounds: [] } : site;
   const { placement, isUnitAmbiguous } = yield* scaleProgress(
-    proposePlacement(sources, { ...site, positions }, choices),
+    proposePlacement(sources, referenceSite, choices),
     0,
     0.5,
   );

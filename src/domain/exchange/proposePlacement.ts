@@ -4,6 +4,7 @@ import { computeExtent } from '../cad/drawingBounds';
 import { getVertex, type Vertex } from '../cad/vertices';
 import { sampleEvenly } from '../collections';
 import { computeBounds } from '../geometry/plane';
+import { clampValue } from '../math';
 import { checkSiteDistance, type SiteDistanceWarning } from '../measurement/siteDistance';
 import type { Task } from '../task';
 import { inferUnit, isPlanExtent } from './inferUnit';
@@ -31,23 +32,6 @@ export interface PlacementProposal {
 }
 
 const SAMPLE_COUNT = 200;
-const GRID_FRACTIONS = [0, 0.25, 0.5, 0.75, 1];
-
-/** The positions near which a proposal has to land. */
-export function listReferencePositions({
-  positions,
-  backgroundBounds = [],
-}: ImportSite): readonly PlanePosition[] {
-  if (positions.length > 0) return positions;
-  return backgroundBounds.flatMap(({ min_x, min_y, max_x, max_y }) =>
-    GRID_FRACTIONS.flatMap((north) =>
-      GRID_FRACTIONS.map((east) => ({
-        x: min_x + north * (max_x - min_x),
-        y: min_y + east * (max_y - min_y),
-      })),
-    ),
-  );
-}
 
 export function samplePositions(entities: readonly DrawingEntity[]): Vertex[] {
   return sampleEvenly(entities, SAMPLE_COUNT).flatMap<Vertex>((entity) =>
@@ -90,7 +74,13 @@ function isOnSite(
   const placedPositions = positions.flatMap(
     (position) => placePosition(position, placement, site.zone) ?? [],
   );
-  return placedPositions.length > 0 && !checkPlacement(placedPositions, site);
+  if (site.positions.length > 0) return placedPositions.length > 0 && !checkPlacement(placedPositions, site);
+  return placedPositions.some((position) =>
+    site.backgroundBounds?.some(({ min_x, min_y, max_x, max_y }) => {
+      const nearest = { x: clampValue(position.x, min_x, max_x), y: clampValue(position.y, min_y, max_y) };
+      return !checkPlacement([position], { ...site, positions: [nearest] });
+    }),
+  );
 }
 
 /**
@@ -122,7 +112,7 @@ export function* proposePlacement(
         sourceZone,
       }));
       fallback ??= { placement: placements[0], isUnitAmbiguous: !isConclusive };
-      if (site.positions.length === 0) return fallback;
+      if (site.positions.length === 0 && !site.backgroundBounds?.length) return fallback;
       const [placement, alternative] = placements.filter(
         (candidate) =>
           (candidate === fallback?.placement || isPlanExtent(extent, candidate.unit)) &&

@@ -17,10 +17,13 @@ import {
   MAX_SURVEY_POINT_COUNT,
   type PointImportRules,
   type PointOutcome,
+  RENAMING_SUFFIX,
 } from './importPoints';
 import type { ReplacedPoint } from './undoImport';
 
 const MAX_FEATURE_COUNT = 10_000;
+/** The name that an import gives to a feature without one. */
+const SERIAL_FEATURE_NAME = /^L\d+$/;
 
 interface SectionImportContext extends PointImportRules {
   existingFeatures?: readonly FeatureFields[];
@@ -70,9 +73,12 @@ function isSameFeature(existing: FeatureFields, imported: FeatureFields): boolea
     pipe_diameter_mm !== existing.pipe_diameter_mm
   )
     return false;
-  return lot
-    ? lot.lot_number === (existing.lot?.lot_number ?? existing.name)
-    : name === existing.name || layer === (existing.layer || '0');
+  if (lot) return lot.lot_number === (existing.lot?.lot_number ?? existing.name);
+  const hasOtherName =
+    name !== '' &&
+    name.replace(RENAMING_SUFFIX, '') !== existing.name &&
+    !SERIAL_FEATURE_NAME.test(existing.name);
+  return name === existing.name || (!hasOtherName && layer === (existing.layer || '0'));
 }
 
 /** Points become survey points, and the lines and parcels made of those points become features. */

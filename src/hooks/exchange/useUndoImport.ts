@@ -56,7 +56,8 @@ export function useUndoImport(onUndone?: () => void): AsyncAction<[CadImport | B
       ]);
     }
     const scope = getRecordScope(record);
-    const replacedPoints = decodeReplacedPoints(await readChunks(scope, splitChunkIds(record).undoChunkIds));
+    const { drawingChunkIds, undoChunkIds } = splitChunkIds(record);
+    const replacedPoints = decodeReplacedPoints(await readChunks(scope, undoChunkIds));
     const buildUndo = (): ImportUndo => {
       const section = {
         points: getRecords('points', scope),
@@ -72,7 +73,7 @@ export function useUndoImport(onUndone?: () => void): AsyncAction<[CadImport | B
     const hasLaterImport = getRecords('imports', scope).some(
       ({ imported_at }) => imported_at > record.imported_at,
     );
-    if (hasLaterImport && undo.deletedPointCount + undo.deletedFeatureCount > 0)
+    if (hasLaterImport && undo.deletedPointCount + undo.deletedFeatureCount + drawingChunkIds.length > 0)
       lines.push(t('undo.sharedWithLater'));
     // Built again after the question, since records can arrive while it is open.
     await confirmAndSave(

@@ -181,7 +181,10 @@ export const cad: typeof japanese = {
     title: 'Point names already in use: {{total, number}}',
     label: 'Duplicate names',
     skip: { name: 'Skip', hint: 'Keeps the existing points and leaves out the file’s.' },
-    rename: { name: 'Rename', hint: 'Keeps both, and adds a suffix such as “_2” to the file’s names.' },
+    rename: {
+      name: 'Rename',
+      hint: 'Keeps both, and adds a suffix such as “_2” to the file’s names. If only some points differ, only those are added.',
+    },
     replace: {
       name: 'Replace',
       hint: 'Moves your own points, and the lines through them, to the file’s coordinates, and removes their observations. Undoing the import restores them.',

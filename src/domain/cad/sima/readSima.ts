@@ -178,7 +178,10 @@ function checkDeletedColumn(
   const points = builder.entities.filter((entity) => entity.type === 'point');
   const { min_x, max_x, min_y, max_y } = computeBounds(points)!;
   if (min_y < MIN_GROUND_HEIGHT_METERS || max_y > MAX_PLAUSIBLE_HEIGHT_METERS) return;
-  const isGroundProfile = points.length > 2 && max_y - min_y < (max_x - min_x) * MAX_GROUND_SLOPE;
+  const length = max_x - min_x;
+  // A local frame often has its X axis along a road, and an origin such as 0, 0 or 500, 500.
+  const isLocalStrip = Math.max(min_x - max_y, min_y - max_x) < length / 2;
+  const isGroundProfile = points.length > 2 && max_y - min_y < length * MAX_GROUND_SLOPE && !isLocalStrip;
   const areParcelTypesMissing = parcels.length > 0 && parcels.every(({ header }) => !header.cells[3]);
   const parameters = describeRow(firstPointRow);
   if (isGroundProfile || areParcelTypesMissing) throw new AppError('tables:simaDeletedColumn', parameters);

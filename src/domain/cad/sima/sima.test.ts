@@ -152,6 +152,8 @@ describe('a deleted column', () => {
     ['local coordinates', INTEGER_LOT],
     ['a lot beside the central meridian', ['-35000,12,', '-34980,12,', '-34980,27,']],
     ['a road that runs north', ['-35000,-6000,', '-34900,-6000,', '-34900,-5996,']],
+    ['a road along the X axis of a local frame', ['10,-3,', '200,-3,', '200,3,']],
+    ['a road from the local origin 500, 500', ['500,500,', '620,500,', '620,504,']],
   ])('is not assumed for %s without the height field', (_, positions) => {
     const text = deleteColumn(createSima(positions) + PARCEL, Column.Height);
     const [x, y] = positions[0].split(',').map(Number);
