@@ -195,7 +195,7 @@ test('the live height, a design surface and the stake all include the applied TI
   const panel = page.getByTestId('stakeout-panel');
   await expect(panel).toContainText('0.030 m above the design height · TIN-corrected');
   await getButton(page, 'Staked').click();
-  await expect(panel).toContainText('Height +30 mm');
+  await expect(panel).toContainText('Off by 0 mm (N 0, E 0), H +30');
   await checkScreen(page, 'stakeout-height');
   await expectStoredPoint(organization, 'TargetS', { h: 20.03, tin_correction });
 });

@@ -21,14 +21,11 @@ export function StakeResult({ design, stake }: StakeResultProps): ReactElement {
   const { distanceMm, northMm, eastMm } = computeDisplacement(design, stake);
   const judgement = judgeStake(design, stake);
   const heightErrorMm = computeHeightErrorMm(design, stake);
-  const lines = [
-    t('result.difference', {
-      distance: distanceMm,
-      north: formatSigned(northMm, 0),
-      east: formatSigned(eastMm, 0),
-    }),
-    heightErrorMm !== undefined && t('result.height', { height: formatSigned(heightErrorMm, 0) }),
-  ];
+  const differences = {
+    distance: distanceMm,
+    north: formatSigned(northMm, 0),
+    east: formatSigned(eastMm, 0),
+  };
   return (
     <Banner
       testID="stake-result"
@@ -37,7 +34,11 @@ export function StakeResult({ design, stake }: StakeResultProps): ReactElement {
         name: design.name,
         tolerance: STAKE_TOLERANCE_MM,
       })}
-      message={lines.filter(Boolean).join('\n')}
+      message={
+        heightErrorMm === undefined
+          ? t('result.difference', differences)
+          : t('result.differenceWithHeight', { ...differences, height: formatSigned(heightErrorMm, 0) })
+      }
     />
   );
 }

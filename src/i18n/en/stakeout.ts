@@ -74,7 +74,7 @@ export const stakeout: typeof japanese = {
     excessive: 'Over {{tolerance}} mm: adjust the stake',
     unreliable: 'Not reliable: record again with Fix',
     difference: 'Off by {{distance}} mm (north {{north}}, east {{east}})',
-    height: 'Height {{height}} mm',
+    differenceWithHeight: 'Off by {{distance}} mm (N {{north}}, E {{east}}), H {{height}}',
     complete: 'All points are staked',
     design: 'Design point',
   },

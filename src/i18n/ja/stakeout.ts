@@ -71,7 +71,7 @@ export const stakeout = {
     excessive: '{{tolerance}} mm 超過：杭を直して再記録',
     unreliable: '精度不足：Fix を待って再記録',
     difference: '較差 {{distance}} mm（北 {{north}}、東 {{east}}）',
-    height: '高さ {{height}} mm',
+    differenceWithHeight: '較差 {{distance}} mm（北 {{north}}、東 {{east}}）高さ {{height}}',
     complete: 'すべての点を設置しました',
     design: '設計点',
   },
