@@ -136,6 +136,10 @@ test('a local site moves to the national datum with a shift from a known point',
   await page.getByRole('radio', { name: /Local/ }).click();
   await answerConfirmation(page, 'confirm-frame', 'Change frame');
   await expect(getVisibleText(page, 'such as B1')).toBeVisible();
+
+  await getButton(page, 'Remove shift').click();
+  await answerConfirmation(page, 'delete-shift', 'Remove shift');
+  await expect(getButton(page, 'Remove shift')).toBeHidden();
 });
 
 test('a point on Hachijōjima has no height until the site has its datum offset', async ({

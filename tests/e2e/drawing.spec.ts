@@ -42,13 +42,14 @@ test('a polygon is drawn across a restart, edited and deleted', async ({ organiz
   await expectMapColor(page, mapColors.light.selection, { x: 5, y: 10 }, 2);
   await checkScreen(page, 'draft');
   await getButton(page, 'Cancel drawing').click();
-  await getButton(page, 'Keep editing').click();
+  await answerConfirmation(page, 'confirm-draft-discard', 'Keep editing');
   await pressMapAt(page, K1);
   await expect(page.getByTestId('feature-panel')).toContainText(/Polygon 1.*200\.00 m²/);
 
   await getButton(page, 'Edit vertices').click();
   await vertices.getByText('K2').click();
   await getButton(page, 'Choose a point from the list').click();
+  await checkScreen(page, 'vertex-picker');
   await getButton(page, /^K5 /).click();
   await getButton(page, 'Finish').click();
   await expect(page.getByTestId('feature-panel')).toContainText('230.00 m²');

@@ -128,7 +128,9 @@ test('a manager of five new sites finds the late one, assigns it and prints last
     await expect(crew.getByTestId('unread-badge')).toHaveAccessibleName('未読 1 件（自分宛て 1 件）');
     await pressButtons(crew, '並べ替え');
     await checkScreen(crew, 'site-sort');
-    await pressButtons(crew, '保留が多い順');
+    // The picker exists only on a phone, so the wider screenshots close it.
+    await crew.keyboard.press('Escape');
+    await pressButtons(crew, '並べ替え', '保留が多い順');
     await expect(crew.getByTestId('site-item').first()).toContainText(/谷田部.*自分の担当 1 件/);
     await checkScreen(crew, 'sites-assigned');
     await openSiteTab(crew, LATE_SITE_NAME, 'Chat');
@@ -155,5 +157,15 @@ test('a manager of five new sites finds the late one, assigns it and prints last
     );
     await expect(ledger.locator('article').first().locator('.sketch')).toContainText('写真2');
     await expect(ledger.locator('article img')).toHaveCount(4);
+  });
+
+  await test.step('with a sixth site, the admin picks it before giving a role', async () => {
+    await pressButtons(admin, '戻る');
+    await createSite(admin, { name: '竹園 公園整備', sectionNames: ['園路'] });
+    await admin.setViewportSize({ width: 360, height: 740 });
+    await pressButtons(admin, '戻る', 'メンバー', /^遠藤/, '担当の現場を追加');
+    await checkScreen(admin, 'site-picker');
+    await pressButtons(admin, '竹園 公園整備', '園路 権限なし', /^編集者/);
+    await expect(getButton(admin, '園路 編集者')).toBeVisible();
   });
 });

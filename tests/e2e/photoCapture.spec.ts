@@ -5,7 +5,16 @@ import { listPhotoPaths } from '@/domain/photos/photoFiles';
 import { FILE_SERVER_URL } from '../../dev/media/fileServerAddress';
 import { buildPointInsert } from '../support/buildPointInsert';
 import { computeSha256 } from '../support/photoFixtures';
-import { answerConfirmation, checkScreen, expect, getButton, getVisibleText, test } from './support/fixtures';
+import {
+  answerConfirmation,
+  checkScreen,
+  expect,
+  getButton,
+  getVisibleText,
+  pressButtons,
+  test,
+} from './support/fixtures';
+import { getSyncIndicator } from './support/navigation';
 import { downloadExport, getTiles, readServerFile, readServerPhotos } from './support/photos';
 import { connectSimulator } from './support/simulator';
 
@@ -154,7 +163,15 @@ test('a point’s photo survives a restart and a refusal, is cropped, and is del
 
   await getButton(page, 'Edit details').click();
   await page.getByRole('textbox', { name: 'Title' }).fill('金属標');
+  await page.route(/documents:commit/, (route) => route.abort());
   await getButton(page, 'Save').click();
+  await expect(page.getByTestId('photo-picture')).toHaveAccessibleName('金属標');
+  await pressButtons(page, 'Back', 'Back');
+  await getSyncIndicator(page).click();
+  await expect(page.getByTestId('pending-changes')).toContainText('Edit: Photo “金属標”');
+  await page.unrouteAll();
+  await page.goto(`/sites/${organization.siteId}/points/K1`);
+  await getButton(page, /^K1 Wide/).click();
   await expect
     .poll(() => readServerPhotos(organization))
     .toMatchObject([{ title: '金属標', point_id: 'K1', view: 'wide' }]);

@@ -9,7 +9,7 @@ import { addCameraExif } from '../../dev/media/addCameraExif';
 import { seedPhoto } from '../../dev/media/seedPhoto';
 import { buildPointInsert } from '../support/buildPointInsert';
 import { CELL_PIXELS, encodeCells } from '../support/photoFixtures';
-import { checkScreen, expect, getButton, getVisibleText, test } from './support/fixtures';
+import { checkScreen, expect, getButton, getVisibleText, pressButtons, test } from './support/fixtures';
 import { pressMapAt } from './support/map';
 import { addPhotoFiles, downloadExport, getTiles, readServerPhotos } from './support/photos';
 
@@ -125,6 +125,10 @@ test('grid, viewer and export agree for 8 orientations and 4 rotations with a cr
     ]);
     expect(sampleCells(picture, expected), `export ${name}`).toEqual(expected);
   }
+
+  await pressButtons(page, 'Select photos', 'Select all', 'Edit details');
+  await expect(page.getByRole('dialog')).toContainText('all 32 selected photos');
+  await pressButtons(page, 'Cancel', 'End selection');
 
   await getTiles(page).filter({ hasText: CASES[0].name }).click();
   await page.setViewportSize({ width: 390, height: 844 });

@@ -103,7 +103,7 @@ test('a manager sets up processes, updates and assigns a cell, and sees the site
 
   await expect(getCell(page, 'Culvert, Section B')).toBeVisible();
   await expect(getCell(page, 'Culvert, Section A')).toBeHidden();
-  await setPercent(page, 'Survey, Section A', '１００');
+  await setPercent(page, 'Survey, Section A', '１００％');
   await expect(getCell(page, 'Survey, Section A')).toHaveAccessibleName(/Done 100%/);
   await setPercent(page, 'Staking, Section A', '150');
   await expect(page.getByRole('alert')).toHaveText('Enter 100 or less');
@@ -176,9 +176,16 @@ test('an offline edit that loses to a later one is reported with both values', a
   const office = await openApp('colleague', 'progress', await createDevice());
   await setPercent(office, 'Staking, Section A', '80');
   await expect(getCell(office, 'Staking, Section A')).toHaveAccessibleName(/80%/);
+  await setPercent(office, 'Staking, Section B', '20');
+  await expect(getCell(office, 'Staking, Section B')).toHaveAccessibleName(/20%/);
   await expect(getSyncIndicator(office)).toHaveAccessibleName(/Synced/);
+  // A save that changes nothing is not an edit.
+  await setPercent(page, 'Staking, Section B', '0');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(getSyncIndicator(page)).toContainText('1 pending');
   await page.context().setOffline(false);
   await expect(getCell(page, 'Staking, Section A')).toHaveAccessibleName(/80%/);
+  await expect(getCell(page, 'Staking, Section B')).toHaveAccessibleName(/20%/);
   await expect(page.getByTestId('toast')).toContainText('Staking');
   await getButton(page, 'Close').click();
   await getSyncIndicator(page).click();

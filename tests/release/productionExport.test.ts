@@ -5,6 +5,7 @@ import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
+import { AxeBuilder } from '@axe-core/playwright';
 import { chromium } from '@playwright/test';
 import sirv from 'sirv';
 import { beforeAll, expect, it, onTestFinished } from 'vitest';
@@ -67,11 +68,12 @@ it('names each missing setting in place of the sign-in screen', async () => {
   await once(server, 'listening');
   const browser = await chromium.launch({ executablePath: findChromium() });
   onTestFinished(() => browser.close().then(() => void server.close()));
-  const page = await browser.newPage();
+  const page = await (await browser.newContext({ colorScheme: 'dark' })).newPage();
   await page.goto(`http://127.0.0.1:${server.address().port}/`);
   await page.getByText('EXPO_PUBLIC_').first().waitFor();
   expect((await page.innerText('body')).match(/EXPO_PUBLIC_\w+/g)).toEqual([
     'EXPO_PUBLIC_FIREBASE_PROJECT_ID',
     'EXPO_PUBLIC_FIREBASE_APP_ID',
   ]);
+  expect((await new AxeBuilder({ page }).withRules('color-contrast').analyze()).violations).toEqual([]);
 });

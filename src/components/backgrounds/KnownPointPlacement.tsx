@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type ImagePosition, type KnownPoint, placeByKnownPoints } from '@/domain/backgrounds/placement';
 import { captureAppError } from '@/domain/captureAppError';
-import { formatMeters, parseDecimal } from '@/domain/text/numbers';
+import { formatMeters, parseQuantity } from '@/domain/text/numbers';
 import { useSiteRecords } from '@/hooks/records/useRecords';
 import { useOpenSite } from '@/hooks/site/useOpenSite';
 import { PointSelectField } from '../points/PointSelectField';
@@ -20,7 +20,7 @@ interface KnownPointInput {
 const EMPTY_INPUT: KnownPointInput = { x: '', y: '' };
 
 function parseKnownPoint({ imagePosition, ...input }: KnownPointInput): KnownPoint | undefined {
-  const [x, y] = [parseDecimal(input.x), parseDecimal(input.y)];
+  const [x, y] = [parseQuantity(input.x, 'm'), parseQuantity(input.y, 'm')];
   return imagePosition && x !== undefined && y !== undefined
     ? { imagePosition, position: { x, y } }
     : undefined;
@@ -82,7 +82,7 @@ export function KnownPointPlacement({ draft }: { draft: BackgroundDraft }): Reac
       <Row align="flex-start">
         {(['x', 'y'] as const).map((axis) => {
           const text = activeInput[axis];
-          const isInvalid = text.trim().length > 1 && parseDecimal(text) === undefined;
+          const isInvalid = text.trim().length > 1 && parseQuantity(text, 'm') === undefined;
           return (
             <NumberField
               key={axis}

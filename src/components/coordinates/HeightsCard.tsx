@@ -9,7 +9,7 @@ import { useOpenSite } from '@/hooks/site/useOpenSite';
 import { heightDatumOffsetSchema } from '@/types/records/coordinateSettings';
 import { Button, Card, DetailRow, FormDialog, FormNumberField, Text } from '../ui';
 
-const formSchema = z.object({ offset: createNumberInputSchema(heightDatumOffsetSchema.optional()) });
+const formSchema = z.object({ offset: createNumberInputSchema(heightDatumOffsetSchema.optional(), 'm') });
 
 function HeightDatumDialog({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation('coordinates');

@@ -26,6 +26,7 @@ export function FeatureDialog({
   const { name, layer, pipe_diameter_mm: diameterSchema } = featureTable.fields.shape;
   const pipe_diameter_mm = createNumberInputSchema<number | undefined>(
     isPipe ? diameterSchema.unwrap() : diameterSchema,
+    'mm',
   );
   const form = useSchemaForm(z.object({ name, layer, pipe_diameter_mm }), {
     name: attributes.name,

@@ -8,7 +8,7 @@ import { antennaHeightSchema } from '@/types/records/pointObservation';
 import { Button, Form, FormNumberField } from '../ui';
 
 export const antennaHeightFormSchema = z.object({
-  antennaHeight: createNumberInputSchema(antennaHeightSchema),
+  antennaHeight: createNumberInputSchema(antennaHeightSchema, 'm'),
 });
 
 /** The field starts empty: a proposed value would be accepted unread. */

@@ -11,8 +11,8 @@ import { FormDialog, FormNumberField, ListRow, Row, SwitchRow, Text } from '../u
 const { shape } = measurementDefaultsSchema;
 const formSchema = measurementDefaultsSchema.extend({
   epoch_count: createNumberInputSchema(shape.epoch_count),
-  horizontal_tolerance_mm: createNumberInputSchema(shape.horizontal_tolerance_mm),
-  vertical_tolerance_mm: createNumberInputSchema(shape.vertical_tolerance_mm),
+  horizontal_tolerance_mm: createNumberInputSchema(shape.horizontal_tolerance_mm, 'mm'),
+  vertical_tolerance_mm: createNumberInputSchema(shape.vertical_tolerance_mm, 'mm'),
 });
 
 function MeasurementDefaultsDialog({ onClose }: { onClose: () => void }): ReactElement {

@@ -18,7 +18,7 @@ export function NextPointDialog({ onClose }: { onClose: () => void }): ReactElem
   const [nextPoint, setNextPoint] = useNextPoint();
   const { antennaHeight, setAntennaHeight } = useAntennaHeight();
   const schema = usePointAttributesSchema(useOpenSite().sectionScope).extend({
-    height: createNumberInputSchema(antennaHeightSchema.optional()),
+    height: createNumberInputSchema(antennaHeightSchema.optional(), 'm'),
   });
   const form = useSchemaForm(schema, {
     ...toAttributesInput(nextPoint),

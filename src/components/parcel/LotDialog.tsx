@@ -17,7 +17,7 @@ import { CornerField } from './CornerField';
 const formSchema = z.object({
   lot_number: lotSchema.shape.lot_number,
   land_category: nameSchema,
-  registered_area: createNumberInputSchema(lotSchema.shape.registered_area),
+  registered_area: createNumberInputSchema(lotSchema.shape.registered_area, 'm²'),
   cornerIds: z.array(z.string()),
 });
 

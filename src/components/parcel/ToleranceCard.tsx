@@ -20,7 +20,9 @@ import { sideLengthSchema } from '@/types/records/lot';
 import { Card, Column, FormDialog, FormNumberField, ListRow, PagedRows, StatusChip } from '../ui';
 import { AccuracyClassField } from './AccuracyClassField';
 
-const lengthFormSchema = z.object({ recordedLength: createNumberInputSchema(sideLengthSchema.optional()) });
+const lengthFormSchema = z.object({
+  recordedLength: createNumberInputSchema(sideLengthSchema.optional(), 'm'),
+});
 
 export function ToleranceChip({
   isWithinTolerance,

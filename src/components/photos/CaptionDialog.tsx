@@ -7,7 +7,7 @@ import { useProcesses } from '@/hooks/progress/useProcesses';
 import { useRecords } from '@/hooks/records/useRecords';
 import { PHOTO_VIEWS, type PhotoCaption, photoCaptionSchema } from '@/types/records/photo';
 import type { RecordScope } from '@/types/records/table';
-import { ChoiceChips, FormDialog, FormTextField, SelectField } from '../ui';
+import { Banner, ChoiceChips, FormDialog, FormTextField, SelectField } from '../ui';
 import { listRecordOptions } from './recordOptions';
 
 const { process_id, point_id, view } = photoCaptionSchema.shape;
@@ -22,11 +22,19 @@ interface CaptionDialogProps {
   caption: PhotoCaption;
   /** Its points and processes are offered, with the site's common processes. */
   scope: RecordScope;
+  /** Default: 1. */
+  photoCount?: number;
   onSubmit: (caption: PhotoCaption) => Promise<void> | void;
   onClose: () => void;
 }
 
-export function CaptionDialog({ caption, scope, onSubmit, onClose }: CaptionDialogProps): ReactElement {
+export function CaptionDialog({
+  caption,
+  scope,
+  photoCount = 1,
+  onSubmit,
+  onClose,
+}: CaptionDialogProps): ReactElement {
   const { t } = useTranslation('photos');
   const form = useSchemaForm(formSchema, caption);
   const values = useWatch({ control: form.control });
@@ -50,6 +58,7 @@ export function CaptionDialog({ caption, scope, onSubmit, onClose }: CaptionDial
         })
       }
     >
+      {photoCount > 1 && <Banner severity="info" message={t('caption.multiple', { total: photoCount })} />}
       <FormTextField control={form.control} name="title" label={t('fields.title')} />
       <SelectField
         label={t('fields.process')}

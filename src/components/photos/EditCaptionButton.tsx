@@ -33,6 +33,7 @@ export function EditCaptionButton({
         <CaptionDialog
           caption={initialCaption}
           scope={isOneSection ? photos[0] : siteScope}
+          photoCount={photos.length}
           onSubmit={(caption) =>
             saveChanges(
               photos.map((photo) => buildUpdate('photos', photo, diffCaptions(initialCaption, caption))),

@@ -109,7 +109,8 @@ export function PhotoTile({ photo, size, onPress, isSelected }: PhotoTileProps):
 }
 
 const useStyles = createStylesHook((palette) => ({
-  tile: { borderRadius: radii.chip, overflow: 'hidden' },
+  // In a browser, Shift + click would otherwise select the text of the page.
+  tile: { borderRadius: radii.chip, overflow: 'hidden', userSelect: 'none' },
   thumbnail: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -25,9 +25,9 @@ interface PointFormDialogProps {
 }
 
 const POSITION_INPUT_SHAPE = {
-  x: createNumberInputSchema(coordinateSchema),
-  y: createNumberInputSchema(coordinateSchema),
-  h: createNumberInputSchema(heightSchema.optional()),
+  x: createNumberInputSchema(coordinateSchema, 'm'),
+  y: createNumberInputSchema(coordinateSchema, 'm'),
+  h: createNumberInputSchema(heightSchema.optional(), 'm'),
 };
 
 /** The coordinates of a measured point follow from its observation, so they are shown and cannot be typed. */

@@ -42,8 +42,11 @@ export function CellDialog({
       {t('lastChange', { name: getMemberName(cell.updated_by), time: formatDateTime(cell.updated_at) })}
     </Text>
   );
-  const saveCell = (patch: Partial<CellProgress>): Promise<void> =>
-    saveChanges([
+
+  async function saveCell(patch: Partial<CellProgress>): Promise<void> {
+    // Offline, an unchanged cell would become the later edit and overwrite a colleague's.
+    if (Object.keys(patch).length === 0) return;
+    await saveChanges([
       cell
         ? buildUpdate('progress_cells', cell, patch)
         : buildInsert(
@@ -53,6 +56,7 @@ export function CellDialog({
             cellId,
           ),
     ]);
+  }
 
   if (hasMinimumRole(role, 'editor')) {
     const assignableMembers = role === 'manager' ? listScopeMembers(directory, scope, 'editor') : undefined;

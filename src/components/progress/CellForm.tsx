@@ -8,7 +8,7 @@ import {
   diffProgress,
   getImpliedPercent,
 } from '@/domain/progress/progressStatus';
-import { parseDecimal } from '@/domain/text/numbers';
+import { parseQuantity } from '@/domain/text/numbers';
 import { createNumberInputSchema } from '@/hooks/forms/inputSchemas';
 import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
 import type { Member } from '@/types/directory';
@@ -18,7 +18,7 @@ import { ChoiceChips, FormDialog, FormTextField, NumberField, SelectField } from
 const { shape } = progressCellTable.fields;
 const cellFormSchema = z.object({
   status: shape.status,
-  percent: createNumberInputSchema(shape.percent),
+  percent: createNumberInputSchema(shape.percent, '%'),
   note: shape.note,
   assigneeId: shape.assignee_id.nullable(),
 });
@@ -62,7 +62,7 @@ export function CellForm({
   }
 
   function changePercent(text: string): void {
-    const nextPercent = parseDecimal(text);
+    const nextPercent = parseQuantity(text, '%');
     percent.field.onChange(text);
     if (nextPercent !== undefined) status.field.onChange(deriveStatus(status.field.value, nextPercent));
   }

@@ -42,9 +42,10 @@ function useGridMetrics(): GridMetrics {
   const isPhone = useLayoutSize() === 'phone';
   const scale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   return {
-    rowHeaderWidth: isPhone ? 108 : 220,
+    // At 360 px, the edge of a third column shows that the matrix scrolls sideways.
+    rowHeaderWidth: isPhone ? 100 : 220,
     columnHeaderHeight: 60 * scale,
-    minColumnWidth: 124 * scale,
+    minColumnWidth: 118 * scale,
     maxColumnWidth: 420,
     rowHeight: 78 * scale,
   };

@@ -6,7 +6,7 @@ import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
 import { toleranceSchema } from '@/types/records/restorationJob';
 import { Button, FormDialog, FormNumberField } from '../ui';
 
-const formSchema = z.object({ toleranceMm: createNumberInputSchema(toleranceSchema) });
+const formSchema = z.object({ toleranceMm: createNumberInputSchema(toleranceSchema, 'mm') });
 
 interface ToleranceProps {
   toleranceMm: number;

@@ -32,7 +32,7 @@ export function ControlDialog({ control, onSubmit, onClose }: ControlDialogProps
   const [knownPointId, setKnownPointId] = useState<string>();
   const schema = z.object({
     pointId: z.string().refine((pointId) => measuredPoints.some(({ id }) => id === pointId)),
-    knownHeight: createNumberInputSchema(heightSchema),
+    knownHeight: createNumberInputSchema(heightSchema, 'm'),
   });
   const form = useSchemaForm(schema, {
     pointId: control?.point_id ?? '',

@@ -25,7 +25,7 @@ export function pickFields(table: TableName, record: Fields): Fields {
 }
 
 export function getRecordName(fields: Fields | undefined): string {
-  return String(fields?.name ?? fields?.file_name ?? '');
+  return String(fields?.name || fields?.title || fields?.file_name || '');
 }
 
 export function getIdList(fields: Fields | undefined, key: 'vertex_ids' | 'chunk_ids'): string[] {

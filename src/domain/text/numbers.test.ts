@@ -1,6 +1,22 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { formatMeters, formatSigned, parseDecimal, toMillimeters } from './numbers';
+import { formatMeters, formatSigned, parseDecimal, parseQuantity, toMillimeters } from './numbers';
+
+describe('parseQuantity', () => {
+  it.each([
+    ['８０％', '%', 80],
+    ['1.800 m ', 'm', 1.8],
+    ['165.28㎡', 'm²', 165.28],
+    ['20', 'mm', 20],
+    ['10', '', 10],
+    ['1800mm', 'm', undefined],
+    ['180cm', 'm', undefined],
+    ['0.02m', 'mm', undefined],
+    ['m', 'm', undefined],
+  ])('reads %j in %j as %s', (text, unit, expected) => {
+    expect(parseQuantity(text, unit)).toBe(expected);
+  });
+});
 
 describe('parseDecimal', () => {
   it.each([

@@ -18,6 +18,14 @@ export function parseDecimal(text: string): number | undefined {
   return Number.isFinite(value) ? value : undefined;
 }
 
+/** Like `parseDecimal`, but the number may be followed by `unit`. Any other unit makes the text non-numeric. */
+export function parseQuantity(text: string, unit: string): number | undefined {
+  const [quantity, suffix] = [text, unit].map((part) => part.normalize('NFKC').trim());
+  return parseDecimal(
+    quantity.endsWith(suffix) ? quantity.slice(0, quantity.length - suffix.length) : quantity,
+  );
+}
+
 /** Like `toFixed`, but a value that rounds to zero has no minus sign. */
 export function formatFixed(value: number, decimalCount: number): string {
   const text = value.toFixed(decimalCount);

@@ -1,13 +1,17 @@
 import { z } from 'zod';
-import { parseDecimal } from '@/domain/text/numbers';
+import { parseQuantity } from '@/domain/text/numbers';
 
-function parseNumberText(text: string): number | undefined {
-  return text.trim() === '' ? undefined : (parseDecimal(text) ?? NaN);
+function parseNumberText(text: string, unit: string): number | undefined {
+  return text.trim() === '' ? undefined : (parseQuantity(text, unit) ?? NaN);
 }
 
-/** The schema of a NumberField: parses the typed text, then applies `schema`. Empty text is undefined. */
+/** The schema of a NumberField: parses the text, which may end in `unit`, then applies `schema`. Empty is undefined. */
 export function createNumberInputSchema<Output extends number | undefined>(
   schema: z.ZodType<Output>,
+  unit: string = '',
 ): z.ZodType<Output, string> {
-  return z.string().transform<unknown>(parseNumberText).pipe(schema);
+  return z
+    .string()
+    .transform<unknown>((text) => parseNumberText(text, unit))
+    .pipe(schema);
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { parseDecimal } from '@/domain/text/numbers';
+import { parseQuantity } from '@/domain/text/numbers';
 
 /** Far beyond a tape or a hand-held distance meter. */
 const MAX_LENGTH_METERS = 10_000;
@@ -16,7 +16,7 @@ interface LengthInput {
 export function useLengthInput({ isSigned }: { isSigned: boolean }): LengthInput {
   const { t } = useTranslation();
   const [text, setText] = useState(isSigned ? '0' : '');
-  const meters = parseDecimal(text);
+  const meters = parseQuantity(text, 'm');
 
   function getErrorMessage(): string | undefined {
     if (meters === undefined) return text.trim() === '' ? undefined : t('validation.number');

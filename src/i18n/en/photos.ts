@@ -70,7 +70,12 @@ export const photos: typeof japanese = {
     done: 'Photos added to {{section}}: {{total}}',
     partial: 'Added: {{total}}. Not added: {{failed}}.',
   },
-  caption: { title: 'Details', edit: 'Edit details', prompt: 'Set title, process and point' },
+  caption: {
+    title: 'Details',
+    edit: 'Edit details',
+    prompt: 'Set title, process and point',
+    multiple: 'Only the fields that you change are set, on all {{total}} selected photos.',
+  },
   camera: {
     title: 'Camera',
     open: 'Take photo',

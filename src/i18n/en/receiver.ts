@@ -26,7 +26,7 @@ export const receiver: typeof japanese = {
   connection: {
     retry: 'Reconnecting, attempt {{number}} of {{total}}',
     closedWithSite: 'Receiver disconnected because the site was closed',
-    forgetTitle: 'Forget {{name}}?',
+    forgetTitle: 'Delete the settings of {{name}}?',
     forgetMessage: 'Its correction settings and password are removed from this device. Measured points stay.',
   },
   scan: {

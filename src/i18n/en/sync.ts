@@ -76,6 +76,7 @@ export const sync: typeof japanese = {
   },
   fields: {
     name: 'Name',
+    title: 'Title',
     x: 'X',
     y: 'Y',
     h: 'H',

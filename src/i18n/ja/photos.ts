@@ -61,7 +61,12 @@ export const photos = {
     done: '「{{section}}」に{{total}}枚を追加しました',
     partial: '{{total}}枚を追加しました。次の{{failed}}件は追加していません。',
   },
-  caption: { title: '写真情報', edit: '写真情報を編集', prompt: 'タイトル・工程・測点を設定' },
+  caption: {
+    title: '写真情報',
+    edit: '写真情報を編集',
+    prompt: 'タイトル・工程・測点を設定',
+    multiple: '変更した項目だけを、選択中の{{total}}枚すべてに反映します。',
+  },
   camera: {
     title: '撮影',
     open: '撮影',

@@ -48,7 +48,7 @@ export const sync = {
     itemCount: '{{count}}件',
     restore: '元に戻す',
     dismiss: '確認済みにする',
-    dismissAll: 'すべて確認済みにする',
+    dismissAll: 'すべて確認',
     dismissAllTitle: '{{count}}件をすべて確認済みにしますか？',
     dismissAllMessage: '上書きされた値には戻せなくなります。',
   },
@@ -73,6 +73,7 @@ export const sync = {
   },
   fields: {
     name: '名称',
+    title: 'タイトル',
     x: 'X',
     y: 'Y',
     h: '標高',
