@@ -78,6 +78,7 @@ export function ConstructionPanel({
           }}
           derivation={{
             is_computed: true,
+            source_points: designs,
             fit_status: getWorstStatus(designs.map(({ fit_status }) => fit_status)),
           }}
           onSaved={stopTool}

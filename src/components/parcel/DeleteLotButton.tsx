@@ -6,18 +6,18 @@ import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import type { SectionLot } from '@/hooks/parcel/useLots';
 import { usePointOwnership } from '@/hooks/points/usePointOwnership';
 import { useSectionRecords } from '@/hooks/records/useRecords';
+import { useRestorationIndex } from '@/hooks/restoration/useRestorationIndex';
 import { DeleteRecordButton } from '../records/DeleteRecordButton';
 
-/** The last piece of a subdivision takes its new corners with it, except those that have a note or a photo. */
+/** The last piece of a subdivision takes its unreferenced new corners with it. */
 export function DeleteLotButton({ feature, survey }: SectionLot): ReactElement {
   const { t } = useTranslation('parcel');
   const navigation = useAppNavigation();
   const features = useSectionRecords('features');
   const photos = useSectionRecords('photos');
+  const index = useRestorationIndex();
   const { ownPoints, ownNames } = usePointOwnership(
-    (survey ? listPieceOnlyCorners(survey, features) : []).filter(
-      ({ id, note }) => !note && !photos.some(({ point_id }) => point_id === id),
-    ),
+    survey ? listPieceOnlyCorners(survey, { index, features, photos }) : [],
   );
   return (
     <DeleteRecordButton

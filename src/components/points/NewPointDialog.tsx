@@ -13,7 +13,7 @@ interface NewPointDialogProps {
   title?: string;
   proposal?: Partial<PointFormValues>;
   /** Of a computed point. */
-  derivation?: Pick<SurveyPointFields, 'is_computed' | 'fit_status'>;
+  derivation?: Pick<SurveyPointFields, 'is_computed' | 'fit_status' | 'source_points'>;
   onSaved?: () => void;
   onClose: () => void;
 }

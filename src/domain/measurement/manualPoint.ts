@@ -21,7 +21,7 @@ export function buildPositionPatch(
     y,
     h,
     ...(h !== point.h && { ell_h: undefined, tin_correction: undefined }),
-    ...(hasMoved && { is_computed: undefined, plan_corner: undefined }),
+    ...(hasMoved && { is_computed: undefined, plan_corner: undefined, source_points: undefined }),
     ...(hasMoved && point.fit_status === 'passed' && { fit_status: undefined }),
   };
 }

@@ -8,7 +8,8 @@ import { roundPosition } from '../geometry/vector';
 import { buildManualPointFields } from '../measurement/manualPoint';
 import { getUnusedPointName } from '../measurement/pointNames';
 import { buildInsert, buildUpdate, getRecordScope } from '../records/recordChanges';
-import { type LotSurvey } from './lot';
+import type { SectionRecords } from '../stakeout/sectionStakeoutList';
+import type { LotSurvey } from './lot';
 import type { CutVertex } from './ringCut';
 
 const LOT_LAYER = '筆界';
@@ -104,14 +105,19 @@ export function buildSubdivisionChanges(
 }
 
 /**
- * The corners that a subdivision added and that only this piece still uses. Without the piece they mark no boundary,
- * and would be listed beside the corners of the next subdivision.
+ * The corners that a subdivision added, that have no note, and that no record but this piece refers to. Without the
+ * piece they mark no boundary, and would be listed beside the corners of the next subdivision.
  */
 export function listPieceOnlyCorners(
   { feature, corners }: LotSurvey,
-  features: readonly Feature[],
+  { index: { records }, features, photos }: SectionRecords,
 ): SurveyPoint[] {
   if (!features.some(({ id }) => id === feature.lot.parent_id)) return [];
-  const usedIds = new Set(features.flatMap(({ id, vertex_ids }) => (id === feature.id ? [] : vertex_ids)));
-  return corners.filter(({ id, is_computed }) => is_computed && !usedIds.has(id));
+  const designs = records.points.flatMap(({ design, source_points }) => design ?? source_points ?? []);
+  const referencedIds = new Set([
+    ...features.flatMap(({ id, vertex_ids }) => (id === feature.id ? [] : vertex_ids)),
+    ...[...designs, ...photos].map(({ point_id }) => point_id),
+    ...records.jobs.flatMap(({ control_pairs }) => control_pairs.map(({ measured_id }) => measured_id)),
+  ]);
+  return corners.filter(({ id, is_computed, note }) => is_computed && !note && !referencedIds.has(id));
 }

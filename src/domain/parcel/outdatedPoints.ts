@@ -25,11 +25,15 @@ function isJunction(cornerId: string, pieces: readonly Feature[]): boolean {
 }
 
 /**
- * The ids of the computed corners that no longer follow from their source: restored corners that differ from the
- * latest fit of their plan, and the new corners of a subdivision whose lot is outdated or has moved away from them.
+ * The ids of the computed points that no longer follow from their source: restored corners that differ from the
+ * latest fit of their plan, the new corners of a subdivision whose lot is outdated or has moved away from them, and
+ * constructed points with a source that is outdated or has moved.
  */
-function findOutdatedPointIds(index: RestorationIndex, features: readonly Feature[]): Set<string> {
-  const outdatedIds = new Set(
+function findOutdatedPointIds(
+  index: RestorationIndex,
+  features: readonly Feature[],
+): Set<string | undefined> {
+  const outdatedIds = new Set<string | undefined>(
     index.records.points
       .filter((point) => point.fit_status && isOutdatedRestoredPoint(point, index))
       .map(({ id }) => id),
@@ -37,6 +41,20 @@ function findOutdatedPointIds(index: RestorationIndex, features: readonly Featur
   const lots = features.filter(isLotFeature);
   const piecesByParentId = groupByKey(lots, ({ lot }) => lot.parent_id);
   const findPoints = (ids: string[]): SurveyPoint[] => ids.flatMap((id) => index.findPoint(id) ?? []);
+
+  // In order of creation, so that each point follows its sources.
+  const constructedPoints = index.records.points
+    .filter(({ source_points }) => source_points)
+    .sort((left, right) => left.measured_at - right.measured_at);
+
+  function isOutdatedSource(source: StakeDesign): boolean {
+    const current = index.findCurrentDesign(source) ?? source;
+    return outdatedIds.has(source.point_id) || getPositionKey(current) !== getPositionKey(source);
+  }
+
+  function inspectConstruction({ id, source_points }: SurveyPoint): void {
+    if (source_points?.some(isOutdatedSource)) outdatedIds.add(id);
+  }
 
   function inspectSubdivision({ id, vertex_ids }: Feature): void {
     const pieces = piecesByParentId.get(id) ?? [];
@@ -52,7 +70,10 @@ function findOutdatedPointIds(index: RestorationIndex, features: readonly Featur
   }
 
   const lotIds = new Set<string | undefined>(lots.map(({ id }) => id));
+  // A constructed point can be a corner of an undivided lot, or stem from a new corner of its pieces.
+  constructedPoints.forEach(inspectConstruction);
   lots.filter(({ lot }) => !lotIds.has(lot.parent_id)).forEach(inspectSubdivision);
+  constructedPoints.forEach(inspectConstruction);
   return outdatedIds;
 }
 
@@ -60,7 +81,7 @@ export type OutdatedCheck = (design: Pick<StakeDesign, 'point_id' | 'restoration
 
 /** The corners of a job are outdated when it is superseded or one of its inputs has changed. */
 export function createOutdatedCheck(index: RestorationIndex, features: readonly Feature[]): OutdatedCheck {
-  const pointIds: Set<string | undefined> = findOutdatedPointIds(index, features);
+  const pointIds = findOutdatedPointIds(index, features);
   return ({ point_id, restoration_job_id }) =>
     restoration_job_id ? index.getJobState(restoration_job_id) !== 'current' : pointIds.has(point_id);
 }

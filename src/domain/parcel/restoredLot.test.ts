@@ -8,6 +8,7 @@ import { annotatePoints } from '../reports/annotatePoints';
 import { buildRestorationSheet } from '../reports/restorationSheet';
 import { formatFitWarning } from '../reports/sheet';
 import { listRestoredOutlines } from '../restoration/solution';
+import { toStakeDesign } from '../stakeout/stakeoutList';
 import { isLotFeature, resolveCorners, setRecordedLength, surveyLot } from './lot';
 import { buildLotUpdate, buildSubdivisionChanges, listPieceOnlyCorners, nameSubdivision } from './lotChanges';
 import { createOutdatedCheck } from './outdatedPoints';
@@ -112,6 +113,49 @@ it('warns on the sheet of a job that is superseded or whose control point has ch
   expect(listOutdatedNames(editedSection)).toEqual(['K4R', 'K5']);
 });
 
+it('marks nothing after a new fit that moves no corner, with or without plan_corner', () => {
+  const jobs = [JOB, { ...JOB, id: 'later', created_at: 1 }];
+  const bareCorners = REGISTERED.points.map((point) => ({ ...point, plan_corner: undefined }));
+  for (const points of [REGISTERED.points, bareCorners]) {
+    const section = { ...REGISTERED, jobs, points };
+    expect(listOutdatedNames(section)).toEqual([]);
+    expect(updateLot(section)).toEqual(section);
+  }
+});
+
+it('does not take a lot that was drawn through an excluded marker or a stake for a restored one', () => {
+  const job = buildJob([...MARKER_ROWS, [10, 25]]);
+  const excludedPair = { ...job.control_pairs[0], recorded_id: 'K4', measured_id: 'K4', is_included: false };
+  const stake = buildPoint('K4RS', 10, 25, { design: buildIndex().listDesigns(job)[0] });
+  const jobs = [{ ...job, control_pairs: [...job.control_pairs, excludedPair] }];
+  const findOutline = createOutlineFinder(buildIndex({ jobs, points: [...MARKERS, stake] }));
+  expect([MARKERS, MARKERS.with(3, stake)].map((corners) => findOutline(corners)?.job.id)).toEqual([
+    undefined,
+    undefined,
+  ]);
+});
+
+it('marks the points constructed from a restored corner that a new fit moves', () => {
+  const constructPoint = (name: string, source: SurveyPoint) =>
+    buildPoint(name, source.x + 1, source.y, {
+      fix: 'manual',
+      measured_at: source.measured_at + 1,
+      source_points: [toStakeDesign(source)],
+    });
+  const [movedCorner, unmovedCorner] = REGISTERED.points.slice(-2);
+  const offsetPoint = constructPoint('P1', movedCorner);
+  const points = [
+    ...REGISTERED.points,
+    constructPoint('P2', offsetPoint),
+    offsetPoint,
+    constructPoint('P3', unmovedCorner),
+    constructPoint('P4', buildPoint('Deleted', 50, 50)),
+  ];
+  expect(listOutdatedNames({ ...REGISTERED, points })).toEqual([]);
+  expect(listOutdatedNames({ ...REFITTED, points })).toEqual(['K4R', 'P2', 'P1']);
+  expect(listOutdatedNames(updateLot({ ...REFITTED, points }))).toEqual(['P2', 'P1']);
+});
+
 describe('a lot after a new fit', () => {
   it.each([
     ['both jobs', REFITTED],
@@ -169,12 +213,33 @@ describe('a subdivision', () => {
     expect(listOutdatedNames(bentSection)).toEqual([]);
   });
 
+  const [parent, piece] = section.features;
+
+  function listDeletedNames(overrides: Partial<Section>, photos: { point_id: string }[] = []) {
+    const { features, ...records } = { ...section, features: [parent, piece], ...overrides };
+    const survey = surveyFirstLot({ ...records, features: [piece] });
+    return listPieceOnlyCorners(survey, { index: buildIndex(records), features, photos }).map(
+      ({ name }) => name,
+    );
+  }
+
   it('loses its new corners with its last piece, while the undivided lot exists', () => {
-    const [parent, piece] = section.features;
-    const survey = surveyFirstLot({ ...section, features: [piece] });
     const names = [section.features, [parent, piece], [piece]].map((features) =>
-      listPieceOnlyCorners(survey, features).map(({ name }) => name),
+      listDeletedNames({ features }),
     );
     expect(names).toEqual([[], ['B1', 'B2'], []]);
+  });
+
+  it('keeps a new corner that has a note, or that a stake, construction, job or photo refers to', () => {
+    const corner = section.points.at(-2)!;
+    const design = toStakeDesign(corner);
+    const control_pairs = [{ ...JOB.control_pairs[0], measured_id: corner.id }];
+    expect([
+      listDeletedNames({ points: section.points.with(-2, { ...corner, note: 'Agreed' }) }),
+      listDeletedNames({ points: [...section.points, buildPoint('B1S', 0, 4, { design })] }),
+      listDeletedNames({ points: [...section.points, buildPoint('P1', 1, 4, { source_points: [design] })] }),
+      listDeletedNames({ jobs: [{ ...JOB, control_pairs }] }),
+      listDeletedNames({}, [{ point_id: corner.id }]),
+    ]).toEqual(Array(5).fill(['B2']));
   });
 });

@@ -35,8 +35,9 @@ export function createOutlineFinder(
   );
   const pairedCorners = groupByKey(
     index.records.jobs.flatMap(({ coordinate_set_id, control_pairs }) =>
-      control_pairs.map(({ measured_id, recorded_id }) => ({
+      control_pairs.map(({ measured_id, recorded_id, is_included }) => ({
         measured_id,
+        is_included,
         coordinate_set_id,
         name: recorded_id,
       })),
@@ -44,8 +45,14 @@ export function createOutlineFinder(
     ({ measured_id }) => measured_id,
   );
   return (corners) => {
+    const restoredCorners = corners.map((point) => index.findPlanCorner(toStakeDesign(point)));
+    // A lot of markers alone, one of which no fit includes, was drawn by hand.
+    const hasRestoredCorner = restoredCorners.some(Boolean);
     const planCorners = corners.map(
-      (point) => pairedCorners.get(point.id) ?? [index.findPlanCorner(toStakeDesign(point))],
+      ({ id }, cornerIndex) =>
+        pairedCorners.get(id)?.filter(({ is_included }) => is_included || hasRestoredCorner) ?? [
+          restoredCorners[cornerIndex],
+        ],
     );
     return outlines.find(
       ({ job, outline: { vertices } }) =>

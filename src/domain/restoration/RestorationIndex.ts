@@ -1,7 +1,8 @@
-import type { PlanePosition } from '@/types/primitives';
+import type { NamedPosition, PlanePosition } from '@/types/primitives';
 import type { CoordinateSet } from '@/types/records/coordinateSet';
 import type { RestorationJob } from '@/types/records/restorationJob';
 import type { PlanCorner, StakeDesign, SurveyPoint } from '@/types/records/surveyPoint';
+import { computeDistance } from '../geometry/plane';
 import { getPositionKey, roundPosition } from '../geometry/vector';
 import { deriveUnusedName } from '../measurement/pointNames';
 import { toStakeDesign } from '../stakeout/stakeoutList';
@@ -19,6 +20,14 @@ export interface RestorationRecords {
 type JobState = 'current' | 'changed' | 'superseded';
 
 const RESTORED_SUFFIX = 'R';
+const MAX_SUCCESSOR_DISTANCE_METERS = 1;
+
+/** Whether `candidate` replaces the deleted source of `design`. Names such as B1 are reused elsewhere on a site. */
+function isSuccessor(design: StakeDesign, candidate: NamedPosition): boolean {
+  return (
+    candidate.name === design.name && computeDistance(design, candidate) <= MAX_SUCCESSOR_DISTANCE_METERS
+  );
+}
 
 function getCornerKey({ coordinate_set_id }: Pick<PlanCorner, 'coordinate_set_id'>, name: string): string {
   return `${coordinate_set_id}/${name}`;
@@ -97,16 +106,17 @@ export class RestorationIndex {
     return this.pointsById.get(id);
   };
 
-  /** A deleted point is succeeded by one of its name, as after a revised import or a new subdivision. */
-  private findDesignPoint({ point_id, name }: StakeDesign): SurveyPoint | undefined {
-    const point = this.findPoint(point_id);
-    if (point || point_id === undefined) return point;
+  /** A deleted point can have a successor, as after a revised import. */
+  private findDesignPoint(design: StakeDesign): SurveyPoint | undefined {
+    const point = this.findPoint(design.point_id);
+    if (point || design.point_id === undefined) return point;
     this.designPointsByName ??= new Map(
       this.records.points
         .filter(({ fix }) => fix === 'manual')
         .map((candidate) => [candidate.name, candidate]),
     );
-    return this.designPointsByName.get(name);
+    const candidate = this.designPointsByName.get(design.name);
+    return candidate && isSuccessor(design, candidate) ? candidate : undefined;
   }
 
   findCurrentJob(planId: string): RestorationJob | undefined {
@@ -141,8 +151,10 @@ export class RestorationIndex {
 
   /** The corner that `design` restores. A design whose point has no `plan_corner` is identified by its position. */
   findPlanCorner(design: StakeDesign): PlanCorner | undefined {
-    if (design.fit_status === undefined) return undefined;
-    return this.findPoint(design.point_id)?.plan_corner ?? this.cornersByPosition.get(getPositionKey(design));
+    const point = this.findPoint(design.point_id);
+    // The design of a stake's own point inherits a `fit_status`, but restores no corner.
+    if ((point ?? design).fit_status === undefined) return undefined;
+    return point?.plan_corner ?? this.cornersByPosition.get(getPositionKey(design));
   }
 
   /** What `design` has become through edits of its point and later fits. Undefined when its source no longer exists. */
@@ -150,11 +162,13 @@ export class RestorationIndex {
     const point = this.findDesignPoint(design);
     const pointDesign = point && toStakeDesign(point);
     const corner = this.findPlanCorner(pointDesign ?? design);
-    if (corner && this.findCurrentJob(corner.coordinate_set_id))
-      return this.currentDesignsByCorner.get(getCornerKey(corner, corner.name));
+    if (corner && this.findCurrentJob(corner.coordinate_set_id)) {
+      const current = this.currentDesignsByCorner.get(getCornerKey(corner, corner.name));
+      return current && { ...current, h: point?.h };
+    }
     if (design.restoration_job_id === undefined) return pointDesign;
-    // The job was deleted, so only the name identifies the corner.
-    return [...this.currentDesignsByCorner.values()].find(({ name }) => name === design.name);
+    // The job was deleted.
+    return [...this.currentDesignsByCorner.values()].find((current) => isSuccessor(design, current));
   }
 }
 

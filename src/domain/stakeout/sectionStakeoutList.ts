@@ -6,7 +6,7 @@ import { findExcludedMarkers } from '../restoration/solution';
 import { compareNames } from '../text/search';
 import { buildStakeoutEntries, isStakedPoint, type StakeoutEntry, toStakeDesign } from './stakeoutList';
 
-interface SectionRecords {
+export interface SectionRecords {
   index: RestorationIndex;
   features: readonly Feature[];
   photos: readonly { point_id?: string }[];

@@ -3,7 +3,7 @@ import { buildIndex, buildJob, buildPoint } from '../../../tests/support/boundar
 import { isObsoleteDesign } from '../restoration/solution';
 import { buildLineDesign, computeGuidance, computeTickIntervalMs, locateOnLine } from './guidance';
 import { buildSectionStakeoutList } from './sectionStakeoutList';
-import { buildStakeoutEntries, findNearestUnstaked } from './stakeoutList';
+import { buildStakeoutEntries, findNearestUnstaked, toStakeDesign } from './stakeoutList';
 
 const ORIGIN = { name: 'A', x: 0, y: 0 };
 
@@ -95,6 +95,27 @@ describe('the stakeout list', () => {
       { ...stake, design: { name: 'D1', x: 10, y: 20, point_id: 'D1' } },
     ];
     expect(listEntries({ points })).toMatchObject([{ state: 'pending', design: { x: 10.5 } }]);
+  });
+
+  it('does not judge a stake against a distant design that took the name of its deleted one', () => {
+    const otherJob = { ...job, id: 'other', stakeout_points: [{ ...job.stakeout_points[0], x: 60 }] };
+    const pointDesign = { name: 'K3', x: 10, y: 20, point_id: 'deleted' };
+    const points = [buildPoint('K3', 60, 20, { fix: 'manual' })];
+    expect(buildIndex({ jobs: [otherJob] }).findCurrentDesign(designs[0])).toBeUndefined();
+    expect(buildIndex({ points }).findCurrentDesign(pointDesign)).toBeUndefined();
+  });
+
+  it.each(['job', 'later'])('pairs a stake that has the plan’s name with the renamed corner of %s', (id) => {
+    const records = { jobs: [{ ...job, id }], points: [buildPoint('K3', 10.3, 20), stake] };
+    expect(listEntries(records).filter(({ state }) => state === 'staked')).toMatchObject([
+      { design: { name: 'K3R' }, stake: { name: 'K3S' } },
+    ]);
+    expect(buildIndex(records).findCurrentDesign(designs[0])).toMatchObject({ name: 'K3R', x: 10, y: 20 });
+  });
+
+  it('keeps the height that was typed for a restored corner', () => {
+    const corner = buildPoint('K3', 10, 20, { h: 5, fix: 'manual', fit_status: job.validation_status });
+    expect(buildIndex({ jobs: [job], points: [corner] }).findCurrentDesign(toStakeDesign(corner))?.h).toBe(5);
   });
 
   it('lists the latest job of a plan with its markers, and which have a photo', () => {

@@ -24,7 +24,7 @@ export const parcel: typeof japanese = {
   deleteTitle: 'Delete {{name}}?',
   deleteMessage: 'Its corner points are kept.',
   deleteCornersMessage:
-    'The corners that the subdivision added are deleted too: {{names}}. Other corners and all stakes are kept.',
+    'The corners that the subdivision added are deleted too: {{names}}. Staked corners and all other points are kept.',
   outdated: {
     status: 'Out of date',
     changedFit: 'The old plan or a control point changed after the fit. Fit again, then update this lot.',
@@ -35,7 +35,7 @@ export const parcel: typeof japanese = {
     subdivision:
       'A corner or the fit of the undivided lot changed after the subdivision. Delete the pieces and subdivide again.',
     corners:
-      'A corner differs from the latest fit. Register the lot again from the latest result in Boundary restoration.',
+      'The source of a computed corner has changed. Register the lot again from the latest result in Boundary restoration, or compute its offset and intersection points again.',
     ownerOnly: 'Only its owner, {{owner}}, can update it.',
     update: 'Update to the latest fit',
   },

@@ -77,6 +77,8 @@ const surveyPointFieldsSchema = namedPositionSchema.extend({
   fit_status: z.enum(FIT_STATUSES).optional(),
   /** The corner that this point restores. */
   plan_corner: planCornerSchema.optional(),
+  /** The points that an offset or intersection was constructed from, copied as they were then. */
+  source_points: z.array(stakeDesignSchema).max(4).optional(),
   /** The TIN correction that `h` includes. */
   tin_correction: z.object({ correction_id: idSchema, offset: z.number() }).optional(),
   import_id: idSchema.optional(),
