@@ -26,6 +26,14 @@ describe('readCoordinateTable', () => {
     ['reversed columns', 'H,Y,X,点名\n12.345,-6000.456,-35000.123,K1\n—,-5990.25,-34990.5,K2'],
     ['full-width text', 'K1，－３５０００．１２３，−6000.456，１２．３４５\nK2，△34990.5，-5990.25'],
     ['thousands separators', 'K1\t-35,000.123\t-6,000.456\t12.345\nK2\t-34,990.500\t-5,990.250'],
+    [
+      'millimetres and an unlabelled whole height',
+      '点名,X(mm),Y(mm),H\nK1,-35000123,-6000456,12345\nK2,-34990500,-5990250',
+    ],
+    [
+      'millimetres and an unlabelled decimal height',
+      '点名,X(mm),Y(mm),H\nK1,-35000123,-6000456,12.345\nK2,-34990500,-5990250',
+    ],
     ['millimetres', '点名,X(mm),Y(mm),H(m)\nK1,-35000123,-6000456,12.345\nK2,-34990500,-5990250'],
     [
       'a unit in the title',

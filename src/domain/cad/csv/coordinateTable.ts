@@ -134,14 +134,16 @@ export function* readCoordinateRows(
   const labelRows = header ? titleRows.slice(headerIndex, headerIndex + 2) : [];
   const readUnits = (defaultUnit: 'm' | 'mm'): number[] =>
     readColumnUnits(titleRows, labelRows, table.columnCount, defaultUnit);
-  const isUnitStated = readUnits('m')[mapping.x] === readUnits('mm')[mapping.x];
+  const readXUnit = (defaultUnit: 'm' | 'mm'): 'm' | 'mm' =>
+    readUnits(defaultUnit)[mapping.x] > 1 ? 'mm' : 'm';
+  const statedUnit = readXUnit('m') === readXUnit('mm') ? readXUnit('m') : undefined;
   const isSummaryRow = (row: TableRow): boolean =>
     SUMMARY_LABEL.test(row.cells[0]) ||
     (mapping.name !== 0 && SUMMARY_LABEL.test(readTextCell(row, mapping.name)));
   const sampleRows = sampleEvenly(rows.slice(firstDataIndex), SAMPLE_ROW_COUNT).filter(
     (row) => !isSummaryRow(row),
   );
-  const inferredUnit = unit || isUnitStated ? 'm' : inferTableUnit(sampleRows, mapping);
+  const inferredUnit = unit ? 'm' : inferTableUnit(sampleRows, mapping, statedUnit);
   const unitsPerMeter = readUnits(unit ?? inferredUnit);
 
   const points: CoordinateRow[] = [];

@@ -28,16 +28,21 @@ export function readColumnUnits(
 }
 
 /**
- * The unit of a table that states none. Only whole numbers can be millimetres: they are if no land has such
- * coordinates in metres. Throws AppError if both units are plausible.
+ * The unit of the columns that state none. Only whole numbers can be millimetres: they are if the X column's
+ * `statedUnit` is mm, or if no land has such coordinates in metres. Throws AppError if both units are plausible.
  */
-export function inferTableUnit(dataRows: readonly TableRow[], mapping: ColumnMapping): 'm' | 'mm' {
+export function inferTableUnit(
+  dataRows: readonly TableRow[],
+  mapping: ColumnMapping,
+  statedUnit: 'm' | 'mm' | undefined,
+): 'm' | 'mm' {
   const points = dataRows.flatMap(({ cells }) => {
     const [x, y] = [mapping.x, mapping.y].map((index) => parseDecimal(cells[index] ?? ''));
     return x === undefined || y === undefined ? [] : { x, y, cells };
   });
   const hasDecimals = (index: number | undefined): boolean =>
     index !== undefined && points.some(({ cells }) => DECIMAL_POINT.test(cells[index] ?? ''));
+  if (statedUnit) return hasDecimals(mapping.h) ? 'm' : statedUnit;
   const bounds = computeBounds(points);
   const extent = bounds ? computeExtent(bounds) : 0;
   if (extent < MIN_PLAN_EXTENT_MM || hasDecimals(mapping.x) || hasDecimals(mapping.y)) return 'm';
