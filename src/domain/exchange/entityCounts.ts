@@ -20,8 +20,14 @@ export function* countEntities(entities: readonly DrawingEntity[]): Task<EntityC
 }
 
 /** In order of first use. */
-export function* countEntitiesByLayer(entities: readonly DrawingEntity[]): Task<Map<string, number>> {
+export function* countEntitiesByLayer(
+  entities: readonly DrawingEntity[],
+  getLayer: (entity: DrawingEntity) => string = ({ layer }) => layer,
+): Task<Map<string, number>> {
   const counts = new Map<string, number>();
-  yield* visitInBatches(entities, ({ layer }) => counts.set(layer, (counts.get(layer) ?? 0) + 1));
+  yield* visitInBatches(entities, (entity) => {
+    const layer = getLayer(entity);
+    counts.set(layer, (counts.get(layer) ?? 0) + 1);
+  });
   return counts;
 }

@@ -7,6 +7,7 @@ import type { Drawing, DrawingEntity, DrawingLayer, PointEntity } from '../cad/d
 import { computeDrawingBounds } from '../cad/drawingBounds';
 import { DrawingBuilder } from '../cad/drawingBuilder';
 import { packVertices } from '../cad/vertices';
+import { createListedLayerGetter } from '../map/surfaceLayers';
 import { scaleProgress, type Task } from '../task';
 import { sortByName } from '../text/search';
 import { buildTinSurface } from '../tin/tinSurface';
@@ -81,10 +82,12 @@ export function* buildExportContent(
   const layerCountsBySource: ExportContent['layerCountsBySource'] = new Map();
   let entities: DrawingEntity[] = [];
   for (const [sourceId, drawing] of new Map([[SURVEY_SOURCE_ID, survey], ...drawings])) {
-    layerCountsBySource.set(sourceId, yield* scaleProgress(countEntitiesByLayer(drawing.entities), 0.5, 0.5));
+    const getListedLayer = createListedLayerGetter(drawing);
+    const counting = countEntitiesByLayer(drawing.entities, getListedLayer);
+    layerCountsBySource.set(sourceId, yield* scaleProgress(counting, 0.5, 0.5));
     const selection = selectEntities(
       drawing.entities,
-      ({ layer }) => !excludedLayers.get(sourceId)?.has(layer),
+      (entity) => !excludedLayers.get(sourceId)?.has(getListedLayer(entity)),
     );
     entities = entities.concat(yield* scaleProgress(selection, 0.5, 0.5));
     for (const layer of drawing.layers)
