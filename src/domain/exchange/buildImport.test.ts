@@ -55,7 +55,8 @@ class TestSection {
   }
 
   readChunks(ids: string[]) {
-    return joinChunks(ids.map((id) => this.listRecords('chunks').find((chunk) => chunk.id === id)!.data));
+    const texts = ids.map((id) => this.listRecords('chunks').find((chunk) => chunk.id === id)!.data);
+    return runTaskSync(joinChunks(texts));
   }
 
   importEntities(entities: DrawingEntity[], overrides: Partial<ImportRequest> = {}) {
@@ -374,4 +375,19 @@ it('exports the vertices of a lot although their layer is excluded', () => {
     buildExportContent({ ...section.getRecords(), drawings: new Map() }, excludedLayers),
   );
   expect(drawing.entities).toMatchObject([...CORNERS, LOT]);
+});
+
+it('lists the surfaces of one collection separately, and exports the chosen one on its original layer', () => {
+  const entities = ['現況', '設計'].map<DrawingEntity>((name) => ({
+    type: 'surface',
+    layer: 'Surfaces',
+    name,
+    vertices: LOT.vertices,
+    faces: [0, 1, 2],
+  }));
+  const layers = [{ name: 'Surfaces' }];
+  const sources = { points: [], features: [], drawings: new Map([['plan', { layers, entities }]]) };
+  const content = runTaskSync(buildExportContent(sources, new Map([['plan', new Set(['現況'])]])));
+  expect([...content.layerCountsBySource.get('plan')!.keys()]).toEqual(['現況', '設計']);
+  expect(content.drawing).toEqual({ layers, entities: [entities[1]] });
 });

@@ -46,3 +46,11 @@ it('restores entities that span many blocks', () => {
   };
   expectRoundTrip([surface, ...fc.sample(entity, { seed: 5, numRuns: 2_500 })]);
 });
+
+it('yields while it builds the arrays of a large surface, as well as after each block', () => {
+  const values = Array.from({ length: 150_000 }, (_, index) => index);
+  const entities: DrawingEntity[] = [{ type: 'surface', layer: '', vertices: values, faces: values }];
+  const blockCount = [...packDrawing({ layers: [], entities })].length + 1;
+  const bytes = runTaskSync(packDrawing({ layers: [], entities }));
+  expect([...unpackDrawing(bytes)].length).toBeGreaterThan(blockCount * 1.5);
+});

@@ -85,9 +85,9 @@ export function* unpackDrawing(bytes: Uint8Array): Task<Drawing> {
   const previousValues = [0, 0, 0];
   let valueIndex = 0;
 
-  function readArray(packed: ArrayLike<number>, scale: number = MICROMETERS_PER_METER): number[] {
-    const array: number[] = [];
-    for (let index = 0; index < packed[0]; index += 1) {
+  /** Appends the next values to `array` until it has `length` of them. */
+  function readArray(length: number, scale: number = MICROMETERS_PER_METER, array: number[] = []): number[] {
+    for (let index = array.length; index < length; index += 1) {
       for (; valueIndex === pendingValues[0].length; valueIndex = 0) pendingValues.shift();
       const difference = pendingValues[0][valueIndex++];
       array.push(difference === null ? NaN : (previousValues[index % 3] += difference) / scale);
@@ -95,19 +95,33 @@ export function* unpackDrawing(bytes: Uint8Array): Task<Drawing> {
     return array;
   }
 
+  function* readLargeArray(length: number, scale: number, progress: number): Task<number[]> {
+    const array: number[] = [];
+    while (array.length + BLOCK_VALUE_COUNT < length) {
+      readArray(array.length + BLOCK_VALUE_COUNT, scale, array);
+      yield progress;
+    }
+    return readArray(length, scale, array);
+  }
+
   for (let offset = 0; offset < bytes.length;) {
     const start = offset + LENGTH_BYTE_COUNT;
     offset = start + view.getUint32(offset);
     const block = JSON.parse(strFromU8(inflateSync(bytes.subarray(start, offset)))) as Block;
     pendingValues.push(block.values);
+    const progress = offset / bytes.length;
     for (const entity of block.entities) {
-      if ('vertices' in entity) entity.vertices = readArray(entity.vertices);
-      if (entity.type === 'surface') entity.faces = readArray(entity.faces, 1);
-      if (entity.type === 'polyline') entity.holes &&= entity.holes.map((hole) => readArray(hole));
+      if (entity.type === 'surface') {
+        entity.vertices = yield* readLargeArray(entity.vertices[0], MICROMETERS_PER_METER, progress);
+        entity.faces = yield* readLargeArray(entity.faces[0], 1, progress);
+      } else if (entity.type === 'polyline') {
+        entity.vertices = readArray(entity.vertices[0]);
+        entity.holes &&= entity.holes.map(([length]) => readArray(length));
+      }
       drawing.entities.push(entity);
     }
     drawing.layers = block.layers ?? [];
-    yield offset / bytes.length;
+    yield progress;
   }
   return drawing;
 }

@@ -4,7 +4,9 @@ import { decodeBatch, encodeDrawing } from './drawingBatches';
 
 function transferEntities(entities: DrawingEntity[]) {
   const batches = [...encodeDrawing({ layers: [{ name: '境界', color: 0xff0000 }], entities })];
-  return { batches, decoded: batches.flatMap(({ batch }) => decodeBatch(JSON.parse(JSON.stringify(batch)))) };
+  const decoded: DrawingEntity[] = [];
+  for (const { batch } of batches) decodeBatch(JSON.parse(JSON.stringify(batch)), decoded);
+  return { batches, decoded };
 }
 
 it('carries each kind of entity through JSON, with the colour of its layer', () => {
@@ -40,4 +42,14 @@ it('keeps order and accumulates no rounding error across batches', () => {
   expect(batches.map(({ isLast }) => isLast)).toEqual([false, false, true]);
   const errors = entities.map(({ x }, index) => Math.abs((decoded[index] as { x: number }).x - x));
   expect(Math.max(...errors)).toBeLessThan(0.000051);
+});
+
+it('splits a large surface into small batches and keeps the entity indexes', () => {
+  const vertices = Array.from({ length: 100_002 }, (_, index) => (index % 977) / 4);
+  const faces = Array.from({ length: 200_001 }, (_, index) => index % 33_334);
+  const point = { type: 'point', layer: '', x: 1, y: 2 } as const;
+  const entities: DrawingEntity[] = [point, { type: 'surface', layer: '', vertices, faces }, point];
+  const { batches, decoded } = transferEntities(entities);
+  expect(Math.max(...batches.map(({ batch }) => batch.values.length))).toBeLessThan(100_000);
+  expect(JSON.stringify(decoded)).toBe(JSON.stringify(entities));
 });

@@ -1,6 +1,6 @@
 import type { DrawingBatch } from '@/types/mapProtocol';
 import type { PlanePosition } from '@/types/primitives';
-import type { Drawing, DrawingEntity, Vertices } from '../cad/drawing';
+import type { Drawing, DrawingEntity, SurfaceEntity, Vertices } from '../cad/drawing';
 
 /*
  * A WebView takes only text, so a drawing crosses as JSON. Coordinates are integer differences from the previous
@@ -8,10 +8,16 @@ import type { Drawing, DrawingEntity, Vertices } from '../cad/drawing';
  */
 const UNITS_PER_METER = 10_000;
 const BATCH_VALUE_COUNT = 60_000;
+/** A multiple of 3, so that no vertex is split. */
+const SURFACE_PART_LENGTH = 30_000;
 const NO_COLOR = -1;
 /** JSON has no NaN. Every known height is an integer. */
 const NO_HEIGHT = 0.5;
-const ENTITY_TYPES = ['point', 'polyline', 'arc', 'text', 'surface'] as const;
+const ENTITY_TYPES = ['point', 'polyline', 'arc', 'text', 'surface', 'surfacePart'] as const;
+
+/** Further vertices and faces of the preceding surface. */
+type SurfacePart = Omit<SurfaceEntity, 'type'> & { type: 'surfacePart' };
+type DecodedSurface = SurfaceEntity & Record<'vertices' | 'faces', number[]>;
 
 class BatchWriter {
   readonly batch: DrawingBatch = { values: [], texts: [] };
@@ -19,7 +25,7 @@ class BatchWriter {
   private previousX = 0;
   private previousY = 0;
 
-  writeEntity(entity: DrawingEntity, layerColor: number | undefined): void {
+  writeEntity(entity: DrawingEntity | SurfacePart, layerColor: number | undefined): void {
     const { values } = this.batch;
     values.push(ENTITY_TYPES.indexOf(entity.type), entity.color ?? layerColor ?? NO_COLOR);
     this.writeText(entity.layer);
@@ -41,6 +47,7 @@ class BatchWriter {
         values.push(entity.height, entity.angle, entity.anchor ?? 1);
         return this.writeText(entity.text);
       case 'surface':
+      case 'surfacePart':
         this.writeVertices(entity.vertices);
         this.writeHeights(entity.vertices);
         return this.writeNumbers(entity.faces);
@@ -84,22 +91,41 @@ class BatchWriter {
   }
 }
 
+function countParts(entity: DrawingEntity): number {
+  if (entity.type !== 'surface') return 1;
+  return Math.ceil(Math.max(entity.vertices.length, entity.faces.length, 1) / SURFACE_PART_LENGTH);
+}
+
+function slicePart(entity: DrawingEntity, partIndex: number): DrawingEntity | SurfacePart {
+  if (entity.type !== 'surface') return entity;
+  const start = partIndex * SURFACE_PART_LENGTH;
+  return {
+    ...entity,
+    type: partIndex === 0 ? 'surface' : 'surfacePart',
+    vertices: entity.vertices.slice(start, start + SURFACE_PART_LENGTH),
+    faces: entity.faces.slice(start, start + SURFACE_PART_LENGTH),
+  };
+}
+
 /** Yields at least one batch. Each entity carries its layer's colour unless it has its own. */
 export function* encodeDrawing(drawing: Drawing): Generator<{ batch: DrawingBatch; isLast: boolean }> {
   const layerColors = new Map(drawing.layers.map(({ name, color }) => [name, color]));
   let writer = new BatchWriter();
   for (const entity of drawing.entities) {
-    if (writer.batch.values.length >= BATCH_VALUE_COUNT) {
-      yield { batch: writer.batch, isLast: false };
-      writer = new BatchWriter();
+    const partCount = countParts(entity);
+    for (let partIndex = 0; partIndex < partCount; partIndex += 1) {
+      if (writer.batch.values.length >= BATCH_VALUE_COUNT) {
+        yield { batch: writer.batch, isLast: false };
+        writer = new BatchWriter();
+      }
+      writer.writeEntity(slicePart(entity, partIndex), layerColors.get(entity.layer));
     }
-    writer.writeEntity(entity, layerColors.get(entity.layer));
   }
   yield { batch: writer.batch, isLast: true };
 }
 
-/** Positions are within 0.05 mm of the encoded ones. */
-export function decodeBatch({ values, texts }: DrawingBatch): DrawingEntity[] {
+/** Appends to `entities`, which hold the previous batches. Positions are within 0.05 mm of the encoded ones. */
+export function decodeBatch({ values, texts }: DrawingBatch, entities: DrawingEntity[]): void {
   let offset = 0;
   let unitX = 0;
   let unitY = 0;
@@ -114,19 +140,21 @@ export function decodeBatch({ values, texts }: DrawingBatch): DrawingEntity[] {
     return length === 0 ? undefined : Array.from({ length }, readItem);
   }
 
-  function readVertices(): number[] {
-    const vertices: number[] = [];
+  function readVertices(vertices: number[] = []): number[] {
     for (let count = readNumber(); count > 0; count -= 1) vertices.push(readX(), readY(), NaN);
     return vertices;
   }
 
-  function readSurfaceVertices(): number[] {
-    const vertices = readVertices();
-    for (let index = 2; index < vertices.length; index += 3) {
+  function readSurfacePart(surface: DecodedSurface): DecodedSurface {
+    const { vertices, faces } = surface;
+    const start = vertices.length;
+    readVertices(vertices);
+    for (let index = start + 2; index < vertices.length; index += 3) {
       const value = readNumber();
       if (value !== NO_HEIGHT) vertices[index] = value / UNITS_PER_METER;
     }
-    return vertices;
+    for (let count = readNumber(); count > 0; count -= 1) faces.push(readNumber());
+    return surface;
   }
 
   function readEntity(): DrawingEntity {
@@ -145,7 +173,7 @@ export function decodeBatch({ values, texts }: DrawingBatch): DrawingEntity[] {
           vertices: readVertices(),
           isClosed: readNumber() === 1,
           role: readNumber() === 1 ? 'parcel' : undefined,
-          holes: readList(readVertices),
+          holes: readList(() => readVertices()),
           bulges: readList(readNumber),
           name: readText() || undefined,
         };
@@ -171,11 +199,11 @@ export function decodeBatch({ values, texts }: DrawingBatch): DrawingEntity[] {
           text: readText(),
         };
       case 'surface':
-        return { type, layer, color, vertices: readSurfaceVertices(), faces: readList(readNumber) ?? [] };
+        return readSurfacePart({ type, layer, color, vertices: [], faces: [] });
+      case 'surfacePart':
+        return readSurfacePart(entities.pop() as DecodedSurface);
     }
   }
 
-  const entities: DrawingEntity[] = [];
   while (offset < values.length) entities.push(readEntity());
-  return entities;
 }

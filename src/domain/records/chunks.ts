@@ -2,6 +2,8 @@ import { fromByteArray, toByteArray } from 'base64-js';
 import { MAX_CHUNK_TEXT_LENGTH } from '@/types/records/chunk';
 import type { RecordScope } from '@/types/records/table';
 import type { RecordChange } from '@/types/records/tables';
+import { concatBytes } from '../bytes';
+import type { Task } from '../task';
 import { buildInsert } from './recordChanges';
 
 const CHUNK_BYTES = (MAX_CHUNK_TEXT_LENGTH / 4) * 3;
@@ -20,7 +22,11 @@ export function buildChunkInserts(
   return { chunkIds: changes.map(({ id }) => id), changes };
 }
 
-/** Only the last chunk has Base64 padding, so the texts concatenate. */
-export function joinChunks(chunkTexts: string[]): Uint8Array {
-  return toByteArray(chunkTexts.join(''));
+export function* joinChunks(chunkTexts: readonly string[]): Task<Uint8Array> {
+  const parts: Uint8Array[] = [];
+  for (const text of chunkTexts) {
+    parts.push(toByteArray(text));
+    yield parts.length / chunkTexts.length;
+  }
+  return concatBytes(parts);
 }

@@ -22,8 +22,12 @@ export const ON_LINE_TOLERANCE_METERS = 0.0015;
 /** An interpolator scans all faces again only when the position is this far from that of its last scan. */
 const SCAN_RADIUS_METERS = 5;
 
-/** The faces whose bounding boxes intersect `bounds`, as three vertex indexes each. */
-export function findFaces({ vertices, faces }: Surface, bounds: PlaneBounds): number[] {
+/** The faces whose bounding boxes intersect `bounds`, as three vertex indexes each. The search ends at `maxCount` faces. */
+export function findFaces(
+  { vertices, faces }: Surface,
+  bounds: PlaneBounds,
+  maxCount: number = Infinity,
+): number[] {
   const { min_x, min_y, max_x, max_y } = bounds;
   const result: number[] = [];
   for (let offset = 0; offset < faces.length; offset += 3) {
@@ -35,7 +39,9 @@ export function findFaces({ vertices, faces }: Surface, bounds: PlaneBounds): nu
       (vertices[first] > max_x && vertices[second] > max_x && vertices[third] > max_x) ||
       (vertices[first + 1] < min_y && vertices[second + 1] < min_y && vertices[third + 1] < min_y) ||
       (vertices[first + 1] > max_y && vertices[second + 1] > max_y && vertices[third + 1] > max_y);
-    if (!isOutside) result.push(faces[offset], faces[offset + 1], faces[offset + 2]);
+    if (isOutside) continue;
+    result.push(faces[offset], faces[offset + 1], faces[offset + 2]);
+    if (result.length >= maxCount * 3) break;
   }
   return result;
 }

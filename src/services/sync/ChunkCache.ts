@@ -8,6 +8,7 @@ import {
   listReplicatedTables,
   parseScopeKey,
 } from '@/domain/records/scopes';
+import { runTask } from '@/domain/task';
 import type { RecordScope } from '@/types/records/table';
 import type { JsonStore } from '../storage/memberStorage';
 import type { SyncBackend } from './SyncBackend';
@@ -27,7 +28,7 @@ export class ChunkCache {
   readonly readBytes = async (scope: RecordScope, chunkIds: readonly string[]): Promise<Uint8Array> => {
     const texts: string[] = [];
     for (const chunkId of chunkIds) texts.push(await this.readText(scope, chunkId));
-    return joinChunks(texts);
+    return runTask(joinChunks(texts));
   };
 
   /** Never rejects: the server has the chunk, so a failed write costs only another download. */

@@ -25,7 +25,7 @@ const MAX_FULL_WIDTH_COUNT = 5_000;
 type ShadedSurface = SurfaceEntity & { entityIndex: number };
 
 export class DrawingRenderer {
-  private receivedBatches: DrawingEntity[][] = [];
+  private receivedEntities: DrawingEntity[] = [];
   private index = new SpatialIndex<DrawingEntity>([], computeEntityBounds);
   /** The longer side of each entity's bounds, in metres. */
   private sizes = new Float32Array();
@@ -34,10 +34,10 @@ export class DrawingRenderer {
 
   /** The previous drawing stays in view until the last batch of the next has arrived. */
   applyUpdate({ batch, isFirst, isLast }: UpdateOf<'drawing'>): boolean {
-    if (isFirst) this.receivedBatches = [];
-    this.receivedBatches.push(decodeBatch(batch));
+    if (isFirst) this.receivedEntities = [];
+    decodeBatch(batch, this.receivedEntities);
     if (!isLast) return false;
-    const entities = this.receivedBatches.splice(0).flat();
+    const entities = this.receivedEntities.splice(0);
     this.sizes = new Float32Array(entities.length);
     this.index = new SpatialIndex(entities, (entity, entityIndex) => {
       const bounds = computeEntityBounds(entity);

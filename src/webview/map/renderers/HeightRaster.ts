@@ -24,9 +24,10 @@ export class HeightRaster {
     this.cells = new Uint32Array(this.width * this.height);
   }
 
-  /** Covers earlier surfaces with `faces`, which are some of `surface.faces`. Returns the number of their pixels. */
-  addSurface(surface: Surface, faces: readonly number[]): number {
-    const { vertices } = surface;
+  /** Covers earlier surfaces with `surface`. Returns the number of pixels of its faces. */
+  addSurface(surface: Surface): number {
+    const { vertices, faces } = surface;
+    const { rows, columns } = this.locateVertices(surface);
     const { minHeight, maxHeight } = computeSurfaceRange(surface);
     const range = maxHeight - minHeight;
     const getCorner = (index: number): Corner => {
@@ -40,6 +41,8 @@ export class HeightRaster {
     this.surfaceCount += 1;
     let pixelCount = 0;
     for (let offset = 0; offset < faces.length; offset += 3) {
+      // Most faces of a large surface are out of view, or lie between two rows or columns of pixel centres.
+      if (hasEqualCorners(rows, faces, offset) || hasEqualCorners(columns, faces, offset)) continue;
       const first = getCorner(faces[offset]);
       const second = getCorner(faces[offset + 1]);
       const third = getCorner(faces[offset + 2]);
@@ -47,6 +50,18 @@ export class HeightRaster {
         pixelCount += this.fillTriangle(first, second, third);
     }
     return pixelCount;
+  }
+
+  /** Per vertex, the first row and column whose pixel centres do not precede it. */
+  private locateVertices({ vertices }: Surface): { rows: Int32Array; columns: Int32Array } {
+    const { viewport, width, height } = this;
+    const rows = new Int32Array(vertices.length / 3);
+    const columns = new Int32Array(rows.length);
+    for (let index = 0; index < rows.length; index += 1) {
+      rows[index] = clampValue(Math.ceil(viewport.toTop(vertices[index * 3]) - 0.5), 0, height);
+      columns[index] = clampValue(Math.ceil(viewport.toLeft(vertices[index * 3 + 1]) - 0.5), 0, width);
+    }
+    return { rows, columns };
   }
 
   /** Fills the pixels whose centres the triangle contains, so that adjacent triangles leave no gap. */
@@ -78,6 +93,11 @@ export class HeightRaster {
     }
     return endColumn - startColumn;
   }
+}
+
+function hasEqualCorners(valuesByVertex: Int32Array, faces: Surface['faces'], offset: number): boolean {
+  const value = valuesByVertex[faces[offset]];
+  return value === valuesByVertex[faces[offset + 1]] && value === valuesByVertex[faces[offset + 2]];
 }
 
 function intersectEdge(upper: Corner, lower: Corner, top: number): Corner {

@@ -46,11 +46,10 @@ export function shadeSurfaces(frame: RenderFrame, surfaces: readonly Surface[]):
   const raster = new HeightRaster(viewport);
   const outlinedSurfaces: Surface[] = [];
   for (const surface of surfaces) {
-    const faces = findFaces(surface, viewport.getBounds());
-    const pixelCount = raster.addSurface(surface, faces);
     // Vertical faces, such as those of a wall, cover no pixel and show only as edges.
-    if (pixelCount === 0 || pixelCount >= (faces.length / 3) * MIN_OUTLINED_FACE_AREA)
-      outlinedSurfaces.push({ vertices: surface.vertices, faces });
+    const maxFaceCount = (raster.addSurface(surface) || raster.cells.length) / MIN_OUTLINED_FACE_AREA;
+    const faces = findFaces(surface, viewport.getBounds(), maxFaceCount + 1);
+    if (faces.length / 3 <= maxFaceCount) outlinedSurfaces.push({ vertices: surface.vertices, faces });
   }
   drawRaster(frame, raster);
   context.save();
