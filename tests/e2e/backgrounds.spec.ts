@@ -165,7 +165,7 @@ test('places a site plan by a survey point and a typed point', async ({ organiza
   await page.getByLabel('X (north)').fill('１２５');
   await getButton(page, 'Zoom out').click();
   await checkScreen(page, 'background-known-points');
-  await getButton(page, 'Add to map').click();
+  await page.getByLabel('Y (east)').press('Enter');
   // The plan's right side is north, so the mark is 27 m north and 7 m east of T1.
   await expectMarkOnMap(page, { x: 127, y: 507 }, 8);
 });

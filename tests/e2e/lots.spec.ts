@@ -44,7 +44,7 @@ test('adds a lot, checks its tolerances and divides it by an offset or through t
   await page.getByRole('radio', { name: 'Parallel to a side' }).click();
   await page.getByLabel('Distance from the side').fill('25');
   await expect(getVisibleText(page, 'This line does not divide the lot')).toBeVisible();
-  await page.getByLabel('Distance from the side').fill('12.3');
+  await page.getByLabel('Distance from the side').fill('12.3 m');
   await expect(page.getByTestId('piece-area-0')).toHaveText('123.00 m²');
   await page.getByRole('radio', { name: 'Through two points' }).click();
   await selectOption(page, 'First point', 'P1');

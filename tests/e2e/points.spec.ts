@@ -180,6 +180,9 @@ test('types a point, and constructs corners from other points', async ({ openApp
   await selectOption(page, 'Towards', 'B');
   await fillFields(page, { 'Forward (− back)': '-1.5', 'Right (− left)': '0.4' });
   await checkScreen(page, 'offset-point');
+  await page.getByLabel('Right (− left)').press('Enter');
+  await expect(page.getByLabel('X (north)')).toHaveValue('-1.500');
+  await getButton(page, 'Cancel').click();
   await saveConstruction('E', {
     x: -1.5,
     y: 0.4,

@@ -112,7 +112,7 @@ test('reads a plan from a Shift_JIS file, checks its outline and corrects swappe
   await getButton(page, 'Save').click();
   await expect(page.getByTestId('plan-outlines')).toContainText('5-2 450.00 m²');
 
-  await getButton(page, 'Save').click();
+  await page.getByLabel('Plan name').press('Enter');
   await expect(page.getByTestId('fit-verdict')).toContainText('X and Y of the plan appear to be swapped');
   await getButton(page, 'Swap X and Y').click();
   await expect(page.getByTestId('fit-verdict')).toContainText('Passed');

@@ -6,7 +6,7 @@ import { buildSubdivisionChanges, type NamedSubdivision, nameSubdivision } from 
 import { assertUnusedLotNumbers, suggestPieceNumbers } from '@/domain/parcel/lotNumbers';
 import { subdivideRing, type SubdivisionRule } from '@/domain/parcel/subdivision';
 import { getWorstStatus } from '@/domain/restoration/findings';
-import { parseDecimal } from '@/domain/text/numbers';
+import { parseQuantity } from '@/domain/text/numbers';
 import type { StakeDesign, SurveyPoint } from '@/types/records/surveyPoint';
 import { useSectionRecords } from '../records/useRecords';
 import { useSaveChanges } from '../records/useSaveChanges';
@@ -37,7 +37,7 @@ function parseRule(input: SubdivisionInput, landCategory: string | undefined): S
   const { method, sideIndex, start, end } = input;
   if (method === 'two_points') return start && end && { method, start, end };
   if (input[method].trim() === '') return undefined;
-  const value = parseDecimal(input[method]);
+  const value = parseQuantity(input[method], method === 'area' ? 'm²' : 'm');
   if (value === undefined) throw new AppError('parcel:invalidNumber', { value: input[method] });
   return method === 'area'
     ? { method, sideIndex, targetArea: value, landCategory }
