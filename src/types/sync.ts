@@ -37,6 +37,8 @@ const sentChangeSchema = z.object({
   base_revision: z.int().nonnegative(),
   /** The change that this one was made on top of, which may not have had a revision yet. */
   base_change_id: idSchema.optional(),
+  /** The table's cursor at the edit, if the change takes its base from an unsent or refused one. */
+  pulled_revision: z.int().optional(),
   coordinate_system: coordinateSystemSchema.optional(),
   /** Of a change of frame: the points that the rest of its save brings into the new frame. */
   recomputed_point_ids: z.array(idSchema).optional(),

@@ -108,6 +108,13 @@ function findConflict(
   return { fields: currentFields, revision, updated_by, updated_at };
 }
 
+/** `editTime` is wrong after some clock adjustments, so it decides only if the order is not known otherwise. */
+function isEarlierEdit(change: SentChange, editTime: number, current: SyncedRecord): boolean {
+  const isSameQueue = change.queue_id !== undefined && change.queue_id === current.queue_id;
+  const wasPulled = current.revision <= (change.pulled_revision ?? 0);
+  return !isSameQueue && !wasPulled && editTime < current.updated_at;
+}
+
 /** Decides the changes of one save without modifying `state`. Throws an AppError that refuses all of them. */
 export function resolveSave(
   changes: SentChange[],
@@ -123,9 +130,7 @@ export function resolveSave(
     const fields = validateChange(change, draftState);
     const previous = records.getRecord(table, record_id);
     const remote = findConflict(change, fields, previous);
-    // A queue arrives in the order of its edits, whereas a clock adjustment can reverse their edit times.
-    const isSameQueue = change.queue_id !== undefined && change.queue_id === previous?.queue_id;
-    if (remote && !isSameQueue && remote.updated_at > editTime) {
+    if (previous && remote && isEarlierEdit(change, editTime, previous)) {
       results.push({ status: 'superseded', change_id, remote });
       continue;
     }

@@ -39,6 +39,7 @@ function buildSentChange(change: PendingChange, createdAt: number = change.creat
     payload: change.payload,
     base_revision: change.base_revision,
     base_change_id: change.base_change_id,
+    pulled_revision: change.pulled_revision,
     coordinate_system: change.coordinate_system,
     recomputed_point_ids: change.recomputed_point_ids,
     created_at: createdAt,

@@ -23,6 +23,7 @@ export interface LocalRecords {
   getRecord(table: TableName, scope: RecordScope, id: string): SyncedRecord | undefined;
   listRecords(table: TableName, scope: RecordScope): readonly SyncedRecord[];
   getPendingChange(table: TableName, scope: RecordScope, id: string): PendingChange | undefined;
+  getCursor(address: { table: TableName; scope: RecordScope }): number;
   /** Whether the record exists or has been deleted. */
   hasHistory(table: TableName, scope: RecordScope, id: string): boolean;
 }
@@ -73,6 +74,7 @@ function buildPendingChange(
   if (!idSchema.safeParse(id).success) throw new AppError('sync:invalidRecord', { field: `${table}.id` });
   const current = context.records.getRecord(table, scope, id);
   const payload = request.op === 'delete' ? undefined : parseFields(table, request.fields);
+  const inheritsBase = (original ?? context.records.getPendingChange(table, scope, id)) !== undefined;
   return {
     id: context.createId(),
     save_id: saveId,
@@ -84,6 +86,7 @@ function buildPendingChange(
     payload,
     base_revision: original?.base_revision ?? current?.revision ?? 0,
     base_change_id: original?.base_revision !== undefined ? original.base_change_id : current?.change_id,
+    pulled_revision: inheritsBase ? context.records.getCursor(request) : undefined,
     coordinate_system: hasCoordinates(request) ? resolveCoordinateSystem(request, context) : undefined,
     created_at: context.time.timestamp,
     monotonic_time: context.time.monotonic,

@@ -41,8 +41,10 @@ export function settleResults(
     const result = resultsByChangeId.get(change.id);
     const reason = reasonsBySaveId.get(change.save_id);
     if (result || reason) settlement.changeIds.add(change.id);
-    if (reason) settlement.notices.push({ kind: 'refusal', change, reason });
-    if (!result || result.status === 'refused') continue;
+    if (!result || result.status === 'refused') {
+      if (reason) settlement.notices.push({ kind: 'refusal', change, reason });
+      continue;
+    }
     if (result.remote) {
       const winner = result.status === 'applied' ? 'local' : 'remote';
       settlement.notices.push({ kind: 'conflict', change, remote: result.remote, winner });

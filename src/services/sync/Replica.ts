@@ -1,12 +1,11 @@
 import { AppError } from '@/domain/AppError';
-import { buildChangeset, getPartId, selectBatch, selectParts } from '@/domain/records/buildChangeset';
 import { buildRestoreRequest, buildRetryRequest, buildStagedDeletes } from '@/domain/records/noticeActions';
 import { prepareSave, type SaveContext, type SaveRequest } from '@/domain/records/prepareSave';
 import { getScopeRole } from '@/domain/records/roles';
 import { groupBySave } from '@/domain/records/saveOrder';
 import { getScopeKey, getSiteScope } from '@/domain/records/scopes';
 import type { Segment } from '@/domain/records/segments';
-import { buildDenialResults, settleResults } from '@/domain/records/settleResults';
+import { settleResults } from '@/domain/records/settleResults';
 import type { RecordScope } from '@/types/records/table';
 import type {
   ChangeResult,
@@ -19,6 +18,7 @@ import type {
 import type { KeyValueStore } from '../storage/KeyValueStore';
 import { createMemberStore, type JsonStore } from '../storage/memberStorage';
 import type { TabCoordinator } from '../storage/TabCoordinator';
+import { ChangesetSender } from './ChangesetSender';
 import { ChunkCache } from './ChunkCache';
 import { listTableAddresses, RecordCache, type TableAddress } from './RecordCache';
 import { ScopeStatusCache } from './ScopeStatusCache';
@@ -36,6 +36,8 @@ export interface ReplicaDependencies {
 
 const NEXT_QUEUE_INDEX_KEY = 'next_queue_index';
 const QUEUE_ID_KEY = 'queue_id';
+/** Every change carries the id, which must differ only among the devices that write one record. */
+const QUEUE_ID_LENGTH = 8;
 /** The Firestore SDK aborts a commit after 15 s. A full changeset needs about 250 kbit/s, and this size 20 kbit/s. */
 const SLOW_CONNECTION_BATCH_BYTES = 32 * 1024;
 
@@ -55,16 +57,15 @@ export class Replica {
   readonly notices: StoredList<SyncNotice>;
   /** Names this replica's lock and its broadcasts. */
   readonly topic: string;
+  private readonly sender: ChangesetSender;
   private readonly counters: JsonStore<number | string>;
   /** Differs from the stored counter after a save in another tab. */
   private nextQueueIndex = 0;
   /** Set from a timeout until the queue is empty. */
   private preferredBatchBytes: number | undefined;
-  /** Only saves requests: a repeated upload changes nothing. */
-  private readonly uploadedPartIds = new Set<string>();
 
   constructor(private readonly dependencies: ReplicaDependencies) {
-    const { storage, backend, getDirectory, createId } = dependencies;
+    const { storage, backend, getDirectory, readClock, createId } = dependencies;
     const author = getDirectory().roles;
     this.topic = `records/${author.id}`;
     this.records = new RecordCache(author, createMemberStore(storage, author.id, 'records'), createId);
@@ -72,6 +73,7 @@ export class Replica {
     this.scopeStatuses = new ScopeStatusCache(createMemberStore(storage, author.id, 'scopes'));
     this.queue = new StoredList(createMemberStore(storage, author.id, 'pending'));
     this.notices = new StoredList(createMemberStore(storage, author.id, 'notices'));
+    this.sender = new ChangesetSender(author, backend, readClock);
     this.counters = createMemberStore(storage, author.id, 'counters');
     this.queue.subscribe(() => this.records.applyQueue(this.queue.getValue()));
   }
@@ -140,17 +142,19 @@ export class Replica {
     return this.runWrite(() => this.notices.removeItems(({ change }) => changeIds.has(change.id)));
   }
 
-  /** Sends one changeset and settles its results. Resolves to false if the queue was empty. */
+  /** Sends one changeset or large save, and settles its results. Resolves to false if the queue was empty. */
   sendNextChangeset(): Promise<boolean> {
     return this.dependencies.tabs.runExclusive(`${this.topic}/send`, async () => {
       await this.reloadState();
-      const batch = selectBatch(this.queue.getValue(), this.preferredBatchBytes);
-      if (batch.length === 0) return false;
-      const results = await this.submitBatch(batch).catch((error: { code?: unknown }) => {
-        if (error.code === 'deadline-exceeded') this.preferredBatchBytes = SLOW_CONNECTION_BATCH_BYTES;
-        throw error;
-      });
-      await this.runWrite(() => this.settleChangeset(batch[0], results));
+      const queue = this.queue.getValue();
+      if (queue.length === 0) return false;
+      const results = await this.sender
+        .submitNextBatch(queue, this.preferredBatchBytes)
+        .catch((error: { code?: unknown }) => {
+          if (error.code === 'deadline-exceeded') this.preferredBatchBytes = SLOW_CONNECTION_BATCH_BYTES;
+          throw error;
+        });
+      await this.runWrite(() => this.settleChangeset(queue[0], results));
       if (this.queue.getValue().length === 0) this.preferredBatchBytes = undefined;
       return true;
     });
@@ -224,8 +228,8 @@ export class Replica {
   }
 
   private async readStoredState(): Promise<void> {
-    await this.records.reloadTables(() => this.queue.reloadItems());
     await this.notices.reloadItems();
+    await this.records.reloadTables(() => this.queue.reloadItems());
   }
 
   private async enqueueChanges(requests: SaveRequest[], time: ClockReading): Promise<void> {
@@ -234,7 +238,7 @@ export class Replica {
     try {
       await this.records.loadTables(listTableAddresses(scopes));
       const counters = new Map(await this.counters.readEntries([QUEUE_ID_KEY, NEXT_QUEUE_INDEX_KEY]));
-      const queueId = String(counters.get(QUEUE_ID_KEY) ?? createId());
+      const queueId = String(counters.get(QUEUE_ID_KEY) ?? createId().slice(0, QUEUE_ID_LENGTH));
       const storedQueueIndex = Number(counters.get(NEXT_QUEUE_INDEX_KEY) ?? 0);
       if (storedQueueIndex !== this.nextQueueIndex) await this.readStoredState();
       const firstQueueIndex = Math.max(
@@ -253,23 +257,6 @@ export class Replica {
     } catch (cause) {
       throw cause instanceof AppError ? cause : new AppError('common:saveFailed', {}, { cause });
     }
-  }
-
-  private async submitBatch(batch: PendingChange[]): Promise<ChangeResult[]> {
-    const { backend, getDirectory, readClock } = this.dependencies;
-    const author = getDirectory().roles;
-    const parts = selectParts(this.queue.getValue(), batch);
-    for (const part of parts.filter((candidate) => !this.uploadedPartIds.has(getPartId(candidate)))) {
-      await backend.uploadPart(getPartId(part), buildChangeset(author, part, readClock()));
-      this.uploadedPartIds.add(getPartId(part));
-    }
-    // The head's id was stored with the change, so every attempt, in any tab or run, uses one idempotency key.
-    const response = await backend.submitChangeset(
-      batch[0].id,
-      buildChangeset(author, batch, readClock(), parts),
-    );
-    if (response !== 'denied') return response;
-    return (await backend.cancelChangeset(batch[0].id, batch[0].scope)) ?? buildDenialResults(batch);
   }
 
   private async settleChangeset(head: PendingChange, results: ChangeResult[]): Promise<void> {

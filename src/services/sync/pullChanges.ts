@@ -18,7 +18,10 @@ interface PullContext {
 type Page = TableAddress & { segment: Segment };
 
 /** Whether `page` can be stored before the rest of its pull without showing a part of a save. */
-function canStoreEarly({ table, scope, segment }: Page, { records, scopeStatuses }: Replica): boolean {
+async function canStoreEarly({ table, scope, segment }: Page, replica: Replica): Promise<boolean> {
+  // Another tab may have stored the records that `segment` replaces or deletes.
+  await replica.reloadState();
+  const { records, scopeStatuses } = replica;
   const isFirstDownload = !scopeStatuses.areDownloaded([scope]);
   return segment.versions.every(
     ({ id, revision, record }) =>
@@ -58,7 +61,7 @@ async function fetchTable(
     // A page can hold revisions above `targetRevision`, but the tombstones are complete only up to it.
     const page = { table, scope, segment: { from, to: Math.min(afterRevision, targetRevision), versions } };
     if (isLastPage || signal?.aborted) return [...pages, page];
-    if (pages.length === 0 && table !== 'imports' && canStoreEarly(page, replica))
+    if (pages.length === 0 && table !== 'imports' && (await canStoreEarly(page, replica)))
       await replica.addSegments([page]);
     else pages.push(page);
     records = await fetchPage(afterRevision);

@@ -184,3 +184,14 @@ it('never lets an edit lose to an earlier one of its device, if the clock advanc
   expect(phone.getPoint('K1').x).toBe(1);
   expect(phone.listConflicts()).toMatchObject([{ winner: 'local', remote: { fields: { x: 2 } } }]);
 });
+
+it('never lets an edit lose to a version that its device had pulled, if the clock advances across a restart', async () => {
+  const { phone, tablet } = await setUpConflict();
+  await tablet.syncChanges();
+  await phone.pullChanges();
+  await phone.saveChanges(buildUpdate('points', phone.getPoint('K1'), { x: 3 }));
+  phone.clockOffsetMs = YEAR_MS;
+  await phone.restartApp();
+  await phone.syncChanges();
+  expect(phone.getPoint('K1').x).toBe(3);
+});

@@ -110,3 +110,26 @@ it('refuses a delayed request that arrives after its denial, when the role is ba
   await phone.syncChanges();
   expect(phone.listRecords('points')).toHaveLength(POINT_COUNT + 1);
 });
+
+it('keeps an import whole if a tab that has not seen it is interrupted while it pulls its undo', async () => {
+  const { phone, colleague } = await setUpDevices();
+  colleague.options.pageSize = 1;
+  const staleTab = await colleague.openTab();
+  const importPoint = (import_id: string) =>
+    phone.syncChanges(
+      buildPointInsert(`${import_id}-point`, { import_id }),
+      buildImportRecord(import_id, []),
+    );
+  await importPoint('first');
+  await colleague.pullChanges();
+  await phone.syncChanges(
+    buildDelete('points', phone.getPoint('first-point')),
+    buildDelete('imports', phone.listRecords('imports')[0]),
+  );
+  await importPoint('second');
+  vi.spyOn(colleague.options.backend, 'fetchCounter').mockRejectedValueOnce(new Error('offline'));
+  await expect(colleague.pullChanges(staleTab)).rejects.toThrow('offline');
+  await colleague.restartApp();
+  expect(colleague.listRecords('imports')).toMatchObject([{ id: 'first' }]);
+  expect(colleague.listRecords('points')).toMatchObject([{ id: 'first-point' }]);
+});

@@ -179,6 +179,16 @@ it('refuses a whole undo that misses a new feature of a colleague, and keeps its
   expect(colleagueCounts).toEqual([0, TOTAL_COUNT, 2]);
 });
 
+it('shows no mixture on the sender while it learns that every replacement lost a conflict', async () => {
+  const { clock, phone, tablet, phoneCounts } = await setUpImport(REPLACED_COUNT, 0);
+  clock.time += 60_000;
+  await tablet.syncChanges(
+    ...tablet.listRecords('points').map((point) => buildUpdate('points', point, { x: 7 })),
+  );
+  await phone.syncChanges();
+  expect(phoneCounts).toEqual([0, REPLACED_COUNT, 0]);
+});
+
 it('decides every part by one edit time if the clock changes during the upload', async () => {
   const { clock, phone, tablet } = await setUpImport();
   clock.time += 60_000;
