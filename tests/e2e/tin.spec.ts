@@ -154,6 +154,13 @@ test('a TIN correction changes the heights inside its triangles, and is reverted
   await expect(getButton(colleaguePage, 'Delete correction')).toHaveCount(0);
   await getButton(colleaguePage, 'Apply').click();
   await expectStoredPoint(organization, 'C1', { h: 15.008 });
+  const colleagueStatus = colleaguePage.getByTestId('correction-status');
+  await expect(colleagueStatus).toContainText(/In effect.*Only Endo/s);
+  await getButton(page, 'Revert').click();
+  await expect(colleagueStatus).toContainText(/Not in effect.*still include it: 1\./s);
+  await checkScreen(colleaguePage, 'tin-correction-reverted');
+  await getButton(page, 'Apply').click();
+  await expect(colleagueStatus).toContainText('In effect');
 
   await getButton(page, 'Delete correction').click();
   await answerConfirmation(page, 'delete-correction');
@@ -172,18 +179,25 @@ test('the live height, a design surface and the stake all include the applied TI
   const corners = { D1: { x: 0, y: 0, h: 20 }, D2: { x: 90, y: 0, h: 20 }, D3: { x: 0, y: 90, h: 20 } };
   const target = { x: 30, y: 20, h: 20 };
   const tin_correction = { correction_id: 'correction', offset: 0.08 };
+  const controls = Object.fromEntries(
+    Object.entries(corners).map(([name, corner]) => [
+      `${name}M`,
+      { ...corner, h: 19.92, fix: 'fix' as const },
+    ]),
+  );
   await seedMap(
     organization,
-    { ...corners, Target: target, B1: { x: 9, y: 9, h: 5, fix: 'fix', tin_correction } },
+    { ...corners, ...controls, Target: target, B1: { x: 9, y: 9, h: 5, fix: 'fix', tin_correction } },
     [{ name: 'Design', type: 'tin', vertex_ids: Object.keys(corners) }],
   );
+  // The stored offsets predate a correction of the controls' antenna height by 0.2 m.
   const control_points = Object.entries(corners).map(([name, corner]) => ({
     ...corner,
     name,
-    point_id: name,
-    offset: 0.08,
+    point_id: `${name}M`,
+    offset: 0.28,
   }));
-  await organization.seedRecords('editor', [
+  await organization.seedRecords('colleague', [
     buildInsert('tin_corrections', organization.sectionScope, { name: 'C', control_points }, 'correction'),
   ]);
   const page = await openApp('editor');

@@ -10,6 +10,7 @@ import { useDeleteConfirmation } from '@/hooks/useDeleteConfirmation';
 import { useNotifications } from '@/hooks/useNotifications';
 import { Button, ChoiceChips, IconButton, Page, SplitColumns } from '../ui';
 import { ControlList } from './ControlList';
+import { CorrectionStatus } from './CorrectionStatus';
 import { CorrectionTable } from './CorrectionTable';
 
 interface CorrectionPageProps {
@@ -96,10 +97,8 @@ export function CorrectionPage({ correctionId, onOpenCorrection }: CorrectionPag
           onChange={openCorrection}
         />
       )}
-      <SplitColumns
-        left={<ControlList editor={editor} />}
-        right={<CorrectionTable rows={editor.controlError ? undefined : editor.rows} />}
-      />
+      <CorrectionStatus editor={editor} />
+      <SplitColumns left={<ControlList editor={editor} />} right={<CorrectionTable editor={editor} />} />
     </Page>
   );
 }

@@ -1,8 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatMeters, formatSigned, toMillimeters } from '@/domain/text/numbers';
-import { type CorrectionRow, getMeasuredHeight } from '@/domain/tin/heightCorrection';
+import { type CorrectionRow, getMeasuredHeight, hasShiftMismatch } from '@/domain/tin/heightCorrection';
 import { usePointOwnership } from '@/hooks/points/usePointOwnership';
+import type { CorrectionEditor } from '@/hooks/tin/useCorrectionEditor';
 import {
   Banner,
   Button,
@@ -17,18 +18,20 @@ import {
 
 const PAGE_ROW_COUNT = 100;
 
-/** What the correction gives for each measured point. `rows` is undefined while the controls form no triangle. */
-export function CorrectionTable({ rows }: { rows: CorrectionRow[] | undefined }): ReactElement {
+/** What the correction gives for each measured point. */
+export function CorrectionTable({ editor }: { editor: CorrectionEditor }): ReactElement {
   const { t } = useTranslation('tin');
+  const { rows, controls, controlError } = editor;
   const [rowLimit, setRowLimit] = useState(PAGE_ROW_COUNT);
-  const pendingPoints = (rows ?? []).flatMap(({ point, patch }) => (patch ? point : []));
+  const pendingPoints = rows.flatMap(({ point, patch }) => (patch ? point : []));
   const { unchangedNotice } = usePointOwnership(pendingPoints);
-  if (!rows)
+  if (controlError)
     return (
       <EmptyState icon="change-history" title={t('heights.emptyTitle')} message={t('heights.emptyMessage')} />
     );
 
-  const outsideCount = rows.filter(({ offset }) => offset === undefined).length;
+  const mismatchCount = rows.filter(({ point }) => hasShiftMismatch(point, controls)).length;
+  const outsideCount = rows.filter(({ offset }) => offset === undefined).length - mismatchCount;
   const appliedCount = rows.filter(({ offset, patch }) => offset !== undefined && !patch).length;
   const columns: TableColumn<CorrectionRow>[] = [
     { title: t('heights.point'), width: 66, renderCell: ({ point }) => point.name },
@@ -75,6 +78,9 @@ export function CorrectionTable({ rows }: { rows: CorrectionRow[] | undefined })
           <StatusChip severity="warning" label={t('heights.outsideCount', { total: outsideCount })} />
         )}
       </Row>
+      {mismatchCount > 0 && (
+        <Banner severity="warning" message={t('heights.shiftMismatch', { total: mismatchCount })} />
+      )}
       {unchangedNotice ? <Banner severity="warning" message={unchangedNotice} /> : null}
       <DataTable label={t('heights.title')} columns={columns} items={rows.slice(0, rowLimit)} />
       {rows.length > rowLimit && (

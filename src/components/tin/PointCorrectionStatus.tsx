@@ -7,10 +7,11 @@ import {
   createOffsetInterpolator,
   getMeasuredHeight,
   hasMeasuredHeight,
+  hasShiftMismatch,
 } from '@/domain/tin/heightCorrection';
 import { useCanChange } from '@/hooks/directory/useDirectory';
-import { useRecords } from '@/hooks/records/useRecords';
 import { useSaveChanges } from '@/hooks/records/useSaveChanges';
+import { useCorrections } from '@/hooks/tin/useCorrections';
 import { useNotifications } from '@/hooks/useNotifications';
 import type { SurveyPoint } from '@/types/records/surveyPoint';
 import { Banner, Button } from '../ui';
@@ -21,7 +22,7 @@ export function PointCorrectionStatus({ point }: { point: SurveyPoint }): ReactE
   const { showError } = useNotifications();
   const canChange = useCanChange();
   const saveChanges = useSaveChanges();
-  const corrections = useRecords('tin_corrections', point);
+  const corrections = useCorrections(point);
   const interpolators = useMemo(
     () => corrections.map(({ control_points }) => createOffsetInterpolator(control_points)),
     [corrections],
@@ -46,5 +47,8 @@ export function PointCorrectionStatus({ point }: { point: SurveyPoint }): ReactE
   }
   if (corrections.length === 0) return null;
   const isCovered = interpolators.some((interpolateOffset) => interpolateOffset(point) !== undefined);
-  return <Banner severity="warning" message={t(isCovered ? 'point.pending' : 'point.outside')} />;
+  const reason = corrections.every(({ control_points }) => hasShiftMismatch(point, control_points))
+    ? 'shiftMismatch'
+    : 'outside';
+  return <Banner severity="warning" message={t(`point.${isCovered ? 'pending' : reason}`)} />;
 }

@@ -9,7 +9,7 @@ import { applyReduction, buildReduction, type ReductionContext } from './reducti
 
 /** The ground position below the antenna, corrected exactly as a stored point is. */
 export interface LivePosition
-  extends PlanePosition, GeographicPosition, Pick<SurveyPointFields, 'h' | 'tin_correction'> {
+  extends PlanePosition, GeographicPosition, Pick<SurveyPointFields, 'h' | 'reduction' | 'tin_correction'> {
   epoch: GnssEpoch;
 }
 
@@ -32,7 +32,7 @@ export function computeLivePosition(
     const geographic = reduction.epoch_correction
       ? projectToGeographic(context.planeZone, { x, y })
       : epoch.position;
-    return { x, y, h: antennaHeight === undefined ? undefined : h, ...geographic, epoch };
+    return { x, y, h: antennaHeight === undefined ? undefined : h, ...geographic, reduction, epoch };
   } catch (error) {
     if (error instanceof AppError) return undefined;
     throw error;

@@ -40,6 +40,30 @@ it('changes no point that is outside the triangles, typed or without a height', 
   expect(rows).toEqual([{ point: outsidePoint, offset: undefined }]);
 });
 
+it('corrects a check on a control’s mark on either side of the outline', () => {
+  const points = applyCorrection([0.004, -0.004, -0.2].map((x) => buildPoint(x, 0.004, 10)));
+  expect(points.map(({ h }) => h)).toEqual([10.01, 10.01, 10]);
+});
+
+it('does not remove the height error that a known-point shift has removed', () => {
+  const shiftPoint = (point: MeasuredHeightPoint, dh = 0.01): MeasuredHeightPoint => ({
+    ...point,
+    h: point.h + dh,
+    reduction: {
+      plane_zone: 9,
+      frame: 'jgd',
+      epoch_correction: { method: 'known_point_shift', name: 'BM1', dx: 1, dy: 1, dh },
+    },
+  });
+  const point = buildPoint(50, 10, 20);
+  const points = [point, shiftPoint(point, 0), shiftPoint(point)];
+  expect(applyCorrection(points).map(({ h }) => h)).toEqual([20.016, 20.016, 20.01]);
+  const shiftedControls = CONTROLS.map((control, index) =>
+    refreshControl(control, shiftPoint(CONTROL_POINTS[index])),
+  );
+  expect(applyCorrection(points, 'first', shiftedControls).map(({ h }) => h)).toEqual([20, 20, 20.016]);
+});
+
 it('replaces an earlier correction instead of adding to it', () => {
   const correctedPoints = applyCorrection(CONTROL_POINTS);
   const controls = correctedPoints.map((point, index) => buildHeightControl(point, 10.1 + index));
@@ -94,6 +118,8 @@ it('corrects a new height inside the triangles of the latest correction that is 
     expect(correctHeight(point)).toEqual(point);
   }
   expect(buildCorrector(CORRECTIONS, CONTROL_POINTS)(position)).toEqual(position);
+  const revertedCorrections = CORRECTIONS.map((correction) => ({ ...correction, is_reverted: true }));
+  expect(buildCorrector(revertedCorrections, points)(position)).toEqual(position);
   const allPoints = [...points, ...applyCorrection(CONTROL_POINTS, 'second')];
   expect(buildCorrector(CORRECTIONS, allPoints)(position).h).toBe(20.1);
 });

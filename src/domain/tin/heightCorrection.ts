@@ -2,13 +2,17 @@ import type { PlanePosition } from '@/types/primitives';
 import type { PointFix, SurveyPoint, SurveyPointFields } from '@/types/records/surveyPoint';
 import type { HeightControl, TinCorrection } from '@/types/records/tinCorrection';
 import type { AppError } from '../AppError';
+import { computeDistance } from '../geometry/plane';
 import { roundToMillimeter } from '../text/numbers';
-import type { Interpolator } from './surfaceFaces';
 import { findSampleError } from './tinSurface';
 import { createInterpolator, type Sample } from './triangulation';
 
 export type MeasuredHeightPoint = SurveyPoint & { h: number };
 type HeightFields = Pick<SurveyPointFields, 'tin_correction'> & { h: number };
+type MeasuredPosition = PlanePosition & Pick<SurveyPointFields, 'reduction'>;
+
+/** A new measurement of a control's mark scatters around it, and so mostly falls outside the triangles. */
+const CONTROL_RADIUS_METERS = 0.1;
 
 /** Typed, imported and computed heights are not measurements, so no correction applies to them. */
 export function hasMeasuredHeight(point: SurveyPoint): point is MeasuredHeightPoint {
@@ -20,10 +24,23 @@ export function getMeasuredHeight({ h, tin_correction }: HeightFields): number {
   return roundToMillimeter(h - (tin_correction?.offset ?? 0));
 }
 
+/** The known point of the shift that moved the height, if any. */
+function getShiftName({ reduction }: MeasuredPosition): string | undefined {
+  const correction = reduction?.epoch_correction;
+  return correction?.method === 'known_point_shift' && correction.dh !== 0 ? correction.name : undefined;
+}
+
+/** A shift also removes the height error at its known point, so offsets found without it would remove that twice. */
+export function hasShiftMismatch(position: MeasuredPosition, controls: readonly HeightControl[]): boolean {
+  const shiftName = getShiftName(position);
+  return controls.every(({ shift_name }) => shift_name !== shiftName);
+}
+
 export function buildHeightControl(point: MeasuredHeightPoint, knownHeight: number): HeightControl {
   const { id: point_id, name, x, y } = point;
   const h = roundToMillimeter(knownHeight);
-  return { point_id, name, x, y, h, offset: roundToMillimeter(h - getMeasuredHeight(point)) };
+  const offset = roundToMillimeter(h - getMeasuredHeight(point));
+  return { point_id, name, x, y, h, offset, shift_name: getShiftName(point) };
 }
 
 /** Follows a later change of a control's point, such as a corrected antenna height. A deleted point keeps its copy. */
@@ -40,10 +57,16 @@ export function findControlError(controls: readonly HeightControl[]): AppError |
 }
 
 /** Gives whole millimetres. Controls that define no surface cover no position. */
-export function createOffsetInterpolator(controls: readonly HeightControl[]): Interpolator {
-  const interpolate = createInterpolator(findControlError(controls) ? [] : toSamples(controls));
+export function createOffsetInterpolator(
+  controls: readonly HeightControl[],
+): (position: MeasuredPosition) => number | undefined {
+  const samples = findControlError(controls) ? [] : toSamples(controls);
+  const interpolate = createInterpolator(samples);
   return (position) => {
-    const offset = interpolate(position);
+    if (hasShiftMismatch(position, controls)) return undefined;
+    const offset =
+      interpolate(position) ??
+      samples.find((sample) => computeDistance(sample, position) <= CONTROL_RADIUS_METERS)?.value;
     return offset === undefined ? undefined : roundToMillimeter(offset);
   };
 }
@@ -61,13 +84,13 @@ export function buildHeightPatch(
 
 export interface CorrectionRow {
   point: MeasuredHeightPoint;
-  /** Undefined outside the triangles. */
+  /** Undefined outside the triangles, and when `hasShiftMismatch`. */
   offset: number | undefined;
   /** Present when the stored height differs from what the correction gives. */
   patch?: HeightFields;
 }
 
-/** Outside the triangles a point loses this correction, and keeps any other. */
+/** A point without an offset loses this correction, and keeps any other. */
 export function planCorrection(
   correctionId: string,
   controls: readonly HeightControl[],
@@ -85,18 +108,19 @@ export function planCorrection(
 }
 
 /** Takes a live position, a new measurement or a stored point. A height that was not measured is returned as it is. */
-export type HeightCorrector = <Position extends PlanePosition & Partial<HeightFields & { fix: PointFix }>>(
+export type HeightCorrector = <Position extends MeasuredPosition & Partial<HeightFields & { fix: PointFix }>>(
   position: Position,
 ) => Position & Partial<HeightFields>;
 
-type Correction = Pick<TinCorrection, 'id' | 'control_points' | 'updated_at'>;
+type Correction = Pick<TinCorrection, 'id' | 'control_points' | 'is_reverted' | 'updated_at'>;
 
-/** A correction is in effect while one of its section's `points` includes it. The one saved last comes first. */
+/** Those that are not reverted and that one of the section's `points` includes. The one saved last comes first. */
 export function listEffectiveCorrections(
   corrections: readonly Correction[],
   points: readonly SurveyPoint[],
 ): Correction[] {
   return corrections
+    .filter(({ is_reverted }) => !is_reverted)
     .filter(({ id }) => points.some(({ tin_correction }) => tin_correction?.correction_id === id))
     .sort((left, right) => right.updated_at - left.updated_at);
 }

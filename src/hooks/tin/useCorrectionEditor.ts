@@ -8,12 +8,13 @@ import {
   buildHeightPatch,
   type CorrectionRow,
   findControlError,
+  listEffectiveCorrections,
   planCorrection,
   refreshControl,
 } from '@/domain/tin/heightCorrection';
 import type { SurveyPoint } from '@/types/records/surveyPoint';
 import type { RecordChange } from '@/types/records/tables';
-import type { HeightControl, TinCorrection } from '@/types/records/tinCorrection';
+import type { HeightControl, TinCorrection, TinCorrectionFields } from '@/types/records/tinCorrection';
 import { useCanChange } from '../directory/useDirectory';
 import { useRecordLookup, useSectionRecords } from '../records/useRecords';
 import { useSaveChanges } from '../records/useSaveChanges';
@@ -31,6 +32,8 @@ export interface CorrectionEditor {
   rows: CorrectionRow[];
   /** The points whose heights include this correction, colleagues' too. */
   correctedPoints: SurveyPoint[];
+  /** Whether live and newly measured heights include it. */
+  isInEffect: boolean;
   canApply: boolean;
   canRevert: boolean;
   applyCorrection: () => Promise<void>;
@@ -54,11 +57,8 @@ export function useCorrectionEditor(correctionId: string, onEdit?: () => void): 
 
   const baseControls = editedControls ?? correction?.control_points;
   const controls = useMemo(
-    () =>
-      (baseControls ?? []).map((control) =>
-        isOwner ? refreshControl(control, findPoint(control.point_id)) : control,
-      ),
-    [baseControls, isOwner, findPoint],
+    () => (baseControls ?? []).map((control) => refreshControl(control, findPoint(control.point_id))),
+    [baseControls, findPoint],
   );
   const rows = useMemo(
     () => planCorrection(correctionId, controls, sortByName(points)),
@@ -69,15 +69,19 @@ export function useCorrectionEditor(correctionId: string, onEdit?: () => void): 
   const correctedPoints = rows
     .map(({ point }) => point)
     .filter((point) => point.tin_correction?.correction_id === correctionId);
+  const isInEffect = listEffectiveCorrections(corrections, correctedPoints).length > 0;
 
   function setControls(nextControls: HeightControl[]): void {
     setEditedControls(nextControls);
     onEdit?.();
   }
 
+  function buildOwnerChanges(patch: Partial<TinCorrectionFields>): RecordChange[] {
+    return correction && isOwner ? [buildUpdate('tin_corrections', correction, patch)] : [];
+  }
+
   function buildRecordChanges(): RecordChange[] {
-    if (correction)
-      return isOwner ? [buildUpdate('tin_corrections', correction, { control_points: controls })] : [];
+    if (correction) return buildOwnerChanges({ control_points: controls, is_reverted: undefined });
     const name = findUnusedName(corrections, (sequenceNumber) =>
       t('correction.defaultName', { sequenceNumber }),
     );
@@ -100,15 +104,20 @@ export function useCorrectionEditor(correctionId: string, onEdit?: () => void): 
     controlError,
     rows,
     correctedPoints,
-    canApply: !controlError && (pendingRows.length > 0 || editedControls !== undefined),
-    canRevert: correctedPoints.some(canChange),
+    isInEffect,
+    canApply:
+      !controlError &&
+      (pendingRows.length > 0 ||
+        editedControls !== undefined ||
+        (isOwner && correction?.is_reverted === true)),
+    canRevert: correctedPoints.some(canChange) || (isOwner && isInEffect),
     async applyCorrection() {
       const updates = pendingRows.map(({ point, patch }) => buildUpdate('points', point, { ...patch }));
       await saveChanges([...buildRecordChanges(), ...updates]);
       setEditedControls(undefined);
       showToast(t('correction.applied', { total: updates.length }));
     },
-    revertCorrection: () => revertPoints([]),
+    revertCorrection: () => revertPoints(buildOwnerChanges({ is_reverted: true })),
     async deleteCorrection() {
       await revertPoints([buildDelete('tin_corrections', { ...sectionScope, id: correctionId })]);
       setEditedControls(undefined);

@@ -88,7 +88,7 @@ export const coordinates: typeof japanese = {
     shiftTooLarge:
       'The pole is {{distance}} m from {{name}}, more than crustal movement explains. Check the point, its coordinates and the antenna height.',
     shiftOutdated:
-      'The coordinates of {{name}} changed after the shift was measured on it. Recompute the shift in Coordinate settings.',
+      'The coordinates of {{name}} changed after the shift was measured on it. Choose Recompute shift in Coordinate settings; any editor or manager can.',
     shiftNotNeeded: 'This correction source already gives the national datum, so it needs no shift.',
     unknownParameterFile:
       'This is not a SemiDyna or POS2JGD parameter file. Unzip GSI’s download and choose the .par file.',

@@ -25,6 +25,12 @@ export const tin: typeof japanese = {
     deletionTitle: 'Delete this correction?',
     deletionMessage: 'Your points return to their measured heights.',
   },
+  status: {
+    inEffect: 'In effect: live heights and new measurements inside the triangles include this correction.',
+    notInEffect: 'Not in effect: live heights and new measurements do not include this correction.',
+    ownerOnly: 'Only {{owner}} can change that.',
+    remainingCount: 'Points that still include it: {{total}}. Their owners can revert them here.',
+  },
   controls: {
     title: 'Control points',
     description:
@@ -51,11 +57,15 @@ export const tin: typeof japanese = {
     appliedCount: 'Applied: {{total}}',
     pendingCount: 'Not applied yet: {{total}}',
     outsideCount: 'Outside the triangles: {{total}}',
+    shiftMismatch:
+      'Uncorrected, because their known-point shift differs from the control points’: {{total}}. Measure the control points again and make a new correction.',
     showMore: 'Show more',
   },
   point: {
     corrected: 'The height includes a TIN correction of {{offset}} mm. It was measured as {{measured}} m.',
     pending: 'Uncorrected: the TIN correction has not been applied to this point.',
+    shiftMismatch:
+      'Uncorrected: this point and the control points of the TIN correction were not measured with the same known-point shift.',
     outside: 'Uncorrected: this point is outside the triangles of the TIN correction.',
   },
   errors: {

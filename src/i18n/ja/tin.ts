@@ -23,6 +23,12 @@ export const tin = {
     deletionTitle: 'この補正を削除しますか？',
     deletionMessage: '自分の点は観測標高に戻ります。',
   },
+  status: {
+    inEffect: '適用中：三角形の内側では、現在地の標高と今後の観測にもこの補正を加えます。',
+    notInEffect: '停止中：現在地の標高と今後の観測には、この補正を加えません。',
+    ownerOnly: '切り替えられるのは {{owner}} さんだけです。',
+    remainingCount: '{{total}} 点は補正されたままです。その点の担当者がこの画面で元に戻せます。',
+  },
   controls: {
     title: '既知点',
     description:
@@ -49,11 +55,14 @@ export const tin = {
     appliedCount: '適用済み {{total}} 点',
     pendingCount: '未適用 {{total}} 点',
     outsideCount: '三角形の外 {{total}} 点',
+    shiftMismatch:
+      '{{total}} 点は、既知点の観測時とシフトの設定が異なるため補正しません。既知点を観測し直して、新しい補正を作成してください。',
     showMore: 'さらに表示',
   },
   point: {
     corrected: '標高はTIN補正 {{offset}} mm を含みます（観測標高 {{measured}} m）。',
     pending: '未補正：この点にはTIN補正をまだ適用していません。',
+    shiftMismatch: '未補正：この点は、TIN補正の既知点の観測時とシフトの設定が異なります。',
     outside: '未補正：この点はTIN補正の三角形の外にあります。',
   },
   errors: {
