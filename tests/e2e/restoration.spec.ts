@@ -186,4 +186,7 @@ test('a point constructed from a restored corner inherits the validation status 
   await pressButtons(page, 'Update to the latest fit');
   await expect(page.getByTestId('side-L')).toContainText('L–C 30.000 m');
   await expectStoredPoint(organization, 'L', { fit_status: 'passed', plan_corner: { name: 'L' } });
+  await page.goto(`/sites/${siteId}/map`);
+  await openMenuEntry(page, 'Sheets');
+  expect(await downloadSheetCsv(page)).toContain('更新していない点を含む：CR、E。');
 });

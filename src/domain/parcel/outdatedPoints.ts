@@ -8,14 +8,17 @@ import { toStakeDesign } from '../stakeout/stakeoutList';
 import { isLotFeature } from './lot';
 import { isInteriorCorner } from './subdivision';
 
+function hasDesignChanged(saved: StakeDesign, current: StakeDesign): boolean {
+  return getPositionKey(current) !== getPositionKey(saved) || current.fit_status !== saved.fit_status;
+}
+
 function isOutdatedRestoredPoint(point: SurveyPoint, index: RestorationIndex): boolean {
   const design = toStakeDesign(point);
   const corner = index.findPlanCorner(design);
   const job = corner && index.findCurrentJob(corner.coordinate_set_id);
   if (!job) return false;
   const current = index.findCurrentDesign(design);
-  if (!current || index.getJobState(job.id) === 'changed') return true;
-  return getPositionKey(current) !== getPositionKey(point) || current.fit_status !== point.fit_status;
+  return !current || index.getJobState(job.id) === 'changed' || hasDesignChanged(design, current);
 }
 
 /** Whether the corner ends a dividing line. A corner that only bends one has two neighbours. */
@@ -27,7 +30,7 @@ function isJunction(cornerId: string, pieces: readonly Feature[]): boolean {
 /**
  * The ids of the computed points that no longer follow from their source: restored corners that differ from the
  * latest fit of their plan, the new corners of a subdivision whose lot is outdated or has moved away from them, and
- * constructed points with a source that is outdated or has moved.
+ * constructed points with a source that is outdated or has changed.
  */
 function findOutdatedPointIds(
   index: RestorationIndex,
@@ -49,7 +52,7 @@ function findOutdatedPointIds(
 
   function isOutdatedSource(source: StakeDesign): boolean {
     const current = index.findCurrentDesign(source) ?? source;
-    return outdatedIds.has(source.point_id) || getPositionKey(current) !== getPositionKey(source);
+    return outdatedIds.has(source.point_id) || hasDesignChanged(source, current);
   }
 
   function inspectConstruction({ id, source_points }: SurveyPoint): void {
@@ -79,9 +82,11 @@ function findOutdatedPointIds(
 
 export type OutdatedCheck = (design: Pick<StakeDesign, 'point_id' | 'restoration_job_id'>) => boolean;
 
-/** The corners of a job are outdated when it is superseded or one of its inputs has changed. */
+/** The corners of a job are outdated when one of its inputs has changed, or another job may have superseded it. */
 export function createOutdatedCheck(index: RestorationIndex, features: readonly Feature[]): OutdatedCheck {
   const pointIds = findOutdatedPointIds(index, features);
   return ({ point_id, restoration_job_id }) =>
-    restoration_job_id ? index.getJobState(restoration_job_id) !== 'current' : pointIds.has(point_id);
+    restoration_job_id
+      ? index.currentJobs.length > 0 && index.getJobState(restoration_job_id) !== 'current'
+      : pointIds.has(point_id);
 }

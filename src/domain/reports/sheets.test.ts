@@ -3,6 +3,7 @@ import type { SurveyPoint } from '@/types/records/surveyPoint';
 import { buildEnvelope, buildIndex, buildJob, buildPoint } from '../../../tests/support/boundaryRecords';
 import { REPORT_CONTEXT } from '../../../tests/support/reportContext';
 import { surveyLot } from '../parcel/lot';
+import { createOutdatedCheck } from '../parcel/outdatedPoints';
 import { isStakedPoint } from '../stakeout/stakeoutList';
 import { formatSpreadsheetCsv } from '../text/spreadsheet';
 import { buildAreaSheet } from './areaSheet';
@@ -123,6 +124,39 @@ it('compares a stake, with its height, with the current design and keeps the des
   expect(formatCsv(buildStakeRecord([buildPoint('D1', 5.1, 5, { h: 20.01, fix: 'manual' }), stake]))).toMatch(
     /D1,設計,5.100,5.000,20.010.*\r\nD1S,実測,5.003,5.000,20.030,-97,0,\+20,97,超過.*TIN補正 \+0.080\r\n,変更前,5.000,5.000,20.000/,
   );
+});
+
+it('prints a stake that has the plan’s name under its renamed corner, and as staked once no job is left', () => {
+  const job = buildJob([
+    [0, 0, 0, 0],
+    [20, 0, 20, 0],
+    [20, 20, 20, 20],
+    [0, 20],
+  ]);
+  const design = { name: 'K4', x: 0, y: 20, restoration_job_id: job.id, fit_status: 'passed' } as const;
+  const markers = job.control_pairs.map(({ measured_id, measured: { x, y } }) =>
+    buildPoint(measured_id, x, y),
+  );
+  const points = [
+    ...markers,
+    buildPoint('K4', 0.3, 20),
+    buildPoint('K4S', 0.003, 19.996, { sigma_h: 0.01, design }),
+  ];
+  for (const [jobs, designName] of [
+    [[job], 'K4R'],
+    [[], 'K4'],
+  ] as const) {
+    const index = buildIndex({ jobs, points });
+    const sheet = buildStakingSheet(
+      points.filter(isStakedPoint),
+      LABELS,
+      index,
+      createOutdatedCheck(index, []),
+    );
+    expect(sheet.warning).toBeUndefined();
+    expect(formatCsv(sheet)).toContain(`${designName},設計,0.000,20.000`);
+    expect(formatCsv(sheet)).toContain('K4S,実測,0.003,19.996,+3,-4,5,範囲内');
+  }
 });
 
 it('does not list an imported point as typed', () => {

@@ -134,14 +134,11 @@ export function createHeightCorrector(...corrections: Correction[]): HeightCorre
   return (position) => {
     const { h, fix, tin_correction } = position;
     if (h === undefined || fix === 'manual') return position;
-    const correction = interpolators
-      .flatMap(({ id, interpolateOffset }) => {
-        const offset = interpolateOffset(position);
-        return offset === undefined ? [] : { correction_id: id, offset };
-      })
-      .at(0);
-    return correction || tin_correction
-      ? { ...position, ...buildHeightPatch({ h, tin_correction }, correction) }
-      : position;
+    for (const { id, interpolateOffset } of interpolators) {
+      const offset = interpolateOffset(position);
+      if (offset !== undefined)
+        return { ...position, ...buildHeightPatch({ h, tin_correction }, { correction_id: id, offset }) };
+    }
+    return tin_correction ? { ...position, ...buildHeightPatch({ h, tin_correction }) } : position;
   };
 }

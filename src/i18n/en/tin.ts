@@ -29,6 +29,7 @@ export const tin: typeof japanese = {
     inEffect: 'In effect: live heights and new measurements inside the triangles include this correction.',
     notInEffect: 'Not in effect: live heights and new measurements do not include this correction.',
     ownerOnly: 'Only {{owner}} can change that.',
+    excludedShift: 'Heights measured with the shift from {{name}} are not corrected.',
     remainingCount: 'Points that still include it: {{total}}. Their owners can revert them here.',
   },
   controls: {
@@ -58,7 +59,7 @@ export const tin: typeof japanese = {
     pendingCount: 'Not applied yet: {{total}}',
     outsideCount: 'Outside the triangles: {{total}}',
     shiftMismatch:
-      'Uncorrected, because their known-point shift differs from the control points’: {{total}}. Measure the control points again and make a new correction.',
+      'Points not measured with the same known-point shift as the control points: {{total}}. To correct them, measure the control points again and make a new correction.',
     showMore: 'Show more',
   },
   point: {

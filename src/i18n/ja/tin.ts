@@ -27,6 +27,7 @@ export const tin = {
     inEffect: '適用中：三角形の内側では、現在地の標高と今後の観測にもこの補正を加えます。',
     notInEffect: '停止中：現在地の標高と今後の観測には、この補正を加えません。',
     ownerOnly: '切り替えられるのは {{owner}} さんだけです。',
+    excludedShift: '既知点 {{name}} のシフトを使う観測には加えません。',
     remainingCount: '{{total}} 点は補正されたままです。その点の担当者がこの画面で元に戻せます。',
   },
   controls: {
