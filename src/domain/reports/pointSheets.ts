@@ -15,6 +15,7 @@ import { type StakedPoint } from '../stakeout/stakeoutList';
 import { formatDateTime } from '../text/dates';
 import { formatMeters, formatSigned } from '../text/numbers';
 import { sortByName } from '../text/search';
+import { getComparableHeight, hasMeasuredHeight } from '../tin/heightCorrection';
 import {
   formatFitRemark,
   formatFitWarning,
@@ -60,6 +61,13 @@ interface StakeRecord {
   design: StakeDesign;
 }
 
+function buildStakeRecord(stake: StakedPoint, index: RestorationIndex): StakeRecord {
+  const design = index.findCurrentDesign(stake.design) ?? stake.design;
+  const point = index.findPoint(design.point_id);
+  const h = point && hasMeasuredHeight(point) ? getComparableHeight(point, stake) : design.h;
+  return { stake, design: { ...design, h } };
+}
+
 function listStakeRows(
   { stake, design }: StakeRecord,
   { labels, hasHeights, isLatest }: { labels: PointLabels; hasHeights: boolean; isLatest: boolean },
@@ -103,7 +111,7 @@ export function buildStakingSheet(
 ): Sheet {
   const records = [...stakes]
     .sort((left, right) => left.measured_at - right.measured_at)
-    .map((stake) => ({ stake, design: index.findCurrentDesign(stake.design) ?? stake.design }));
+    .map((stake) => buildStakeRecord(stake, index));
   const latestRecords = new Set(
     new Map(records.map((record) => [getPositionKey(record.design), record])).values(),
   );

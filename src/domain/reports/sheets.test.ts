@@ -126,6 +126,23 @@ it('compares a stake, with its height, with the current design and keeps the des
   );
 });
 
+it.each([
+  { targetOffset: 0, stakeOffset: 0.08, expected: /設計,5.000,5.000,20.080.*\r\n.*20.085,0,0,\+5,/ },
+  { targetOffset: 0.08, stakeOffset: 0, expected: /設計,5.000,5.000,20.000.*\r\n.*20.005,0,0,\+5,/ },
+])(
+  'compares a stake and a measured target under one TIN correction: %o',
+  ({ targetOffset, stakeOffset, expected }) => {
+    const addOffset = (h: number, offset: number) => ({
+      h: h + offset,
+      tin_correction: offset ? { correction_id: 'correction', offset } : undefined,
+    });
+    const design = { name: 'M1', x: 5, y: 5, h: 20 + stakeOffset, point_id: 'M1' };
+    const target = buildPoint('M1', 5, 5, addOffset(20, targetOffset));
+    const stake = buildPoint('M1S', 5, 5, { ...addOffset(20.005, stakeOffset), sigma_h: 0.01, design });
+    expect(formatCsv(buildStakeRecord([target, stake]))).toMatch(expected);
+  },
+);
+
 it('prints a stake that has the plan’s name under its renamed corner, and as staked once no job is left', () => {
   const job = buildJob([
     [0, 0, 0, 0],

@@ -36,6 +36,15 @@ export function hasShiftMismatch(position: MeasuredPosition, controls: readonly 
   return controls.every(({ shift_name }) => shift_name !== shiftName);
 }
 
+/** The height of `point` under the TIN correction, if any, of `remeasurement`, which was taken at the same position. */
+export function getComparableHeight(point: MeasuredHeightPoint, remeasurement: SurveyPoint): number {
+  const { tin_correction: correction } = remeasurement;
+  const hasSameCorrection = point.tin_correction?.correction_id === correction?.correction_id;
+  return hasSameCorrection || getShiftName(point) !== getShiftName(remeasurement)
+    ? point.h
+    : roundToMillimeter(getMeasuredHeight(point) + (correction?.offset ?? 0));
+}
+
 export function buildHeightControl(point: MeasuredHeightPoint, knownHeight: number): HeightControl {
   const { id: point_id, name, x, y } = point;
   const h = roundToMillimeter(knownHeight);
