@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FrameCard } from '@/components/coordinates/FrameCard';
 import { HeightsCard } from '@/components/coordinates/HeightsCard';
+import { OutdatedShiftBanner } from '@/components/coordinates/OutdatedShiftBanner';
 import { ParameterFilesCard } from '@/components/coordinates/ParameterFilesCard';
 import { ShiftCard } from '@/components/coordinates/ShiftCard';
 import { Banner, Page, SplitColumns } from '@/components/ui';
@@ -13,6 +14,7 @@ export function CoordinateSettingsScreen(): ReactElement {
   return (
     <Page title={t('title')} subtitle={site.name} tone="navy" width="wide">
       {!canEditSite && <Banner severity="info" message={t('readOnly')} />}
+      <OutdatedShiftBanner />
       <SplitColumns
         left={
           <>

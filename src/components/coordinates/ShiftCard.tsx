@@ -1,21 +1,18 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  canDefineShift,
-  computeKnownPointShift,
-  isShiftOutdated,
-} from '@/domain/measurement/knownPointShift';
+import { canDefineShift } from '@/domain/measurement/knownPointShift';
 import { formatShift } from '@/domain/measurement/pointText';
 import { SHIFT_VALIDITY_MS } from '@/domain/measurement/reduction';
 import { formatDate } from '@/domain/text/dates';
 import { useCoordinateSettings } from '@/hooks/measurement/useCoordinateSettings';
 import { useMeasureShift } from '@/hooks/measurement/useMeasureShift';
-import { useRecord, useSectionRecords } from '@/hooks/records/useRecords';
+import { useReductionContext } from '@/hooks/measurement/useReductionContext';
+import { useSectionRecords } from '@/hooks/records/useRecords';
 import { useOpenSite } from '@/hooks/site/useOpenSite';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useNotifications } from '@/hooks/useNotifications';
 import { PointSelectField } from '../points/PointSelectField';
-import { Banner, Button, Card, Column, DetailRow, ErrorBanner, Text } from '../ui';
+import { Button, Card, Column, DetailRow, ErrorBanner, Text } from '../ui';
 
 function ShiftMeasurementForm(): ReactElement {
   const { t } = useTranslation('coordinates');
@@ -51,14 +48,8 @@ export function ShiftCard(): ReactElement {
   const { requestConfirmation } = useNotifications();
   const { settings, saveSettings } = useCoordinateSettings();
   const shift = settings.known_point_shift;
-  const knownPoint = useRecord('points', shift?.measurement?.point_id);
-  const isOutdated = isShiftOutdated(shift, knownPoint);
+  const { hasOutdatedShift } = useReductionContext();
 
-  const recomputation = useAsyncAction(async () => {
-    if (!knownPoint || !shift?.measurement) return;
-    const measurement = { ...shift.measurement, measured_at: shift.measured_at };
-    await saveSettings({ known_point_shift: computeKnownPointShift(knownPoint, measurement) });
-  });
   const removal = useAsyncAction(async () => {
     const isConfirmed = await requestConfirmation({
       title: t('shift.removeTitle'),
@@ -85,24 +76,9 @@ export function ShiftCard(): ReactElement {
           />
         </Column>
       )}
-      {isOutdated && (
-        <Banner
-          severity="warning"
-          message={t('shift.outdated')}
-          actions={
-            canEditSite && (
-              <Button
-                label={t('shift.recompute')}
-                isBusy={recomputation.isBusy}
-                onPress={recomputation.run}
-              />
-            )
-          }
-        />
-      )}
-      <ErrorBanner error={removal.error ?? recomputation.error} />
+      <ErrorBanner error={removal.error} />
       {canEditSite && shift && <Button variant="danger" label={t('shift.remove')} onPress={removal.run} />}
-      {canEditSite && !isOutdated && <ShiftMeasurementForm />}
+      {canEditSite && !hasOutdatedShift && <ShiftMeasurementForm />}
     </Card>
   );
 }
