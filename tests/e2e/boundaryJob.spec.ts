@@ -83,7 +83,10 @@ test('a new office restores a lot from its 1995 plan, splits off 80 m², stakes 
     }
     await expect(verdict).toContainText(/不合格.*K4 は移動しているようです.* 1[12]\d mm/s);
     await checkScreen(page, 'fit-failed');
-    await pressButtons(page, 'K4 を除外');
+    await pressButtons(page, '保存して杭打ちリストへ');
+    await expect(page.getByText('不合格のまま保存しますか？')).toBeVisible();
+    await checkScreen(page, 'confirm-failed-fit');
+    await pressButtons(page, 'キャンセル', 'K4 を除外');
     await expect(verdict).toContainText(/(?<!不)合格/);
     await page.getByTestId('method-fixed_scale').click();
     await expect(page.getByTestId('method-fixed_scale')).toBeChecked();

@@ -11,13 +11,18 @@ test('a table or a drawing of uncertain unit is imported only after the unit is 
 }) => {
   const page = await openApp('editor');
   await startMapTool(page, 'Import');
-  await chooseFiles(page, 'Choose a file', { 'points.csv': 'K1,0,0\nK2,23456,12000' });
+  await chooseFiles(page, 'Choose a file', { 'points.csv': 'K1,900000,0\nK2,923456,12000' });
   await expect(page.getByText(/23,456 m in metres, or 23\.5 m in millimetres/)).toBeVisible();
   await expect(page.getByRole('radio', { name: /metres/i, checked: true })).toHaveCount(0);
   await expect(page.getByTestId('confirm-import')).toBeDisabled();
   await checkScreen(page, 'import-table-unit');
+  await page.getByRole('radio', { name: 'Metres', exact: true }).click();
+  await page.getByTestId('confirm-import').click();
+  await expect(page.getByRole('dialog')).toContainText('900.0 km from the zone’s origin');
+  await checkScreen(page, 'confirm-distant-import');
+  await getButton(page, 'Cancel').click();
   await page.getByRole('radio', { name: 'Millimetres' }).click();
-  await expect(page.getByTestId('import-bounds')).toContainText('0.000 to 23.456');
+  await expect(page.getByTestId('import-bounds')).toContainText('900.000 to 923.456');
   await getButton(page, 'Cancel').click();
 
   await chooseFiles(page, 'Choose a file', { 'plan.dxf': DXF.replaceAll(' ', '\n') });

@@ -1,8 +1,9 @@
 import { buildInsert } from '@/domain/records/recordChanges';
 import { buildPointInserts, downloadSheetCsv } from './support/boundaries';
-import { checkScreen, expect, getButton, getVisibleText, test } from './support/fixtures';
+import { answerConfirmation, checkScreen, expect, getButton, getVisibleText, test } from './support/fixtures';
 import { selectOption } from './support/measurement';
 import { pressMapAt, startMapTool } from './support/map';
+import { getPointRows, openMenuEntry, pressButtons } from './support/navigation';
 import { connectSimulator } from './support/simulator';
 
 const CORNERS = [
@@ -57,6 +58,36 @@ test('adds a lot, checks its tolerances and divides it by an offset or through t
   await page.getByTestId('lot-list').getByText('7-2').click();
   await getButton(page, 'Area sheet').click();
   expect(await downloadSheetCsv(page)).toMatch(/地番 7番2[^]*倍面積,200\.000000[^]*地積,100\.00/);
+});
+
+test('deleting the last piece of a subdivision deletes only its new corners', async ({
+  openApp,
+  organization,
+}) => {
+  const page = await openApp('editor', 'lots');
+  await getButton(page, 'Add lot').click();
+  await page.getByLabel('Lot number').fill('7');
+  for (const { name } of CORNERS) await page.getByRole('checkbox', { name, exact: true }).click();
+  await pressButtons(page, 'Save', 'Subdivide');
+  await page.getByRole('radio', { name: 'Parallel to a side' }).click();
+  await page.getByLabel('Distance from the side').fill('5');
+  await getButton(page, 'Subdivide and stake out').click();
+  await expect(page.getByTestId('stakeout-panel')).toBeVisible();
+  await openMenuEntry(page, 'Lots');
+
+  for (const [lotNumber, expectedMessage] of [
+    ['7-1', 'Its corner points are kept.'],
+    ['7-2', /are deleted too: \w+, \w+\./],
+  ] as const) {
+    await page.getByTestId('lot-list').getByText(lotNumber).click();
+    await getButton(page, 'Delete').click();
+    await expect(getVisibleText(page, expectedMessage)).toBeVisible();
+    await answerConfirmation(page, 'delete-lot');
+    await expect(page.getByTestId('lot-list')).not.toContainText(lotNumber);
+  }
+  await expect(page.getByTestId('lot-list')).not.toContainText('Subdivided');
+  await page.goto(`/sites/${organization.siteId}/points`);
+  await expect(getPointRows(page)).toHaveText(CORNERS.map(({ name }) => new RegExp(name)));
 });
 
 test('stakes to a line, and never reports arrival without Fix', async ({ openApp, page }) => {
