@@ -1,118 +1,16 @@
 import { describe, expect, it } from 'vitest';
-import { type RecordChange, type StoredRecord, type TableName, TABLES } from '@/types/records/tables';
-import type { DrawingEntity, PointEntity, PolylineEntity } from '../cad/drawing';
+import {
+  CORNERS,
+  createPoint,
+  createSectionWithK1,
+  LOT,
+  sectionScope,
+  TestSection,
+} from '../../../tests/support/importSection';
 import { packVertices } from '../cad/vertices';
-import { buildManualPointFields } from '../measurement/manualPoint';
-import { joinChunks } from '../records/chunks';
 import { buildDelete, buildInsert, buildUpdate } from '../records/recordChanges';
 import { runTaskSync } from '../task';
-import { buildImport, type ImportRequest } from './buildImport';
-import { buildEntityCopy, listStakeTargets } from './copyEntity';
-import { measureEntity } from './entityMeasures';
-import { buildExportContent, SURVEY_SOURCE_ID } from './exportDrawing';
 import { unpackDrawing } from './packedDrawing';
-import { buildImportUndo, decodeReplacedPoints, splitChunkIds } from './undoImport';
-
-const sectionScope = { site_id: 'site', section_id: 'section' };
-const canChange = ({ owner_id }: { owner_id: string }) => owner_id === 'user';
-const createPoint = (name: string | undefined, x: number, y: number): PointEntity => ({
-  type: 'point',
-  layer: 'points',
-  name,
-  x,
-  y,
-});
-const CORNERS = [createPoint('K1', 0, 0), createPoint('K2', 10, 0), createPoint('K3', 10, 10)];
-const LOT: PolylineEntity = {
-  type: 'polyline',
-  layer: 'lots',
-  role: 'parcel',
-  name: '12-3',
-  isClosed: true,
-  vertices: packVertices(CORNERS),
-};
-
-/** Applies changes through the stored schemas. */
-class TestSection {
-  private readonly records = new Map<string, { table: TableName; record: object }>();
-
-  applyChanges(changes: RecordChange[], owner_id = 'user') {
-    for (const { table, id, scope, ...change } of changes) {
-      if (change.op === 'delete') this.records.delete(id);
-      else
-        this.records.set(id, {
-          table,
-          record: { ...TABLES[table].fields.parse(change.fields), ...scope, id, owner_id },
-        });
-    }
-    return this;
-  }
-
-  listRecords<Table extends TableName>(table: Table) {
-    return [...this.records.values()]
-      .filter((entry) => entry.table === table)
-      .map(({ record }) => record as StoredRecord<Table>);
-  }
-
-  readChunks(ids: string[]) {
-    const texts = ids.map((id) => this.listRecords('chunks').find((chunk) => chunk.id === id)!.data);
-    return runTaskSync(joinChunks(texts));
-  }
-
-  importEntities(entities: DrawingEntity[], overrides: Partial<ImportRequest> = {}) {
-    const bounds = { min_x: 0, min_y: 0, max_x: 10, max_y: 10 };
-    const request = {
-      fileName: 'a.sim',
-      destination: 'section',
-      policy: 'skip',
-      sectionScope,
-      bounds,
-      canChange,
-      now: 1,
-    } as const;
-    const result = runTaskSync(
-      buildImport({
-        ...request,
-        drawing: { layers: [], entities },
-        existingPoints: this.listRecords('points'),
-        existingFeatures: this.listRecords('features'),
-        existingDrawings: [...this.listRecords('imports'), ...this.listRecords('backgrounds')].map(
-          ({ chunk_ids = [] }) => this.readChunks(chunk_ids),
-        ),
-        ...overrides,
-      }),
-    );
-    this.applyChanges(result.changes);
-    return result;
-  }
-
-  undoImport() {
-    const [record] = this.listRecords('imports');
-    const replacedPoints = decodeReplacedPoints(this.readChunks(splitChunkIds(record).undoChunkIds));
-    return this.applyChanges(buildImportUndo(record, replacedPoints, this.getRecords(), canChange).changes);
-  }
-
-  getRecords() {
-    return {
-      points: this.listRecords('points'),
-      features: this.listRecords('features'),
-      coordinateSets: this.listRecords('coordinate_sets'),
-    };
-  }
-
-  describePoints() {
-    return this.listRecords('points').map(({ name, x }) => `${name} ${x}`);
-  }
-}
-
-function createSectionWithK1(ownerId?: string, x = 0.05) {
-  const fields = {
-    ...buildManualPointFields({ name: 'K1', x, y: 0, h: 3 }, 'control', 0),
-    fix: 'fix',
-    sigma_h: 0.01,
-  } as const;
-  return new TestSection().applyChanges([buildInsert('points', sectionScope, fields)], ownerId);
-}
 
 describe('an import into a section', () => {
   it('stores points, the lines made of them, and the rest as a drawing', () => {
@@ -332,62 +230,4 @@ it('stores an old plan as a coordinate set only, up to its limit', () => {
   expect(() => section.importEntities(points, { destination: 'coordinateSet' })).toThrow(
     'coordinateSetTooLarge',
   );
-});
-
-describe('an entity of a stored drawing', () => {
-  const neighbor = { ...LOT, name: '12-4', vertices: [0, 0, NaN, 10, 10, NaN, 0, 10, NaN] };
-  const drawing = { layers: [], entities: [...CORNERS, LOT, neighbor] };
-  const hole = [6, 1, NaN, 8, 1, NaN, 8, 3, NaN];
-  const copyEntity = (section: TestSection, entity: PolylineEntity) =>
-    section.applyChanges(buildEntityCopy(entity, { ...section.getRecords(), drawing, sectionScope, now: 1 }));
-
-  it('is copied once, with its corners’ names, sharing corners with its neighbour', () => {
-    const section = copyEntity(copyEntity(createSectionWithK1(), LOT), neighbor);
-    expect(section.describePoints()).toEqual(['K1 0.05', 'K1_2 0', 'K2 10', 'K3 10', 'P1 0']);
-    expect(section.listRecords('features').map(({ lot }) => lot?.lot_number)).toEqual(['12-3', '12-4']);
-    expect(() => copyEntity(section, LOT)).toThrow('alreadyCopied');
-  });
-
-  it('is not registered as a lot when it has a hole', () => {
-    const features = copyEntity(new TestSection(), { ...LOT, holes: [hole] }).listRecords('features');
-    expect(features.map(({ type, lot }) => [type, lot])).toEqual(Array(2).fill(['polygon', undefined]));
-  });
-
-  it('is measured without its holes and with its arcs', () => {
-    expect(measureEntity({ ...LOT, holes: [hole] }).area).toBe(48);
-    expect(measureEntity({ ...LOT, bulges: [-1, 0, 0] })).toEqual({
-      area: expect.closeTo(50 + 12.5 * Math.PI, 6),
-      length: expect.closeTo(5 * Math.PI + 10 + 10 * Math.SQRT2, 6),
-    });
-  });
-
-  it('is staked from the pressed vertex', () => {
-    const { targets, activeIndex } = listStakeTargets(neighbor, drawing, { x: 10, y: 10 });
-    expect([targets.map(({ name }) => name), activeIndex]).toEqual([['K1', 'K3', '12-4#3'], 1]);
-  });
-});
-
-it('exports the vertices of a lot although their layer is excluded', () => {
-  const section = new TestSection();
-  section.importEntities([createPoint('T1', 7, 7), ...[...CORNERS].reverse(), LOT]);
-  const excludedLayers = new Map([[SURVEY_SOURCE_ID, new Set(['points'])]]);
-  const { drawing } = runTaskSync(
-    buildExportContent({ ...section.getRecords(), drawings: new Map() }, excludedLayers),
-  );
-  expect(drawing.entities).toMatchObject([...CORNERS, LOT]);
-});
-
-it('lists the surfaces of one collection separately, and exports the chosen one on its original layer', () => {
-  const entities = ['現況', '設計'].map<DrawingEntity>((name) => ({
-    type: 'surface',
-    layer: 'Surfaces',
-    name,
-    vertices: LOT.vertices,
-    faces: [0, 1, 2],
-  }));
-  const layers = [{ name: 'Surfaces' }];
-  const sources = { points: [], features: [], drawings: new Map([['plan', { layers, entities }]]) };
-  const content = runTaskSync(buildExportContent(sources, new Map([['plan', new Set(['現況'])]])));
-  expect([...content.layerCountsBySource.get('plan')!.keys()]).toEqual(['現況', '設計']);
-  expect(content.drawing).toEqual({ layers, entities: [entities[1]] });
 });
