@@ -4,6 +4,7 @@ import { countMapPixels, expectMapColor, mapColors, pressMapAt, startMapTool } f
 import { readStoredFeatures, seedDrawing, seedMap } from './support/mapSeed';
 import { expectStoredPoint, fillFields, setAntennaHeight } from './support/measurement';
 import { connectSimulator } from './support/simulator';
+import { waitForStorageWrites } from './support/storage';
 
 const POINTS = {
   K1: { x: 0, y: 0, h: 20 },
@@ -29,6 +30,7 @@ test('a polygon is drawn across a restart, edited and deleted', async ({ organiz
   await expect(getVisibleText(page, /Sides cross or overlap/)).toBeVisible();
   await expect(getButton(page, 'Finish')).toBeDisabled();
 
+  await waitForStorageWrites(page);
   await page.reload();
   await expect(getButton(page, /Polygon not finished/)).toBeVisible();
   await checkScreen(page, 'draft-reminder');

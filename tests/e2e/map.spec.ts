@@ -13,6 +13,7 @@ import {
 } from './support/map';
 import { seedMap } from './support/mapSeed';
 import { connectSimulator } from './support/simulator';
+import { waitForStorageWrites } from './support/storage';
 
 const { danger, ink, pipe, selection } = mapColors.light;
 const POINTS = {
@@ -64,6 +65,7 @@ test('a viewer sees the survey north up, inspects it, hides a layer and follows 
 
   await getButton(page, 'Layers').click();
   await page.getByRole('checkbox', { name: 'Pipes' }).click();
+  await waitForStorageWrites(page);
   await page.reload();
   await expectMapColor(page, danger, POINTS.T1);
   expect(await countMapPixels(page, pipe, ON_PIPE)).toBe(0);

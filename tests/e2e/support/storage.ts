@@ -11,3 +11,19 @@ export function failNextSave(page: Page) {
     };
   });
 }
+
+/** A reload aborts an open IndexedDB transaction. A new transaction completes only after the earlier ones. */
+export function waitForStorageWrites(page: Page) {
+  return page.evaluate(
+    () =>
+      new Promise<void>((resolve) => {
+        const request = indexedDB.open('kuimori');
+        request.onsuccess = () => {
+          const transaction = request.result.transaction('values');
+          transaction.objectStore('values').count();
+          transaction.oncomplete = () => resolve();
+          request.result.close();
+        };
+      }),
+  );
+}
