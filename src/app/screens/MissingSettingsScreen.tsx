@@ -7,7 +7,6 @@ export function MissingSettingsScreen({ names }: { names: string[] }): ReactElem
   const { background } = usePalette();
   return (
     <Column isFlexible style={{ backgroundColor: background }}>
-      {' '}
       <EmptyState
         icon="build"
         title="This build lacks required settings"
