@@ -39,3 +39,10 @@ export function* computeDrawingBounds(entities: readonly DrawingEntity[]): Task<
 export function computeExtent({ min_x, min_y, max_x, max_y }: PlaneBounds): number {
   return Math.max(max_x - min_x, max_y - min_y);
 }
+
+/** A smaller drawing is a sheet or a detail, or it has been read in too small a unit. */
+const MIN_PLAN_EXTENT_METERS = 2;
+
+export function isPlanExtent(extent: number, unit: 'm' | 'mm'): boolean {
+  return extent === 0 || extent >= MIN_PLAN_EXTENT_METERS * (unit === 'mm' ? 1000 : 1);
+}

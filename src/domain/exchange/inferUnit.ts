@@ -1,7 +1,7 @@
 import type { PlanePosition } from '@/types/primitives';
 import { MAX_PLAUSIBLE_HEIGHT_METERS } from '../cad/csv/columnMapping';
 import type { DrawingEntity } from '../cad/drawing';
-import { computeExtent } from '../cad/drawingBounds';
+import { computeExtent, isPlanExtent } from '../cad/drawingBounds';
 import { getVertex, type Vertex } from '../cad/vertices';
 import { sampleEvenly } from '../collections';
 import { MAX_PLANE_COORDINATE_METERS } from '../geodesy/planeZones';
@@ -17,18 +17,12 @@ export interface UnitInference {
 
 const ENTITY_SAMPLE_COUNT = 200;
 const SEGMENTS_PER_ENTITY = 8;
-/** A smaller drawing is a sheet or a detail, or it has been read in too small a unit. */
-const MIN_PLAN_EXTENT_METERS = 2;
 /** In median distances from the drawing's centre. */
 const OUTLIER_DISTANCE_FACTOR = 20;
 /** A drawing whose centre is within this many extents of the origin has local coordinates. */
 const LOCAL_ORIGIN_DISTANCE_FACTOR = 2;
 /** One strong sign, or several weak ones that agree. */
 const CONCLUSIVE_SCORE = 3;
-
-export function isPlanExtent(extent: number, unit: LengthUnit): boolean {
-  return extent === 0 || extent >= MIN_PLAN_EXTENT_METERS * (unit === 'mm' ? 1000 : 1);
-}
 
 /** Of a circle or an arc, its diameter. */
 function listSegmentLengths(entity: DrawingEntity): number[] {

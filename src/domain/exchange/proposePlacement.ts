@@ -1,13 +1,13 @@
 import type { PlaneBounds, PlanePosition } from '@/types/primitives';
 import type { DrawingEntity } from '../cad/drawing';
-import { computeExtent } from '../cad/drawingBounds';
+import { computeExtent, isPlanExtent } from '../cad/drawingBounds';
 import { getVertex, type Vertex } from '../cad/vertices';
 import { sampleEvenly } from '../collections';
 import { computeBounds } from '../geometry/plane';
 import { clampValue } from '../math';
 import { checkSiteDistance, type SiteDistanceWarning } from '../measurement/siteDistance';
 import type { Task } from '../task';
-import { inferUnit, isPlanExtent } from './inferUnit';
+import { inferUnit } from './inferUnit';
 import { type Placement, placePosition } from './placeDrawing';
 import type { LengthUnit, SourceDrawing } from './readSource';
 

@@ -2,15 +2,13 @@ import { AppError } from '../../AppError';
 import { MAX_PLANE_COORDINATE_METERS } from '../../geodesy/planeZones';
 import { computeBounds } from '../../geometry/plane';
 import { parseDecimal } from '../../text/numbers';
-import { computeExtent } from '../drawingBounds';
+import { computeExtent, isPlanExtent } from '../drawingBounds';
 import type { ColumnMapping } from './columnMapping';
 import { joinCells, type TableRow } from './delimitedTable';
 
 const UNIT_LABEL = /(?:^|[^a-z])(mm?)(?:[^a-z]|$)/;
 const TITLE_UNIT_LABEL = /(?:単位|units?)[\s:=(]*(mm?)(?![a-z\d])/i;
 const DECIMAL_POINT = /[.．。]/;
-/** A smaller plan is not in millimetres. */
-const MIN_PLAN_EXTENT_MM = 2000;
 
 /** Units per metre of each column: by its own label in `labelRows`, else by `titleRows`, else `defaultUnit`. */
 export function readColumnUnits(
@@ -45,7 +43,8 @@ export function inferTableUnit(
   if (statedUnit) return hasDecimals(mapping.h) ? 'm' : statedUnit;
   const bounds = computeBounds(points);
   const extent = bounds ? computeExtent(bounds) : 0;
-  if (extent < MIN_PLAN_EXTENT_MM || hasDecimals(mapping.x) || hasDecimals(mapping.y)) return 'm';
+  const isPlanInMillimeters = extent > 0 && isPlanExtent(extent, 'mm');
+  if (!isPlanInMillimeters || hasDecimals(mapping.x) || hasDecimals(mapping.y)) return 'm';
   const isOutsideZones = points.every(({ x, y }) => Math.hypot(x, y) > MAX_PLANE_COORDINATE_METERS);
   if (isOutsideZones && !hasDecimals(mapping.h)) return 'mm';
   throw new AppError('tables:ambiguousUnit', { meterExtent: extent, millimeterExtent: extent / 1000 });
