@@ -2,7 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listSides } from '@/domain/features/featureGeometry';
 import { formatPosition } from '@/domain/measurement/pointText';
-import { toStakeDesign } from '@/domain/stakeout/stakeoutList';
+import { resolveStakeDesign } from '@/domain/stakeout/currentDesign';
+import { isStakedPoint, toStakeDesign } from '@/domain/stakeout/stakeoutList';
 import { useRecordLookup } from '@/hooks/records/useRecords';
 import { useRestorationIndex } from '@/hooks/restoration/useRestorationIndex';
 import { useStartStakeout } from '@/hooks/stakeout/useStartStakeout';
@@ -16,7 +17,7 @@ export function PointStakeoutSection({ point }: { point: SurveyPoint }): ReactEl
   const { t } = useTranslation('stakeout');
   const { stakePoints } = useStartStakeout();
   const index = useRestorationIndex();
-  const design = point.design && (index.findCurrentDesign(point.design) ?? point.design);
+  const design = isStakedPoint(point) ? resolveStakeDesign(point, index) : undefined;
   return (
     <Column gap="sm">
       {design && (

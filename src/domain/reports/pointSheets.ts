@@ -5,6 +5,7 @@ import { getPointSource } from '../measurement/pointSource';
 import { getPointFitStatus } from '../parcel/lot';
 import type { OutdatedCheck } from '../parcel/outdatedPoints';
 import type { RestorationIndex } from '../restoration/RestorationIndex';
+import { resolveStakeDesign } from '../stakeout/currentDesign';
 import {
   computeDisplacement,
   computeHeightErrorMm,
@@ -15,7 +16,6 @@ import { type StakedPoint } from '../stakeout/stakeoutList';
 import { formatDateTime } from '../text/dates';
 import { formatMeters, formatSigned } from '../text/numbers';
 import { sortByName } from '../text/search';
-import { getComparableHeight, hasMeasuredHeight } from '../tin/heightCorrection';
 import {
   formatFitRemark,
   formatFitWarning,
@@ -61,13 +61,6 @@ interface StakeRecord {
   design: StakeDesign;
 }
 
-function buildStakeRecord(stake: StakedPoint, index: RestorationIndex): StakeRecord {
-  const design = index.findCurrentDesign(stake.design) ?? stake.design;
-  const point = index.findPoint(design.point_id);
-  const h = point && hasMeasuredHeight(point) ? getComparableHeight(point, stake) : design.h;
-  return { stake, design: { ...design, h } };
-}
-
 function listStakeRows(
   { stake, design }: StakeRecord,
   { labels, hasHeights, isLatest }: { labels: PointLabels; hasHeights: boolean; isLatest: boolean },
@@ -111,7 +104,7 @@ export function buildStakingSheet(
 ): Sheet {
   const records = [...stakes]
     .sort((left, right) => left.measured_at - right.measured_at)
-    .map((stake) => buildStakeRecord(stake, index));
+    .map((stake) => ({ stake, design: resolveStakeDesign(stake, index) }));
   const latestRecords = new Set(
     new Map(records.map((record) => [getPositionKey(record.design), record])).values(),
   );
